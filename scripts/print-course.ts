@@ -1,0 +1,3 @@
+import { course } from '../src/services/course';
+
+console.log(JSON.stringify(course, null, 2));

@@ -1,0 +1,37 @@
+export const MARK = {
+  shva: '\u05B0',
+  hirik: '\u05B4',
+  tsere: '\u05B5',
+  patach: '\u05B7',
+  kamatz: '\u05B8',
+  holam: '\u05B9',
+  holamForVav: '\u05BA',
+  dagesh: '\u05BC',
+} as const;
+
+const DOTTED_CIRCLE = '\u25CC';
+const LEFT_TO_RIGHT_MARK = '\u200E';
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
+const END_ISOLATE = '\u2069';
+const HEBREW_PHRASE = /[\u25CC\u05B0-\u05EA]+(?: [\u05B0-\u05EA]+)*/g;
+
+/** Splits a word into letters, each with its marks. */
+export function clusters(word: string): string[] {
+  return word.match(/[\u05D0-\u05EA][\u05B0-\u05C7]*/g) ?? [];
+}
+
+export function onDottedCircle(mark: string): string {
+  return DOTTED_CIRCLE + mark;
+}
+
+export function pointConsonant(glyph: string, mark: string): string {
+  // Vav with the ordinary holam would read as holam male, "o" instead of "vo".
+  const ownMark = glyph === 'ו' && mark === MARK.holam ? MARK.holamForVav : mark;
+  return (glyph + ownMark).normalize('NFC');
+}
+
+/** Keeps an English sentence in order, wherever Hebrew stands in it. */
+export function isolateHebrew(sentence: string): string {
+  const isolated = sentence.replace(HEBREW_PHRASE, `${RIGHT_TO_LEFT_ISOLATE}$&${END_ISOLATE}`);
+  return isolated === sentence ? sentence : LEFT_TO_RIGHT_MARK + isolated;
+}

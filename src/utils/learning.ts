@@ -1,0 +1,23 @@
+import { itemRef, type ItemRef } from './courseItem';
+import type { ItemProgress } from './userData';
+
+export const STREAK_TO_LEARN = 3;
+
+export function newProgress(item: ItemRef): ItemProgress {
+  return { ...itemRef(item), learned: false, learnedAt: null, correctStreak: 0, timesSeen: 0, timesCorrect: 0 };
+}
+
+export function withLearned(progress: ItemProgress, learned: boolean, time: string): ItemProgress {
+  if (!learned) return { ...progress, learned, learnedAt: null, correctStreak: 0 };
+  return progress.learned ? progress : { ...progress, learned, learnedAt: time };
+}
+
+export function withAnswer(progress: ItemProgress, correct: boolean, time: string): ItemProgress {
+  const answered = {
+    ...progress,
+    correctStreak: correct ? progress.correctStreak + 1 : 0,
+    timesSeen: progress.timesSeen + 1,
+    timesCorrect: progress.timesCorrect + Number(correct),
+  };
+  return answered.correctStreak >= STREAK_TO_LEARN ? withLearned(answered, true, time) : answered;
+}

@@ -1,0 +1,14 @@
+/** Gives a number in [0, 1), as Math.random does. */
+export type Random = () => number;
+
+export function pick<Item>(items: readonly Item[], random: Random): Item {
+  const item = items[Math.floor(random() * items.length)];
+  if (item === undefined) throw new Error('There is nothing to pick from.');
+  return item;
+}
+
+/** Up to `count` of the items, in random order and without repeats. */
+export function sample<Item>(items: readonly Item[], count: number, random: Random): Item[] {
+  const left = [...items];
+  return items.slice(0, count).flatMap(() => left.splice(Math.floor(random() * left.length), 1));
+}

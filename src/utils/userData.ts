@@ -1,0 +1,95 @@
+import * as v from 'valibot';
+import { ITEM_TYPES } from './course';
+import { QUIZ_SCOPES, QUIZ_TYPES, type QuizType } from './quiz';
+
+// These schemas are the stored format. See docs/stored-format.md before changing one.
+
+const count = v.pipe(v.number(), v.integer(), v.minValue(0));
+const positiveCount = v.pipe(count, v.minValue(1));
+const time = v.string();
+const itemRef = { itemType: v.picklist(ITEM_TYPES), itemId: v.string() };
+
+export const itemProgressSchema = v.object({
+  ...itemRef,
+  learned: v.boolean(),
+  learnedAt: v.nullish(time),
+  correctStreak: count,
+  timesSeen: count,
+  timesCorrect: count,
+});
+
+export const favoriteSchema = v.object({ ...itemRef, addedAt: time });
+
+export const quizAttemptSchema = v.pipe(
+  v.object({
+    id: v.string(),
+    type: v.picklist(QUIZ_TYPES),
+    scope: v.picklist(QUIZ_SCOPES),
+    total: positiveCount,
+    correct: count,
+    startedAt: time,
+    finishedAt: time,
+    missedIds: v.array(v.string()),
+    /** Set on a record that sums this many old attempts. */
+    foldedCount: v.optional(positiveCount),
+  }),
+  v.check(({ correct, total }) => correct <= total),
+);
+
+export const bestScoreSchema = v.object({
+  type: v.picklist(QUIZ_TYPES),
+  percent: v.pipe(count, v.maxValue(100)),
+  achievedAt: time,
+});
+
+export const continuePointerSchema = v.object({
+  screen: v.picklist(['section', 'syllablePractice', 'category']),
+  section: v.string(),
+  itemId: v.string(),
+  updatedAt: time,
+});
+
+export const studyDaySchema = v.pipe(v.string(), v.isoDate());
+
+export const settingsSchema = v.object({
+  theme: v.picklist(['system', 'light', 'dark']),
+  soundsOn: v.boolean(),
+  hapticsOn: v.boolean(),
+  handwrittenFirst: v.boolean(),
+});
+
+export type ItemProgress = v.InferOutput<typeof itemProgressSchema>;
+export type Favorite = v.InferOutput<typeof favoriteSchema>;
+export type QuizAttempt = v.InferOutput<typeof quizAttemptSchema>;
+export type BestScores = Partial<Record<QuizType, v.InferOutput<typeof bestScoreSchema>>>;
+export type ContinuePointer = v.InferOutput<typeof continuePointerSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+/** Each table is one JSON value, stored under its name. */
+export interface Tables {
+  quizAttempts: QuizAttempt[];
+  bestScores: BestScores;
+  progress: Record<string, ItemProgress>;
+  favorites: Favorite[];
+  continue: ContinuePointer | null;
+  studyDays: string[];
+  settings: Settings;
+}
+export type TableKey = keyof Tables;
+
+export const EMPTY_TABLES: Tables = {
+  quizAttempts: [],
+  bestScores: {},
+  progress: {},
+  favorites: [],
+  continue: null,
+  studyDays: [],
+  settings: { theme: 'system', soundsOn: true, hapticsOn: true, handwrittenFirst: false },
+};
+
+/** In the order that they are saved. */
+export const TABLE_KEYS = Object.keys(EMPTY_TABLES) as TableKey[];
+
+export function tablesToReset(includeFavorites: boolean): TableKey[] {
+  return TABLE_KEYS.filter((key) => key !== 'settings' && (includeFavorites || key !== 'favorites'));
+}
