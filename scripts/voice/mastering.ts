@@ -1,0 +1,40 @@
+import { SAMPLE_RATE } from './m4a';
+
+const samplesIn = (milliseconds: number): number => (milliseconds * SAMPLE_RATE) / 1000;
+const gainOf = (decibels: number): number => 10 ** (decibels / 20);
+
+const BLOCK = samplesIn(5);
+const LEVEL_WINDOW = samplesIn(100);
+/** The level of a clip is the RMS of its loudest 100 ms, which is its stressed vowel. */
+const LEVEL_DB = -15;
+/** Low enough to keep a final f or the release of a stop. */
+const SILENCE_BELOW_LEVEL_DB = -45;
+const FADE_IN = samplesIn(10);
+const FADE_OUT = samplesIn(20);
+const LEAD_IN = samplesIn(20);
+/** Some players stop early, and would cut the last consonant. */
+const TAIL = samplesIn(120);
+
+/** The RMS of a window that starts at each block. */
+function envelope(samples: Float32Array, window: number): number[] {
+  return Array.from({ length: Math.ceil(samples.length / BLOCK) }, (_, block) => {
+    const part = samples.subarray(block * BLOCK, block * BLOCK + window);
+    return Math.sqrt(part.reduce((sum, sample) => sum + sample ** 2, 0) / window);
+  });
+}
+
+/** Trims raw speech, fades its edges, brings it to the common level and pads it with silence. */
+export function master(raw: Float32Array): Float32Array {
+  const level = Math.max(...envelope(raw, LEVEL_WINDOW));
+  if (!(level > 0)) throw new Error('The model made no sound');
+  const audible = envelope(raw, BLOCK).map((rms) => rms > level * gainOf(SILENCE_BELOW_LEVEL_DB));
+  const start = Math.max(0, audible.indexOf(true) * BLOCK - FADE_IN);
+  const speech = raw.subarray(start, (audible.lastIndexOf(true) + 1) * BLOCK + FADE_OUT);
+  const gain = gainOf(LEVEL_DB) / level;
+  const clip = new Float32Array(LEAD_IN + speech.length + TAIL);
+  clip.set(
+    speech.map((sample, index) => sample * gain * Math.min(1, index / FADE_IN, (speech.length - index) / FADE_OUT)),
+    LEAD_IN,
+  );
+  return clip;
+}
