@@ -3,7 +3,7 @@ import { pointConsonant } from './hebrewText';
 import { transliterate } from './transliteration';
 
 type LetterSource = Omit<Letter, 'order' | 'transliteration' | 'sounds' | 'finalFormId'> & {
-  consonants: Pick<Consonant, 'id' | 'glyph' | 'phoneme'>[];
+  consonants: Pick<Consonant, 'id' | 'name' | 'glyph' | 'phoneme'>[];
 };
 
 /** Each consonant here takes each vowel here. */

@@ -10,6 +10,7 @@ export interface Spoken {
 /** One way to read a letter, spoken with the vowel "a". Bet, kaf, pe and shin have two. */
 export interface Consonant extends Spoken {
   id: string;
+  name: string;
   glyph: string;
   /** Empty for aleph and ayin. */
   phoneme: string;

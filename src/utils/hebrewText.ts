@@ -13,7 +13,7 @@ const DOTTED_CIRCLE = '\u25CC';
 const LEFT_TO_RIGHT_MARK = '\u200E';
 const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const END_ISOLATE = '\u2069';
-const HEBREW_PHRASE = /[\u25CC\u05B0-\u05EA]+(?: [\u05B0-\u05EA]+)*/g;
+const HEBREW_PHRASE = /([\u25CC\u05B0-\u05EA]+(?: [\u05B0-\u05EA]+)*)/;
 
 /** Splits a word into letters, each with its marks. */
 export function clusters(word: string): string[] {
@@ -30,8 +30,17 @@ export function pointConsonant(glyph: string, mark: string): string {
   return (glyph + ownMark).normalize('NFC');
 }
 
-/** Keeps an English sentence in order, wherever Hebrew stands in it. */
-export function isolateHebrew(sentence: string): string {
-  const isolated = sentence.replace(HEBREW_PHRASE, `${RIGHT_TO_LEFT_ISOLATE}$&${END_ISOLATE}`);
-  return isolated === sentence ? sentence : LEFT_TO_RIGHT_MARK + isolated;
+export interface TextRun {
+  text: string;
+  isHebrew: boolean;
+}
+
+/** Cuts a sentence into English and Hebrew runs, with the marks that keep them in order when they are drawn. */
+export function isolatedRuns(sentence: string): TextRun[] {
+  const pieces = sentence.split(HEBREW_PHRASE);
+  return pieces.map((piece, index) => {
+    if (index % 2 === 1) return { text: RIGHT_TO_LEFT_ISOLATE + piece + END_ISOLATE, isHebrew: true };
+    // A sentence that starts in Hebrew would otherwise run right to left as a whole.
+    return { text: index === 0 && piece === '' && pieces.length > 1 ? LEFT_TO_RIGHT_MARK : piece, isHebrew: false };
+  });
 }

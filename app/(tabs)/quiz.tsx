@@ -1,0 +1,1 @@
+export { QuizSetupScreen as default } from '../../src/components/quiz/QuizSetupScreen';

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ItemScreen } from '../../../src/components/course/ItemScreen';
+
+export default function ItemRoute(): ReactElement {
+  const { itemType, itemId } = useLocalSearchParams<{ itemType: string; itemId: string }>();
+  return <ItemScreen itemType={itemType} itemId={itemId} />;
+}

@@ -1,0 +1,23 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Animated, Easing, Platform, type ViewProps } from 'react-native';
+import { MOTION_MS } from '../../providers/theme';
+import { useReducedMotion } from '../../providers/ThemeProvider';
+
+export const NATIVE_DRIVER = Platform.OS !== 'web';
+
+/** Lets its content settle into place when it mounts. The content is readable from the first frame. */
+export function Appear({ style, ...rest }: ViewProps): ReactElement {
+  const reducedMotion = useReducedMotion();
+  const [scale] = useState(() => new Animated.Value(reducedMotion ? 1 : 0.95));
+  useEffect(() => {
+    const animation = Animated.timing(scale, {
+      toValue: 1,
+      duration: MOTION_MS,
+      easing: Easing.out(Easing.quad),
+      useNativeDriver: NATIVE_DRIVER,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [scale]);
+  return <Animated.View {...rest} style={[style, { transform: [{ scale }] }]} />;
+}

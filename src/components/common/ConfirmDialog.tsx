@@ -1,0 +1,71 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Modal, ScrollView, StyleSheet, View, type ModalProps } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { CORNER, SPACE } from '../../providers/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { KEYBOARD_SCROLLS } from './Screen';
+
+/** Without `supportedOrientations`, iOS turns a modal to portrait. */
+export const FULL_WINDOW_MODAL: ModalProps = {
+  transparent: true,
+  statusBarTranslucent: true,
+  navigationBarTranslucent: true,
+  supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'],
+};
+
+interface Props extends PropsWithChildren {
+  title: string;
+  message: string;
+  cancelLabel: string;
+  confirmLabel: string;
+  confirmFirst?: boolean;
+  onCancel: () => void;
+  onConfirm: () => void;
+}
+
+/** Shown while mounted. The Modal around Paper's dialog holds the focus of keyboards and screen readers. */
+export function ConfirmDialog({
+  title,
+  message,
+  cancelLabel,
+  confirmLabel,
+  confirmFirst,
+  onCancel,
+  onConfirm,
+  children,
+}: Props): ReactElement {
+  return (
+    <Modal {...FULL_WINDOW_MODAL} aria-label={title} onRequestClose={onCancel}>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+        <ScrollView {...KEYBOARD_SCROLLS} contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText>{message}</AppText>
+          {children}
+          <View style={[styles.actions, confirmFirst && styles.swapped]}>
+            <Button label={cancelLabel} onPress={onCancel} style={styles.action} />
+            <Button kind="filled" label={confirmLabel} onPress={onConfirm} style={styles.action} />
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '90%',
+    maxWidth: 440,
+    maxHeight: '90%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: CORNER,
+  },
+  content: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl, gap: SPACE.m },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, marginTop: SPACE.s },
+  swapped: { flexDirection: 'row-reverse' },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import codePoints from '../../../assets/fonts/icons.json';
+import { FONT } from '../../services/fonts';
+
+export type IconName = keyof typeof codePoints;
+
+interface Props {
+  name: IconName;
+  color: string;
+  size?: number;
+}
+
+/** Always decoration: the control around it has the name. Paper draws its icons with this too (see metro.config.js). */
+export default function Icon({ name, color, size = 24 }: Props): ReactElement {
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color, fontSize: size, lineHeight: size }]}>
+      {String.fromCodePoint(codePoints[name])}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ icon: { fontFamily: FONT.icons, userSelect: 'none' } });

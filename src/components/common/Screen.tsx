@@ -1,0 +1,90 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
+import { themedStyles } from '../../providers/ThemeProvider';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { goBack } from './navigation';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  /** A tab has no way back, and the tab bar keeps it clear of the home bar. */
+  isTab?: boolean;
+  /** Replaces the back button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+const BACK = <Button kind="plain" icon="arrow-left" aria-label="Back" onPress={goBack} />;
+
+export function Screen({ title, isTab, leading = BACK, trailing, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: isTab ? 0 : bottom },
+      ]}
+    >
+      <View style={[styles.header, isTab && styles.tabHeader]}>
+        {!isTab && leading}
+        <AppText role="heading" variant="title" color="accent" maxFontSizeMultiplier={1.4} style={styles.title}>
+          {title}
+        </AppText>
+        {trailing}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A centred column with the screen's margins. */
+export const column = {
+  width: '100%',
+  maxWidth: CONTENT_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: SPACE.l,
+} as const satisfies ViewStyle;
+
+/** In a browser, a scrolling area takes the keyboard's focus so that it can be scrolled without a mouse. */
+export const KEYBOARD_SCROLLS = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
+
+export function Body({ children, style }: PropsWithChildren<{ style?: ViewStyle }>): ReactElement {
+  return (
+    <ScrollView {...KEYBOARD_SCROLLS} contentContainerStyle={[bodyStyles.content, style]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Controls that stay in reach below the body. */
+export function Footer({ children, style }: PropsWithChildren<{ style?: ViewStyle }>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      <View style={[bodyStyles.controls, style]}>{children}</View>
+    </View>
+  );
+}
+
+const bodyStyles = StyleSheet.create({
+  content: { ...column, flexGrow: 1, paddingTop: SPACE.xs, paddingBottom: SPACE.l, gap: SPACE.l },
+  controls: { ...column, paddingVertical: SPACE.s, gap: SPACE.s },
+});
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+  },
+  tabHeader: { paddingHorizontal: SPACE.l },
+  title: { flex: 1 },
+  footer: { borderTopWidth: 1, borderColor: colors.faintRule },
+}));

@@ -1,0 +1,84 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
+import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { AppText } from './AppText';
+import Icon, { type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+// Off by default in a browser, where the other tabs would stay in reach of the keyboard behind the open one.
+enableScreens();
+
+const TABS: { route: string; label: string; icon: IconName; selectedIcon: IconName }[] = [
+  { route: 'index', label: 'Home', icon: 'home-outline', selectedIcon: 'home' },
+  { route: 'learn', label: 'Learn', icon: 'book-open-page-variant-outline', selectedIcon: 'book-open-page-variant' },
+  { route: 'quiz', label: 'Quiz', icon: 'help-box-outline', selectedIcon: 'help-box' },
+  { route: 'favorites', label: 'Favorites', icon: 'star-outline', selectedIcon: 'star' },
+  { route: 'settings', label: 'Settings', icon: 'cog-outline', selectedIcon: 'cog' },
+];
+
+function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { left, right, bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ route, label, icon, selectedIcon }) => {
+          const selected = state.routes[state.index]?.name === route;
+          const color = selected ? 'accent' : 'fadedInk';
+          return (
+            <Tappable
+              key={route}
+              role="tab"
+              aria-label={label}
+              aria-selected={selected}
+              onPress={() => navigation.navigate(route)}
+              style={[styles.tab, selected && styles.selectedTab]}
+            >
+              <Icon name={selected ? selectedIcon : icon} color={colors[color]} />
+              <AppText
+                color={color}
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}
+              >
+                {label}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.page, borderTopWidth: 1, borderColor: colors.faintRule },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    paddingTop: 6,
+    paddingBottom: SPACE.xs,
+    borderTopWidth: 2,
+    borderColor: 'transparent',
+  },
+  selectedTab: { borderColor: colors.accent },
+  label: { fontSize: 12 },
+}));

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { TARGET } from '../../providers/theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a full-size target and a pressed look. */
+export function Tappable({ style, role = 'button', disabled, ...rest }: TappableProps): ReactElement {
+  return (
+    <Pressable
+      {...rest}
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET, userSelect: 'none' },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.38 },
+});

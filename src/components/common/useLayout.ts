@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
+
+const TABLET_SIDE = 600;
+
+export interface Layout {
+  /** The window, less the notches at its sides. */
+  width: number;
+  height: number;
+  /** The width inside a screen's margins. */
+  contentWidth: number;
+  fontScale: number;
+  isTablet: boolean;
+  isLandscape: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width: windowWidth, height, fontScale } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return useMemo(() => {
+    const width = windowWidth - left - right;
+    return {
+      width,
+      height,
+      contentWidth: Math.min(width, CONTENT_WIDTH) - 2 * SPACE.l,
+      fontScale,
+      isTablet: Math.min(windowWidth, height) >= TABLET_SIDE,
+      isLandscape: windowWidth > height,
+    };
+  }, [windowWidth, height, fontScale, left, right]);
+}
+
+/** As many equal columns as fit, where each needs `minWidth` at the normal text size. */
+export function columnsFor({ contentWidth, fontScale }: Layout, minWidth: number): { count: number; width: number } {
+  const count = Math.max(1, Math.floor((contentWidth + SPACE.s) / (minWidth * Math.max(1, fontScale) + SPACE.s)));
+  return { count, width: Math.floor((contentWidth + SPACE.s) / count) - SPACE.s };
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../providers/theme';
+import { useColors } from '../../providers/ThemeProvider';
+import { findCategoryLesson, itemsByType } from '../../services/catalogue';
+import { course } from '../../services/course';
+import { SECTION_OF } from '../../utils/sections';
+import Icon, { type IconName } from '../common/Icon';
+import { Row } from '../common/Row';
+import { Body, Screen } from '../common/Screen';
+import { columnsFor, useLayout } from '../common/useLayout';
+import { LearnedProgress } from './LearnedProgress';
+
+export function CategoriesScreen(): ReactElement {
+  const colors = useColors();
+  const { width } = columnsFor(useLayout(), 300);
+  return (
+    <Screen title={SECTION_OF.word.title}>
+      <Body>
+        <LearnedProgress items={itemsByType.word} />
+        <View style={styles.list}>
+          {course.categories.map(({ id, title, icon }) => (
+            <Row
+              key={id}
+              title={title}
+              leading={<Icon name={icon as IconName} color={colors.accent} size={32} />}
+              onPress={() => router.push(`/category/${id}`)}
+              style={{ width }}
+            >
+              <LearnedProgress items={findCategoryLesson(id)?.items ?? []} />
+            </Row>
+          ))}
+        </View>
+      </Body>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s } });

@@ -1,0 +1,67 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppSelector } from '../../providers/storeHooks';
+import { SPACE } from '../../providers/theme';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { selectIsFavorite, selectIsLearned } from '../../services/store/selectors';
+import type { CourseItem } from '../../utils/courseItem';
+import { AppText } from '../common/AppText';
+import { boxStyle } from '../common/boxStyle';
+import { fittedSize, HebrewText } from '../common/HebrewText';
+import Icon from '../common/Icon';
+import { Tappable } from '../common/Tappable';
+
+interface Props {
+  item: CourseItem;
+  width: number;
+  minHeight: number;
+  glyphSize: number;
+  isCurrent: boolean;
+  onOpen: (item: CourseItem) => void;
+}
+
+export const ItemCell = memo(function ItemCell({
+  item,
+  width,
+  minHeight,
+  glyphSize,
+  isCurrent,
+  onOpen,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const learned = useAppSelector((state) => selectIsLearned(state, item));
+  const starred = useAppSelector((state) => selectIsFavorite(state, item));
+  const name = [item.hebrew, item.label, learned && 'learned', starred && 'favorite'].filter(Boolean).join(', ');
+  return (
+    <Tappable
+      testID={`cell-${item.itemId}`}
+      aria-label={name}
+      onPress={() => onOpen(item)}
+      style={[styles.cell, learned && styles.learned, isCurrent && styles.current, { width, minHeight }]}
+    >
+      <HebrewText size={fittedSize(item.hebrew, width - SPACE.s, glyphSize)}>{item.hebrew}</HebrewText>
+      <AppText variant="caption" color="fadedInk" centered>
+        {item.label}
+      </AppText>
+      {learned && (
+        <View style={styles.tick}>
+          <Icon name="check-circle" color={colors.right} size={16} />
+        </View>
+      )}
+      {starred && (
+        <View style={styles.star}>
+          <Icon name="star" color={colors.rule} size={16} />
+        </View>
+      )}
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  cell: { ...boxStyle(colors), alignItems: 'center', justifyContent: 'center', paddingBottom: SPACE.xs },
+  learned: { borderColor: colors.right },
+  current: { borderColor: colors.accent, backgroundColor: colors.selected },
+  tick: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
+  star: { position: 'absolute', top: SPACE.xs, left: SPACE.xs },
+}));

@@ -1,0 +1,105 @@
+import { useContext, type ReactElement } from 'react';
+import { Image, View } from 'react-native';
+import { handwritingFiles } from '../../../assets/handwritingFiles';
+import { useAppSelector } from '../../providers/storeHooks';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import type { CourseItem } from '../../utils/courseItem';
+import { AppText } from '../common/AppText';
+import { Frame, FRAME_INSET } from '../common/Frame';
+import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
+import { CurrentItemContext } from './CurrentItemContext';
+
+const CAPTION_HEIGHT = 20;
+
+/** How much of the frame the first form takes. A phone has no width for a word twice, so it stacks them. */
+const FIRST_SHARE = { equal: 0.5, beside: 0.55, stacked: 0.68 };
+
+interface FormProps {
+  item: CourseItem;
+  width: number;
+  height: number;
+}
+
+const sizeFor = ({ item, width, height }: FormProps): number =>
+  fittedSize(item.hebrew, width, height / HEBREW_LINE_HEIGHT);
+
+function Printed(props: FormProps): ReactElement {
+  const isCurrent = useContext(CurrentItemContext) === props.item;
+  return (
+    <HebrewText testID={isCurrent ? 'item-glyph' : undefined} size={sizeFor(props)}>
+      {props.item.hebrew}
+    </HebrewText>
+  );
+}
+
+function Handwritten(props: FormProps): ReactElement {
+  const colors = useColors();
+  const { item, width, height } = props;
+  if (!('handwrittenAsset' in item.record)) {
+    return (
+      <HebrewText testID="item-handwriting" cursive size={Math.floor(sizeFor(props) * 0.9)}>
+        {item.hebrew}
+      </HebrewText>
+    );
+  }
+  const side = Math.min(width, height);
+  return (
+    <Image
+      testID="item-handwriting"
+      accessible
+      aria-label={`${item.label}, handwritten`}
+      source={handwritingFiles[item.record.handwrittenAsset]?.()}
+      tintColor={colors.ink}
+      fadeDuration={0}
+      style={{ width: side, height: side }}
+    />
+  );
+}
+
+const FORMS = [
+  { caption: 'Printed', Form: Printed },
+  { caption: 'Handwritten', Form: Handwritten },
+];
+
+/** The printed and handwritten forms in one frame, in the order that Settings asks for. */
+export function ItemForms({
+  item,
+  width,
+  height,
+  arrangement,
+}: FormProps & { arrangement: keyof typeof FIRST_SHARE }): ReactElement {
+  const styles = useStyles();
+  const handwrittenFirst = useAppSelector((state) => state.settings.handwrittenFirst);
+  const isStacked = arrangement === 'stacked';
+  const [innerWidth, innerHeight] = [width - 2 * FRAME_INSET, height - 2 * FRAME_INSET];
+  return (
+    <Frame style={[!isStacked && styles.row, { width }]}>
+      {(handwrittenFirst ? [...FORMS].reverse() : FORMS).map(({ caption, Form }, index) => {
+        const share = index === 0 ? FIRST_SHARE[arrangement] : 1 - FIRST_SHARE[arrangement];
+        const isStrip = isStacked && index === 1;
+        const box = isStacked
+          ? { width: innerWidth * (isStrip ? 0.6 : 1), height: innerHeight * share }
+          : { width: innerWidth * share, height: innerHeight - CAPTION_HEIGHT };
+        return (
+          <View key={caption} style={[styles.form, index === 1 && (isStrip ? styles.strip : styles.divided)]}>
+            <View style={[styles.form, box]}>
+              <Form item={item} {...box} />
+            </View>
+            {(isStrip || !isStacked) && (
+              <AppText variant="caption" color="fadedInk" maxFontSizeMultiplier={1.15}>
+                {caption}
+              </AppText>
+            )}
+          </View>
+        );
+      })}
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  form: { alignItems: 'center', justifyContent: 'center' },
+  divided: { borderLeftWidth: 1, borderColor: colors.faintRule },
+  strip: { alignSelf: 'stretch', flexDirection: 'row-reverse', borderTopWidth: 1, borderColor: colors.faintRule },
+}));

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import type { CourseItem } from '../../utils/courseItem';
+import { fittedSize, HebrewText } from '../common/HebrewText';
+import { openItem } from '../common/navigation';
+import { Row } from '../common/Row';
+import type { TappableProps } from '../common/Tappable';
+
+interface Props extends Omit<TappableProps, 'children'> {
+  item: CourseItem;
+  detail?: string;
+}
+
+/** A link to an item's card. */
+export function ItemRow({ item, detail, ...rest }: Props): ReactElement {
+  return (
+    <Row
+      title={item.label}
+      detail={detail ?? (item.itemType === 'word' ? item.record.transliteration : undefined)}
+      leading={<HebrewText size={fittedSize(item.hebrew, 124, 34)}>{item.hebrew}</HebrewText>}
+      onPress={() => openItem(item)}
+      {...rest}
+    />
+  );
+}

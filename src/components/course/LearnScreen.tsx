@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../providers/theme';
+import { itemsByType } from '../../services/catalogue';
+import { SECTIONS } from '../../utils/sections';
+import { HebrewText } from '../common/HebrewText';
+import { Row } from '../common/Row';
+import { Body, Screen } from '../common/Screen';
+import { LearnedProgress } from './LearnedProgress';
+import { PracticeLink } from './PracticeLink';
+
+export function LearnScreen(): ReactElement {
+  return (
+    <Screen title="Learn" isTab>
+      <Body style={styles.list}>
+        {SECTIONS.map(({ id, itemType, title, summary, emblem }, index) => (
+          <Row
+            key={id}
+            title={`${index + 1}. ${title}`}
+            detail={summary}
+            leading={
+              <HebrewText size={42} color="accent">
+                {emblem}
+              </HebrewText>
+            }
+            onPress={() => router.push(`/section/${id}`)}
+          >
+            <LearnedProgress items={itemsByType[itemType]} />
+          </Row>
+        ))}
+        <PracticeLink />
+      </Body>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: SPACE.s } });

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { FONT } from '../../services/fonts';
+import { readingParts } from '../../utils/transliteration';
+import { AppText } from '../common/AppText';
+
+/** A word's transliteration, with the stressed syllable in bold. */
+export function Reading({ ipa }: { ipa: string }): ReactElement {
+  return (
+    <AppText testID="item-reading" variant="reading" color="accent" centered>
+      {readingParts(ipa).map(({ text, stressed }, index) => (
+        <Text key={index} style={stressed && styles.stressed}>
+          {text}
+        </Text>
+      ))}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ stressed: { fontFamily: FONT.printBold } });

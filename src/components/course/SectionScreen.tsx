@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { findCategoryLesson, itemsByType, type Lesson } from '../../services/catalogue';
+import { findSection } from '../../utils/sections';
+import { openItem } from '../common/navigation';
+import { NotFoundScreen } from '../common/NotFoundScreen';
+import { Footer, Screen } from '../common/Screen';
+import { CategoriesScreen } from './CategoriesScreen';
+import { ItemGrid } from './ItemGrid';
+import { PracticeLink } from './PracticeLink';
+
+function LessonScreen({ title, items }: Lesson): ReactElement {
+  return (
+    <Screen title={title}>
+      <ItemGrid items={items} onOpen={openItem} />
+      {items === itemsByType.syllable && (
+        <Footer>
+          <PracticeLink />
+        </Footer>
+      )}
+    </Screen>
+  );
+}
+
+export function SectionScreen({ sectionId }: { sectionId: string }): ReactElement {
+  const section = findSection(sectionId);
+  if (!section) return <NotFoundScreen />;
+  if (section.itemType === 'word') return <CategoriesScreen />;
+  return <LessonScreen title={section.title} items={itemsByType[section.itemType]} />;
+}
+
+export function CategoryScreen({ categoryId }: { categoryId: string }): ReactElement {
+  const lesson = findCategoryLesson(categoryId);
+  return lesson ? <LessonScreen {...lesson} /> : <NotFoundScreen />;
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFeedback } from '../../providers/FeedbackProvider';
+import { SPACE } from '../../providers/theme';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import type { Sample } from '../../services/itemCard';
+import { AppText } from '../common/AppText';
+import { boxStyle } from '../common/boxStyle';
+import { HebrewText } from '../common/HebrewText';
+import Icon from '../common/Icon';
+import { Tappable } from '../common/Tappable';
+
+/** Examples that speak when tapped. */
+export function SoundSamples({ samples }: { samples: Sample[] }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { speak } = useFeedback();
+  return (
+    <View style={styles.samples}>
+      {samples.map(({ hebrew, reading, audioAsset }) => (
+        <Tappable
+          key={hebrew}
+          aria-label={`Play ${hebrew}, ${reading}`}
+          onPress={() => speak(audioAsset)}
+          style={styles.sample}
+        >
+          <HebrewText size={34}>{hebrew}</HebrewText>
+          <AppText>{reading}</AppText>
+          <Icon name="volume-high" color={colors.accent} size={20} />
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  samples: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  sample: {
+    ...boxStyle(colors),
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACE.s,
+  },
+}));

@@ -1,0 +1,21 @@
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback } from 'react';
+import { useAppDispatch } from '../../providers/storeHooks';
+import { itemViewed } from '../../services/store/events';
+import type { CourseItem } from '../../utils/courseItem';
+
+/** A change of address redraws every navigator, so it waits until the page has been shown. */
+const ADDRESS_DELAY_MS = 100;
+
+/** While the screen has the focus, keeps Continue and the address on `item`, so that a restart or a reload returns to it. */
+export function useViewedItem(item: CourseItem, screen?: 'syllablePractice'): void {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<{ setParams: (params: { itemId: string }) => void }>();
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(itemViewed(item, screen));
+      const timer = setTimeout(() => navigation.setParams({ itemId: item.itemId }), ADDRESS_DELAY_MS);
+      return () => clearTimeout(timer);
+    }, [dispatch, item, navigation, screen]),
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppSelector } from '../../providers/storeHooks';
+import { SPACE } from '../../providers/theme';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { getItem, lessonOf } from '../../services/catalogue';
+import { selectContinueItem } from '../../services/store/selectors';
+import { AppText } from '../common/AppText';
+import { Frame } from '../common/Frame';
+import { fittedSize, HebrewText } from '../common/HebrewText';
+import Icon from '../common/Icon';
+import { openItem } from '../common/navigation';
+import { Tappable } from '../common/Tappable';
+import { useLayout } from '../common/useLayout';
+import { LearnedProgress } from '../course/LearnedProgress';
+
+export function ContinueCard(): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { isTablet, contentWidth } = useLayout();
+  const resumed = useAppSelector(selectContinueItem);
+  const wasPractising = useAppSelector((state) => state.continue?.screen === 'syllablePractice');
+  const item = resumed ?? getItem('l_aleph');
+  const lesson = lessonOf(item);
+  const opensWheels = wasPractising && item.itemType === 'syllable';
+  const initialWidth = isTablet ? 220 : contentWidth * 0.3;
+
+  return (
+    <Tappable
+      testID="continue-card"
+      onPress={() => (opensWheels ? router.push(`/practice?itemId=${item.itemId}`) : openItem(item))}
+    >
+      <Frame style={styles.card}>
+        <View style={[styles.initial, { width: initialWidth }]}>
+          <HebrewText size={fittedSize(item.hebrew, initialWidth, isTablet ? 130 : 84)} color="gilt">
+            {item.hebrew}
+          </HebrewText>
+        </View>
+        <View style={styles.text}>
+          <AppText variant="title" color="onCover" maxFontSizeMultiplier={1.4}>
+            {resumed ? 'Continue' : 'Start with Aleph'}
+          </AppText>
+          <AppText color="gilt">
+            {resumed ? `${opensWheels ? 'Syllable practice' : lesson.title} · ${item.label}` : 'The first letter'}
+          </AppText>
+          <LearnedProgress items={lesson.items} onCover />
+        </View>
+        <Icon name="chevron-right" color={colors.gilt} />
+      </Frame>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { flexDirection: 'row', gap: SPACE.xs, minHeight: 160, backgroundColor: colors.cover },
+  initial: { alignItems: 'center' },
+  text: { flex: 1, gap: SPACE.xs },
+}));

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppSelector } from '../../providers/storeHooks';
+import { SPACE } from '../../providers/theme';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { itemsByType } from '../../services/catalogue';
+import { selectFavoriteItems, selectQuizTotals } from '../../services/store/selectors';
+import type { RootState } from '../../services/store/store';
+import { SECTIONS } from '../../utils/sections';
+import { AppText } from '../common/AppText';
+import { boxStyle } from '../common/boxStyle';
+import { HebrewText } from '../common/HebrewText';
+import Icon, { type IconName } from '../common/Icon';
+import { Body, Screen } from '../common/Screen';
+import { Tappable } from '../common/Tappable';
+import { columnsFor, useLayout } from '../common/useLayout';
+import { LearnedProgress } from '../course/LearnedProgress';
+import { ContinueCard } from './ContinueCard';
+
+type Describe = (state: RootState) => string;
+
+const SHORTCUTS: { title: string; href: string; icon: IconName; describe: Describe }[] = [
+  {
+    title: 'Quizzes',
+    href: '/quiz',
+    icon: 'help-box-outline',
+    describe: (state) => `${selectQuizTotals(state).quizzes} taken`,
+  },
+  {
+    title: 'Favorites',
+    href: '/favorites',
+    icon: 'star-outline',
+    describe: (state) => `${selectFavoriteItems(state).size} saved`,
+  },
+  {
+    title: 'Statistics',
+    href: '/statistics',
+    icon: 'chart-box-outline',
+    describe: (state) => `${selectQuizTotals(state).total} answers`,
+  },
+];
+
+function Count({ describe }: { describe: Describe }): ReactElement {
+  return (
+    <AppText variant="caption" color="fadedInk">
+      {useAppSelector(describe)}
+    </AppText>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const layout = useLayout();
+  const { width } = columnsFor(
+    layout,
+    layout.contentWidth > 560 ? Math.min(170, layout.contentWidth / 4 - SPACE.s) : 136,
+  );
+  const emblemSize = layout.isTablet ? 64 : 36;
+
+  const tile = (title: string, href: string, emblem: ReactNode, count: ReactNode): ReactElement => (
+    <Tappable key={href} onPress={() => router.navigate(href)} style={[styles.tile, { width }]}>
+      <View style={[styles.emblem, { height: emblemSize * 1.4 }]}>{emblem}</View>
+      <AppText variant="heading">{title}</AppText>
+      {count}
+    </Tappable>
+  );
+
+  return (
+    <Screen title="Hebrew Reading" isTab>
+      <Body>
+        <ContinueCard />
+        <View style={styles.tiles}>
+          {SECTIONS.map(({ id, itemType, title, emblem }) =>
+            tile(
+              title,
+              `/section/${id}`,
+              <HebrewText size={emblemSize} color="accent">
+                {emblem}
+              </HebrewText>,
+              <LearnedProgress items={itemsByType[itemType]} />,
+            ),
+          )}
+          {SHORTCUTS.map(({ title, href, icon, describe }) =>
+            tile(
+              title,
+              href,
+              <Icon name={icon} color={colors.rule} size={emblemSize * 0.85} />,
+              <Count describe={describe} />,
+            ),
+          )}
+        </View>
+      </Body>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  tile: { ...boxStyle(colors), paddingHorizontal: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.m },
+  emblem: { alignItems: 'flex-start', justifyContent: 'center' },
+}));

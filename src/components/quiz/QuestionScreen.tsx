@@ -1,0 +1,71 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppDispatch } from '../../providers/storeHooks';
+import { SPACE } from '../../providers/theme';
+import { isLocked, type RunningQuiz } from '../../services/store/activeQuiz';
+import { quizClosed } from '../../services/store/events';
+import { advanceQuiz } from '../../services/store/quizThunks';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { ProgressBar } from '../common/ProgressBar';
+import { column, Screen } from '../common/Screen';
+import { QuestionView } from './QuestionView';
+import { QUIZ_TEXT } from './quizText';
+import { useLeaveGuard } from './useLeaveGuard';
+
+const ADVANCE_MS = 800;
+
+export function QuestionScreen({ quiz }: { quiz: RunningQuiz }): ReactElement {
+  const { type, questions, index, chosenIds } = quiz;
+  const dispatch = useAppDispatch();
+  const [isAskingToLeave, setAskingToLeave] = useState(false);
+  const askToLeave = useCallback(() => setAskingToLeave(true), []);
+  useLeaveGuard(askToLeave);
+
+  // The quiz waits behind the dialog, so that it can't finish and be saved while the learner decides to leave.
+  const isAdvancing = isLocked(quiz) && !isAskingToLeave;
+  useEffect(() => {
+    if (!isAdvancing) return undefined;
+    const timer = setTimeout(() => dispatch(advanceQuiz()), ADVANCE_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, isAdvancing, index]);
+
+  const question = questions[index];
+  return (
+    <Screen
+      title={QUIZ_TEXT[type].title}
+      leading={<Button testID="quiz-exit" kind="plain" icon="close" aria-label="Exit quiz" onPress={askToLeave} />}
+      trailing={
+        <AppText
+          testID="quiz-progress"
+          color="fadedInk"
+          style={styles.count}
+        >{`${index + 1} / ${questions.length}`}</AppText>
+      }
+    >
+      <View style={styles.progress}>
+        <ProgressBar fraction={index / questions.length} />
+      </View>
+      {/* Keyed, so that a finger that is still down when the question changes presses nothing. */}
+      {question && (
+        <QuestionView key={index} type={type} index={index} question={question} chosenId={chosenIds[index]} />
+      )}
+      {isAskingToLeave && (
+        <ConfirmDialog
+          title="Leave this quiz?"
+          message="Your answers so far will not be saved."
+          cancelLabel="Keep going"
+          confirmLabel="Leave"
+          onCancel={() => setAskingToLeave(false)}
+          onConfirm={() => dispatch(quizClosed())}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { marginRight: SPACE.m, flexShrink: 0 },
+  progress: { ...column, paddingBottom: SPACE.s },
+});

@@ -1,0 +1,18 @@
+import { useFocusEffect, router } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { useAppSelector } from '../../providers/storeHooks';
+import { QuestionScreen } from './QuestionScreen';
+import { ResultScreen } from './ResultScreen';
+
+function BackToSetup(): null {
+  useFocusEffect(useCallback(() => router.dismissTo('/quiz'), []));
+  return null;
+}
+
+/** Shows the active quiz. With none, as after leaving one or reloading the page, it returns to the setup. */
+export function QuizScreen(): ReactElement {
+  const quiz = useAppSelector((state) => state.activeQuiz);
+  if (quiz.status === 'running') return <QuestionScreen quiz={quiz} />;
+  if (quiz.status === 'finished') return <ResultScreen quiz={quiz} />;
+  return <BackToSetup />;
+}

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
+import { SPACE } from '../../providers/theme';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { startQuiz } from '../../services/store/quizThunks';
+import { selectQuizPool } from '../../services/store/selectors';
+import { MIN_POOL, QUIZ_LENGTH, QUIZ_TYPES, type QuizScope, type QuizType } from '../../utils/quiz';
+import { AppText } from '../common/AppText';
+import { boxStyle } from '../common/boxStyle';
+import { Button } from '../common/Button';
+import { Chips } from '../common/Chips';
+import Icon from '../common/Icon';
+import { Body, Footer, Screen } from '../common/Screen';
+import { Tappable } from '../common/Tappable';
+import { columnsFor, useLayout } from '../common/useLayout';
+import { QUIZ_TEXT } from './quizText';
+
+const SCOPES: Record<QuizScope, string> = { all: 'All items', learned: 'Learned only' };
+
+function StartBar({ type, scope }: { type: QuizType; scope: QuizScope }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const best = useAppSelector((state) => state.bestScores[type]?.percent);
+  const poolSize = useAppSelector((state) => Math.min(QUIZ_LENGTH, selectQuizPool(state, type, scope).length));
+  const lacksFavorites = useAppSelector((state) => selectQuizPool(state, type, 'all').length < MIN_POOL);
+  const canStart = poolSize >= MIN_POOL;
+  const obstacle = lacksFavorites
+    ? `Add at least ${MIN_POOL} favorites first. Tap the star on any letter, syllable or word.`
+    : `Learn at least ${MIN_POOL} items first.`;
+  return (
+    <Footer style={styles.startBar}>
+      <View aria-live="polite" style={styles.status}>
+        <AppText variant="heading">{best === undefined ? 'No best score yet' : `Best score: ${best}%`}</AppText>
+        <AppText variant="caption" color={canStart ? 'fadedInk' : 'wrong'}>
+          {canStart ? `${poolSize} questions` : obstacle}
+        </AppText>
+      </View>
+      <Button
+        testID="quiz-start"
+        kind="filled"
+        icon="play"
+        label="Start"
+        disabled={!canStart}
+        style={styles.start}
+        onPress={() => {
+          dispatch(startQuiz(type, scope));
+          router.navigate('/quiz/play');
+        }}
+      />
+    </Footer>
+  );
+}
+
+export function QuizSetupScreen(): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { width } = columnsFor(useLayout(), 280);
+  const [type, setType] = useState<QuizType>('letters');
+  const [scope, setScope] = useState<QuizScope>('all');
+  return (
+    <Screen title="Quiz" isTab>
+      <Body>
+        <Chips name="quiz-scope" labels={SCOPES} value={scope} onChange={setScope} />
+        <View role="radiogroup" aria-label="Quiz type" style={styles.types}>
+          {QUIZ_TYPES.map((choice) => (
+            <Tappable
+              key={choice}
+              testID={`quiz-type-${choice}`}
+              role="radio"
+              aria-checked={choice === type}
+              onPress={() => setType(choice)}
+              style={[styles.type, choice === type && styles.chosen, { width }]}
+            >
+              <Icon
+                name={choice === type ? 'radiobox-marked' : 'radiobox-blank'}
+                color={choice === type ? colors.accent : colors.rule}
+              />
+              <View style={styles.typeText}>
+                <AppText variant="heading">{QUIZ_TEXT[choice].title}</AppText>
+                <AppText variant="caption" color="fadedInk">
+                  {QUIZ_TEXT[choice].summary}
+                </AppText>
+              </View>
+            </Tappable>
+          ))}
+        </View>
+      </Body>
+      <StartBar type={type} scope={scope} />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  types: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  type: { ...boxStyle(colors), flexDirection: 'row', alignItems: 'center', gap: SPACE.m, padding: SPACE.m },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.selected },
+  typeText: { flex: 1 },
+  startBar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  status: { flexGrow: 3, flexBasis: 160 },
+  start: { flexGrow: 1 },
+}));

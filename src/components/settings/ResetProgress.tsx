@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFeedback } from '../../providers/FeedbackProvider';
+import { useAppDispatch } from '../../providers/storeHooks';
+import { SPACE } from '../../providers/theme';
+import { useColors } from '../../providers/ThemeProvider';
+import { resetProgress, type ResetOutcome } from '../../services/store/resetProgress';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import Icon from '../common/Icon';
+import { Tappable } from '../common/Tappable';
+
+const OUTCOMES: Record<ResetOutcome, string> = {
+  done: 'Your progress has been reset.',
+  unfinished: 'The reset could not be saved yet. The app will keep trying.',
+  refused: 'Nothing was erased, because the app can’t save for now. Close it and open it again.',
+};
+
+export function ResetProgress(): ReactElement {
+  const colors = useColors();
+  const dispatch = useAppDispatch();
+  const { tell } = useFeedback();
+  const [step, setStep] = useState<'closed' | 'choose' | 'confirm'>('closed');
+  const [includeFavorites, setIncludeFavorites] = useState(false);
+  const close = (): void => {
+    setStep('closed');
+    setIncludeFavorites(false);
+  };
+
+  const steps = {
+    choose: {
+      title: 'Reset progress?',
+      message: 'This clears your learned marks, quiz results, study days and the place where you stopped.',
+      cancelLabel: 'Cancel',
+      confirmLabel: 'Continue',
+      onConfirm: () => setStep('confirm'),
+    },
+    confirm: {
+      title: 'Are you sure?',
+      message: `This can’t be undone. Your favorites will be ${includeFavorites ? 'erased too' : 'kept'}.`,
+      cancelLabel: 'Cancel',
+      confirmLabel: 'Reset',
+      onConfirm: () => {
+        close();
+        void dispatch(resetProgress(includeFavorites)).then((outcome) => tell(OUTCOMES[outcome]));
+      },
+    },
+  };
+
+  return (
+    <>
+      <Button kind="danger" icon="trash-can-outline" label="Reset progress" onPress={() => setStep('choose')} />
+      {step !== 'closed' && (
+        // The second step swaps its buttons, so that a double tap on Continue lands on Cancel.
+        <ConfirmDialog {...steps[step]} confirmFirst={step === 'confirm'} onCancel={close}>
+          {step === 'choose' && (
+            <Tappable
+              role="checkbox"
+              aria-checked={includeFavorites}
+              onPress={() => setIncludeFavorites(!includeFavorites)}
+              style={styles.checkbox}
+            >
+              <Icon name={includeFavorites ? 'checkbox-marked' : 'checkbox-blank-outline'} color={colors.accent} />
+              <AppText>Also erase favorites</AppText>
+            </Tappable>
+          )}
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ checkbox: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m } });

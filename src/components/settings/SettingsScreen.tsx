@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
+import { settingsChanged } from '../../services/store/events';
+import { AppText } from '../common/AppText';
+import { Chips } from '../common/Chips';
+import { Panel } from '../common/Panel';
+import { Body, Screen } from '../common/Screen';
+import { ResetProgress } from './ResetProgress';
+import { SettingSwitch } from './SettingSwitch';
+
+const THEMES = { system: 'System', light: 'Light', dark: 'Dark' };
+
+export function SettingsScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const theme = useAppSelector((state) => state.settings.theme);
+  return (
+    <Screen title="Settings" isTab>
+      <Body>
+        <Panel title="Theme">
+          <Chips
+            name="theme"
+            labels={THEMES}
+            value={theme}
+            onChange={(choice) => dispatch(settingsChanged({ theme: choice }))}
+          />
+        </Panel>
+        <Panel title="Learning">
+          <SettingSwitch setting="soundsOn" label="Sound effects" detail="Pronunciation always plays." />
+          <SettingSwitch setting="hapticsOn" label="Haptics" />
+          <SettingSwitch setting="handwrittenFirst" label="Show handwritten form first" />
+        </Panel>
+        <Panel title="Your progress">
+          <AppText variant="caption" color="fadedInk">
+            It is saved on this device. The app has no account and collects nothing.
+          </AppText>
+          <ResetProgress />
+        </Panel>
+      </Body>
+    </Screen>
+  );
+}

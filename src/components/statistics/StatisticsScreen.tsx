@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppSelector } from '../../providers/storeHooks';
+import { SPACE } from '../../providers/theme';
+import { themedStyles } from '../../providers/ThemeProvider';
+import { itemsByType } from '../../services/catalogue';
+import { selectQuizTotals } from '../../services/store/selectors';
+import { SECTIONS } from '../../utils/sections';
+import { daysInARow } from '../../utils/studyDays';
+import { AppText } from '../common/AppText';
+import { boxStyle } from '../common/boxStyle';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Panel } from '../common/Panel';
+import { Body, Screen } from '../common/Screen';
+import { LearnedProgress } from '../course/LearnedProgress';
+import { QuizScores } from './QuizScores';
+
+function Figure({ value, label, testID }: { value: number; label: string; testID: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.figure}>
+      <AppText testID={testID} variant="title" color="accent">
+        {value}
+      </AppText>
+      <AppText variant="caption" color="fadedInk" centered>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function StatisticsScreen(): ReactElement {
+  const styles = useStyles();
+  const { quizzes, total } = useAppSelector(selectQuizTotals);
+  const studyDays = useAppSelector((state) => state.studyDays);
+  const hasScores = useAppSelector((state) => Object.keys(state.bestScores).length > 0);
+  return (
+    <Screen title="Statistics">
+      <Body>
+        <View style={styles.figures}>
+          <Figure testID="stat-days-in-a-row" value={daysInARow(studyDays, new Date())} label="Days in a row" />
+          <Figure testID="stat-quizzes-taken" value={quizzes} label="Quizzes taken" />
+          <Figure testID="stat-total-answers" value={total} label="Total answers" />
+        </View>
+        <Panel title="Quizzes">
+          {hasScores ? (
+            <QuizScores />
+          ) : (
+            <EmptyState icon="chart-box-outline" message="Take a quiz to see your statistics.">
+              <Button kind="filled" label="Choose a quiz" onPress={() => router.dismissTo('/quiz')} />
+            </EmptyState>
+          )}
+        </Panel>
+        <Panel title="Course">
+          {SECTIONS.map(({ id, title, itemType }) => (
+            <View key={id} accessible>
+              <AppText>{title}</AppText>
+              <LearnedProgress items={itemsByType[itemType]} />
+            </View>
+          ))}
+        </Panel>
+      </Body>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  figure: {
+    ...boxStyle(colors),
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: SPACE.m,
+    paddingHorizontal: SPACE.xs,
+  },
+}));

@@ -1,0 +1,19 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+// Must listen to the browser's history before the router does.
+import '../services/browserBack';
+import { FeedbackProvider } from './FeedbackProvider';
+import { LoadGate } from './LoadGate';
+import { StorageNotices } from './StorageNotices';
+import { ThemeProvider } from './ThemeProvider';
+
+export function AppProviders({ children }: PropsWithChildren): ReactElement {
+  return (
+    <LoadGate>
+      <ThemeProvider>
+        <StorageNotices>
+          <FeedbackProvider>{children}</FeedbackProvider>
+        </StorageNotices>
+      </ThemeProvider>
+    </LoadGate>
+  );
+}

@@ -1,0 +1,30 @@
+import { SplashScreen } from 'expo-router';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Provider } from 'react-redux';
+import { loadFonts } from '../services/fonts';
+import { keepInSync, openDeviceStore } from '../services/storage/deviceStore';
+import type { OpenStore } from '../services/store/store';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Shows nothing until fonts and saved progress are in, so no tap can act on an empty store. */
+export function LoadGate({ children }: PropsWithChildren): ReactElement | null {
+  const [opened, setOpened] = useState<OpenStore>();
+
+  useEffect(() => {
+    const opening = openDeviceStore();
+    const syncing = opening.then(({ saver }) => keepInSync(saver));
+    Promise.all([opening, loadFonts()])
+      .then(([store]) => setOpened(store))
+      // Thrown during render, a failure reaches the root error boundary.
+      .catch((error: unknown) =>
+        setOpened(() => {
+          throw error;
+        }),
+      )
+      .finally(SplashScreen.hide);
+    return () => void syncing.then((stop) => stop());
+  }, []);
+
+  return opened ? <Provider store={opened.store}>{children}</Provider> : null;
+}

@@ -1,0 +1,49 @@
+import { createAction } from '@reduxjs/toolkit';
+import { itemRef, type ItemRef } from '../../utils/courseItem';
+import type { Answer, Question, QuizScope, QuizType } from '../../utils/quiz';
+import { SECTION_OF } from '../../utils/sections';
+import { studyDay } from '../../utils/studyDays';
+import type { ContinuePointer, QuizAttempt, Settings, Tables } from '../../utils/userData';
+
+// An event carries its own time and the value to set, never a toggle: the saver may replay it on another tab's data.
+
+const now = (): string => new Date().toISOString();
+const today = (): string => studyDay(new Date());
+
+export const itemViewed = createAction('itemViewed', ({ itemType, itemId }: ItemRef, screen?: 'syllablePractice') => {
+  const pointer: ContinuePointer = {
+    screen: screen ?? (itemType === 'word' ? 'category' : 'section'),
+    section: SECTION_OF[itemType].id,
+    itemId,
+    updatedAt: now(),
+  };
+  return { payload: { pointer, day: today() } };
+});
+
+export const learnedSet = createAction('learnedSet', (item: ItemRef, learned: boolean) => ({
+  payload: { item: itemRef(item), learned, time: now() },
+}));
+
+export const favoriteSet = createAction('favoriteSet', (item: ItemRef, starred: boolean) => ({
+  payload: { item: itemRef(item), starred, time: now() },
+}));
+
+export const quizStarted = createAction('quizStarted', (type: QuizType, scope: QuizScope, questions: Question[]) => ({
+  payload: { type, scope, questions, startedAt: now() },
+}));
+
+export const questionAnswered = createAction('questionAnswered', (chosenId: string) => ({
+  payload: { chosenId, day: today() },
+}));
+
+export const questionAdvanced = createAction('questionAdvanced');
+export const quizFinished = createAction<{ attempt: QuizAttempt; answers: Answer[]; isNewBest: boolean }>(
+  'quizFinished',
+);
+export const quizClosed = createAction('quizClosed');
+
+export const settingsChanged = createAction<Partial<Settings>>('settingsChanged');
+export const progressReset = createAction<{ includeFavorites: boolean }>('progressReset');
+
+/** Another browser tab saved these. */
+export const tablesReloaded = createAction<Partial<Tables>>('tablesReloaded');
