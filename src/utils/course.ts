@@ -29,6 +29,8 @@ export interface Letter extends Spoken {
   explanation: string;
   sounds: Consonant[];
   finalFormId?: string;
+  /** How its sound often comes out in speech, which a quiz must not offer as a wrong answer. */
+  alsoReads?: string;
 }
 
 export interface FinalForm extends Spoken {

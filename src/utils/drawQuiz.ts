@@ -20,7 +20,7 @@ function completesSquare(candidate: Choice, [right, sameConsonant, sameVowel]: C
 function drawQuestion(item: CourseItem, right: Choice, candidates: Choice[], random: Random): Question {
   const chosen = [right];
   while (chosen.length < OPTION_COUNT) {
-    const taken = new Set(chosen.flatMap(({ answers }) => answers));
+    const taken = new Set([right.alsoRight, ...chosen.flatMap(({ answers }) => answers)]);
     const fair = candidates.filter(
       (candidate) =>
         !candidate.answers.some((answer) => taken.has(answer)) &&

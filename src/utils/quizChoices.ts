@@ -6,33 +6,29 @@ import type { Option, Prompt, QuizType } from './quiz';
 export interface Choice {
   prompt: Prompt;
   option: Option;
-  /** Every answer that would be right for it. Choices that share one never meet in a question. */
+  /** Everything that its option can be taken to say. Options that share one never meet in a question. */
   answers: string[];
+  /** Another fair reading of its prompt, which must not be offered as a wrong option. */
+  alsoRight?: string;
 }
 
-function acceptedAnswers(item: CourseItem, items: ItemsByType): string[] {
-  if (item.itemType === 'word') return [...item.label.split(' / '), ...(item.record.alsoMeans ?? [])];
-  if (item.itemType !== 'syllable') return [item.label];
-
+function otherReading(item: CourseItem, items: ItemsByType): string | undefined {
+  if (item.itemType !== 'syllable') return undefined;
   // Vav with holam is only a dot's width from holam male.
-  if (item.hebrew.includes(MARK.holamForVav)) return [item.label, 'o'];
+  if (item.hebrew.includes(MARK.holamForVav)) return 'o';
   const alsoReads = items.vowel.find(({ itemId }) => itemId === item.record.vowelId)?.record.alsoReads;
-  return alsoReads ? [item.label, item.label.slice(0, -1) + alsoReads] : [item.label];
+  return alsoReads && item.label.slice(0, -1) + alsoReads;
 }
 
-function soundChoices(item: CourseItem): Choice[] {
-  const heardAs = (hebrew: string, audioAsset: string, answers: string[]): Choice => ({
+function soundChoices({ itemId, hebrew, record }: CourseItem): Choice[] {
+  const sounds = 'sounds' in record ? record.sounds : [{ ...record, glyph: hebrew }];
+  const answers = sounds.map(({ ipa }) => ipa);
+  if ('alsoReads' in record && record.alsoReads) answers.push(record.alsoReads);
+  return sounds.map(({ glyph, audioAsset }) => ({
     prompt: { kind: 'sound', audioAsset },
-    option: { itemId: item.itemId, hebrew },
+    option: { itemId, hebrew: glyph },
     answers,
-  });
-  if (item.itemType === 'letter') {
-    const everySound = item.record.sounds.map(({ ipa }) => ipa);
-    return item.record.sounds.map(({ glyph, audioAsset }) => heardAs(glyph, audioAsset, everySound));
-  }
-  const { ipa, audioAsset } = item.record;
-  const alsoReads = item.itemType === 'vowel' && item.record.alsoReads;
-  return [heardAs(item.hebrew, audioAsset, alsoReads ? [ipa, alsoReads] : [ipa])];
+  }));
 }
 
 export function choicesFor(item: CourseItem, type: QuizType, items: ItemsByType): Choice[] {
@@ -45,7 +41,8 @@ export function choicesFor(item: CourseItem, type: QuizType, items: ItemsByType)
     {
       prompt: { kind: 'hebrew', hebrew: item.hebrew },
       option: { itemId: item.itemId, hebrew: baseLetter?.hebrew, label: (baseLetter ?? item).label },
-      answers: acceptedAnswers(item, items),
+      answers: item.itemType === 'word' ? [...item.label.split(' / '), ...(item.record.alsoMeans ?? [])] : [item.label],
+      alsoRight: otherReading(item, items),
     },
   ];
 }

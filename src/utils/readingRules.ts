@@ -53,7 +53,7 @@ function clusterReadings(cluster: string, previous: string | undefined, isLast: 
   if (cluster === 'י' && previousMark === MARK.tsere) return [reading('', 'silentYod'), reading('y')];
   if (cluster === 'ה' && isLast) return [reading('', 'silentHe')];
   if ((cluster === 'א' || cluster === 'ע') && (previousMark || isLast)) return [reading('', 'silentLetter')];
-  if (cluster === `ח${MARK.patach}` && isLast) return [reading('akh', 'patachFirst')];
+  if (cluster === `ח${MARK.patach}` && isLast && previous) return [reading('akh', 'patachFirst')];
 
   const consonant = consonantReading(cluster);
   return vowelReadings(vowelMark(cluster)).map((vowel) =>

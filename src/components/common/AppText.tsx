@@ -3,21 +3,36 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TYPE, type ColorName } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { isolatedRuns } from '../../utils/hebrewText';
+import { scaleLimit } from './scaleLimit';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   color?: ColorName;
   centered?: boolean;
+  /** For text in a space that can't grow: the most that the system's text size may enlarge it. */
+  maxScale?: number;
 }
 
 // `lang` tells a browser's screen reader the language; React Native has its own prop for it.
 export const IN_HEBREW = { lang: 'he', accessibilityLanguage: 'he' };
 
 /** English text, which may have Hebrew in it. */
-export function AppText({ variant = 'body', color = 'ink', centered, style, children, ...rest }: Props): ReactElement {
+export function AppText({
+  variant = 'body',
+  color = 'ink',
+  centered,
+  maxScale,
+  style,
+  children,
+  ...rest
+}: Props): ReactElement {
   const inks = useInks();
   return (
-    <Text {...rest} style={[styles[variant], styles.english, inks[color], centered && styles.centered, style]}>
+    <Text
+      {...rest}
+      {...scaleLimit(maxScale)}
+      style={[styles[variant], styles.english, inks[color], centered && styles.centered, style]}
+    >
       {typeof children === 'string'
         ? isolatedRuns(children).map(({ text, isHebrew }, index) =>
             isHebrew ? (

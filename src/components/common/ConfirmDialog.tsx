@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View, type ModalProps } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { CORNER, SPACE } from '../../providers/theme';
+import { useColors } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { KEYBOARD_SCROLLS } from './Screen';
@@ -35,9 +36,10 @@ export function ConfirmDialog({
   onConfirm,
   children,
 }: Props): ReactElement {
+  const { rule } = useColors();
   return (
     <Modal {...FULL_WINDOW_MODAL} aria-label={title} onRequestClose={onCancel}>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <Dialog visible onDismiss={onCancel} style={[styles.dialog, { borderColor: rule }]}>
         <ScrollView {...KEYBOARD_SCROLLS} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
             {title}
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: CORNER,
+    borderWidth: 1,
   },
   content: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl, gap: SPACE.m },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, marginTop: SPACE.s },

@@ -3,6 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import type { ColorName } from '../../providers/theme';
 import { FONT } from '../../services/fonts';
 import { IN_HEBREW, useInks } from './AppText';
+import { NEVER_SCALED } from './scaleLimit';
 
 /** Room for the marks above and below. */
 export const HEBREW_LINE_HEIGHT = 1.5;
@@ -33,7 +34,7 @@ export function HebrewText({ children, size, color = 'ink', cursive, testID }: P
     <Text
       {...IN_HEBREW}
       testID={testID}
-      allowFontScaling={false}
+      {...NEVER_SCALED}
       style={[styles.print, cursive && styles.cursive, inks[color], metrics]}
     >
       {children}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import codePoints from '../../../assets/fonts/icons.json';
 import { FONT } from '../../services/fonts';
+import { NEVER_SCALED } from './scaleLimit';
 
 export type IconName = keyof typeof codePoints;
 
@@ -14,7 +15,7 @@ interface Props {
 /** Always decoration: the control around it has the name. Paper draws its icons with this too (see metro.config.js). */
 export default function Icon({ name, color, size = 24 }: Props): ReactElement {
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color, fontSize: size, lineHeight: size }]}>
+    <Text aria-hidden {...NEVER_SCALED} style={[styles.icon, { color, fontSize: size, lineHeight: size }]}>
       {String.fromCodePoint(codePoints[name])}
     </Text>
   );

@@ -6,6 +6,10 @@ import { AppText } from './AppText';
 import { boxStyle } from './boxStyle';
 import Icon from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
+import { useLayout } from './useLayout';
+
+/** With less width than this for its text size, a row puts its picture above its words. */
+const MIN_SIDE_BY_SIDE = 240;
 
 interface Props extends TappableProps {
   leading: ReactNode;
@@ -18,10 +22,12 @@ interface Props extends TappableProps {
 export function Row({ leading, title, detail, children, style, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const { contentWidth, fontScale } = useLayout();
+  const isStacked = contentWidth / fontScale < MIN_SIDE_BY_SIDE;
   return (
-    <Tappable {...rest} style={[styles.row, style]}>
+    <Tappable {...rest} style={[styles.row, isStacked && styles.stacked, style]}>
       <View style={styles.leading}>{leading}</View>
-      <View style={styles.text}>
+      <View style={[styles.text, !isStacked && styles.beside]}>
         <AppText variant="heading">{title}</AppText>
         {detail !== undefined && (
           <AppText variant="caption" color="fadedInk">
@@ -30,7 +36,7 @@ export function Row({ leading, title, detail, children, style, ...rest }: Props)
         )}
         {children}
       </View>
-      <Icon name="chevron-right" color={colors.rule} />
+      {!isStacked && <Icon name="chevron-right" color={colors.rule} />}
     </Tappable>
   );
 }
@@ -38,5 +44,7 @@ export function Row({ leading, title, detail, children, style, ...rest }: Props)
 const useStyles = themedStyles((colors) => ({
   row: { ...boxStyle(colors), flexDirection: 'row', alignItems: 'center', gap: SPACE.s, padding: SPACE.s },
   leading: { minWidth: 60, alignItems: 'center' },
-  text: { flex: 1, gap: 2, paddingVertical: SPACE.xs },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  beside: { flex: 1 },
+  text: { gap: 2, paddingVertical: SPACE.xs },
 }));

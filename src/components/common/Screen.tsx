@@ -16,6 +16,18 @@ interface Props extends PropsWithChildren {
   trailing?: ReactNode;
 }
 
+/** A header stays put while the body scrolls, so large text must not let it take over the screen. */
+const HEADER_SCALE = 1.15;
+
+/** A position, such as "3 / 10", at the end of the header. */
+export function HeaderCount({ testID, children }: { testID: string; children: string }): ReactElement {
+  return (
+    <AppText testID={testID} variant="caption" color="fadedInk" maxScale={HEADER_SCALE} style={bodyStyles.count}>
+      {children}
+    </AppText>
+  );
+}
+
 const BACK = <Button kind="plain" icon="arrow-left" aria-label="Back" onPress={goBack} />;
 
 export function Screen({ title, isTab, leading = BACK, trailing, children }: Props): ReactElement {
@@ -30,7 +42,7 @@ export function Screen({ title, isTab, leading = BACK, trailing, children }: Pro
     >
       <View style={[styles.header, isTab && styles.tabHeader]}>
         {!isTab && leading}
-        <AppText role="heading" variant="title" color="accent" maxFontSizeMultiplier={1.4} style={styles.title}>
+        <AppText role="heading" variant="title" color="accent" maxScale={HEADER_SCALE} style={styles.title}>
           {title}
         </AppText>
         {trailing}
@@ -71,6 +83,7 @@ export function Footer({ children, style }: PropsWithChildren<{ style?: ViewStyl
 
 const bodyStyles = StyleSheet.create({
   content: { ...column, flexGrow: 1, paddingTop: SPACE.xs, paddingBottom: SPACE.l, gap: SPACE.l },
+  count: { flexShrink: 0 },
   controls: { ...column, paddingVertical: SPACE.s, gap: SPACE.s },
 });
 

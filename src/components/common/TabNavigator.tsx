@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
@@ -10,7 +10,7 @@ import Icon, { type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
 // Off by default in a browser, where the other tabs would stay in reach of the keyboard behind the open one.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const TABS: { route: string; label: string; icon: IconName; selectedIcon: IconName }[] = [
   { route: 'index', label: 'Home', icon: 'home-outline', selectedIcon: 'home' },
@@ -40,13 +40,7 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               style={[styles.tab, selected && styles.selectedTab]}
             >
               <Icon name={selected ? selectedIcon : icon} color={colors[color]} />
-              <AppText
-                color={color}
-                variant="caption"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={styles.label}
-              >
+              <AppText color={color} variant="caption" numberOfLines={1} maxScale={1.2} style={styles.label}>
                 {label}
               </AppText>
             </Tappable>

@@ -1,9 +1,16 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TARGET } from '../../providers/theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+}
+
+/** A browser presses only buttons with Space; checkboxes, radios, switches and tabs need it too. */
+function pressOnSpace(event: KeyboardEvent): void {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  (event.target as HTMLElement).click();
 }
 
 /** The base of every control: a role, a full-size target and a pressed look. */
@@ -11,6 +18,7 @@ export function Tappable({ style, role = 'button', disabled, ...rest }: Tappable
   return (
     <Pressable
       {...rest}
+      {...(Platform.OS === 'web' && role !== 'button' && ({ onKeyDown: pressOnSpace } as object))}
       role={role}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}

@@ -86,7 +86,7 @@ export function ItemForms({
               <Form item={item} {...box} />
             </View>
             {(isStrip || !isStacked) && (
-              <AppText variant="caption" color="fadedInk" maxFontSizeMultiplier={1.15}>
+              <AppText variant="caption" color="fadedInk" maxScale={1.15}>
                 {caption}
               </AppText>
             )}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACE, TYPE } from '../../providers/theme';
 import type { ItemType } from '../../utils/course';
@@ -27,10 +27,11 @@ interface Props {
 
 export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
   const layout = useLayout();
+  const [hasScrolled, setScrolled] = useState(false);
   const cell = CELLS[items[0]?.itemType ?? 'letter'];
   const scale = layout.isTablet ? TABLET_SCALE : 1;
   const { count, width } = columnsFor(layout, cell.minWidth * scale);
-  const glyphSize = Math.round(cell.glyphSize * scale);
+  const glyphSize = Math.round(cell.glyphSize * scale * Math.max(1, layout.fontScale));
   const cellHeight = Math.ceil(glyphSize * HEBREW_LINE_HEIGHT + TYPE.caption.lineHeight * layout.fontScale) + SPACE.m;
   const rowHeight = cellHeight + SPACE.s;
 
@@ -55,7 +56,9 @@ export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
         initialNumToRender={visibleRows}
         maxToRenderPerBatch={3}
         windowSize={5}
-        initialScrollIndex={firstRow}
+        // While this is set, the web's list draws no more rows at the very top.
+        initialScrollIndex={hasScrolled ? 0 : firstRow}
+        onScroll={firstRow > 0 ? () => setScrolled(true) : undefined}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
         contentContainerStyle={styles.grid}
         renderItem={({ item: row }) => (

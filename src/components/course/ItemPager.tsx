@@ -1,4 +1,5 @@
-import { memo, useContext, useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { createContext, memo, useContext, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { CourseItem } from '../../utils/courseItem';
@@ -9,7 +10,8 @@ import { ItemPage } from './ItemPage';
 const SETTLED_WITHIN = 2;
 
 export interface PagerHandle {
-  turnTo: (index: number) => void;
+  /** Shows a page at once. Returns false, and stays put, if the list has not drawn that page yet. */
+  showIfDrawn: (item: CourseItem) => boolean;
 }
 
 interface Props {
@@ -21,8 +23,16 @@ interface Props {
   onSettle: (item: CourseItem) => void;
 }
 
-/** Keeps the pages on either side from screen readers and the keyboard. */
+const DrawnPagesContext = createContext(new Set<CourseItem>());
+
 function PageCell({ item, style, children }: CellRendererProps<CourseItem>): ReactElement {
+  const drawn = useContext(DrawnPagesContext);
+  useLayoutEffect(() => {
+    drawn.add(item);
+    return () => void drawn.delete(item);
+  }, [drawn, item]);
+
+  // Keeps the pages on either side from screen readers and the keyboard.
   const isHidden = useContext(CurrentItemContext) !== item;
   return (
     <View {...{ inert: isHidden }} aria-hidden={isHidden} style={[style, styles.cell]}>
@@ -31,55 +41,60 @@ function PageCell({ item, style, children }: CellRendererProps<CourseItem>): Rea
   );
 }
 
+const renderPage = ({ item }: { item: CourseItem }): ReactElement => <ItemPage item={item} />;
+
 function Pager({ ref, items, firstIndex, width, onSettle }: Props): ReactElement {
   const list = useRef<FlatList<CourseItem>>(null);
   const [initialIndex] = useState(firstIndex);
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => void (isMounted.current = false);
-  }, []);
+  const [drawn] = useState(() => new Set<CourseItem>());
 
-  const settleOn = (index: number): void => {
-    const item = items[index];
-    if (item) onSettle(item);
-  };
+  // The list's own first scroll comes a frame or two late on the web, which shows as a blink.
+  useLayoutEffect(
+    () => list.current?.scrollToOffset({ offset: initialIndex * width, animated: false }),
+    [initialIndex, width],
+  );
 
   useImperativeHandle(ref, () => ({
-    turnTo: (index) => {
+    showIfDrawn: (item) => {
       // Not animated, so that quick taps each count and each shows at once.
-      list.current?.scrollToOffset({ offset: index * width, animated: false });
-      settleOn(index);
+      if (drawn.has(item)) list.current?.scrollToOffset({ offset: items.indexOf(item) * width, animated: false });
+      return drawn.has(item);
     },
   }));
 
   // The web has no event for the end of a swipe, so the offset tells when a page has settled.
-  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-    const isStale = !isMounted.current || Math.abs(nativeEvent.layoutMeasurement.width - width) > SETTLED_WITHIN;
-    const index = Math.round(nativeEvent.contentOffset.x / width);
-    if (!isStale && Math.abs(nativeEvent.contentOffset.x - index * width) <= SETTLED_WITHIN) settleOn(index);
+  const onScroll = ({
+    nativeEvent: { contentOffset, layoutMeasurement },
+  }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    const index = Math.round(contentOffset.x / width);
+    const item = items[index];
+    // An event can outlive its list, or come from the middle of a rotation.
+    const isStale = !item || drawn.size === 0 || Math.abs(layoutMeasurement.width - width) > SETTLED_WITHIN;
+    if (!isStale && Math.abs(contentOffset.x - index * width) <= SETTLED_WITHIN) onSettle(item);
   };
 
   return (
-    <FlatList
-      ref={list}
-      testID="item-pager"
-      horizontal
-      pagingEnabled
-      showsHorizontalScrollIndicator={false}
-      data={items}
-      keyExtractor={({ itemId }) => itemId}
-      renderItem={({ item }) => <ItemPage item={item} />}
-      CellRendererComponent={PageCell}
-      getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
-      initialScrollIndex={initialIndex}
-      initialNumToRender={1}
-      maxToRenderPerBatch={1}
-      windowSize={5}
-      onScroll={onScroll}
-      scrollEventThrottle={16}
-      style={styles.pager}
-    />
+    <DrawnPagesContext value={drawn}>
+      <FlatList
+        ref={list}
+        testID="item-pager"
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={items}
+        keyExtractor={({ itemId }) => itemId}
+        renderItem={renderPage}
+        CellRendererComponent={PageCell}
+        getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
+        initialScrollIndex={initialIndex}
+        initialNumToRender={1}
+        maxToRenderPerBatch={1}
+        windowSize={5}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        style={styles.pager}
+      />
+    </DrawnPagesContext>
   );
 }
 

@@ -2,10 +2,10 @@ import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { findItem, lessonOf } from '../../services/catalogue';
 import type { CourseItem } from '../../utils/courseItem';
-import { AppText } from '../common/AppText';
+
 import { Button } from '../common/Button';
 import { NotFoundScreen } from '../common/NotFoundScreen';
-import { Screen } from '../common/Screen';
+import { HeaderCount, Screen } from '../common/Screen';
 import { useLayout } from '../common/useLayout';
 import { CurrentItemContext } from './CurrentItemContext';
 import { ItemControls } from './ItemControls';
@@ -23,18 +23,18 @@ const ItemBrowser = memo(function ItemBrowser({ firstItem }: { firstItem: Course
   useViewedItem(item);
 
   const index = lesson.items.indexOf(item);
-  const turnBy = (step: number): void => pager.current?.turnTo(index + step);
+  const show = (next: CourseItem | undefined): void => {
+    if (!next) return;
+    if (!pager.current?.showIfDrawn(next)) setJumps(jumps + 1);
+    setItem(next);
+  };
 
   return (
     <Screen
       title={lesson.title}
       trailing={
         <>
-          <AppText
-            testID="item-position"
-            variant="caption"
-            color="fadedInk"
-          >{`${index + 1} of ${lesson.items.length}`}</AppText>
+          <HeaderCount testID="item-position">{`${index + 1} of ${lesson.items.length}`}</HeaderCount>
           <Button
             testID="item-index"
             kind="plain"
@@ -46,7 +46,7 @@ const ItemBrowser = memo(function ItemBrowser({ firstItem }: { firstItem: Course
       }
     >
       <CurrentItemContext value={item}>
-        {/* A paging list loses its place when its width changes, so it starts afresh on the current page. */}
+        {/* The list starts afresh on the current page after a jump, and when a change of width loses its place. */}
         <ItemPager
           key={`${width} ${jumps}`}
           ref={pager}
@@ -61,7 +61,7 @@ const ItemBrowser = memo(function ItemBrowser({ firstItem }: { firstItem: Course
         before={
           <Button
             disabled={index === 0}
-            onPress={() => turnBy(-1)}
+            onPress={() => show(lesson.items[index - 1])}
             testID="item-previous"
             icon="chevron-left"
             aria-label="Previous"
@@ -71,7 +71,7 @@ const ItemBrowser = memo(function ItemBrowser({ firstItem }: { firstItem: Course
         after={
           <Button
             disabled={index === lesson.items.length - 1}
-            onPress={() => turnBy(1)}
+            onPress={() => show(lesson.items[index + 1])}
             testID="item-next"
             icon="chevron-right"
             aria-label="Next"
@@ -85,8 +85,7 @@ const ItemBrowser = memo(function ItemBrowser({ firstItem }: { firstItem: Course
           current={item}
           onClose={() => setIndexOpen(false)}
           onPick={(picked) => {
-            setItem(picked);
-            setJumps(jumps + 1);
+            show(picked);
             setIndexOpen(false);
           }}
         />

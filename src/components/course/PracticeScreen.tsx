@@ -54,7 +54,7 @@ function Practice({ first }: { first: Syllable }): ReactElement {
           <HebrewText testID="item-glyph" size={glyphSize}>
             {syllable.text}
           </HebrewText>
-          <AppText variant="title" color="accent" maxFontSizeMultiplier={1.4}>
+          <AppText variant="title" color="accent" maxScale={1.4}>
             {syllable.transliteration}
           </AppText>
         </Frame>

@@ -92,7 +92,7 @@ export function Wheel({ title, entries, selectedId, reach, onSelect }: Props): R
                 {hebrew}
               </HebrewText>
             </View>
-            <AppText variant="caption" color={id === selectedId ? 'ink' : 'fadedInk'} maxFontSizeMultiplier={1.25}>
+            <AppText variant="caption" color={id === selectedId ? 'ink' : 'fadedInk'} maxScale={1.25}>
               {label}
             </AppText>
           </Tappable>

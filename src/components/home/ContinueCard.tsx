@@ -38,7 +38,7 @@ export function ContinueCard(): ReactElement {
           </HebrewText>
         </View>
         <View style={styles.text}>
-          <AppText variant="title" color="onCover" maxFontSizeMultiplier={1.4}>
+          <AppText variant="title" color="onCover" maxScale={1.4}>
             {resumed ? 'Continue' : 'Start with Aleph'}
           </AppText>
           <AppText color="gilt">

@@ -5,11 +5,11 @@ import { SPACE } from '../../providers/theme';
 import { isLocked, type RunningQuiz } from '../../services/store/activeQuiz';
 import { quizClosed } from '../../services/store/events';
 import { advanceQuiz } from '../../services/store/quizThunks';
-import { AppText } from '../common/AppText';
+
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { ProgressBar } from '../common/ProgressBar';
-import { column, Screen } from '../common/Screen';
+import { column, HeaderCount, Screen } from '../common/Screen';
 import { QuestionView } from './QuestionView';
 import { QUIZ_TEXT } from './quizText';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -37,11 +37,9 @@ export function QuestionScreen({ quiz }: { quiz: RunningQuiz }): ReactElement {
       title={QUIZ_TEXT[type].title}
       leading={<Button testID="quiz-exit" kind="plain" icon="close" aria-label="Exit quiz" onPress={askToLeave} />}
       trailing={
-        <AppText
-          testID="quiz-progress"
-          color="fadedInk"
-          style={styles.count}
-        >{`${index + 1} / ${questions.length}`}</AppText>
+        <View style={styles.count}>
+          <HeaderCount testID="quiz-progress">{`${index + 1} / ${questions.length}`}</HeaderCount>
+        </View>
       }
     >
       <View style={styles.progress}>
@@ -66,6 +64,6 @@ export function QuestionScreen({ quiz }: { quiz: RunningQuiz }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  count: { marginRight: SPACE.m, flexShrink: 0 },
+  count: { marginRight: SPACE.m },
   progress: { ...column, paddingBottom: SPACE.s },
 });

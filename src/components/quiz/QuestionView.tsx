@@ -52,7 +52,7 @@ export function QuestionView({ type, index, question, chosenId }: Props): ReactE
   const isSplit = isLandscape && !isTablet;
   const width = isSplit ? contentWidth / 2 : contentWidth;
   // Meanings are long, and large text needs the whole width.
-  const isFullWidth = width / fontScale < (question.itemType === 'word' ? 340 : 240);
+  const isFullWidth = type !== 'sounds' && width / fontScale < (question.itemType === 'word' ? 340 : 240);
   const optionHeight = isFullWidth ? 52 : Math.max(72, Math.round(height * (isSplit ? 0.28 : 0.11)));
   return (
     <Body style={isSplit ? styles.split : undefined}>

@@ -13,6 +13,8 @@ export async function eraseTables(storage: Storage, keys: TableKey[]): Promise<v
   // A full disk refuses the marker, and must not block the one action that frees space.
   await storage.setItem(RESET_MARKER, JSON.stringify(keys)).catch(() => undefined);
   const copies = (await storage.getAllKeys()).filter((stored) => keys.some((key) => isDamagedCopyOf(stored, key)));
+  // First, so that even without the marker no best score outlives its attempt.
+  await storage.removeItem('bestScores');
   await storage.multiRemove([...keys, ...copies]);
   await storage.removeItem(RESET_MARKER);
 }

@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { CHROMIUM } from './scripts/chromium';
+
+const PORT = 8123;
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  testMatch: '*.spec.ts',
+  outputDir: 'build/browser-tests',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    launchOptions: CHROMIUM,
+    viewport: { width: 390, height: 800 },
+    hasTouch: true,
+    actionTimeout: 15_000,
+  },
+  webServer: { command: 'npm run -s serve', port: PORT, env: { PORT: String(PORT) } },
+});

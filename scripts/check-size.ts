@@ -1,0 +1,32 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+
+interface Export {
+  fileMetadata: Record<'ios' | 'android', { bundle: string; assets: { path: string }[] }>;
+}
+
+const sum = (sizes: number[]): number => sizes.reduce((total, size) => total + size, 0);
+
+function filesIn(folder: string, extension: string): string[] {
+  const names = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((name) => name.endsWith(extension));
+  if (names.length === 0) throw new Error(`${folder} has no ${extension} file.`);
+  return names.map((name) => `${folder}/${name}`);
+}
+
+function phoneSize(platform: 'ios' | 'android'): number {
+  const { fileMetadata }: Export = JSON.parse(readFileSync('build/phones/metadata.json', 'utf8'));
+  const { bundle, assets } = fileMetadata[platform];
+  return sum([bundle, ...assets.map(({ path }) => path)].map((path) => statSync(`build/phones/${path}`).size));
+}
+
+const BUDGETS: [string, number, number][] = [
+  ['iOS bytecode and assets', phoneSize('ios'), 7_000_000],
+  ['Android bytecode and assets', phoneSize('android'), 7_000_000],
+  ['Web JavaScript, gzipped', sum(filesIn('dist', '.js').map((path) => gzipSync(readFileSync(path)).length)), 500_000],
+  ['Audio', sum(filesIn('assets/audio', '.m4a').map((path) => statSync(path).size)), 3_000_000],
+];
+
+for (const [name, size, limit] of BUDGETS) {
+  console.log(`${name}: ${Math.round(size / 1000)} kB of ${limit / 1000} kB${size > limit ? ', over the limit' : ''}`);
+  if (size > limit) process.exitCode = 1;
+}

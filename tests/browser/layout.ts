@@ -1,0 +1,68 @@
+/** The web build has no system text size, so this makes it report the one that a phone at 200% would. */
+export async function reportDoubleText(page) {
+  await page.route('**/*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    if (!script.includes('fontScale:1')) throw new Error('The bundle no longer sets fontScale in the expected way.');
+    await route.fulfill({ contentType: 'text/javascript', body: script.replaceAll('fontScale:1', 'fontScale:2') });
+  });
+}
+
+// The rest run in the page.
+
+/** Scales text as a phone's largest setting does, up to the limit that each piece of text asks the phone for. */
+export function doubleText() {
+  const texts = [...document.querySelectorAll<HTMLElement>('#root [dir], [role=dialog] [dir], [dir] > span')].map(
+    (element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return {
+        element,
+        fontSize,
+        lineHeight,
+        scale: Number(element.closest('[data-max-scale]')?.dataset.maxScale ?? 2),
+      };
+    },
+  );
+  for (const { element, fontSize, lineHeight, scale } of texts) {
+    Object.assign(element.style, {
+      fontSize: `${parseFloat(fontSize) * scale}px`,
+      lineHeight: `${parseFloat(lineHeight) * scale}px`,
+    });
+  }
+}
+
+/** Small targets, text that spills from its box or breaks inside a word, and controls out of reach. */
+export function layoutFaults() {
+  const scope = document.querySelector('[role=dialog]') ?? document;
+  const all = (selector) =>
+    [...scope.querySelectorAll(selector)].filter((element) => element.checkVisibility() && !element.closest('[inert]'));
+  const scrolls = (element) =>
+    element && (/auto|scroll/.test(getComputedStyle(element).overflowY) || scrolls(element.parentElement));
+  const CONTROLS = 'button, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
+  const faults = [];
+
+  for (const control of all(CONTROLS)) {
+    const { width, height, bottom } = control.getBoundingClientRect();
+    const name = control.ariaLabel ?? control.textContent;
+    if (Math.min(width, height) < 47.5) faults.push(`small target: ${name}`);
+    if (bottom > innerHeight + 1 && !scrolls(control)) faults.push(`out of reach: ${name}`);
+  }
+  for (const text of all('body [dir]')) {
+    const box = text.getBoundingClientRect();
+    const outer = (text.closest(CONTROLS) ?? text.parentElement).getBoundingClientRect();
+    const spills =
+      box.left < Math.max(0, outer.left) - 1 ||
+      box.right > Math.min(innerWidth, outer.right) + 1 ||
+      box.bottom > outer.bottom + 4;
+    if (spills || text.scrollWidth > text.clientWidth + 1) faults.push(`spills: ${text.textContent}`);
+
+    for (const node of [...text.childNodes].filter((child) => child instanceof Text)) {
+      for (const { 0: word, index } of node.data.matchAll(/[A-Za-z]+/g)) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        if (range.getClientRects().length > 1) faults.push(`broken word: ${word}`);
+      }
+    }
+  }
+  return faults;
+}

@@ -1,0 +1,18 @@
+import * as fc from 'fast-check';
+import { device } from './device';
+
+jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./device').device.storage);
+jest.mock('expo-audio', () => jest.requireActual('./device').audioStandIn);
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+
+fc.configureGlobal({ seed: 20270105 });
+
+beforeEach(() => {
+  device.reset();
+  jest.clearAllMocks();
+});
