@@ -1,6 +1,7 @@
 import { onnx } from 'onnx-proto';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
+import { applyVolume } from './mastering';
 import { readModelFile, readVoiceFile } from './modelFiles';
 import type { Score } from './score';
 import { extractSubgraph } from './subgraph';
@@ -96,7 +97,7 @@ export async function loadSpeaker(voice: string): Promise<Speaker> {
   const encoder = await open([], [TOKEN_FEATURES]);
   const decoder = await open([FRAME_FEATURES, PITCH, ENERGY, ...names], ['waveform']);
 
-  return async ({ spellings, tokenFrames, pitch, energy }) => {
+  return async ({ spellings, tokenFrames, pitch, energy, volume }) => {
     const encoded = await Promise.all(spellings.map((text) => encoder.run({ input_ids: tokenize(text) })));
     const features = average(encoded.map((outputs) => valuesOf(outputs[TOKEN_FEATURES])));
     const hertz = pitch.map((ratio) => ratio * baseHertz);
@@ -107,6 +108,6 @@ export async function loadSpeaker(voice: string): Promise<Speaker> {
       [PITCH]: floats(hertz, [1, 1, hertz.length]),
       [ENERGY]: floats(energy, [1, 1, energy.length]),
     });
-    return valuesOf(waveform);
+    return applyVolume(valuesOf(waveform), volume);
   };
 }

@@ -5,8 +5,8 @@ const gainOf = (decibels: number): number => 10 ** (decibels / 20);
 
 const BLOCK = samplesIn(5);
 const LEVEL_WINDOW = samplesIn(100);
-/** The level of a clip is the RMS of its loudest 100 ms, which is its stressed vowel. */
-const LEVEL_DB = -15;
+/** The level of a clip is the RMS of its loudest 100 ms. */
+const LEVEL_DB = -16;
 /** Low enough to keep a final f or the release of a stop. */
 const SILENCE_BELOW_LEVEL_DB = -45;
 const FADE_IN = samplesIn(10);
@@ -20,6 +20,16 @@ function envelope(samples: Float32Array, window: number): number[] {
   return Array.from({ length: Math.ceil(samples.length / BLOCK) }, (_, block) => {
     const part = samples.subarray(block * BLOCK, block * BLOCK + window);
     return Math.sqrt(part.reduce((sum, sample) => sum + sample ** 2, 0) / window);
+  });
+}
+
+/** Scales the samples by a contour whose steps are spread evenly over them. */
+export function applyVolume(samples: Float32Array, volume: number[]): Float32Array {
+  return samples.map((sample, index) => {
+    const position = (index * (volume.length - 1)) / samples.length;
+    const step = Math.floor(position);
+    const [from = 0, to = 0] = volume.slice(step, step + 2);
+    return sample * (from + (to - from) * (position - step));
   });
 }
 

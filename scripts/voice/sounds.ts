@@ -7,46 +7,70 @@ import type { Consonant, Vowel } from './phonemes';
 export type Shape = number[];
 
 /** Three of Kokoro's tokens, whose average is the sound. A mix gives a sound that lies between them. */
-export type Blend = `${string}${string}${string}`;
+export type Blend = string;
 
-export interface ConsonantSound {
+export interface Sound {
   blend: Blend;
   voiced: boolean;
+  /** Followed by a puff of air at the start of a word. Without it, an English speaker hears p as b. */
+  aspirated?: true;
+  /** Applied to the waveform, since the model follows the shape's loudness only loosely. */
+  gain?: number;
+  /** The sound's shape as the first, a middle or the last sound of an item. */
   first: Shape;
   middle: Shape;
   last: Shape;
 }
 
 export const SILENCE = -10;
+export const ASPIRATION: Blend = 'ʰʰh';
 
-export const VOWEL_BLENDS: Record<Vowel, Blend> = { a: 'aaa', e: 'eɛɛ', i: 'iii', o: 'ooɔ', u: 'uuu' };
+/** Kokoro's plain e, o and u crowd together with their neighbours, so e and o are opened and u is closed. */
+export const VOWEL_BLENDS: Record<Vowel, Blend> = { a: 'aaa', e: 'eɛɛ', i: 'iii', o: 'ɔɔɔ', u: 'uuy' };
 
-export const VOWEL_SHAPES = {
-  stressed: { middle: [8, 8.5, 8.6, 8.4, 8.2, 7.7], last: [8, 8.5, 8.6, 8.5, 8.4, 8.2, 7.8, 6.8, 5, 2] },
-  unstressed: { middle: [7.2, 7.7, 7.7, 7.2], last: [7.2, 7.7, 7.6, 7, 5.5, 2] },
-} satisfies Record<string, Record<string, Shape>>;
+export const VOWEL_SOUNDS: Record<'stressed' | 'unstressed', Omit<Sound, 'blend'>> = {
+  stressed: {
+    voiced: true,
+    first: [6, 8, 8.5, 8.6, 8.4, 8.2, 7.7],
+    middle: [8, 8.5, 8.6, 8.4, 8.2, 7.7],
+    last: [8, 8.5, 8.6, 8.5, 8.4, 8.3, 8.1, 7.8, 7.4, 7, 6.5],
+  },
+  unstressed: {
+    voiced: true,
+    // At full strength, an unstressed a is louder than a stressed i or u.
+    gain: 0.75,
+    first: [6, 7.5, 7.7, 7.7, 7.2],
+    middle: [7.2, 7.7, 7.7, 7.2],
+    last: [7.2, 7.7, 7.6, 7.4, 7, 6.6, 6],
+  },
+};
+
+const RELEASED_STOP: Shape = [1, -3, -4, 2, 4, 3, 1, -2];
+const RELEASED_VOICED_STOP: Shape = [5, 4, 4, 6, 5, 3];
 
 // prettier-ignore
-export const CONSONANT_SOUNDS: Record<Consonant, ConsonantSound> = {
-  b: { blend: 'bbb', voiced: true, first: [4, 4, 4, 5], middle: [4.5, 3.5, 5], last: [5, 3, 3, 4, 0] },
-  d: { blend: 'ddd', voiced: true, first: [4, 4, 4, 5], middle: [4.5, 3.5, 5], last: [5, 3, 3, 4, 0] },
-  ɡ: { blend: 'ɡɡɡ', voiced: true, first: [4, 4, 3, 5], middle: [4.5, 3, 5], last: [5, 3, 3, 4, 0] },
-  p: { blend: 'ppp', voiced: false, first: [-7, 3], middle: [1, -3, -2, 3], last: [2, -3, -4, 0, 2, -3] },
-  t: { blend: 'ttt', voiced: false, first: [-6, 4], middle: [1, -3, -2, 3], last: [2, -3, -4, 0, 2, -3] },
-  k: { blend: 'kkk', voiced: false, first: [-7, 3, 4], middle: [1, -3, 0, 4], last: [2, -3, -4, 0, 2, -3] },
-  ts: { blend: 'ʦʦʦ', voiced: false, first: [-7, 1, 5, 5, 5], middle: [-1, -2, 2, 5, 5, 5], last: [-1, -2, 2, 5, 5, 4, 3, -1] },
-  f: { blend: 'fff', voiced: false, first: [3, 3, 3, 3, 3], middle: [3, 3, 3, 3], last: [3, 3, 3, 3, 2, 0, -3] },
-  s: { blend: 'sss', voiced: false, first: [4, 5, 5, 5, 5, 5], middle: [5, 5, 5, 5, 5], last: [5, 5, 5, 5, 4, 2, -1] },
-  ʃ: { blend: 'ʃʃʃ', voiced: false, first: [5, 6, 6, 6, 6, 6], middle: [6, 6, 6, 6, 6], last: [6, 6, 6, 6, 5, 3, 0] },
-  χ: { blend: 'xxʁ', voiced: false, first: [3, 4, 5, 5, 5, 5], middle: [5, 5, 5, 5, 5], last: [5, 5, 5, 4, 4, 2, -1] },
-  h: { blend: 'hhh', voiced: false, first: [1, 3, 4, 5], middle: [5, 5, 5], last: [4, 2, -1] },
-  v: { blend: 'vvv', voiced: true, first: [5, 5, 5, 5], middle: [5.5, 4.5, 5.5], last: [5, 5, 4, 3, 0] },
-  z: { blend: 'zzz', voiced: true, first: [5, 6, 6, 6, 6], middle: [6, 6, 6, 6], last: [6, 6, 6, 5, 3, 0] },
-  m: { blend: 'mmm', voiced: true, first: [6, 7, 7, 7], middle: [7, 7, 7], last: [7, 7, 7, 6, 4, 1] },
-  n: { blend: 'nnn', voiced: true, first: [6, 7, 7, 7], middle: [7, 7, 7], last: [7, 7, 7, 6, 4, 1] },
-  l: { blend: 'lll', voiced: true, first: [6, 7, 7, 7], middle: [7, 7, 7], last: [7, 7, 6, 4, 1] },
-  j: { blend: 'jjj', voiced: true, first: [6, 7, 7, 7], middle: [7, 7, 7], last: [7, 6, 4, 1] },
-  ʁ: { blend: 'ʁɾɾ', voiced: true, first: [6, 6, 7], middle: [7, 6, 7], last: [7, 6, 4, 1] },
-  // Kokoro learnt ʔ from English, as a kind of t. A word break with a dip in loudness is nearer.
-  ʔ: { blend: '   ', voiced: true, first: [4, 4], middle: [4, 4], last: [4, 1] },
+export const CONSONANT_SOUNDS: Record<Consonant, Sound> = {
+  b: { blend: 'bbb', voiced: true, first: [4, 4, 4, 5], middle: [4.5, 3.5, 5], last: RELEASED_VOICED_STOP },
+  d: { blend: 'ddd', voiced: true, first: [4, 4, 4, 5], middle: [4.5, 3.5, 5], last: RELEASED_VOICED_STOP },
+  ɡ: { blend: 'ɡɡɡ', voiced: true, first: [4, 4, 3, 5], middle: [4.5, 3, 5], last: RELEASED_VOICED_STOP },
+  p: { blend: 'ppp', voiced: false, aspirated: true, first: [-7, 5, 4], middle: [1, -4, -4, 2, 4], last: RELEASED_STOP },
+  t: { blend: 'ttt', voiced: false, first: [-7, 5, 4], middle: [1, -4, -4, 2, 4], last: RELEASED_STOP },
+  k: { blend: 'kkk', voiced: false, aspirated: true, first: [-7, 3, 4, 4], middle: [1, -4, -4, 2, 4], last: RELEASED_STOP },
+  ts: { blend: 'ʦʣt', voiced: false, first: [-7, 1, 5, 5, 5], middle: [-1, -2, 2, 5, 5, 5], last: [-1, -2, 2, 5, 5, 4, 3, -1] },
+  f: { blend: 'fff', voiced: false, gain: 1.6, first: [-1, 2, 3, 3, 3, 3], middle: [2, 2, 2, 2, 2], last: [4, 4, 4, 4, 3, 2, 0] },
+  s: { blend: 'sss', voiced: false, first: [-1, 3, 5, 5, 5, 5, 5], middle: [5, 5, 5, 5, 5], last: [5, 5, 5, 5, 4, 2, -1] },
+  ʃ: { blend: 'ʃʃʃ', voiced: false, first: [0, 4, 6, 6, 6, 6, 6], middle: [6, 6, 6, 6, 6], last: [6, 6, 6, 6, 5, 3, 0] },
+  // Kokoro has a χ token but never learnt it. Its French ʁ, without voice, is scraped in the same place.
+  χ: { blend: 'xʁʁ', voiced: false, gain: 2, first: [-3, 1, 3, 4, 5, 5, 4], middle: [5, 5, 5, 5, 5], last: [5, 5, 5, 5, 5, 4, 3, 0] },
+  h: { blend: 'hhh', voiced: true, first: [-3, 1, 4, 5, 6], middle: [7.5, 7.5], last: [4, 2, -1] },
+  v: { blend: 'vvv', voiced: true, first: [3, 5, 5, 5, 5], middle: [5.5, 4.5, 5.5], last: [5, 5, 5, 4, 3, 0] },
+  z: { blend: 'zzz', voiced: true, first: [3, 5, 6, 6, 6, 6], middle: [6, 6, 6, 6], last: [6, 6, 6, 5, 3, 0] },
+  m: { blend: 'mmm', voiced: true, first: [4, 7, 7, 7, 7], middle: [7, 7, 7], last: [7, 7, 7, 7, 7, 6, 6] },
+  n: { blend: 'nnn', voiced: true, first: [4, 7, 7, 7, 7], middle: [7, 7, 7], last: [7, 7, 7, 7, 7, 6, 6] },
+  l: { blend: 'lll', voiced: true, first: [4, 7, 7, 7, 7], middle: [7, 7, 7], last: [7, 7, 7, 7, 7, 6] },
+  j: { blend: 'jjj', voiced: true, first: [4, 7, 7, 7], middle: [7, 7, 7], last: [7, 7, 7, 6, 5] },
+  // Kokoro's plain ʁ is breathy, and is heard as χ or h. A light roll keeps resh apart from both.
+  ʁ: { blend: 'ʁrɾ', voiced: true, first: [2, 6, 7, 6, 7], middle: [7, 6, 7], last: [7, 6, 6, 6, 5] },
+  // Kokoro's ʔ is heard as t. A word break with a dip in loudness is nearer.
+  ʔ: { blend: '   ', voiced: true, first: [4, 4], middle: [3, 0, 4], last: [4, 1] },
 };

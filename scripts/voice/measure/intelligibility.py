@@ -1,0 +1,73 @@
+"""Prints Whisper's character error rate for each voice, on the course and on the items that a person recorded."""
+
+import argparse
+import tempfile
+from pathlib import Path
+
+import course
+from course import Item
+from klettres import human_items
+from recogniser import FULL_WINDOW_SECONDS, Recogniser
+from spelling import count_errors, error_rate
+from voices import say_with_espeak, say_with_kokoro
+
+YARDSTICK, NAMES, TUNING, HELD_OUT = "klettres", "letter names", "tuning words", "held-out words"
+
+
+def item_sets() -> dict[str, list[Item]]:
+    words, names, yardstick = course.words(), course.letter_names(), human_items()
+    # A word that is also a letter's name or a klettres item has been tuned on.
+    seen = {item.ipa for item in names + yardstick}
+    held_out = [word for word in words[len(words) // 2 :] if word.ipa not in seen]
+    tuning = [word for word in words if word not in held_out]
+    return {YARDSTICK: yardstick, NAMES: names, TUNING: tuning, HELD_OUT: held_out}
+
+
+def spoken_by(voice: str, sets: dict[str, list[Item]], folder: Path) -> dict[str, list[Item]]:
+    if voice == "human":
+        return {YARDSTICK: sets[YARDSTICK]}
+    if voice == "shipped":
+        return {**sets, YARDSTICK: say_with_kokoro(sets[YARDSTICK], folder)}
+    items = [item for members in sets.values() for item in members]
+    spoken = iter(say_with_espeak(items, folder) if voice == "espeak" else say_with_kokoro(items, folder, voice))
+    return {name: [next(spoken) for _ in members] for name, members in sets.items()}
+
+
+def report(voice: str, sets: dict[str, list[Item]], recogniser: Recogniser, show_misses: bool) -> None:
+    pairs = {name: [(item.hebrew, recogniser.transcribe(item.path)) for item in items] for name, items in sets.items()}
+    if HELD_OUT in pairs:
+        pairs["all words and names"] = pairs[NAMES] + pairs[TUNING] + pairs[HELD_OUT]
+    print(voice)
+    for name, results in pairs.items():
+        misses = [index for index, pair in enumerate(results) if count_errors(*pair)[0]]
+        exact = f"{len(results) - len(misses)} of {len(results)} exact"
+        print(f"  {name:20} {error_rate(results):5.1f}%   {exact}", flush=True)
+        if show_misses and name in sets:
+            for index in misses:
+                print(f"      {sets[name][index].ipa:14} {results[index][1]}")
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument(
+        "voices",
+        nargs="*",
+        default=["human", "espeak", "shipped"],
+        help='human, espeak, shipped, or Kokoro voices such as "if_sara" and "pf_dora+ff_siwis"',
+    )
+    parser.add_argument("--screen", action="store_true", help="a faster 8 s window, on klettres and the tuning words")
+    parser.add_argument("--misses", action="store_true", help="list what was misheard")
+    parser.add_argument("--threads", type=int, default=2)
+    options = parser.parse_args()
+
+    sets = item_sets()
+    if options.screen:
+        sets = {name: sets[name] for name in (YARDSTICK, TUNING)}
+    recogniser = Recogniser(8 if options.screen else FULL_WINDOW_SECONDS, options.threads)
+    for voice in options.voices:
+        with tempfile.TemporaryDirectory() as folder:
+            report(voice, spoken_by(voice, sets, Path(folder)), recogniser, options.misses)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,46 @@
+"""Whether the pitch accent, found in the audio alone, falls on the syllable that `ipa` marks."""
+
+import re
+from dataclasses import dataclass
+
+import numpy as np
+import parselmouth
+
+import course
+from course import SAMPLE_RATE, VOWELS, decode
+from levels import loudness_peaks
+
+# Adjacent vowels, as in taˈpuaχ, make one peak of loudness. F1 at the accent tells them apart.
+NUCLEUS = re.compile(f"[{VOWELS}]+")
+SHOWN = ["ˈjeled", "ˈsefeʁ", "taˈpuaχ", "ʃaˈlom", "toˈda"]
+
+
+@dataclass(frozen=True)
+class Accent:
+    syllable: int
+    first_formant: float
+
+
+def find_accent(samples: np.ndarray, syllable_count: int) -> Accent | None:
+    """The syllable nearest to the highest pitch, or None where the syllables run together and can't be counted."""
+    sound = parselmouth.Sound(samples.astype(float), SAMPLE_RATE)
+    pitch = sound.to_pitch(pitch_floor=100, pitch_ceiling=400)
+    voiced_peaks = [time for time, _ in loudness_peaks(samples) if not np.isnan(pitch.get_value_at_time(time))]
+    if len(voiced_peaks) < syllable_count:
+        return None
+    nuclei = np.sort(voiced_peaks[:syllable_count])
+    highest = pitch.xs()[np.convolve(pitch.selected_array["frequency"], np.ones(5), "same").argmax()]
+    return Accent(int(np.abs(nuclei - highest).argmin()), sound.to_formant_burg().get_value_at_time(1, highest))
+
+
+def check_stress() -> list[str]:
+    paths = {item.ipa: item.path for item in course.letter_names() + course.words() if " " not in item.ipa}
+    counts = {ipa: len(NUCLEUS.findall(ipa)) for ipa in paths}
+    accents = {ipa: find_accent(decode(paths[ipa]), count) for ipa, count in counts.items() if count > 1}
+    found = {ipa: accent for ipa, accent in accents.items() if accent}
+    wrong = [ipa for ipa, accent in found.items() if accent.syllable != len(NUCLEUS.findall(ipa.split("ˈ")[0]))]
+    print(f"Stress: on the marked syllable in {len(found) - len(wrong)} of {len(accents)} words")
+    print(f"  syllables not separable: {', '.join(ipa for ipa in accents if ipa not in found) or 'none'}")
+    for ipa in filter(found.__contains__, SHOWN):
+        print(f"  {ipa:10} syllable {found[ipa].syllable + 1}, F1 {found[ipa].first_formant:.0f} Hz")
+    return [f"{ipa} is highest on syllable {found[ipa].syllable + 1}" for ipa in wrong]
