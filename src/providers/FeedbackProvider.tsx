@@ -50,7 +50,8 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
       judge: (correct) => {
         const verdict = correct ? 'right' : 'wrong';
         haptic(verdict);
-        if (store.getState().settings.soundsOn) void player.play(EFFECTS[verdict]);
+        // Loading a clip takes a few milliseconds, which the frame that shows the verdict should not wait for.
+        if (store.getState().settings.soundsOn) setTimeout(() => void player.play(EFFECTS[verdict]));
       },
       tell: setMessage,
     };

@@ -56,7 +56,7 @@ export const TYPE = {
   display: { fontFamily: FONT.printBold, fontSize: 34, lineHeight: 44 },
   title: { fontFamily: FONT.printBold, fontSize: 23, lineHeight: 32 },
   heading: { fontFamily: FONT.printBold, fontSize: 17, lineHeight: 24 },
-  reading: { fontFamily: FONT.print, fontSize: 22, lineHeight: 32 },
+  reading: { fontFamily: FONT.print, fontSize: 21, lineHeight: 30 },
   // Spaced for the larger Hebrew that stands in it.
   lesson: { fontFamily: FONT.print, fontSize: 17, lineHeight: 34 },
   body: { fontFamily: FONT.print, fontSize: 16, lineHeight: 24 },

@@ -12,17 +12,13 @@ export class ClipPlayer {
   private player?: AudioPlayer;
   private isWaitingToPlay = false;
   private onFailure?: () => void;
-  private readonly audioMode: Promise<void>;
-
-  constructor() {
-    // Left to the defaults, iOS is muted in silent mode and Android stops the learner's music.
-    this.audioMode = setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
-  }
+  private audioMode?: Promise<void>;
 
   async play(audioAsset: string, onFailure?: () => void): Promise<void> {
     this.onFailure = onFailure;
     try {
-      await this.audioMode;
+      // Left to the defaults, iOS is muted in silent mode and Android stops the learner's music.
+      await (this.audioMode ??= setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }));
       const source = audioFiles[audioAsset]?.();
       if (source === undefined) throw new Error(`No clip is named ${audioAsset}.`);
       const player = (this.player ??= this.createPlayer());

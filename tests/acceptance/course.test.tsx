@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { course } from '../../src/services/course';
 import { launch, relaunch, tap, tapButton, tapText, text, wait } from '../support/app';
 import { device } from '../support/device';
@@ -42,6 +42,21 @@ test('the index jumps to any item, and Continue follows', async () => {
   await tap('cell-l_resh');
   expect(text('item-glyph')).toBe('ר');
   expect(device.storage.json('continue')).toMatchObject({ screen: 'section', section: 'alphabet', itemId: 'l_resh' });
+});
+
+test('a double tap opens one screen', async () => {
+  await launch('/learn');
+  for (const target of [() => screen.getByText(/Alphabet/), () => screen.getByTestId('cell-l_bet')]) {
+    const element = target();
+    act(() => {
+      fireEvent.press(element);
+      fireEvent.press(element);
+    });
+    await wait();
+  }
+  await tapButton('Back');
+  await tapButton('Back');
+  expect(screen).toHavePathname('/learn');
 });
 
 test('Continue returns to the screen that has the focus', async () => {

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { Dimensions } from 'react-native';
 import { device } from './device';
 
 jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./device').device.storage);
@@ -9,6 +10,10 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => undefined),
   notificationAsync: jest.fn(async () => undefined),
 }));
+
+// A common phone. The presets' own default has text at 200%.
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phone, screen: phone });
 
 fc.configureGlobal({ seed: 20270105 });
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TYPE, type ColorName } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
@@ -17,7 +17,7 @@ interface Props extends TextProps {
 export const IN_HEBREW = { lang: 'he', accessibilityLanguage: 'he' };
 
 /** English text, which may have Hebrew in it. */
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'ink',
   centered,
@@ -46,7 +46,7 @@ export function AppText({
         : children}
     </Text>
   );
-}
+});
 
 export const useInks = themedStyles(
   (colors) =>

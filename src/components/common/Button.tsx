@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { CORNER, SPACE, type ColorName } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
@@ -18,13 +19,9 @@ const INKS: Record<Kind, ColorName> = {
 /** A button with only an icon still needs a name. */
 type Content = { label: string; icon?: IconName } | { label?: undefined; icon: IconName; 'aria-label': string };
 
-export function Button({
-  kind = 'outlined',
-  label,
-  icon,
-  style,
-  ...rest
-}: TappableProps & Content & { kind?: Kind }): ReactElement {
+type Props = TappableProps & Content & { kind?: Kind };
+
+const ButtonFace = memo(function ButtonFace({ kind = 'outlined', label, icon, style, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -37,6 +34,11 @@ export function Button({
       )}
     </Tappable>
   );
+});
+
+/** Redraws only when its look changes, and not for each new handler. */
+export function Button({ onPress, ...rest }: Props & { onPress: () => void }): ReactElement {
+  return <ButtonFace {...rest} onPress={useLatestCallback(onPress)} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import type { ColorName } from '../../providers/theme';
 import { FONT } from '../../services/fonts';
@@ -26,7 +26,13 @@ interface Props {
 }
 
 /** Sized to its frame, so the system's text size does not scale it a second time. */
-export function HebrewText({ children, size, color = 'ink', cursive, testID }: Props): ReactElement {
+export const HebrewText = memo(function HebrewText({
+  children,
+  size,
+  color = 'ink',
+  cursive,
+  testID,
+}: Props): ReactElement {
   const inks = useInks();
   // The side padding is for marks that overhang their letter, as in לֹ: Android clips at the text's box.
   const metrics = { fontSize: size, lineHeight: Math.ceil(size * HEBREW_LINE_HEIGHT), paddingHorizontal: size * 0.15 };
@@ -40,7 +46,7 @@ export function HebrewText({ children, size, color = 'ink', cursive, testID }: P
       {children}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   print: { fontFamily: FONT.print, writingDirection: 'rtl', textAlign: 'center' },

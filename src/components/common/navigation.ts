@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ItemRef } from '../../utils/courseItem';
 
 export function openItem({ itemType, itemId }: ItemRef): void {
-  router.push(`/item/${itemType}/${itemId}`);
+  router.navigate(`/item/${itemType}/${itemId}`);
 }
 
 export function goHome(): void {

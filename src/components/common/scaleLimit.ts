@@ -3,4 +3,5 @@ export function scaleLimit(maxScale: number | undefined): object | undefined {
   return maxScale === undefined ? undefined : { maxFontSizeMultiplier: maxScale, dataSet: { maxScale } };
 }
 
-export const NEVER_SCALED = scaleLimit(1);
+// On Android, a cap alone would still let the line height grow.
+export const NEVER_SCALED = { ...scaleLimit(1), allowFontScaling: false };

@@ -25,7 +25,7 @@ export function CategoriesScreen(): ReactElement {
               key={id}
               title={title}
               leading={<Icon name={icon as IconName} color={colors.accent} size={32} />}
-              onPress={() => router.push(`/category/${id}`)}
+              onPress={() => router.navigate(`/category/${id}`)}
               style={{ width }}
             >
               <LearnedProgress items={findCategoryLesson(id)?.items ?? []} />

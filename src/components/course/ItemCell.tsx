@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
@@ -44,16 +43,8 @@ export const ItemCell = memo(function ItemCell({
       <AppText variant="caption" color="fadedInk" centered>
         {item.label}
       </AppText>
-      {learned && (
-        <View style={styles.tick}>
-          <Icon name="check-circle" color={colors.right} size={16} />
-        </View>
-      )}
-      {starred && (
-        <View style={styles.star}>
-          <Icon name="star" color={colors.rule} size={16} />
-        </View>
-      )}
+      {learned && <Icon name="check-circle" color={colors.right} size={16} placement={styles.tick} />}
+      {starred && <Icon name="star" color={colors.rule} size={16} placement={styles.star} />}
     </Tappable>
   );
 });

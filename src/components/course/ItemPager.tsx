@@ -1,4 +1,13 @@
-import { createContext, memo, useContext, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import type { ReactElement, Ref } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
@@ -34,10 +43,13 @@ function PageCell({ item, style, children }: CellRendererProps<CourseItem>): Rea
 
   // Keeps the pages on either side from screen readers and the keyboard.
   const isHidden = useContext(CurrentItemContext) !== item;
-  return (
-    <View {...{ inert: isHidden }} aria-hidden={isHidden} style={[style, styles.cell]}>
-      {children}
-    </View>
+  return useMemo(
+    () => (
+      <View {...{ inert: isHidden }} aria-hidden={isHidden} style={[style, styles.cell]}>
+        {children}
+      </View>
+    ),
+    [children, isHidden, style],
   );
 }
 

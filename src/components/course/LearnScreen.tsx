@@ -24,7 +24,7 @@ export function LearnScreen(): ReactElement {
                 {emblem}
               </HebrewText>
             }
-            onPress={() => router.push(`/section/${id}`)}
+            onPress={() => router.navigate(`/section/${id}`)}
           >
             <LearnedProgress items={itemsByType[itemType]} />
           </Row>

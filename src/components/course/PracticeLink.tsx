@@ -3,5 +3,5 @@ import type { ReactElement } from 'react';
 import { Button } from '../common/Button';
 
 export function PracticeLink(): ReactElement {
-  return <Button icon="swap-vertical" label="Syllable practice" onPress={() => router.push('/practice')} />;
+  return <Button icon="swap-vertical" label="Syllable practice" onPress={() => router.navigate('/practice')} />;
 }

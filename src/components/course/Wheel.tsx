@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useReducedMotion } from '../../providers/ThemeProvider';
 import { AppText } from '../common/AppText';
@@ -7,7 +8,7 @@ import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';
 import { Tappable } from '../common/Tappable';
 
-export const WHEEL_ROW = 52;
+const WHEEL_ROW = 52;
 /** The web has no event for the end of a scroll, so a pause this long counts as one. */
 const SETTLE_MS = 140;
 
@@ -26,6 +27,35 @@ interface Props {
   onSelect: (id: string) => void;
 }
 
+const WheelRow = memo(function WheelRow({
+  id,
+  hebrew,
+  label,
+  isSelected,
+  onSelect,
+}: WheelEntry & Pick<Props, 'onSelect'> & { isSelected: boolean }): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'ink' : 'fadedInk';
+  return (
+    <Tappable
+      testID={`wheel-row-${id}`}
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onSelect(id)}
+      style={styles.row}
+    >
+      <View style={styles.glyph}>
+        <HebrewText size={32} color={color}>
+          {hebrew}
+        </HebrewText>
+      </View>
+      <AppText variant="caption" color={color} maxScale={1.25}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+});
+
 export function Wheel({ title, entries, selectedId, reach, onSelect }: Props): ReactElement {
   const styles = useStyles();
   const reducedMotion = useReducedMotion();
@@ -34,7 +64,7 @@ export function Wheel({ title, entries, selectedId, reach, onSelect }: Props): R
   const [initialIndex] = useState(index);
   const scroll = useRef({ offset: index * WHEEL_ROW, isHeld: false });
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const settle = useRef<() => void>(undefined);
+  const select = useLatestCallback(onSelect);
 
   const centre = (): void => {
     const distance = Math.abs(scroll.current.offset - index * WHEEL_ROW);
@@ -43,12 +73,10 @@ export function Wheel({ title, entries, selectedId, reach, onSelect }: Props): R
       list.current?.scrollToOffset({ offset: index * WHEEL_ROW, animated: !reducedMotion && distance < WHEEL_ROW / 2 });
   };
 
-  useEffect(() => {
-    settle.current = () => {
-      const entry = entries[Math.round(scroll.current.offset / WHEEL_ROW)];
-      if (entry && entry.id !== selectedId) onSelect(entry.id);
-      else centre();
-    };
+  const settle = useLatestCallback(() => {
+    const entry = entries[Math.round(scroll.current.offset / WHEEL_ROW)];
+    if (entry && entry.id !== selectedId) onSelect(entry.id);
+    else centre();
   });
   useEffect(centre, [index, reducedMotion]);
   useEffect(() => () => clearTimeout(timer.current), []);
@@ -56,7 +84,7 @@ export function Wheel({ title, entries, selectedId, reach, onSelect }: Props): R
   const track = (change: Partial<typeof scroll.current>): void => {
     Object.assign(scroll.current, change);
     clearTimeout(timer.current);
-    if (!scroll.current.isHeld) timer.current = setTimeout(() => settle.current?.(), SETTLE_MS);
+    if (!scroll.current.isHeld) timer.current = setTimeout(settle, SETTLE_MS);
   };
 
   return (
@@ -79,24 +107,7 @@ export function Wheel({ title, entries, selectedId, reach, onSelect }: Props): R
         onScroll={({ nativeEvent }) => track({ offset: nativeEvent.contentOffset.y })}
         onScrollBeginDrag={() => track({ isHeld: true })}
         onScrollEndDrag={() => track({ isHeld: false })}
-        renderItem={({ item: { id, hebrew, label } }) => (
-          <Tappable
-            testID={`wheel-row-${id}`}
-            role="radio"
-            aria-checked={id === selectedId}
-            onPress={() => onSelect(id)}
-            style={styles.row}
-          >
-            <View style={styles.glyph}>
-              <HebrewText size={32} color={id === selectedId ? 'ink' : 'fadedInk'}>
-                {hebrew}
-              </HebrewText>
-            </View>
-            <AppText variant="caption" color={id === selectedId ? 'ink' : 'fadedInk'} maxScale={1.25}>
-              {label}
-            </AppText>
-          </Tappable>
-        )}
+        renderItem={({ item }) => <WheelRow {...item} isSelected={item.id === selectedId} onSelect={select} />}
       />
     </View>
   );

@@ -13,7 +13,8 @@ export function useViewedItem(item: CourseItem, screen?: 'syllablePractice'): vo
   const navigation = useNavigation<{ setParams: (params: { itemId: string }) => void }>();
   useFocusEffect(
     useCallback(() => {
-      dispatch(itemViewed(item, screen));
+      // After the frame that shows the page, since it redraws Home behind it.
+      setTimeout(() => dispatch(itemViewed(item, screen)));
       const timer = setTimeout(() => navigation.setParams({ itemId: item.itemId }), ADDRESS_DELAY_MS);
       return () => clearTimeout(timer);
     }, [dispatch, item, navigation, screen]),

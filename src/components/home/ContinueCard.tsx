@@ -29,7 +29,7 @@ export function ContinueCard(): ReactElement {
   return (
     <Tappable
       testID="continue-card"
-      onPress={() => (opensWheels ? router.push(`/practice?itemId=${item.itemId}`) : openItem(item))}
+      onPress={() => (opensWheels ? router.navigate(`/practice?itemId=${item.itemId}`) : openItem(item))}
     >
       <Frame style={styles.card}>
         <View style={[styles.initial, { width: initialWidth }]}>

@@ -53,11 +53,9 @@ export function HomeScreen(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const layout = useLayout();
-  const { width } = columnsFor(
-    layout,
-    layout.contentWidth > 560 ? Math.min(170, layout.contentWidth / 4 - SPACE.s) : 136,
-  );
-  const emblemSize = layout.isTablet ? 64 : 36;
+  // Two or four columns, so that the eight tiles fill their rows.
+  const { width } = columnsFor(layout, Math.max(136, layout.contentWidth / (layout.isLandscape ? 4 : 2) - SPACE.s));
+  const emblemSize = layout.isTablet ? 76 : 36;
 
   const tile = (title: string, href: string, emblem: ReactNode, count: ReactNode): ReactElement => (
     <Tappable key={href} onPress={() => router.navigate(href)} style={[styles.tile, { width }]}>

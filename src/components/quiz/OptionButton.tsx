@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { selectChosenId } from '../../services/store/selectors';
 import type { Option } from '../../utils/quiz';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
@@ -9,11 +10,9 @@ import { HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 
-export type Verdict = 'right' | 'wrong';
-
 interface Props {
   option: Option;
-  verdict?: Verdict;
+  isRight: boolean;
   minHeight: number;
   isFullWidth: boolean;
   onChoose: (itemId: string) => void;
@@ -21,7 +20,7 @@ interface Props {
 
 export const OptionButton = memo(function OptionButton({
   option,
-  verdict,
+  isRight,
   minHeight,
   isFullWidth,
   onChoose,
@@ -29,6 +28,11 @@ export const OptionButton = memo(function OptionButton({
   const styles = useStyles();
   const colors = useColors();
   const { itemId, hebrew, label } = option;
+  const verdict = useAppSelector((state) => {
+    const chosenId = selectChosenId(state);
+    if (chosenId !== undefined && isRight) return 'right';
+    return chosenId === itemId ? 'wrong' : undefined;
+  });
   return (
     <Tappable
       testID="quiz-option"
@@ -38,14 +42,17 @@ export const OptionButton = memo(function OptionButton({
     >
       {hebrew !== undefined && <HebrewText size={Math.round(minHeight * 0.58)}>{hebrew}</HebrewText>}
       {label !== undefined && (
-        <AppText variant={label.length > 10 ? 'lesson' : 'reading'} centered>
+        <AppText variant="reading" centered>
           {label}
         </AppText>
       )}
       {verdict && (
-        <View style={styles.mark}>
-          <Icon name={verdict === 'right' ? 'check-circle' : 'close-circle'} color={colors[verdict]} size={22} />
-        </View>
+        <Icon
+          name={verdict === 'right' ? 'check-circle' : 'close-circle'}
+          color={colors[verdict]}
+          size={22}
+          placement={styles.mark}
+        />
       )}
     </Tappable>
   );

@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppDispatch } from '../../providers/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
-import { isLocked, type RunningQuiz } from '../../services/store/activeQuiz';
+import type { RunningQuiz } from '../../services/store/activeQuiz';
 import { quizClosed } from '../../services/store/events';
 import { advanceQuiz } from '../../services/store/quizThunks';
 
+import { selectChosenId } from '../../services/store/selectors';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { ProgressBar } from '../common/ProgressBar';
@@ -16,20 +17,24 @@ import { useLeaveGuard } from './useLeaveGuard';
 
 const ADVANCE_MS = 800;
 
-export function QuestionScreen({ quiz }: { quiz: RunningQuiz }): ReactElement {
-  const { type, questions, index, chosenIds } = quiz;
+/** While mounted, moves on from each question a moment after it is answered. */
+function AutoAdvance(): null {
+  const dispatch = useAppDispatch();
+  const isAnswered = useAppSelector((state) => selectChosenId(state) !== undefined);
+  useEffect(() => {
+    if (!isAnswered) return undefined;
+    const timer = setTimeout(() => dispatch(advanceQuiz()), ADVANCE_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, isAnswered]);
+  return null;
+}
+
+export function QuestionScreen({ quiz }: { quiz: Omit<RunningQuiz, 'chosenIds'> }): ReactElement {
+  const { type, questions, index } = quiz;
   const dispatch = useAppDispatch();
   const [isAskingToLeave, setAskingToLeave] = useState(false);
   const askToLeave = useCallback(() => setAskingToLeave(true), []);
   useLeaveGuard(askToLeave);
-
-  // The quiz waits behind the dialog, so that it can't finish and be saved while the learner decides to leave.
-  const isAdvancing = isLocked(quiz) && !isAskingToLeave;
-  useEffect(() => {
-    if (!isAdvancing) return undefined;
-    const timer = setTimeout(() => dispatch(advanceQuiz()), ADVANCE_MS);
-    return () => clearTimeout(timer);
-  }, [dispatch, isAdvancing, index]);
 
   const question = questions[index];
   return (
@@ -46,9 +51,9 @@ export function QuestionScreen({ quiz }: { quiz: RunningQuiz }): ReactElement {
         <ProgressBar fraction={index / questions.length} />
       </View>
       {/* Keyed, so that a finger that is still down when the question changes presses nothing. */}
-      {question && (
-        <QuestionView key={index} type={type} index={index} question={question} chosenId={chosenIds[index]} />
-      )}
+      {question && <QuestionView key={index} type={type} index={index} question={question} />}
+      {/* The quiz waits behind the dialog, so that it can't finish and be saved while the learner decides. */}
+      {!isAskingToLeave && <AutoAdvance />}
       {isAskingToLeave && (
         <ConfirmDialog
           title="Leave this quiz?"

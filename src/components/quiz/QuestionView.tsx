@@ -1,31 +1,24 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { answerQuestion } from '../../services/store/quizThunks';
 import type { Question, QuizType } from '../../utils/quiz';
-import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { Body } from '../common/Screen';
 import { useLayout } from '../common/useLayout';
-import { OptionButton, type Verdict } from './OptionButton';
+import { OptionButton } from './OptionButton';
 import { QuestionPrompt } from './QuestionPrompt';
-import { instruction } from './quizText';
+import { QuestionStatus } from './QuestionStatus';
 
 interface Props {
   type: QuizType;
   index: number;
   question: Question;
-  chosenId?: string;
 }
 
-function outcome({ itemId, options }: Question, chosenId: string): string {
-  const right = options.find((option) => option.itemId === itemId);
-  return chosenId === itemId ? 'Right!' : `The answer is ${right?.label ?? right?.hebrew}.`;
-}
-
-export function QuestionView({ type, index, question, chosenId }: Props): ReactElement {
+export function QuestionView({ type, index, question }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { judge } = useFeedback();
   const { contentWidth, height, fontScale, isLandscape, isTablet } = useLayout();
@@ -37,23 +30,12 @@ export function QuestionView({ type, index, question, chosenId }: Props): ReactE
     [dispatch, index, judge, question],
   );
 
-  const result = chosenId && outcome(question, chosenId);
-  useEffect(() => {
-    // Android and browsers read the live region below; iOS has none.
-    if (result && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(result);
-  }, [result]);
-
-  const verdictOn = (itemId: string): Verdict | undefined => {
-    if (chosenId === undefined) return undefined;
-    if (itemId === question.itemId) return 'right';
-    return itemId === chosenId ? 'wrong' : undefined;
-  };
-
   const isSplit = isLandscape && !isTablet;
   const width = isSplit ? contentWidth / 2 : contentWidth;
   // Meanings are long, and large text needs the whole width.
   const isFullWidth = type !== 'sounds' && width / fontScale < (question.itemType === 'word' ? 340 : 240);
-  const optionHeight = isFullWidth ? 52 : Math.max(72, Math.round(height * (isSplit ? 0.28 : 0.11)));
+  const optionShare = isSplit ? 0.3 : type === 'sounds' ? 0.17 : 0.11;
+  const optionHeight = isFullWidth ? 52 : Math.round(height * optionShare);
   return (
     <Body style={isSplit ? styles.split : undefined}>
       <Frame style={isSplit ? { width } : styles.frame}>
@@ -62,16 +44,14 @@ export function QuestionView({ type, index, question, chosenId }: Props): ReactE
           width={width - 2 * FRAME_INSET}
           maxSize={height * (isSplit ? 0.36 : 0.25)}
         />
-        <AppText aria-live="polite" variant="lesson" color="fadedInk" centered>
-          {result ?? instruction(type, question.itemType)}
-        </AppText>
+        <QuestionStatus type={type} question={question} />
       </Frame>
       <View style={[styles.options, isSplit && styles.optionsBeside]}>
         {question.options.map((option) => (
           <OptionButton
             key={option.itemId}
             option={option}
-            verdict={verdictOn(option.itemId)}
+            isRight={option.itemId === question.itemId}
             minHeight={optionHeight}
             isFullWidth={isFullWidth}
             onChoose={choose}

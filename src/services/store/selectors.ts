@@ -42,6 +42,11 @@ export function selectQuizPool(state: RootState, type: QuizType, scope: QuizScop
   return scope === 'all' ? items : items.filter((item) => selectIsLearned(state, item));
 }
 
+/** The option chosen for the current question, once there is one. */
+export function selectChosenId({ activeQuiz: quiz }: RootState): string | undefined {
+  return quiz.status === 'running' ? quiz.chosenIds[quiz.index] : undefined;
+}
+
 /** Undefined until the learner has opened something. */
 export function selectContinueItem(state: RootState): CourseItem | undefined {
   if (!state.continue) return undefined;
