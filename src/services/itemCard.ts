@@ -1,6 +1,7 @@
 import type { CourseItem } from '../utils/courseItem';
 import { MARK, pointConsonant } from '../utils/hebrewText';
 import { readingNotes } from '../utils/readingNotes';
+import { transliterate } from '../utils/transliteration';
 import { getItem } from './catalogue';
 
 export interface Sample {
@@ -58,7 +59,7 @@ export function itemCard(item: CourseItem): ItemCard {
     case 'finalForm':
       return {
         subtitle: soundOf(item.record.transliteration),
-        paragraphs: [item.record.explanation],
+        paragraphs: [item.record.explanation, `Its Hebrew name is “${transliterate(item.record.ipa)}”.`],
         samples: [sampleOf(getItem(item.record.exampleWordId))],
         link: { item: getItem(item.record.baseLetterId), detail: 'Its shape everywhere else' },
       };

@@ -13,8 +13,9 @@ const NOTES: Record<ReadingRule, (cluster: string) => string> = {
 };
 
 /** A word's own note, then a line for each reading rule that it needs. */
-export function readingNotes({ hebrew, transliteration, note }: Word): string[] {
+export function readingNotes({ hebrew, transliteration, ipa, note }: Word): string[] {
   const lines = (rulesToRead(hebrew, transliteration) ?? []).map(({ rule, cluster }) => NOTES[rule](cluster));
   if (lines.length === 0) lines.push('Start on the right, and say each letter with its vowel.');
+  if (ipa.includes('ˈ')) lines.push('Say the bold part a little stronger.');
   return [...new Set(note ? [note, ...lines] : lines)];
 }

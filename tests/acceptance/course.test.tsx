@@ -1,8 +1,11 @@
+import { loadAsync } from 'expo-font';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { course } from '../../src/services/course';
 import { launch, relaunch, tap, tapButton, tapText, text, wait } from '../support/app';
 import { device } from '../support/device';
 import { favorites, learned, TIME } from '../support/records';
+
+jest.mock('expo-font', () => ({ loadAsync: jest.fn(async () => undefined) }));
 
 test.each([
   '/item/letter/l_nothing',
@@ -14,6 +17,14 @@ test.each([
 ])('%s has a way home', async (url) => {
   await launch(url);
   await tapButton('Go home');
+  expect(screen.getByText('Start with Aleph')).toBeVisible();
+});
+
+test('a failure at start has a way to try again', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  jest.mocked(loadAsync).mockRejectedValueOnce(new Error('No font'));
+  await launch();
+  await tapButton('Try again');
   expect(screen.getByText('Start with Aleph')).toBeVisible();
 });
 

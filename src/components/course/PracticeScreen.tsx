@@ -45,7 +45,7 @@ function Practice({ first }: { first: Syllable }): ReactElement {
     .filter(({ itemId }) => siblings.some(({ vowelId }) => vowelId === itemId))
     .map(({ itemId, hebrew, label }) => ({ id: itemId, hebrew, label }));
   const reach = height / fontScale > (isLandscape ? 480 : 760) ? 2 : 1;
-  const glyphSize = Math.round((height * (isLandscape || isTablet ? 0.3 : 0.19)) / Math.max(1, fontScale));
+  const glyphSize = Math.round((height * (isLandscape || isTablet ? 0.27 : 0.19)) / Math.max(1, fontScale));
 
   return (
     <Screen title="Syllable practice">
