@@ -10,6 +10,7 @@ import {
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { afterPaint } from '../services/afterPaint';
 import { ClipPlayer, EFFECTS } from '../services/audio';
 import { playHaptic, type Haptic } from '../services/haptics';
 import { useAppStore } from './storeHooks';
@@ -47,12 +48,12 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
     return {
       speak: (audioAsset) => void player.play(audioAsset, () => setMessage('Sound unavailable for this item')),
       tap: () => haptic('tap'),
-      judge: (correct) => {
-        const verdict = correct ? 'right' : 'wrong';
-        haptic(verdict);
-        // Loading a clip takes a few milliseconds, which the frame that shows the verdict should not wait for.
-        if (store.getState().settings.soundsOn) setTimeout(() => void player.play(EFFECTS[verdict]));
-      },
+      judge: (correct) =>
+        afterPaint(() => {
+          const verdict = correct ? 'right' : 'wrong';
+          haptic(verdict);
+          if (store.getState().settings.soundsOn) void player.play(EFFECTS[verdict]);
+        }),
       tell: setMessage,
     };
   }, [player, store]);

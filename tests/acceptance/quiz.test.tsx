@@ -1,10 +1,11 @@
 import { notificationAsync } from 'expo-haptics';
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform } from 'react-native';
 import {
   answer,
   findOption,
+  FRAME_MS,
   launch,
   playQuiz,
   press,
@@ -55,8 +56,8 @@ test('a double tap, and another at 790 ms, are one answer', async () => {
   const [right, wrong] = [findOption(true), findOption(false)];
   await press(right);
   await press(right);
-  await wait(790);
-  await press(wrong);
+  await wait(790 - 2 * FRAME_MS);
+  fireEvent.press(wrong);
   expect(text('quiz-progress')).toBe('1 / 10');
   await wait(10);
   expect(text('quiz-progress')).toBe('2 / 10');

@@ -4,12 +4,15 @@ import { device } from './device';
 
 export const wait = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
+/** Long enough for work that waits for a frame. */
+export const FRAME_MS = 20;
+
 /** Starts the real app, on what the device has stored or else on `tables`. */
 export async function launch(url = '/', tables?: object) {
   if (tables) device.storage.reset(tables);
   renderRouter('./app', { initialUrl: url });
   await wait();
-  await wait();
+  await wait(FRAME_MS);
 }
 
 export async function relaunch(url = '/') {
@@ -19,7 +22,7 @@ export async function relaunch(url = '/') {
 
 export async function press(element) {
   fireEvent.press(element);
-  await wait();
+  await wait(FRAME_MS);
 }
 export const tap = (testID: string) => press(screen.getByTestId(testID));
 export const tapText = (text: string | RegExp) => press(screen.getByText(text));

@@ -2,36 +2,43 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
-import type { CourseItem } from '../../utils/courseItem';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Screen';
+import { useCurrentItem } from './CurrentItemContext';
 import { LearnedToggle, StarToggle } from './ItemToggles';
 
 interface Props {
-  item: CourseItem;
   /** The arrows on either side of the play button. */
   before?: ReactNode;
   after?: ReactNode;
 }
 
-export function ItemControls({ item, before, after }: Props): ReactElement {
+function PlayButton(): ReactElement {
+  const item = useCurrentItem();
   const { speak } = useFeedback();
+  return (
+    <Button
+      testID="item-play"
+      kind="filled"
+      icon="volume-high"
+      label="Listen"
+      style={styles.play}
+      onPress={() => speak(item.record.audioAsset)}
+    />
+  );
+}
+
+/** Acts on the current item. */
+export function ItemControls({ before, after }: Props): ReactElement {
   return (
     <Footer style={styles.controls}>
       <View style={styles.group}>
-        <StarToggle item={item} />
-        <LearnedToggle item={item} />
+        <StarToggle />
+        <LearnedToggle />
       </View>
       <View style={styles.group}>
         {before}
-        <Button
-          testID="item-play"
-          kind="filled"
-          icon="volume-high"
-          label="Listen"
-          style={styles.play}
-          onPress={() => speak(item.record.audioAsset)}
-        />
+        <PlayButton />
         {after}
       </View>
     </Footer>

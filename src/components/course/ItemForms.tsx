@@ -1,4 +1,4 @@
-import { useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { handwritingFiles } from '../../../assets/handwritingFiles';
 import { useAppSelector } from '../../providers/storeHooks';
@@ -7,7 +7,7 @@ import type { CourseItem } from '../../utils/courseItem';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
-import { CurrentItemContext } from './CurrentItemContext';
+import { useCurrentItem } from './CurrentItemContext';
 
 const CAPTION_HEIGHT = 20;
 
@@ -24,7 +24,7 @@ const sizeFor = ({ item, width, height }: FormProps): number =>
   fittedSize(item.hebrew, width, height / HEBREW_LINE_HEIGHT);
 
 function Printed(props: FormProps): ReactElement {
-  const isCurrent = useContext(CurrentItemContext) === props.item;
+  const isCurrent = useCurrentItem() === props.item;
   return (
     <HebrewText testID={isCurrent ? 'item-glyph' : undefined} size={sizeFor(props)}>
       {props.item.hebrew}

@@ -1,28 +1,46 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
-import type { Lesson } from '../../services/catalogue';
-import type { CourseItem } from '../../utils/courseItem';
 import { Button } from '../common/Button';
 import { FULL_WINDOW_MODAL } from '../common/ConfirmDialog';
 import { Screen } from '../common/Screen';
+import { useCurrentItem } from './CurrentItemContext';
 import { ItemGrid } from './ItemGrid';
+import { usePaging } from './PagingProvider';
 
-interface Props {
-  lesson: Lesson;
-  current: CourseItem;
-  onPick: (item: CourseItem) => void;
-  onClose: () => void;
-}
-
-export function ItemIndex({ lesson, current, onPick, onClose }: Props): ReactElement {
+function IndexGrid({ onClose }: { onClose: () => void }): ReactElement {
+  const { lesson, show } = usePaging();
   return (
     <Modal {...FULL_WINDOW_MODAL} aria-label={`${lesson.title} index`} onRequestClose={onClose}>
       <Screen
         title="Jump to"
         leading={<Button kind="plain" icon="close" aria-label="Close the index" onPress={onClose} />}
       >
-        <ItemGrid items={lesson.items} current={current} onOpen={onPick} />
+        <ItemGrid
+          items={lesson.items}
+          current={useCurrentItem()}
+          onOpen={(item) => {
+            show(item);
+            onClose();
+          }}
+        />
       </Screen>
     </Modal>
+  );
+}
+
+/** The index button, and the grid that it opens. */
+export function ItemIndex(): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        testID="item-index"
+        kind="plain"
+        icon="view-grid-outline"
+        aria-label="Index"
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <IndexGrid onClose={() => setOpen(false)} />}
+    </>
   );
 }

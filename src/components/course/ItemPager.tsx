@@ -12,7 +12,7 @@ import type { ReactElement, Ref } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { CourseItem } from '../../utils/courseItem';
-import { CurrentItemContext } from './CurrentItemContext';
+import { useCurrentItem } from './CurrentItemContext';
 import { ItemPage } from './ItemPage';
 
 /** Scroll offsets are rounded to device pixels. */
@@ -42,7 +42,7 @@ function PageCell({ item, style, children }: CellRendererProps<CourseItem>): Rea
   }, [drawn, item]);
 
   // Keeps the pages on either side from screen readers and the keyboard.
-  const isHidden = useContext(CurrentItemContext) !== item;
+  const isHidden = useCurrentItem() !== item;
   return useMemo(
     () => (
       <View {...{ inert: isHidden }} aria-hidden={isHidden} style={[style, styles.cell]}>

@@ -1,96 +1,78 @@
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { findItem, lessonOf } from '../../services/catalogue';
 import type { CourseItem } from '../../utils/courseItem';
-
 import { Button } from '../common/Button';
 import { NotFoundScreen } from '../common/NotFoundScreen';
 import { HeaderCount, Screen } from '../common/Screen';
 import { useLayout } from '../common/useLayout';
-import { CurrentItemContext } from './CurrentItemContext';
+import { useCurrentItem } from './CurrentItemContext';
 import { ItemControls } from './ItemControls';
 import { ItemIndex } from './ItemIndex';
-import { ItemPager, type PagerHandle } from './ItemPager';
-import { useViewedItem } from './useViewedItem';
+import { ItemPager } from './ItemPager';
+import { PagingProvider, usePaging } from './PagingProvider';
+
+const ARROWS = {
+  previous: { step: -1, icon: 'chevron-left', name: 'Previous' },
+  next: { step: 1, icon: 'chevron-right', name: 'Next' },
+} as const;
+
+function Arrow({ to }: { to: keyof typeof ARROWS }): ReactElement {
+  const { lesson, show } = usePaging();
+  const { step, icon, name } = ARROWS[to];
+  const target = lesson.items[lesson.items.indexOf(useCurrentItem()) + step];
+  return (
+    <Button
+      testID={`item-${to}`}
+      icon={icon}
+      aria-label={name}
+      disabled={!target}
+      onPress={() => target && show(target)}
+      style={styles.arrow}
+    />
+  );
+}
+
+function Position(): ReactElement {
+  const { items } = usePaging().lesson;
+  return (
+    <HeaderCount testID="item-position">{`${items.indexOf(useCurrentItem()) + 1} of ${items.length}`}</HeaderCount>
+  );
+}
+
+function Pages(): ReactElement {
+  const { lesson, pager, jumps, settleOn } = usePaging();
+  const { width } = useLayout();
+  const index = lesson.items.indexOf(useCurrentItem());
+  // The list starts afresh on the current page after a jump, and when a change of width loses its place.
+  return (
+    <ItemPager
+      key={`${width} ${jumps}`}
+      ref={pager}
+      items={lesson.items}
+      firstIndex={index}
+      width={width}
+      onSettle={settleOn}
+    />
+  );
+}
 
 const ItemBrowser = memo(function ItemBrowser({ firstItem }: { firstItem: CourseItem }): ReactElement {
-  const [lesson] = useState(() => lessonOf(firstItem));
-  const [item, setItem] = useState(firstItem);
-  const [isIndexOpen, setIndexOpen] = useState(false);
-  const [jumps, setJumps] = useState(0);
-  const pager = useRef<PagerHandle>(null);
-  const { width } = useLayout();
-  useViewedItem(item);
-
-  const index = lesson.items.indexOf(item);
-  const show = (next: CourseItem | undefined): void => {
-    if (!next) return;
-    if (!pager.current?.showIfDrawn(next)) setJumps(jumps + 1);
-    setItem(next);
-  };
-
   return (
-    <Screen
-      title={lesson.title}
-      trailing={
-        <>
-          <HeaderCount testID="item-position">{`${index + 1} of ${lesson.items.length}`}</HeaderCount>
-          <Button
-            testID="item-index"
-            kind="plain"
-            icon="view-grid-outline"
-            aria-label="Index"
-            onPress={() => setIndexOpen(true)}
-          />
-        </>
-      }
-    >
-      <CurrentItemContext value={item}>
-        {/* The list starts afresh on the current page after a jump, and when a change of width loses its place. */}
-        <ItemPager
-          key={`${width} ${jumps}`}
-          ref={pager}
-          items={lesson.items}
-          firstIndex={index}
-          width={width}
-          onSettle={setItem}
-        />
-      </CurrentItemContext>
-      <ItemControls
-        item={item}
-        before={
-          <Button
-            disabled={index === 0}
-            onPress={() => show(lesson.items[index - 1])}
-            testID="item-previous"
-            icon="chevron-left"
-            aria-label="Previous"
-            style={styles.arrow}
-          />
+    <PagingProvider firstItem={firstItem}>
+      <Screen
+        title={lessonOf(firstItem).title}
+        trailing={
+          <>
+            <Position />
+            <ItemIndex />
+          </>
         }
-        after={
-          <Button
-            disabled={index === lesson.items.length - 1}
-            onPress={() => show(lesson.items[index + 1])}
-            testID="item-next"
-            icon="chevron-right"
-            aria-label="Next"
-            style={styles.arrow}
-          />
-        }
-      />
-      {isIndexOpen && (
-        <ItemIndex
-          lesson={lesson}
-          current={item}
-          onClose={() => setIndexOpen(false)}
-          onPick={(picked) => {
-            show(picked);
-            setIndexOpen(false);
-          }}
-        />
-      )}
-    </Screen>
+      >
+        <Pages />
+        <ItemControls before={<Arrow to="previous" />} after={<Arrow to="next" />} />
+      </Screen>
+    </PagingProvider>
   );
 });
 

@@ -4,10 +4,11 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { favoriteSet, learnedSet } from '../../services/store/events';
 import { selectIsFavorite, selectIsLearned } from '../../services/store/selectors';
-import type { CourseItem } from '../../utils/courseItem';
 import { Button } from '../common/Button';
+import { useCurrentItem } from './CurrentItemContext';
 
-export function StarToggle({ item }: { item: CourseItem }): ReactElement {
+export function StarToggle(): ReactElement {
+  const item = useCurrentItem();
   const dispatch = useAppDispatch();
   const { tap } = useFeedback();
   const starred = useAppSelector((state) => selectIsFavorite(state, item));
@@ -27,7 +28,8 @@ export function StarToggle({ item }: { item: CourseItem }): ReactElement {
   );
 }
 
-export function LearnedToggle({ item }: { item: CourseItem }): ReactElement {
+export function LearnedToggle(): ReactElement {
+  const item = useCurrentItem();
   const dispatch = useAppDispatch();
   const { tap } = useFeedback();
   const learned = useAppSelector((state) => selectIsLearned(state, item));

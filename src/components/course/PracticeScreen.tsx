@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
+import { afterPaint } from '../../services/afterPaint';
 import { findItem, getItem, itemsByType } from '../../services/catalogue';
 import { course } from '../../services/course';
 import type { Syllable } from '../../utils/course';
@@ -12,6 +13,7 @@ import { HebrewText } from '../common/HebrewText';
 import { NotFoundScreen } from '../common/NotFoundScreen';
 import { column, Screen } from '../common/Screen';
 import { useLayout } from '../common/useLayout';
+import { CurrentItemContext } from './CurrentItemContext';
 import { ItemControls } from './ItemControls';
 import { useViewedItem } from './useViewedItem';
 import { Wheel, type WheelEntry } from './Wheel';
@@ -36,7 +38,7 @@ function Practice({ first }: { first: Syllable }): ReactElement {
     if (!next) return;
     setSyllable(next);
     tap();
-    speak(next.audioAsset);
+    afterPaint(() => speak(next.audioAsset));
   };
 
   // The vowel wheel holds only the vowels that this consonant takes, so it has no gap to land on.
@@ -75,7 +77,9 @@ function Practice({ first }: { first: Syllable }): ReactElement {
           />
         </View>
       </View>
-      <ItemControls item={item} />
+      <CurrentItemContext value={item}>
+        <ItemControls />
+      </CurrentItemContext>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback } from 'react';
 import { useAppDispatch } from '../../providers/storeHooks';
+import { afterPaint } from '../../services/afterPaint';
 import { itemViewed } from '../../services/store/events';
 import type { CourseItem } from '../../utils/courseItem';
 
@@ -13,8 +14,7 @@ export function useViewedItem(item: CourseItem, screen?: 'syllablePractice'): vo
   const navigation = useNavigation<{ setParams: (params: { itemId: string }) => void }>();
   useFocusEffect(
     useCallback(() => {
-      // After the frame that shows the page, since it redraws Home behind it.
-      setTimeout(() => dispatch(itemViewed(item, screen)));
+      afterPaint(() => dispatch(itemViewed(item, screen)));
       const timer = setTimeout(() => navigation.setParams({ itemId: item.itemId }), ADDRESS_DELAY_MS);
       return () => clearTimeout(timer);
     }, [dispatch, item, navigation, screen]),

@@ -1,0 +1,54 @@
+import { createContext, useContext, useMemo, useRef, useState } from 'react';
+import type { PropsWithChildren, ReactElement, RefObject } from 'react';
+import { lessonOf, type Lesson } from '../../services/catalogue';
+import type { CourseItem } from '../../utils/courseItem';
+import { CurrentItemContext } from './CurrentItemContext';
+import type { PagerHandle } from './ItemPager';
+import { useViewedItem } from './useViewedItem';
+
+interface Paging {
+  lesson: Lesson;
+  pager: RefObject<PagerHandle | null>;
+  /** Counts the moves to a page that the pager had not drawn. */
+  jumps: number;
+  /** Moves the pager to an item. */
+  show: (item: CourseItem) => void;
+  /** Follows the pager, after a swipe. */
+  settleOn: (item: CourseItem) => void;
+}
+
+const PagingContext = createContext<Paging | undefined>(undefined);
+
+export function usePaging(): Paging {
+  const paging = useContext(PagingContext);
+  if (!paging) throw new Error('usePaging needs a PagingProvider.');
+  return paging;
+}
+
+/** Holds the place in a lesson. */
+export function PagingProvider({ firstItem, children }: PropsWithChildren<{ firstItem: CourseItem }>): ReactElement {
+  const [item, setItem] = useState(firstItem);
+  const [jumps, setJumps] = useState(0);
+  const pager = useRef<PagerHandle>(null);
+  useViewedItem(item);
+
+  const paging = useMemo(
+    (): Paging => ({
+      lesson: lessonOf(firstItem),
+      pager,
+      jumps,
+      settleOn: setItem,
+      show: (next) => {
+        if (!pager.current?.showIfDrawn(next)) setJumps(jumps + 1);
+        setItem(next);
+      },
+    }),
+    [firstItem, jumps],
+  );
+
+  return (
+    <PagingContext value={paging}>
+      <CurrentItemContext value={item}>{children}</CurrentItemContext>
+    </PagingContext>
+  );
+}

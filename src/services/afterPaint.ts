@@ -1,0 +1,4 @@
+/** Runs work that the next frame does not need once that frame is drawn. */
+export function afterPaint(work: () => void): void {
+  requestAnimationFrame(() => setTimeout(work));
+}
