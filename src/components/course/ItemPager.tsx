@@ -2,6 +2,7 @@ import {
   createContext,
   memo,
   useContext,
+  useEffect,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -11,6 +12,7 @@ import {
 import type { ReactElement, Ref } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { afterPaint } from '../../services/afterPaint';
 import type { CourseItem } from '../../utils/courseItem';
 import { useCurrentItem } from './CurrentItemContext';
 import { ItemPage } from './ItemPage';
@@ -41,8 +43,10 @@ function PageCell({ item, style, children }: CellRendererProps<CourseItem>): Rea
     return () => void drawn.delete(item);
   }, [drawn, item]);
 
-  // Keeps the pages on either side from screen readers and the keyboard.
-  const isHidden = useCurrentItem() !== item;
+  // Keeps the pages on either side from screen readers and the keyboard. It restyles the whole page, so it waits a frame.
+  const isAside = useCurrentItem() !== item;
+  const [isHidden, setHidden] = useState(isAside);
+  useEffect(() => afterPaint(() => setHidden(isAside)), [isAside]);
   return useMemo(
     () => (
       <View {...{ inert: isHidden }} aria-hidden={isHidden} style={[style, styles.cell]}>
