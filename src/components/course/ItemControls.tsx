@@ -4,7 +4,7 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Screen';
-import { useCurrentItem } from './CurrentItemContext';
+import { useCurrentItem } from './currentItem';
 import { LearnedToggle, StarToggle } from './ItemToggles';
 
 interface Props {

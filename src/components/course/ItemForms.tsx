@@ -7,7 +7,7 @@ import type { CourseItem } from '../../utils/courseItem';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
-import { useCurrentItem } from './CurrentItemContext';
+import { useIsCurrent } from './currentItem';
 
 const CAPTION_HEIGHT = 20;
 
@@ -24,7 +24,7 @@ const sizeFor = ({ item, width, height }: FormProps): number =>
   fittedSize(item.hebrew, width, height / HEBREW_LINE_HEIGHT);
 
 function Printed(props: FormProps): ReactElement {
-  const isCurrent = useCurrentItem() === props.item;
+  const isCurrent = useIsCurrent(props.item);
   return (
     <HebrewText testID={isCurrent ? 'item-glyph' : undefined} size={sizeFor(props)}>
       {props.item.hebrew}

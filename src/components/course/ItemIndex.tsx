@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 import { Button } from '../common/Button';
 import { FULL_WINDOW_MODAL } from '../common/ConfirmDialog';
 import { Screen } from '../common/Screen';
-import { useCurrentItem } from './CurrentItemContext';
+import { useCurrentItem } from './currentItem';
 import { ItemGrid } from './ItemGrid';
 import { usePaging } from './PagingProvider';
 

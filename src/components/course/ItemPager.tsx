@@ -14,7 +14,7 @@ import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { afterPaint } from '../../services/afterPaint';
 import type { CourseItem } from '../../utils/courseItem';
-import { useCurrentItem } from './CurrentItemContext';
+import { useIsCurrent } from './currentItem';
 import { ItemPage } from './ItemPage';
 
 /** Scroll offsets are rounded to device pixels. */
@@ -44,7 +44,7 @@ function PageCell({ item, style, children }: CellRendererProps<CourseItem>): Rea
   }, [drawn, item]);
 
   // Keeps the pages on either side from screen readers and the keyboard. It restyles the whole page, so it waits a frame.
-  const isAside = useCurrentItem() !== item;
+  const isAside = !useIsCurrent(item);
   const [isHidden, setHidden] = useState(isAside);
   useEffect(() => afterPaint(() => setHidden(isAside)), [isAside]);
   return useMemo(

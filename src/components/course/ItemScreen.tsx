@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 import { NotFoundScreen } from '../common/NotFoundScreen';
 import { HeaderCount, Screen } from '../common/Screen';
 import { useLayout } from '../common/useLayout';
-import { useCurrentItem } from './CurrentItemContext';
+import { useCurrentItem } from './currentItem';
 import { ItemControls } from './ItemControls';
 import { ItemIndex } from './ItemIndex';
 import { ItemPager } from './ItemPager';

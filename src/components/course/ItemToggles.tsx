@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { favoriteSet, learnedSet } from '../../services/store/events';
 import { selectIsFavorite, selectIsLearned } from '../../services/store/selectors';
 import { Button } from '../common/Button';
-import { useCurrentItem } from './CurrentItemContext';
+import { useCurrentItem } from './currentItem';
 
 export function StarToggle(): ReactElement {
   const item = useCurrentItem();

@@ -1,8 +1,8 @@
-import { createContext, useContext, useMemo, useRef, useState } from 'react';
+import { createContext, useContext, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import type { PropsWithChildren, ReactElement, RefObject } from 'react';
 import { lessonOf, type Lesson } from '../../services/catalogue';
 import type { CourseItem } from '../../utils/courseItem';
-import { CurrentItemContext } from './CurrentItemContext';
+import { createCurrentItem, CurrentItemContext } from './currentItem';
 import type { PagerHandle } from './ItemPager';
 import { useViewedItem } from './useViewedItem';
 
@@ -27,28 +27,28 @@ export function usePaging(): Paging {
 
 /** Holds the place in a lesson. */
 export function PagingProvider({ firstItem, children }: PropsWithChildren<{ firstItem: CourseItem }>): ReactElement {
-  const [item, setItem] = useState(firstItem);
+  const [current] = useState(() => createCurrentItem(firstItem));
   const [jumps, setJumps] = useState(0);
   const pager = useRef<PagerHandle>(null);
-  useViewedItem(item);
+  useViewedItem(useSyncExternalStore(current.subscribe, current.get));
 
   const paging = useMemo(
     (): Paging => ({
       lesson: lessonOf(firstItem),
       pager,
       jumps,
-      settleOn: setItem,
+      settleOn: current.set,
       show: (next) => {
         if (!pager.current?.showIfDrawn(next)) setJumps(jumps + 1);
-        setItem(next);
+        current.set(next);
       },
     }),
-    [firstItem, jumps],
+    [current, firstItem, jumps],
   );
 
   return (
     <PagingContext value={paging}>
-      <CurrentItemContext value={item}>{children}</CurrentItemContext>
+      <CurrentItemContext value={current}>{children}</CurrentItemContext>
     </PagingContext>
   );
 }

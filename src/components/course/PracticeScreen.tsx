@@ -13,7 +13,7 @@ import { HebrewText } from '../common/HebrewText';
 import { NotFoundScreen } from '../common/NotFoundScreen';
 import { column, Screen } from '../common/Screen';
 import { useLayout } from '../common/useLayout';
-import { CurrentItemContext } from './CurrentItemContext';
+import { createCurrentItem, CurrentItemContext } from './currentItem';
 import { ItemControls } from './ItemControls';
 import { useViewedItem } from './useViewedItem';
 import { Wheel, type WheelEntry } from './Wheel';
@@ -29,14 +29,15 @@ const syllablesOf = (consonantId: string): Syllable[] =>
 
 function Practice({ first }: { first: Syllable }): ReactElement {
   const [syllable, setSyllable] = useState(first);
+  const [current] = useState(() => createCurrentItem(getItem(first.id)));
   const { speak, tap } = useFeedback();
   const { height, fontScale, isLandscape, isTablet } = useLayout();
-  const item = getItem(syllable.id);
-  useViewedItem(item, 'syllablePractice');
+  useViewedItem(getItem(syllable.id), 'syllablePractice');
 
   const land = (next: Syllable | undefined): void => {
     if (!next) return;
     setSyllable(next);
+    current.set(getItem(next.id));
     tap();
     afterPaint(() => speak(next.audioAsset));
   };
@@ -77,7 +78,7 @@ function Practice({ first }: { first: Syllable }): ReactElement {
           />
         </View>
       </View>
-      <CurrentItemContext value={item}>
+      <CurrentItemContext value={current}>
         <ItemControls />
       </CurrentItemContext>
     </Screen>
