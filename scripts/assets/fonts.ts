@@ -6,7 +6,7 @@ import { FONT_SOURCES } from './fontSources';
 const ICON_SET = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
 /** The interface's icons. Paper's chip draws "check" and "close" itself. */
-const INTERFACE_ICONS = `alert-circle-outline arrow-left book-open-page-variant book-open-page-variant-outline chart-box-outline
+const INTERFACE_ICONS = `arrow-left book-open-page-variant book-open-page-variant-outline chart-box-outline
   check check-circle check-circle-outline checkbox-blank-outline checkbox-marked chevron-left chevron-right close close-circle cog
   cog-outline help-box help-box-outline home home-outline play radiobox-blank radiobox-marked star star-outline swap-vertical
   trash-can-outline trophy view-grid-outline volume-high`.split(/\s+/);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
@@ -6,6 +6,7 @@ import { afterPaint } from '../../services/afterPaint';
 import { findItem, getItem, itemsByType } from '../../services/catalogue';
 import { course } from '../../services/course';
 import type { Syllable } from '../../utils/course';
+import type { CourseItem } from '../../utils/courseItem';
 import { nearestSyllable } from '../../utils/wheels';
 import { AppText } from '../common/AppText';
 import { Frame } from '../common/Frame';
@@ -27,16 +28,17 @@ const CONSONANTS: WheelEntry[] = course.letters.flatMap(({ sounds }) =>
 const syllablesOf = (consonantId: string): Syllable[] =>
   course.syllables.filter((syllable) => syllable.consonantId === consonantId);
 
-function Practice({ first }: { first: Syllable }): ReactElement {
-  const [syllable, setSyllable] = useState(first);
-  const [current] = useState(() => createCurrentItem(getItem(first.id)));
+function Practice({ first }: { first: CourseItem }): ReactElement {
+  const [current] = useState(() => createCurrentItem(first));
+  const item = useSyncExternalStore(current.subscribe, current.get);
+  // The wheels land on nothing else.
+  const syllable = item.record as Syllable;
   const { speak, tap } = useFeedback();
   const { height, fontScale, isLandscape, isTablet } = useLayout();
-  useViewedItem(getItem(syllable.id), 'syllablePractice');
+  useViewedItem(item, 'syllablePractice');
 
   const land = (next: Syllable | undefined): void => {
     if (!next) return;
-    setSyllable(next);
     current.set(getItem(next.id));
     tap();
     afterPaint(() => speak(next.audioAsset));
@@ -87,7 +89,7 @@ function Practice({ first }: { first: Syllable }): ReactElement {
 
 export function PracticeScreen({ itemId = FIRST_SYLLABLE }: { itemId?: string }): ReactElement {
   const item = findItem(itemId);
-  return item?.itemType === 'syllable' ? <Practice first={item.record} /> : <NotFoundScreen />;
+  return item?.itemType === 'syllable' ? <Practice first={item} /> : <NotFoundScreen />;
 }
 
 const styles = StyleSheet.create({

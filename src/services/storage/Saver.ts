@@ -51,8 +51,9 @@ export class Saver {
   record(action: UnknownAction, before: Tables, after: Tables): void {
     if (this.stopped || tablesReloaded.match(action)) return;
     if (progressReset.match(action)) {
-      this.resetting = [...new Set([...this.resetting, ...tablesToReset(action.payload.includeFavorites)])];
-      for (const key of tablesToReset(action.payload.includeFavorites)) {
+      const keys = tablesToReset(action.payload.includeFavorites);
+      this.resetting = [...new Set([...this.resetting, ...keys])];
+      for (const key of keys) {
         this.unsaved.delete(key);
         this.damaged.delete(key);
       }
