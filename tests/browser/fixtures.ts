@@ -1,10 +1,12 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { seeded } from '../support/seeded';
 
 export { expect };
 
-/** Every test fails on an uncaught error, or on a request to anywhere but this machine. */
+/** Every test draws the same quizzes on each run, and fails on an uncaught error or on an outside request. */
 export const test = base.extend({
   context: async ({ context }, run) => {
+    await context.addInitScript(`Math.random = (${seeded})(${Number(process.env.SEED ?? 1)});`);
     const faults = [];
     context.on('weberror', (error) => faults.push(error.error().message));
     await context.route(

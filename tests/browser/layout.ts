@@ -1,33 +1,37 @@
-/** The web build has no system text size, so this makes it report the one that a phone at 200% would. */
-export async function reportDoubleText(page) {
+/** The web build has no system text size, so this makes it report one. */
+export async function reportTextScale(page, scale: number) {
   await page.route('**/*.js', async (route) => {
     const script = await (await route.fetch()).text();
     if (!script.includes('fontScale:1')) throw new Error('The bundle no longer sets fontScale in the expected way.');
-    await route.fulfill({ contentType: 'text/javascript', body: script.replaceAll('fontScale:1', 'fontScale:2') });
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: script.replaceAll('fontScale:1', `fontScale:${scale}`),
+    });
   });
 }
 
 // The rest run in the page.
 
-/** Scales text as a phone's largest setting does, up to the limit that each piece of text asks the phone for. */
-export function doubleText() {
-  const texts = [...document.querySelectorAll<HTMLElement>('#root [dir], [role=dialog] [dir], [dir] > span')].map(
-    (element) => {
+/**
+ * Scales text as a phone's setting does, up to the limit that each piece of text asks the phone for.
+ * Call it again after the page changes.
+ */
+export function scaleText(setting: number) {
+  window.undoScaleText?.();
+  const texts = [...document.querySelectorAll<HTMLElement>('#root [dir], [role=dialog] [dir], [dir] > span')]
+    .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
-      return {
-        element,
-        fontSize,
-        lineHeight,
-        scale: Number(element.closest('[data-max-scale]')?.dataset.maxScale ?? 2),
-      };
-    },
-  );
-  for (const { element, fontSize, lineHeight, scale } of texts) {
-    Object.assign(element.style, {
+      const scale = Math.min(setting, Number(element.closest('[data-max-scale]')?.dataset.maxScale ?? setting));
+      return { style: element.style, fontSize, lineHeight, scale };
+    })
+    .filter(({ scale }) => scale > 1);
+  for (const { style, fontSize, lineHeight, scale } of texts) {
+    Object.assign(style, {
       fontSize: `${parseFloat(fontSize) * scale}px`,
       lineHeight: `${parseFloat(lineHeight) * scale}px`,
     });
   }
+  window.undoScaleText = () => texts.forEach(({ style }) => Object.assign(style, { fontSize: '', lineHeight: '' }));
 }
 
 /** Small targets, text that spills from its box or breaks inside a word, and controls out of reach. */

@@ -4,6 +4,7 @@ import { TYPE, type ColorName } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { isolatedRuns } from '../../utils/hebrewText';
 import { scaleLimit } from './scaleLimit';
+import { longestWordWidth } from './textWidth';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -11,6 +12,8 @@ interface Props extends TextProps {
   centered?: boolean;
   /** For text in a space that can't grow: the most that the system's text size may enlarge it. */
   maxScale?: number;
+  /** For the course's own words, of any length: the system's text size stops enlarging them at this width. */
+  fitWidth?: number;
 }
 
 // `lang` tells a browser's screen reader the language; React Native has its own prop for it.
@@ -22,15 +25,20 @@ export const AppText = memo(function AppText({
   color = 'ink',
   centered,
   maxScale,
+  fitWidth,
   style,
   children,
   ...rest
 }: Props): ReactElement {
   const inks = useInks();
+  const limit =
+    fitWidth !== undefined && typeof children === 'string'
+      ? Math.max(1, fitWidth / longestWordWidth(children, variant))
+      : maxScale;
   return (
     <Text
       {...rest}
-      {...scaleLimit(maxScale)}
+      {...scaleLimit(limit)}
       style={[styles[variant], styles.english, inks[color], centered && styles.centered, style]}
     >
       {typeof children === 'string'

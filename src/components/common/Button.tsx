@@ -19,16 +19,23 @@ const INKS: Record<Kind, ColorName> = {
 /** A button with only an icon still needs a name. */
 type Content = { label: string; icon?: IconName } | { label?: undefined; icon: IconName; 'aria-label': string };
 
-type Props = TappableProps & Content & { kind?: Kind };
+type Props = TappableProps & Content & { kind?: Kind; maxScale?: number };
 
-const ButtonFace = memo(function ButtonFace({ kind = 'outlined', label, icon, style, ...rest }: Props): ReactElement {
+const ButtonFace = memo(function ButtonFace({
+  kind = 'outlined',
+  label,
+  icon,
+  maxScale,
+  style,
+  ...rest
+}: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   return (
     <Tappable {...rest} style={[styles.button, styles[kind], label !== undefined && styles.labelled, style]}>
       {icon && <Icon name={icon} color={colors[INKS[kind]]} />}
       {label !== undefined && (
-        <AppText variant="heading" color={INKS[kind]} centered>
+        <AppText variant="heading" color={INKS[kind]} centered maxScale={maxScale}>
           {label}
         </AppText>
       )}

@@ -9,7 +9,7 @@ import { NEVER_SCALED } from './scaleLimit';
 export const HEBREW_LINE_HEIGHT = 1.5;
 
 /** A generous letter's width, in ems. */
-const LETTER_WIDTH = 0.62;
+const LETTER_WIDTH = 0.64;
 
 /** The largest size, up to `limit`, at which `text` fits `width` on one line. */
 export function fittedSize(text: string, width: number, limit: number): number {

@@ -1,15 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { SPACE } from '../../providers/theme';
+import { SPACE, TARGET } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { boxStyle } from './boxStyle';
-import Icon from './Icon';
+import { CHEVRON_WIDTH, RowContent } from './RowContent';
 import { Tappable, type TappableProps } from './Tappable';
+import { longestWordWidth } from './textWidth';
 import { useLayout } from './useLayout';
 
-/** With less width than this for its text size, a row puts its picture above its words. */
-const MIN_SIDE_BY_SIDE = 240;
+const MIN_TEXT_WIDTH = 90;
+
+/** The border, padding and chevron, and room for a button beside the row. */
+const AROUND_TEXT = 2 * (1 + SPACE.s) + CHEVRON_WIDTH + TARGET;
 
 interface Props extends TappableProps {
   leading: ReactNode;
@@ -22,29 +25,29 @@ interface Props extends TappableProps {
 export function Row({ leading, title, detail, children, style, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { contentWidth, fontScale } = useLayout();
-  const isStacked = contentWidth / fontScale < MIN_SIDE_BY_SIDE;
+  const { contentWidth } = useLayout();
   return (
-    <Tappable {...rest} style={[styles.row, isStacked && styles.stacked, style]}>
-      <View style={styles.leading}>{leading}</View>
-      <View style={[styles.text, !isStacked && styles.beside]}>
-        <AppText variant="heading">{title}</AppText>
+    <Tappable {...rest} style={[styles.row, style]}>
+      <RowContent
+        leading={<View style={styles.leading}>{leading}</View>}
+        minTextWidth={Math.max(MIN_TEXT_WIDTH, longestWordWidth(title, 'heading'))}
+        chevronColor={colors.rule}
+      >
+        <AppText variant="heading" fitWidth={contentWidth - AROUND_TEXT}>
+          {title}
+        </AppText>
         {detail !== undefined && (
           <AppText variant="caption" color="fadedInk">
             {detail}
           </AppText>
         )}
         {children}
-      </View>
-      {!isStacked && <Icon name="chevron-right" color={colors.rule} />}
+      </RowContent>
     </Tappable>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { ...boxStyle(colors), flexDirection: 'row', alignItems: 'center', gap: SPACE.s, padding: SPACE.s },
+  row: { ...boxStyle(colors), justifyContent: 'center', padding: SPACE.s },
   leading: { minWidth: 60, alignItems: 'center' },
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  beside: { flex: 1 },
-  text: { gap: 2, paddingVertical: SPACE.xs },
 }));

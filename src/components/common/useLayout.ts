@@ -14,6 +14,8 @@ export interface Layout {
   fontScale: number;
   isTablet: boolean;
   isLandscape: boolean;
+  /** There is so little height that screens put their two parts side by side. */
+  isSidewaysPhone: boolean;
 }
 
 export function useLayout(): Layout {
@@ -21,13 +23,16 @@ export function useLayout(): Layout {
   const { left, right } = useSafeAreaInsets();
   return useMemo(() => {
     const width = windowWidth - left - right;
+    const isTablet = Math.min(windowWidth, height) >= TABLET_SIDE;
+    const isLandscape = windowWidth > height;
     return {
       width,
       height,
       contentWidth: Math.min(width, CONTENT_WIDTH) - 2 * SPACE.l,
       fontScale,
-      isTablet: Math.min(windowWidth, height) >= TABLET_SIDE,
-      isLandscape: windowWidth > height,
+      isTablet,
+      isLandscape,
+      isSidewaysPhone: isLandscape && !isTablet,
     };
   }, [windowWidth, height, fontScale, left, right]);
 }

@@ -4,8 +4,12 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Screen';
+import { useLayout } from '../common/useLayout';
 import { useCurrentItem } from './currentItem';
 import { LearnedToggle, StarToggle } from './ItemToggles';
+
+/** The controls stay put, so on a phone held sideways large text must not let them cover the item. */
+const SIDEWAYS_SCALE = 1.4;
 
 interface Props {
   /** The arrows on either side of the play button. */
@@ -13,7 +17,7 @@ interface Props {
   after?: ReactNode;
 }
 
-function PlayButton(): ReactElement {
+function PlayButton({ maxScale }: { maxScale?: number }): ReactElement {
   const item = useCurrentItem();
   const { speak } = useFeedback();
   return (
@@ -22,6 +26,7 @@ function PlayButton(): ReactElement {
       kind="filled"
       icon="volume-high"
       label="Listen"
+      maxScale={maxScale}
       style={styles.play}
       onPress={() => speak(item.record.audioAsset)}
     />
@@ -30,15 +35,16 @@ function PlayButton(): ReactElement {
 
 /** Acts on the current item. */
 export function ItemControls({ before, after }: Props): ReactElement {
+  const maxScale = useLayout().isSidewaysPhone ? SIDEWAYS_SCALE : undefined;
   return (
     <Footer style={styles.controls}>
       <View style={styles.group}>
         <StarToggle />
-        <LearnedToggle />
+        <LearnedToggle maxScale={maxScale} />
       </View>
       <View style={styles.group}>
         {before}
-        <PlayButton />
+        <PlayButton maxScale={maxScale} />
         {after}
       </View>
     </Footer>

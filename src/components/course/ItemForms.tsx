@@ -10,6 +10,7 @@ import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText
 import { useIsCurrent } from './currentItem';
 
 const CAPTION_HEIGHT = 20;
+const CAPTION_WIDTH = 102;
 
 /** How much of the frame the first form takes. A phone has no width for a word twice, so it stacks them. */
 const FIRST_SHARE = { equal: 0.5, beside: 0.55, stacked: 0.68 };
@@ -78,7 +79,10 @@ export function ItemForms({
         const share = index === 0 ? FIRST_SHARE[arrangement] : 1 - FIRST_SHARE[arrangement];
         const isStrip = isStacked && index === 1;
         const box = isStacked
-          ? { width: innerWidth * (isStrip ? 0.6 : 1), height: innerHeight * share }
+          ? {
+              width: isStrip ? Math.min(innerWidth * 0.6, innerWidth - CAPTION_WIDTH) : innerWidth,
+              height: innerHeight * share,
+            }
           : { width: innerWidth * share, height: innerHeight - CAPTION_HEIGHT };
         return (
           <View key={caption} style={[styles.form, index === 1 && (isStrip ? styles.strip : styles.divided)]}>

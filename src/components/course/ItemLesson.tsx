@@ -7,13 +7,13 @@ import { ItemRow } from './ItemRow';
 import { Reading } from './Reading';
 import { SoundSamples } from './SoundSamples';
 
-export function ItemLesson({ item }: { item: CourseItem }): ReactElement {
+export function ItemLesson({ item, width }: { item: CourseItem; width: number }): ReactElement {
   const { subtitle, paragraphs, samples, link } = itemCard(item);
   return (
     <>
       <View>
         {item.itemType === 'word' && <Reading ipa={item.record.ipa} />}
-        <AppText role="heading" variant="title" centered>
+        <AppText role="heading" variant="title" centered fitWidth={width}>
           {item.label}
         </AppText>
         {subtitle !== undefined && (

@@ -11,19 +11,19 @@ import { ItemLesson } from './ItemLesson';
 const LANDSCAPE_CHROME = 150;
 
 export const ItemPage = memo(function ItemPage({ item }: { item: CourseItem }): ReactElement {
-  const { width, height, contentWidth, isTablet, isLandscape } = useLayout();
-  const isSplit = isLandscape && !isTablet;
+  const { width, height, contentWidth, isTablet, isSidewaysPhone: isSplit } = useLayout();
+  const formsWidth = isSplit ? contentWidth / 2 : contentWidth;
   return (
     <View style={{ width }}>
       <Body style={isSplit ? styles.split : undefined}>
         <ItemForms
           item={item}
-          width={isSplit ? contentWidth / 2 : contentWidth}
+          width={formsWidth}
           height={isSplit ? height - LANDSCAPE_CHROME : Math.max(210, height * (isTablet ? 0.38 : 0.3))}
           arrangement={isTablet ? 'equal' : item.itemType === 'word' ? 'stacked' : 'beside'}
         />
         <View style={[styles.lesson, isSplit && styles.besideForms]}>
-          <ItemLesson item={item} />
+          <ItemLesson item={item} width={isSplit ? formsWidth - SPACE.l : contentWidth} />
         </View>
       </Body>
     </View>

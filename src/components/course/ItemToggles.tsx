@@ -28,7 +28,7 @@ export function StarToggle(): ReactElement {
   );
 }
 
-export function LearnedToggle(): ReactElement {
+export function LearnedToggle({ maxScale }: { maxScale?: number }): ReactElement {
   const item = useCurrentItem();
   const dispatch = useAppDispatch();
   const { tap } = useFeedback();
@@ -41,6 +41,7 @@ export function LearnedToggle(): ReactElement {
       kind={learned ? 'done' : 'outlined'}
       icon={learned ? 'check-circle' : 'check-circle-outline'}
       label={learned ? 'Learned' : 'Mark as learned'}
+      maxScale={maxScale}
       style={styles.learned}
       onPress={() => {
         dispatch(learnedSet(item, !learned));

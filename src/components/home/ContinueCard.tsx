@@ -2,18 +2,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
-import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { getItem, lessonOf } from '../../services/catalogue';
 import { selectContinueItem } from '../../services/store/selectors';
 import { AppText } from '../common/AppText';
-import { Frame } from '../common/Frame';
+import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HebrewText } from '../common/HebrewText';
-import Icon from '../common/Icon';
 import { openItem } from '../common/navigation';
+import { CHEVRON_WIDTH, RowContent } from '../common/RowContent';
 import { Tappable } from '../common/Tappable';
 import { useLayout } from '../common/useLayout';
 import { LearnedProgress } from '../course/LearnedProgress';
+
+const MIN_TEXT_WIDTH = 125;
 
 export function ContinueCard(): ReactElement {
   const styles = useStyles();
@@ -32,28 +33,31 @@ export function ContinueCard(): ReactElement {
       onPress={() => (opensWheels ? router.navigate(`/practice?itemId=${item.itemId}`) : openItem(item))}
     >
       <Frame style={styles.card}>
-        <View style={[styles.initial, { width: initialWidth }]}>
-          <HebrewText size={fittedSize(item.hebrew, initialWidth, isTablet ? 130 : 84)} color="gilt">
-            {item.hebrew}
-          </HebrewText>
-        </View>
-        <View style={styles.text}>
+        <RowContent
+          leading={
+            <View style={[styles.initial, { width: initialWidth }]}>
+              <HebrewText size={fittedSize(item.hebrew, initialWidth, isTablet ? 130 : 84)} color="gilt">
+                {item.hebrew}
+              </HebrewText>
+            </View>
+          }
+          minTextWidth={MIN_TEXT_WIDTH}
+          chevronColor={colors.gilt}
+        >
           <AppText variant="title" color="onCover" maxScale={1.4}>
             {resumed ? 'Continue' : 'Start with Aleph'}
           </AppText>
-          <AppText color="gilt">
+          <AppText color="gilt" fitWidth={contentWidth - 2 * FRAME_INSET - CHEVRON_WIDTH}>
             {resumed ? `${opensWheels ? 'Syllable practice' : lesson.title} · ${item.label}` : 'The first letter'}
           </AppText>
           <LearnedProgress items={lesson.items} onCover />
-        </View>
-        <Icon name="chevron-right" color={colors.gilt} />
+        </RowContent>
       </Frame>
     </Tappable>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { flexDirection: 'row', gap: SPACE.xs, minHeight: 160, backgroundColor: colors.cover },
+  card: { minHeight: 160, backgroundColor: colors.cover },
   initial: { alignItems: 'center' },
-  text: { flex: 1, gap: SPACE.xs },
 }));

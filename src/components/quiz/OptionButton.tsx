@@ -10,11 +10,14 @@ import { HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 
+const BORDER = 2;
+
 interface Props {
   option: Option;
   isRight: boolean;
   minHeight: number;
   isFullWidth: boolean;
+  maxWidth: number;
   onChoose: (itemId: string) => void;
 }
 
@@ -23,6 +26,7 @@ export const OptionButton = memo(function OptionButton({
   isRight,
   minHeight,
   isFullWidth,
+  maxWidth,
   onChoose,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -42,7 +46,7 @@ export const OptionButton = memo(function OptionButton({
     >
       {hebrew !== undefined && <HebrewText size={Math.round(minHeight * 0.58)}>{hebrew}</HebrewText>}
       {label !== undefined && (
-        <AppText variant="reading" centered>
+        <AppText variant="reading" centered fitWidth={maxWidth - 2 * (BORDER + SPACE.xs)}>
           {label}
         </AppText>
       )}
@@ -68,7 +72,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
-    borderWidth: 2,
+    borderWidth: BORDER,
   },
   fullWidth: { flexBasis: '100%' },
   right: { borderColor: colors.right, backgroundColor: colors.rightGround },

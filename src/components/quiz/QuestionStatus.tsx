@@ -11,8 +11,14 @@ function outcome({ itemId, options }: Question, chosenId: string): string {
   return chosenId === itemId ? 'Right!' : `The answer is ${right?.label ?? right?.hebrew}.`;
 }
 
+interface Props {
+  type: QuizType;
+  question: Question;
+  width: number;
+}
+
 /** Asks the question, and then says how it went, to screen readers too. */
-export function QuestionStatus({ type, question }: { type: QuizType; question: Question }): ReactElement {
+export function QuestionStatus({ type, question, width }: Props): ReactElement {
   const chosenId = useAppSelector(selectChosenId);
   const result = chosenId && outcome(question, chosenId);
   useEffect(() => {
@@ -20,7 +26,7 @@ export function QuestionStatus({ type, question }: { type: QuizType; question: Q
     if (result && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(result);
   }, [result]);
   return (
-    <AppText accessibilityLiveRegion="polite" variant="lesson" color="fadedInk" centered>
+    <AppText accessibilityLiveRegion="polite" variant="lesson" color="fadedInk" centered fitWidth={width}>
       {result ?? instruction(type, question.itemType)}
     </AppText>
   );

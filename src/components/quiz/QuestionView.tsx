@@ -21,7 +21,7 @@ interface Props {
 export function QuestionView({ type, index, question }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { judge } = useFeedback();
-  const { contentWidth, height, fontScale, isLandscape, isTablet } = useLayout();
+  const { contentWidth, height, fontScale, isSidewaysPhone: isSplit } = useLayout();
 
   const choose = useCallback(
     (itemId: string) => {
@@ -30,8 +30,8 @@ export function QuestionView({ type, index, question }: Props): ReactElement {
     [dispatch, index, judge, question],
   );
 
-  const isSplit = isLandscape && !isTablet;
   const width = isSplit ? contentWidth / 2 : contentWidth;
+  const promptWidth = width - 2 * FRAME_INSET;
   // Meanings are long, and large text needs the whole width.
   const isFullWidth = type !== 'sounds' && width / fontScale < (question.itemType === 'word' ? 340 : 240);
   const optionShare = isSplit ? 0.3 : type === 'sounds' ? 0.17 : 0.11;
@@ -39,12 +39,8 @@ export function QuestionView({ type, index, question }: Props): ReactElement {
   return (
     <Body style={isSplit ? styles.split : undefined}>
       <Frame style={isSplit ? { width } : styles.frame}>
-        <QuestionPrompt
-          question={question}
-          width={width - 2 * FRAME_INSET}
-          maxSize={height * (isSplit ? 0.36 : 0.25)}
-        />
-        <QuestionStatus type={type} question={question} />
+        <QuestionPrompt question={question} width={promptWidth} maxSize={height * (isSplit ? 0.36 : 0.25)} />
+        <QuestionStatus type={type} question={question} width={promptWidth} />
       </Frame>
       <View style={[styles.options, isSplit && styles.optionsBeside]}>
         {question.options.map((option) => (
@@ -54,6 +50,7 @@ export function QuestionView({ type, index, question }: Props): ReactElement {
             isRight={option.itemId === question.itemId}
             minHeight={optionHeight}
             isFullWidth={isFullWidth}
+            maxWidth={isSplit ? width - SPACE.l : width}
             onChoose={choose}
           />
         ))}
