@@ -66,6 +66,17 @@ test('the index jumps far, and the arrows go on from there', async ({ page }) =>
   await expect(page.getByTestId('item-glyph')).toBeInViewport({ ratio: 1 });
 });
 
+test('the index shows its last item and draws its first, whether or not it has to scroll', async ({ page }) => {
+  await page.goto('/item/letter/l_tav');
+  for (let height = 560; height <= 920; height += 10) {
+    await page.setViewportSize({ width: 390, height });
+    await page.getByTestId('item-index').tap();
+    await expect(page.getByTestId('cell-l_tav'), `at ${height}`).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('cell-l_aleph'), `at ${height}`).toBeAttached();
+    await page.getByRole('button', { name: 'Close the index' }).tap();
+  }
+});
+
 test('the wheels settle on a row after a drag', async ({ page }) => {
   await page.goto('/practice');
   await swipe(page.getByTestId('wheel-letter'), 0, -125);

@@ -22,7 +22,8 @@ export function scaleText(setting: number) {
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const scale = Math.min(setting, Number(element.closest('[data-max-scale]')?.dataset.maxScale ?? setting));
-      return { style: element.style, fontSize, lineHeight, scale };
+      const { style } = element;
+      return { style, fontSize, lineHeight, scale, own: { fontSize: style.fontSize, lineHeight: style.lineHeight } };
     })
     .filter(({ scale }) => scale > 1);
   for (const { style, fontSize, lineHeight, scale } of texts) {
@@ -31,7 +32,7 @@ export function scaleText(setting: number) {
       lineHeight: `${parseFloat(lineHeight) * scale}px`,
     });
   }
-  window.undoScaleText = () => texts.forEach(({ style }) => Object.assign(style, { fontSize: '', lineHeight: '' }));
+  window.undoScaleText = () => texts.forEach(({ style, own }) => Object.assign(style, own));
 }
 
 /** Small targets, text that spills from its box or breaks inside a word, and controls out of reach. */

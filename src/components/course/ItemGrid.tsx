@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACE, TYPE } from '../../providers/theme';
 import type { ItemType } from '../../utils/course';
@@ -27,6 +27,7 @@ interface Props {
 
 export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
   const layout = useLayout();
+  const list = useRef<FlatList<CourseItem[]>>(null);
   const [hasScrolled, setScrolled] = useState(false);
   const cell = CELLS[items[0]?.itemType ?? 'letter'];
   const scale = layout.isTablet ? TABLET_SCALE : 1;
@@ -45,6 +46,9 @@ export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
   const currentRow = current ? Math.floor(items.indexOf(current) / count) : 0;
   const firstRow =
     currentRow < visibleRows - 2 ? 0 : Math.max(0, Math.min(currentRow - 1, rows.length - visibleRows + 1));
+  // A list draws the rows above its initial one only after a scroll, which never comes if they all fit.
+  const mayFit = rows.length <= visibleRows;
+  const scrollToFirstRow = (): void => list.current?.scrollToIndex({ index: firstRow, animated: false });
 
   return (
     <>
@@ -52,12 +56,14 @@ export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
         <LearnedProgress items={items} />
       </View>
       <FlatList
+        ref={list}
         data={rows}
         initialNumToRender={visibleRows}
         maxToRenderPerBatch={3}
         windowSize={5}
         // While this is set, the web's list draws no more rows at the very top.
-        initialScrollIndex={hasScrolled ? 0 : firstRow}
+        initialScrollIndex={hasScrolled || mayFit ? 0 : firstRow}
+        onContentSizeChange={mayFit && firstRow > 0 ? scrollToFirstRow : undefined}
         onScroll={firstRow > 0 ? () => setScrolled(true) : undefined}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
         contentContainerStyle={styles.grid}
