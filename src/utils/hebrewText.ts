@@ -20,6 +20,11 @@ export function clusters(word: string): string[] {
   return word.match(/[\u05D0-\u05EA][\u05B0-\u05C7]*/g) ?? [];
 }
 
+/** The most that `text` takes in print, in ems. Marks take nothing, and shin is wider than every other letter. */
+export function printedWidth(text: string): number {
+  return [...text.replace(/[\u05B0-\u05C7]/g, '')].reduce((sum, letter) => sum + (letter === 'ש' ? 0.74 : 0.64), 0);
+}
+
 export function onDottedCircle(mark: string): string {
   return DOTTED_CIRCLE + mark;
 }

@@ -1,4 +1,6 @@
+import { itemsByType } from '../../src/services/catalogue';
 import { course } from '../../src/services/course';
+import { printedWidth } from '../../src/utils/hebrewText';
 import { expect, test } from './fixtures';
 
 /** Draws text in one of the app's fonts, and gives the box of each separate blot of ink, in ems. */
@@ -88,6 +90,18 @@ test('Hebrew in an English sentence keeps its place', async ({ page }) => {
       }, parts);
     expect(places).toEqual([...new Set(places)].sort((a, b) => a - b));
   }
+});
+
+test('no item is wider in print than the width that it is fitted by', async ({ page }) => {
+  const texts = Object.values(itemsByType).flatMap((items) => items.map(({ hebrew }) => hebrew));
+  await page.goto('/item/word/w_simla');
+  const widths = await page.getByTestId('item-glyph').evaluate(async (glyph, all) => {
+    const pen = new OffscreenCanvas(1, 1).getContext('2d');
+    pen.font = `1000px ${getComputedStyle(glyph).fontFamily}`;
+    await document.fonts.load(pen.font, 'א');
+    return all.map((text) => pen.measureText(text).width / 1000);
+  }, texts);
+  expect(texts.filter((text, index) => widths[index] > printedWidth(text))).toEqual([]);
 });
 
 test('every word fits its card on one line at 320 px', async ({ page }) => {

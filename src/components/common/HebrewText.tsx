@@ -2,19 +2,19 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import type { ColorName } from '../../providers/theme';
 import { FONT } from '../../services/fonts';
+import { printedWidth } from '../../utils/hebrewText';
 import { IN_HEBREW, useInks } from './AppText';
 import { NEVER_SCALED } from './scaleLimit';
 
 /** Room for the marks above and below. */
 export const HEBREW_LINE_HEIGHT = 1.5;
 
-/** A generous letter's width, in ems. */
-const LETTER_WIDTH = 0.64;
+/** In ems. It is for marks that overhang their letter, as in לֹ: Android clips at the text's box. */
+const SIDE_PADDING = 0.15;
 
 /** The largest size, up to `limit`, at which `text` fits `width` on one line. */
 export function fittedSize(text: string, width: number, limit: number): number {
-  const letterCount = text.replace(/[\u05B0-\u05C7]/g, '').length;
-  return Math.floor(Math.min(limit, width / (LETTER_WIDTH * letterCount + 0.3)));
+  return Math.floor(Math.min(limit, width / (printedWidth(text) + 2 * SIDE_PADDING)));
 }
 
 interface Props {
@@ -34,8 +34,11 @@ export const HebrewText = memo(function HebrewText({
   testID,
 }: Props): ReactElement {
   const inks = useInks();
-  // The side padding is for marks that overhang their letter, as in לֹ: Android clips at the text's box.
-  const metrics = { fontSize: size, lineHeight: Math.ceil(size * HEBREW_LINE_HEIGHT), paddingHorizontal: size * 0.15 };
+  const metrics = {
+    fontSize: size,
+    lineHeight: Math.ceil(size * HEBREW_LINE_HEIGHT),
+    paddingHorizontal: size * SIDE_PADDING,
+  };
   return (
     <Text
       {...IN_HEBREW}
