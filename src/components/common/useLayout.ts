@@ -16,6 +16,9 @@ export interface Layout {
   isLandscape: boolean;
   /** There is so little height that screens put their two parts side by side. */
   isSidewaysPhone: boolean;
+  /** The widths of those two parts: the framed Hebrew, and what goes below or beside it. */
+  frameWidth: number;
+  restWidth: number;
 }
 
 export function useLayout(): Layout {
@@ -25,14 +28,18 @@ export function useLayout(): Layout {
     const width = windowWidth - left - right;
     const isTablet = Math.min(windowWidth, height) >= TABLET_SIDE;
     const isLandscape = windowWidth > height;
+    const isSidewaysPhone = isLandscape && !isTablet;
+    const contentWidth = Math.min(width, CONTENT_WIDTH) - 2 * SPACE.l;
     return {
       width,
       height,
-      contentWidth: Math.min(width, CONTENT_WIDTH) - 2 * SPACE.l,
+      contentWidth,
       fontScale,
       isTablet,
       isLandscape,
-      isSidewaysPhone: isLandscape && !isTablet,
+      isSidewaysPhone,
+      frameWidth: isSidewaysPhone ? contentWidth / 2 : contentWidth,
+      restWidth: isSidewaysPhone ? contentWidth / 2 - SPACE.l : contentWidth,
     };
   }, [windowWidth, height, fontScale, left, right]);
 }

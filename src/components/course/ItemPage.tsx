@@ -11,19 +11,18 @@ import { ItemLesson } from './ItemLesson';
 const LANDSCAPE_CHROME = 150;
 
 export const ItemPage = memo(function ItemPage({ item }: { item: CourseItem }): ReactElement {
-  const { width, height, contentWidth, isTablet, isSidewaysPhone: isSplit } = useLayout();
-  const formsWidth = isSplit ? contentWidth / 2 : contentWidth;
+  const { width, height, frameWidth, restWidth, isTablet, isSidewaysPhone: isSplit } = useLayout();
   return (
     <View style={{ width }}>
       <Body style={isSplit ? styles.split : undefined}>
         <ItemForms
           item={item}
-          width={formsWidth}
+          width={frameWidth}
           height={isSplit ? height - LANDSCAPE_CHROME : Math.max(210, height * (isTablet ? 0.38 : 0.3))}
           arrangement={isTablet ? 'equal' : item.itemType === 'word' ? 'stacked' : 'beside'}
         />
         <View style={[styles.lesson, isSplit && styles.besideForms]}>
-          <ItemLesson item={item} width={isSplit ? formsWidth - SPACE.l : contentWidth} />
+          <ItemLesson item={item} width={restWidth} />
         </View>
       </Body>
     </View>

@@ -21,7 +21,7 @@ interface Props {
 export function QuestionView({ type, index, question }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { judge } = useFeedback();
-  const { contentWidth, height, fontScale, isSidewaysPhone: isSplit } = useLayout();
+  const { frameWidth, restWidth, height, fontScale, isSidewaysPhone: isSplit } = useLayout();
 
   const choose = useCallback(
     (itemId: string) => {
@@ -30,15 +30,14 @@ export function QuestionView({ type, index, question }: Props): ReactElement {
     [dispatch, index, judge, question],
   );
 
-  const width = isSplit ? contentWidth / 2 : contentWidth;
-  const promptWidth = width - 2 * FRAME_INSET;
+  const promptWidth = frameWidth - 2 * FRAME_INSET;
   // Meanings are long, and large text needs the whole width.
-  const isFullWidth = type !== 'sounds' && width / fontScale < (question.itemType === 'word' ? 340 : 240);
+  const isFullWidth = type !== 'sounds' && frameWidth / fontScale < (question.itemType === 'word' ? 340 : 240);
   const optionShare = isSplit ? 0.3 : type === 'sounds' ? 0.17 : 0.11;
   const optionHeight = isFullWidth ? 52 : Math.round(height * optionShare);
   return (
     <Body style={isSplit ? styles.split : undefined}>
-      <Frame style={isSplit ? { width } : styles.frame}>
+      <Frame style={isSplit ? { width: frameWidth } : styles.frame}>
         <QuestionPrompt question={question} width={promptWidth} maxSize={height * (isSplit ? 0.36 : 0.25)} />
         <QuestionStatus type={type} question={question} width={promptWidth} />
       </Frame>
@@ -50,7 +49,7 @@ export function QuestionView({ type, index, question }: Props): ReactElement {
             isRight={option.itemId === question.itemId}
             minHeight={optionHeight}
             isFullWidth={isFullWidth}
-            maxWidth={isSplit ? width - SPACE.l : width}
+            maxWidth={restWidth}
             onChoose={choose}
           />
         ))}
