@@ -3,7 +3,7 @@ import { SECTION_OF } from '../utils/sections';
 import { course } from './course';
 
 /** The items that one grid shows and one pager turns through: a section, or a category of words. */
-export interface Lesson {
+export interface Deck {
   title: string;
   items: CourseItem[];
 }
@@ -16,7 +16,7 @@ const itemsById = new Map<string, CourseItem>(
     .map((item) => [item.itemId, item]),
 );
 
-const categoryLessons = new Map<string, Lesson>(
+const categoryDecks = new Map<string, Deck>(
   course.categories.map(({ id, title }) => [
     id,
     { title, items: itemsByType.word.filter(({ record }) => record.categoryId === id) },
@@ -34,11 +34,11 @@ export function getItem(itemId: string): CourseItem {
   return item;
 }
 
-export function findCategoryLesson(categoryId: string): Lesson | undefined {
-  return categoryLessons.get(categoryId);
+export function findCategoryDeck(categoryId: string): Deck | undefined {
+  return categoryDecks.get(categoryId);
 }
 
-export function lessonOf(item: CourseItem): Lesson {
-  const category = item.itemType === 'word' ? findCategoryLesson(item.record.categoryId) : undefined;
+export function deckOf(item: CourseItem): Deck {
+  const category = item.itemType === 'word' ? findCategoryDeck(item.record.categoryId) : undefined;
   return category ?? { title: SECTION_OF[item.itemType].title, items: itemsByType[item.itemType] };
 }

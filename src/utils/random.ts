@@ -12,3 +12,14 @@ export function sample<Item>(items: readonly Item[], count: number, random: Rand
   const left = [...items];
   return items.slice(0, count).flatMap(() => left.splice(Math.floor(random() * left.length), 1));
 }
+
+/** The same numbers each time for one `seed` (mulberry32). */
+export function seededRandom(seed: number): Random {
+  let state = seed;
+  return () => {
+    state = (state + 0x6d2b79f5) | 0;
+    let mixed = Math.imul(state ^ (state >>> 15), state | 1);
+    mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
+    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
+  };
+}

@@ -1,4 +1,4 @@
-import { itemsByType, lessonOf } from '../../src/services/catalogue';
+import { itemsByType, deckOf } from '../../src/services/catalogue';
 import { QUIZ_LENGTH } from '../../src/utils/quiz';
 import { favorites, TIME } from '../support/records';
 import { expect, seed, startQuiz, test } from './fixtures';
@@ -15,7 +15,7 @@ const { letter, finalForm, vowel, syllable, word } = itemsByType;
 const ITEMS = [...letter, ...finalForm, ...vowel, ...syllable.filter(({ label }) => label.startsWith('sh')), ...word];
 const groupedBy = (keyOf) =>
   [...new Set(ITEMS.map(keyOf))].map((key) => ITEMS.filter((item, index) => keyOf(item, index) === key));
-const LESSONS = groupedBy((item) => lessonOf(item).title);
+const DECKS = groupedBy((item) => deckOf(item).title);
 const QUIZZES = groupedBy((_, index) => index % Math.ceil(ITEMS.length / QUIZ_LENGTH));
 
 const star = (page, items) => seed(page, { favorites: favorites(...items.map(({ itemId }) => itemId)) });
@@ -40,7 +40,7 @@ for (const { width, height, scale } of SMALLEST_SCREENS) {
     test.beforeEach(({ page }) => reportTextScale(page, scale));
 
     test('on its card and in its index', async ({ page }) => {
-      for (const items of LESSONS) {
+      for (const items of DECKS) {
         await page.goto(`/item/${items[0].itemType}/${items[0].itemId}`);
         for (const item of items) {
           if (item !== items[0]) await page.getByTestId('item-next').dispatchEvent('click');

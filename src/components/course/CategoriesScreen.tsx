@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
-import { findCategoryLesson, itemsByType } from '../../services/catalogue';
+import { findCategoryDeck, itemsByType } from '../../services/catalogue';
 import { course } from '../../services/course';
 import { SECTION_OF } from '../../utils/sections';
 import Icon, { type IconName } from '../common/Icon';
@@ -28,7 +28,7 @@ export function CategoriesScreen(): ReactElement {
               onPress={() => router.navigate(`/category/${id}`)}
               style={{ width }}
             >
-              <LearnedProgress items={findCategoryLesson(id)?.items ?? []} />
+              <LearnedProgress items={findCategoryDeck(id)?.items ?? []} />
             </Row>
           ))}
         </View>

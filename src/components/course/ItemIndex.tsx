@@ -8,15 +8,15 @@ import { ItemGrid } from './ItemGrid';
 import { usePaging } from './PagingProvider';
 
 function IndexGrid({ onClose }: { onClose: () => void }): ReactElement {
-  const { lesson, show } = usePaging();
+  const { deck, show } = usePaging();
   return (
-    <Modal {...FULL_WINDOW_MODAL} aria-label={`${lesson.title} index`} onRequestClose={onClose}>
+    <Modal {...FULL_WINDOW_MODAL} aria-label={`${deck.title} index`} onRequestClose={onClose}>
       <Screen
         title="Jump to"
         leading={<Button kind="plain" icon="close" aria-label="Close the index" onPress={onClose} />}
       >
         <ItemGrid
-          items={lesson.items}
+          items={deck.items}
           current={useCurrentItem()}
           onOpen={(item) => {
             show(item);

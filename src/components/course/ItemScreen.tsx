@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { findItem, lessonOf } from '../../services/catalogue';
+import { findItem, deckOf } from '../../services/catalogue';
 import type { CourseItem } from '../../utils/courseItem';
 import { Button } from '../common/Button';
 import { NotFoundScreen } from '../common/NotFoundScreen';
@@ -18,9 +18,9 @@ const ARROWS = {
 } as const;
 
 function Arrow({ to }: { to: keyof typeof ARROWS }): ReactElement {
-  const { lesson, show } = usePaging();
+  const { deck, show } = usePaging();
   const { step, icon, name } = ARROWS[to];
-  const target = lesson.items[lesson.items.indexOf(useCurrentItem()) + step];
+  const target = deck.items[deck.items.indexOf(useCurrentItem()) + step];
   return (
     <Button
       testID={`item-${to}`}
@@ -34,22 +34,22 @@ function Arrow({ to }: { to: keyof typeof ARROWS }): ReactElement {
 }
 
 function Position(): ReactElement {
-  const { items } = usePaging().lesson;
+  const { items } = usePaging().deck;
   return (
     <HeaderCount testID="item-position">{`${items.indexOf(useCurrentItem()) + 1} of ${items.length}`}</HeaderCount>
   );
 }
 
 function Pages(): ReactElement {
-  const { lesson, pager, jumps, settleOn } = usePaging();
+  const { deck, pager, jumps, settleOn } = usePaging();
   const { width } = useLayout();
-  const index = lesson.items.indexOf(useCurrentItem());
+  const index = deck.items.indexOf(useCurrentItem());
   // The list starts afresh on the current page after a jump, and when a change of width loses its place.
   return (
     <ItemPager
       key={`${width} ${jumps}`}
       ref={pager}
-      items={lesson.items}
+      items={deck.items}
       firstIndex={index}
       width={width}
       onSettle={settleOn}
@@ -61,7 +61,7 @@ const ItemBrowser = memo(function ItemBrowser({ firstItem }: { firstItem: Course
   return (
     <PagingProvider firstItem={firstItem}>
       <Screen
-        title={lessonOf(firstItem).title}
+        title={deckOf(firstItem).title}
         trailing={
           <>
             <Position />

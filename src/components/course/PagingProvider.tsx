@@ -1,13 +1,13 @@
 import { createContext, useContext, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import type { PropsWithChildren, ReactElement, RefObject } from 'react';
-import { lessonOf, type Lesson } from '../../services/catalogue';
+import { deckOf, type Deck } from '../../services/catalogue';
 import type { CourseItem } from '../../utils/courseItem';
 import { createCurrentItem, CurrentItemContext } from './currentItem';
 import type { PagerHandle } from './ItemPager';
 import { useViewedItem } from './useViewedItem';
 
 interface Paging {
-  lesson: Lesson;
+  deck: Deck;
   pager: RefObject<PagerHandle | null>;
   /** Counts the moves to a page that the pager had not drawn. */
   jumps: number;
@@ -25,7 +25,7 @@ export function usePaging(): Paging {
   return paging;
 }
 
-/** Holds the place in a lesson. */
+/** Holds the place in a deck. */
 export function PagingProvider({ firstItem, children }: PropsWithChildren<{ firstItem: CourseItem }>): ReactElement {
   const [current] = useState(() => createCurrentItem(firstItem));
   const [jumps, setJumps] = useState(0);
@@ -34,7 +34,7 @@ export function PagingProvider({ firstItem, children }: PropsWithChildren<{ firs
 
   const paging = useMemo(
     (): Paging => ({
-      lesson: lessonOf(firstItem),
+      deck: deckOf(firstItem),
       pager,
       jumps,
       settleOn: current.set,

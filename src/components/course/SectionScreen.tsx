@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { findCategoryLesson, itemsByType, type Lesson } from '../../services/catalogue';
+import { findCategoryDeck, itemsByType, type Deck } from '../../services/catalogue';
 import { findSection } from '../../utils/sections';
 import { openItem } from '../common/navigation';
 import { NotFoundScreen } from '../common/NotFoundScreen';
@@ -8,7 +8,7 @@ import { CategoriesScreen } from './CategoriesScreen';
 import { ItemGrid } from './ItemGrid';
 import { PracticeLink } from './PracticeLink';
 
-function LessonScreen({ title, items }: Lesson): ReactElement {
+function DeckScreen({ title, items }: Deck): ReactElement {
   return (
     <Screen title={title}>
       <ItemGrid items={items} onOpen={openItem} />
@@ -25,10 +25,10 @@ export function SectionScreen({ sectionId }: { sectionId: string }): ReactElemen
   const section = findSection(sectionId);
   if (!section) return <NotFoundScreen />;
   if (section.itemType === 'word') return <CategoriesScreen />;
-  return <LessonScreen title={section.title} items={itemsByType[section.itemType]} />;
+  return <DeckScreen title={section.title} items={itemsByType[section.itemType]} />;
 }
 
 export function CategoryScreen({ categoryId }: { categoryId: string }): ReactElement {
-  const lesson = findCategoryLesson(categoryId);
-  return lesson ? <LessonScreen {...lesson} /> : <NotFoundScreen />;
+  const deck = findCategoryDeck(categoryId);
+  return deck ? <DeckScreen {...deck} /> : <NotFoundScreen />;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { getItem, lessonOf } from '../../services/catalogue';
+import { getItem, deckOf } from '../../services/catalogue';
 import { selectContinueItem } from '../../services/store/selectors';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
@@ -23,7 +23,7 @@ export function ContinueCard(): ReactElement {
   const resumed = useAppSelector(selectContinueItem);
   const wasPractising = useAppSelector((state) => state.continue?.screen === 'syllablePractice');
   const item = resumed ?? getItem('l_aleph');
-  const lesson = lessonOf(item);
+  const deck = deckOf(item);
   const opensWheels = wasPractising && item.itemType === 'syllable';
   const initialWidth = isTablet ? 220 : contentWidth * 0.3;
 
@@ -48,9 +48,9 @@ export function ContinueCard(): ReactElement {
             {resumed ? 'Continue' : 'Start with Aleph'}
           </AppText>
           <AppText color="gilt" fitWidth={contentWidth - 2 * FRAME_INSET - CHEVRON_WIDTH}>
-            {resumed ? `${opensWheels ? 'Syllable practice' : lesson.title} · ${item.label}` : 'The first letter'}
+            {resumed ? `${opensWheels ? 'Syllable practice' : deck.title} · ${item.label}` : 'The first letter'}
           </AppText>
-          <LearnedProgress items={lesson.items} onCover />
+          <LearnedProgress items={deck.items} onCover />
         </RowContent>
       </Frame>
     </Tappable>
