@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM } from './scripts/chromium';
 
-const PORT = 8123;
+const PORT = Number(process.env.PORT ?? 8123);
 
 export default defineConfig({
   testDir: 'tests/browser',
