@@ -15,4 +15,5 @@ function writeAssetMap(folder: string, extension: string): void {
 export function writeAssetMaps(): void {
   writeAssetMap('audio', '.m4a');
   writeAssetMap('handwriting', '.png');
+  writeAssetMap('pictures', '.png');
 }

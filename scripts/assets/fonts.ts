@@ -10,7 +10,7 @@ const INTERFACE_ICONS = `arrow-left book-open-page-variant book-open-page-varian
   check check-circle check-circle-outline checkbox-blank-outline checkbox-marked chevron-left chevron-right close close-circle cog
   cog-outline help-box help-box-outline home home-outline play radiobox-blank radiobox-marked star star-outline swap-vertical
   alert-outline arrow-right book-open-variant chevron-down draw ear-hearing eye-outline history lightbulb-on-outline puzzle-outline refresh translate
-  trash-can-outline trophy view-grid-outline volume-high`.split(/\s+/);
+  image-off-outline trash-can-outline trophy view-grid-outline volume-high`.split(/\s+/);
 
 const characterRange = (first: number, last: number): string =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, offset) => first + offset));

@@ -1,6 +1,6 @@
 import { writeAssetMaps } from './assetMaps';
 import { writeFonts } from './fonts';
-import { writeAppIcons, writeHandwriting } from './pictures';
+import { writeAppIcons, writeHandwriting } from './letterImages';
 
 writeHandwriting();
 writeAppIcons();

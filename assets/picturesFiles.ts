@@ -1,0 +1,3 @@
+// Written by `npm run assets`.
+export const picturesFiles: Record<string, () => number> = {
+};
