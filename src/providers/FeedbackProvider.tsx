@@ -1,30 +1,11 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { afterPaint } from '../services/afterPaint';
-import { ClipPlayer, EFFECTS } from '../services/audio';
-import { playHaptic, type Haptic } from '../services/haptics';
+import { useFocusEffect } from 'expo-router';
+import { createContext, useContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
+import { ClipPlayer } from '../services/audio';
+import { createFeedback, type Feedback, type Message } from '../services/feedback';
+import { DeviceSpeaker } from '../services/speaker';
+import { MessageBar } from './MessageBar';
 import { useAppStore } from './storeHooks';
-import { TARGET } from './theme';
-
-const MESSAGE_MS = 3500;
-
-export interface Feedback {
-  /** Plays a pronunciation, whatever the settings. */
-  speak: (audioAsset: string) => void;
-  tap: () => void;
-  judge: (correct: boolean) => void;
-  tell: (message: string) => void;
-}
 
 const FeedbackContext = createContext<Feedback | undefined>(undefined);
 
@@ -34,49 +15,48 @@ export function useFeedback(): Feedback {
   return feedback;
 }
 
+/** Names the clips that a tap on this screen can play, likeliest first, so that they start at once and whole. */
+export function useClipsOnShow(clips: string[]): void {
+  const { prepare } = useFeedback();
+  const names = clips.join();
+  useFocusEffect(() => {
+    if (names) prepare(names.split(','));
+  });
+}
+
 export function FeedbackProvider({ children }: PropsWithChildren): ReactElement {
   const store = useAppStore();
-  const { top } = useSafeAreaInsets();
-  const [player] = useState(() => new ClipPlayer());
-  const [message, setMessage] = useState<string>();
-  useEffect(() => () => player.release(), [player]);
+  const [message, setMessage] = useState<Message & { count: number }>();
+  const [player] = useState(() => new ClipPlayer(new DeviceSpeaker()));
+  const [feedback] = useState(() =>
+    createFeedback(store, player, (next) => setMessage((last) => ({ ...next, count: (last?.count ?? 0) + 1 }))),
+  );
 
-  const feedback = useMemo((): Feedback => {
-    const haptic = (kind: Haptic): void => {
-      if (store.getState().settings.hapticsOn) playHaptic(kind);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'background' && player.suspend());
+    return () => {
+      subscription.remove();
+      player.release();
     };
-    return {
-      speak: (audioAsset) => void player.play(audioAsset, () => setMessage('Sound unavailable for this item')),
-      tap: () => haptic('tap'),
-      judge: (correct) =>
-        afterPaint(() => {
-          const verdict = correct ? 'right' : 'wrong';
-          haptic(verdict);
-          if (store.getState().settings.soundsOn) void player.play(EFFECTS[verdict]);
-        }),
-      tell: setMessage,
-    };
-  }, [player, store]);
+  }, [player]);
 
   return (
     <FeedbackContext value={feedback}>
       {children}
-      {message !== undefined && (
-        <Snackbar
-          visible
-          key={message}
-          duration={MESSAGE_MS}
-          onDismiss={() => setMessage(undefined)}
-          wrapperStyle={[styles.snackbar, { top: top + TARGET }]}
-        >
-          {message}
-        </Snackbar>
-      )}
+      <View aria-live={Platform.OS === 'web' ? 'polite' : 'off'} style={styles.messages}>
+        {message && (
+          <MessageBar
+            key={message.count}
+            text={message.text}
+            action={message.action}
+            onDismiss={() => setMessage(undefined)}
+          />
+        )}
+      </View>
     </FeedbackContext>
   );
 }
 
 const styles = StyleSheet.create({
-  // At the top, because the controls and a quiz's options are at the bottom.
-  snackbar: { bottom: 'auto', maxWidth: 480, alignSelf: 'center', pointerEvents: 'none' },
+  messages: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });

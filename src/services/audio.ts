@@ -1,58 +1,78 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
-import { Platform } from 'react-native';
-import { audioFiles } from '../../assets/audioFiles';
+import type { ClipEnding, Speaker } from './clips';
 
-export const EFFECTS = { right: 'effect_right.m4a', wrong: 'effect_wrong.m4a' } as const;
+/** Each clip also ends in about 140 ms of silence. */
+export const GAP_MS = 120;
+/** A stalled download, or a phone call, leaves a clip with no ending. The longest lasts under two seconds. */
+export const CLIP_LIMIT_MS = 6000;
 
-// On the web, play() on a clip that then fails or is replaced is a rejection that nobody can catch.
-const WAITS_FOR_LOAD = Platform.OS === 'web';
+export interface SequenceHandlers {
+  /** The clip at `index` is starting. */
+  clip?: (index: number) => void;
+  /** The clip at `index` could not be played. The rest still are. */
+  failure?: (index: number) => void;
+  /** Nothing more will play, for any reason but being cancelled. */
+  end?: () => void;
+}
 
-/** Plays one clip at a time, on one player: Android goes silent after about 40 unreleased ones. */
+/** Plays clips in turn. A new sequence cancels the last, whose handlers then stay quiet. */
 export class ClipPlayer {
-  private player?: AudioPlayer;
-  private isWaitingToPlay = false;
-  private onFailure?: () => void;
-  private audioMode?: Promise<void>;
+  private sequence?: { clips: string[]; on: SequenceHandlers };
+  private timer?: ReturnType<typeof setTimeout>;
 
-  async play(audioAsset: string, onFailure?: () => void): Promise<void> {
-    this.onFailure = onFailure;
-    try {
-      // Left to the defaults, iOS is muted in silent mode and Android stops the learner's music.
-      await (this.audioMode ??= setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }));
-      const source = audioFiles[audioAsset]?.();
-      if (source === undefined) throw new Error(`No clip is named ${audioAsset}.`);
-      const player = (this.player ??= this.createPlayer());
-      player.pause();
-      this.isWaitingToPlay = WAITS_FOR_LOAD;
-      // Replacing also rewinds, which play() alone does not.
-      player.replace(source);
-      if (!WAITS_FOR_LOAD) player.play();
-    } catch {
-      this.fail();
-    }
+  constructor(private readonly speaker: Speaker) {}
+
+  prepare(clips: string[]): void {
+    this.speaker.prepare(clips);
+  }
+
+  play(clips: string[], on: SequenceHandlers = {}): void {
+    this.cancel();
+    this.sequence = { clips, on };
+    this.playFrom(0);
+  }
+
+  cancel(): void {
+    if (!this.sequence) return;
+    clearTimeout(this.timer);
+    this.sequence = undefined;
+    this.speaker.stop();
+  }
+
+  /** Goes quiet while the app is out of sight. The sequence ends, so that no screen is left waiting for it. */
+  suspend(): void {
+    this.finish();
+    this.release();
   }
 
   release(): void {
-    this.player?.remove();
-    this.player = undefined;
+    this.cancel();
+    this.speaker.release();
   }
 
-  private createPlayer(): AudioPlayer {
-    // Otherwise iOS ends the audio session just after each pause(), while the next clip is still loading.
-    const player = createAudioPlayer(null, { keepAudioSessionActive: true });
-    player.addListener('playbackStatusUpdate', ({ error, isLoaded }: AudioStatus) => {
-      if (error) this.fail();
-      else if (isLoaded && this.isWaitingToPlay) {
-        this.isWaitingToPlay = false;
-        player.play();
-      }
-    });
-    return player;
+  private playFrom(index: number): void {
+    const { sequence } = this;
+    const clip = sequence?.clips[index];
+    if (!sequence || clip === undefined) return this.finish();
+
+    const moveOn = (ending: ClipEnding): void => {
+      clearTimeout(this.timer);
+      if (ending === 'failed') sequence.on.failure?.(index);
+      if (this.sequence !== sequence) return;
+      if (ending === 'refused' || index === sequence.clips.length - 1) this.finish();
+      else this.timer = setTimeout(() => this.playFrom(index + 1), GAP_MS);
+    };
+    sequence.on.clip?.(index);
+    if (this.sequence !== sequence) return;
+    this.timer = setTimeout(() => {
+      this.speaker.stop();
+      moveOn('failed');
+    }, CLIP_LIMIT_MS);
+    this.speaker.play(clip, moveOn);
   }
 
-  private fail(): void {
-    this.isWaitingToPlay = false;
-    this.onFailure?.();
-    this.onFailure = undefined;
+  private finish(): void {
+    const on = this.sequence?.on;
+    this.cancel();
+    on?.end?.();
   }
 }

@@ -1,45 +1,83 @@
+import { AccessibilityInfo, AppState } from 'react-native';
 import { MemoryStorage } from './MemoryStorage';
 
-/** What the stand-ins for the phone's storage and speaker hold and heard. */
-export const device = {
-  storage: new MemoryStorage(),
+/** How long every clip plays. */
+export const CLIP_MS = 400;
+
+const fresh = () => ({
   isSilent: false,
   brokenClips: new Set<string>(),
+  /** Every clip that started. */
   heard: [] as string[],
+  playing: undefined as string | undefined,
   playerCount: 0,
   playsInSilentMode: false,
+  audioModeRefusals: 0,
+  hasScreenReader: false,
+  announced: [] as string[],
+  appStateListeners: new Set<(state: string) => void>(),
+});
+
+/** What the stand-ins for the phone's storage, speaker and screen reader hold and heard. */
+export const device = {
+  storage: new MemoryStorage(),
+  ...fresh(),
 
   reset() {
     this.storage.reset();
-    Object.assign(this, {
-      isSilent: false,
-      brokenClips: new Set(),
-      heard: [],
-      playerCount: 0,
-      playsInSilentMode: false,
+    Object.assign(this, fresh());
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockImplementation(async () => this.hasScreenReader);
+    jest
+      .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+      .mockImplementation((text) => void this.announced.push(text));
+    jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => {
+      if (type === 'change') this.appStateListeners.add(listener);
+      return { remove: () => this.appStateListeners.delete(listener) };
     });
+  },
+
+  /** Call it inside `act`. */
+  moveApp(state: 'active' | 'background') {
+    [...this.appStateListeners].forEach((listener) => listener(state));
   },
 };
 
-/** Follows expo-audio's source: a failed load is an event, and a clip plays once unless it is replaced. */
+/** Follows expo-audio's source: a failed load and a finish are events, and a clip plays once unless it is replaced. */
 export const audioStandIn = {
-  setAudioModeAsync: async (mode) => void (device.playsInSilentMode = mode.playsInSilentMode),
+  async setAudioModeAsync(mode) {
+    if (device.audioModeRefusals-- > 0) throw new Error('The audio session is busy');
+    device.playsInSilentMode = mode.playsInSilentMode;
+  },
   createAudioPlayer() {
     device.playerCount += 1;
     let clip;
     let listener;
+    let finishing;
+    const pause = () => {
+      clearTimeout(finishing);
+      device.playing = undefined;
+    };
     return {
       addListener: (_, added) => (listener = added),
       replace({ uri }) {
+        pause();
         clip = device.brokenClips.has(uri) ? undefined : uri;
-        void Promise.resolve().then(() => listener(clip ? { isLoaded: true } : { error: 'Source error' }));
+        void Promise.resolve().then(() =>
+          listener(device.brokenClips.has(uri) ? { error: 'Source error' } : { isLoaded: true }),
+        );
       },
       play() {
-        if (clip && (!device.isSilent || device.playsInSilentMode)) device.heard.push(clip);
+        if (!clip) return;
+        if (!device.isSilent || device.playsInSilentMode) device.heard.push(clip);
+        device.playing = clip;
         clip = undefined;
+        finishing = setTimeout(() => {
+          pause();
+          listener({ isLoaded: true, didJustFinish: true });
+        }, CLIP_MS);
       },
-      pause() {},
-      remove() {},
+      pause,
+      release: pause,
     };
   },
 };
