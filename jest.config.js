@@ -2,6 +2,7 @@
 process.env.TZ = 'America/Los_Angeles';
 
 const ES_MODULES = ['react-redux', '@reduxjs', 'immer'];
+const CALLER = { name: 'metro', bundler: 'jest' };
 
 function project(platform) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
@@ -18,7 +19,11 @@ function project(platform) {
       // As in metro.config.js.
       '^@react-native-vector-icons/material-design-icons$': '<rootDir>/src/components/common/Icon.tsx',
     },
-    transform: { '\\.(m4a|png|ttf)$': '<rootDir>/tests/support/assetName.js' },
+    transform: {
+      '\\.(m4a|png|ttf)$': '<rootDir>/tests/support/assetName.js',
+      // As in Metro, React Compiler runs on the app's code and not on its libraries.
+      '^(?!.*node_modules).*\\.tsx?$': ['babel-jest', { caller: { ...CALLER, platform, supportsReactCompiler: true } }],
+    },
   };
 }
 
