@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Set by a part of the screen that stays put: the most that the system's text size may enlarge any text in it. */
+export const MaxScaleContext = createContext<number | undefined>(undefined);
