@@ -59,6 +59,8 @@ export interface Outcome {
   correct: boolean;
   passed: SkillId[];
   slips: Slip[];
+  /** The slips that were on offer and were not made. */
+  toldApart: Slip[];
 }
 
 export function optionsOf({ options }: Exercise, ids: string[]): Option[] {
@@ -74,12 +76,14 @@ const face = (options: Option[]): string => JSON.stringify(options.map(({ shows 
 
 /** `chosenIds` holds one option, or the tiles in the order that they were placed. */
 export function grade(exercise: Exercise, chosenIds: string[]): Outcome {
-  const { item, skills } = exercise;
+  const { item, skills, options } = exercise;
   const chosen = optionsOf(exercise, chosenIds);
-  if (face(chosen) === face(rightOptions(exercise))) return { item, correct: true, passed: skills, slips: [] };
-  const shown = chosen.flatMap(({ slips }) => slips);
+  const correct = face(chosen) === face(rightOptions(exercise));
+  const slips = correct ? [] : chosen.flatMap((option) => option.slips);
   // The right tiles in the wrong order say only that the word was not read.
-  if (shown.length === 0) return { item, correct: false, passed: [], slips: item ? [{ skill: item.itemId }] : [] };
-  const passed = skills.filter((skill) => !shown.some((slip) => slip.skill === skill));
-  return { item, correct: false, passed, slips: shown };
+  if (!correct && slips.length === 0)
+    return { item, correct, passed: [], slips: item ? [{ skill: item.itemId }] : [], toldApart: [] };
+  const passed = skills.filter((skill) => !slips.some((slip) => slip.skill === skill));
+  const offered = options.flatMap((option) => option.slips);
+  return { item, correct, passed, slips, toldApart: offered.filter(({ skill }) => passed.includes(skill)) };
 }

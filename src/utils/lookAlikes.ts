@@ -1,4 +1,4 @@
-/** Letters that beginners take for each other, in print, and how to tell them apart. */
+/** Letters that beginners take for each other in print, and how to tell them apart. A letter's closest pair is first. */
 const DIFFERENCES: Record<string, string> = {
   דר: 'ד has a sharp corner that sticks out. ר is round.',
   דך: 'ך hangs below the line. ד stops on it.',
@@ -15,6 +15,7 @@ const DIFFERENCES: Record<string, string> = {
   סם: 'ס is round at the bottom. ם is square.',
   גנ: 'ג stands on two legs. נ has one flat foot.',
   טמ: 'ט is open at the top. מ is open at the bottom.',
+  סט: 'ס is closed all the way around. ט is open at the top.',
   עצ: 'צ kneels on a flat base. ע has a slanting tail.',
   ךן: 'ך has a wide roof. ן is narrow.',
   ךף: 'ף has a curl. ך has none.',
@@ -29,4 +30,10 @@ export function lookAlikeDifference(first: string, second: string): string | und
 
 export function looksAlike(first: string, second: string): boolean {
   return lookAlikeDifference(first, second) !== undefined;
+}
+
+/** The letters that look like the first of `hebrew`, the closest first. */
+export function lookAlikesOf(hebrew: string): string[] {
+  const letter = hebrew.charAt(0);
+  return Object.keys(DIFFERENCES).flatMap((pair) => (pair.includes(letter) ? pair.replace(letter, '') : []));
 }
