@@ -1,5 +1,9 @@
-import { itemRef, type ItemRef } from './courseItem';
-import type { ItemProgress } from './userData';
+import { itemKey, itemRef, type ItemRef } from './courseItem';
+import type { ItemProgress, Tables } from './userData';
+
+export interface ItemAnswer extends ItemRef {
+  correct: boolean;
+}
 
 export const STREAK_TO_LEARN = 3;
 
@@ -20,4 +24,13 @@ export function withAnswer(progress: ItemProgress, correct: boolean, time: strin
     timesCorrect: progress.timesCorrect + Number(correct),
   };
   return answered.correctStreak >= STREAK_TO_LEARN ? withLearned(answered, true, time) : answered;
+}
+
+export function withAnswers(table: Tables['progress'], answers: ItemAnswer[], time: string): Tables['progress'] {
+  if (answers.length === 0) return table;
+  const next = { ...table };
+  for (const answer of answers) {
+    next[itemKey(answer)] = withAnswer(next[itemKey(answer)] ?? newProgress(answer), answer.correct, time);
+  }
+  return next;
 }

@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 import { ITEM_TYPES } from './course';
 import { QUIZ_SCOPES, QUIZ_TYPES, type QuizType } from './quiz';
+import type { SkillId } from './skills';
 
 // These schemas are the stored format. See docs/stored-format.md before changing one.
 
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
 const positiveCount = v.pipe(count, v.minValue(1));
 const time = v.string();
+const day = v.pipe(v.string(), v.isoDate());
 const itemRef = { itemType: v.picklist(ITEM_TYPES), itemId: v.string() };
 
 export const itemProgressSchema = v.object({
@@ -43,13 +45,47 @@ export const bestScoreSchema = v.object({
 });
 
 export const continuePointerSchema = v.object({
-  screen: v.picklist(['section', 'syllablePractice', 'category']),
+  screen: v.picklist(['section', 'syllablePractice', 'category', 'lesson']),
   section: v.string(),
+  /** For a lesson, its id. */
   itemId: v.string(),
   updatedAt: time,
 });
 
-export const studyDaySchema = v.pipe(v.string(), v.isoDate());
+export const studyDaySchema = day;
+
+const lessonPlaceSchema = v.object({
+  /** Plans the same lesson again. */
+  seed: v.number(),
+  stepId: v.string(),
+  missedStepIds: v.array(v.string()),
+  /** The step has had its first try, which is the only one that counts. */
+  isTried: v.boolean(),
+});
+
+export const lessonRecordSchema = v.object({
+  lessonId: v.string(),
+  finishedAt: v.nullable(time),
+  place: v.nullable(lessonPlaceSchema),
+});
+
+export const skillRecordSchema = v.object({
+  // FSRS's memory state, within the bounds that it accepts.
+  stability: v.pipe(v.number(), v.minValue(0.001)),
+  difficulty: v.pipe(v.number(), v.minValue(1), v.maxValue(10)),
+  practisedOn: day,
+  /** The same as `practisedOn` after a miss. */
+  dueOn: day,
+});
+
+export const mixUpSchema = v.object({
+  skill: v.string(),
+  takenFor: v.string(),
+  /** In either direction. */
+  slips: positiveCount,
+  /** Since the last slip. */
+  timesToldApart: count,
+});
 
 export const settingsSchema = v.object({
   theme: v.picklist(['system', 'light', 'dark']),
@@ -63,6 +99,11 @@ export type Favorite = v.InferOutput<typeof favoriteSchema>;
 export type QuizAttempt = v.InferOutput<typeof quizAttemptSchema>;
 export type BestScores = Partial<Record<QuizType, v.InferOutput<typeof bestScoreSchema>>>;
 export type ContinuePointer = v.InferOutput<typeof continuePointerSchema>;
+export type LessonPlace = v.InferOutput<typeof lessonPlaceSchema>;
+export type LessonRecord = v.InferOutput<typeof lessonRecordSchema>;
+export type SkillRecord = v.InferOutput<typeof skillRecordSchema>;
+export type Schedule = Record<SkillId, SkillRecord>;
+export type MixUp = v.InferOutput<typeof mixUpSchema>;
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 /** Each table is one JSON value, stored under its name. */
@@ -70,6 +111,9 @@ export interface Tables {
   quizAttempts: QuizAttempt[];
   bestScores: BestScores;
   progress: Record<string, ItemProgress>;
+  lessons: Record<string, LessonRecord>;
+  schedule: Schedule;
+  mixUps: MixUp[];
   favorites: Favorite[];
   continue: ContinuePointer | null;
   studyDays: string[];
@@ -81,6 +125,9 @@ export const EMPTY_TABLES: Tables = {
   quizAttempts: [],
   bestScores: {},
   progress: {},
+  lessons: {},
+  schedule: {},
+  mixUps: [],
   favorites: [],
   continue: null,
   studyDays: [],

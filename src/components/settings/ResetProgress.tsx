@@ -31,7 +31,8 @@ export function ResetProgress(): ReactElement {
   const steps = {
     choose: {
       title: 'Reset progress?',
-      message: 'This clears your learned marks, quiz results, study days and the place where you stopped.',
+      message:
+        'This clears your lessons, reviews, learned marks, quiz results, study days and the place where you stopped.',
       cancelLabel: 'Cancel',
       confirmLabel: 'Continue',
       onConfirm: () => setStep('confirm'),
@@ -52,8 +53,7 @@ export function ResetProgress(): ReactElement {
     <>
       <Button kind="danger" icon="trash-can-outline" label="Reset progress" onPress={() => setStep('choose')} />
       {step !== 'closed' && (
-        // The second step swaps its buttons, so that a double tap on Continue lands on Cancel.
-        <ConfirmDialog {...steps[step]} confirmFirst={step === 'confirm'} onCancel={close}>
+        <ConfirmDialog {...steps[step]} onCancel={close}>
           {step === 'choose' && (
             <Tappable
               role="checkbox"

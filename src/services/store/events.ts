@@ -1,9 +1,10 @@
 import { createAction } from '@reduxjs/toolkit';
 import { itemRef, type ItemRef } from '../../utils/courseItem';
+import type { Outcome } from '../../utils/exercise';
 import type { Answer, Question, QuizScope, QuizType } from '../../utils/quiz';
 import { SECTION_OF } from '../../utils/sections';
 import { studyDay } from '../../utils/studyDays';
-import type { ContinuePointer, QuizAttempt, Settings, Tables } from '../../utils/userData';
+import type { ContinuePointer, Favorite, LessonPlace, QuizAttempt, Settings, Tables } from '../../utils/userData';
 
 // An event carries its own time and the value to set, never a toggle: the saver may replay it on another tab's data.
 
@@ -21,11 +22,33 @@ export const itemViewed = createAction('itemViewed', ({ itemType, itemId }: Item
 });
 
 export const learnedSet = createAction('learnedSet', (item: ItemRef, learned: boolean) => ({
-  payload: { item: itemRef(item), learned, time: now() },
+  payload: { item: itemRef(item), learned, time: now(), day: today() },
 }));
 
 export const favoriteSet = createAction('favoriteSet', (item: ItemRef, starred: boolean) => ({
-  payload: { item: itemRef(item), starred, time: now() },
+  payload: { item: itemRef(item), starred, time: now(), day: today() },
+}));
+
+/** Undoes an unstarring. */
+export const favoriteRestored = createAction<{ favorite: Favorite; index: number }>('favoriteRestored');
+
+/** Study that changes nothing else, such as listening. */
+export const studied = createAction('studied', () => ({ payload: { day: today() } }));
+
+/** A first try in a lesson or a review. */
+export const answerRecorded = createAction('answerRecorded', (outcome: Outcome) => ({
+  payload: { outcome, time: now(), day: today() },
+}));
+
+export const lessonStepReached = createAction(
+  'lessonStepReached',
+  ({ lessonId, ...place }: LessonPlace & { lessonId: string }) => ({
+    payload: { lessonId, place, time: now(), day: today() },
+  }),
+);
+
+export const lessonFinished = createAction('lessonFinished', (lessonId: string) => ({
+  payload: { lessonId, time: now(), day: today() },
 }));
 
 export const quizStarted = createAction('quizStarted', (type: QuizType, scope: QuizScope, questions: Question[]) => ({
@@ -37,9 +60,12 @@ export const questionAnswered = createAction('questionAnswered', (chosenId: stri
 }));
 
 export const questionAdvanced = createAction('questionAdvanced');
-export const quizFinished = createAction<{ attempt: QuizAttempt; answers: Answer[]; isNewBest: boolean }>(
-  'quizFinished',
-);
+export const quizFinished = createAction<{
+  attempt: QuizAttempt;
+  outcomes?: Outcome[];
+  answers?: Answer[];
+  isNewBest: boolean;
+}>('quizFinished');
 export const quizClosed = createAction('quizClosed');
 
 export const settingsChanged = createAction<Partial<Settings>>('settingsChanged');

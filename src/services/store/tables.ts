@@ -1,79 +1,126 @@
-import { createReducer, original, type ActionReducerMapBuilder, type Draft, type Reducer } from '@reduxjs/toolkit';
-import { itemKey } from '../../utils/courseItem';
+import type { Reducer } from '@reduxjs/toolkit';
+import { itemKey, itemRef } from '../../utils/courseItem';
+import type { Outcome } from '../../utils/exercise';
 import { foldAttempts } from '../../utils/foldAttempts';
-import { newProgress, withAnswer, withLearned } from '../../utils/learning';
+import { newProgress, withAnswers, withLearned, type ItemAnswer } from '../../utils/learning';
+import { withMixUps } from '../../utils/mixUps';
+import { withMark, withOutcome } from '../../utils/schedule';
 import { withAttempt } from '../../utils/scoring';
-import { withStudyDay } from '../../utils/studyDays';
-import { EMPTY_TABLES, tablesToReset, type TableKey, type Tables } from '../../utils/userData';
+import type { SkillId } from '../../utils/skills';
+import { studyDay, withStudyDay } from '../../utils/studyDays';
+import type { ContinuePointer, TableKey, Tables } from '../../utils/userData';
+import { findItem } from '../catalogue';
+import { signOfSkill, skillsOf } from '../skillItems';
 import {
+  answerRecorded,
+  favoriteRestored,
   favoriteSet,
   itemViewed,
   learnedSet,
-  progressReset,
+  lessonFinished,
+  lessonStepReached,
   questionAnswered,
   quizFinished,
   settingsChanged,
-  tablesReloaded,
+  studied,
 } from './events';
+import { table } from './table';
 
-/** A slice that is saved under `key`. Reset and other tabs replace each in the same way. */
-function table<Key extends TableKey>(
-  key: Key,
-  addCases: (builder: ActionReducerMapBuilder<Tables[Key]>) => void,
-): Reducer<Tables[Key]> {
-  const reduce = createReducer(() => EMPTY_TABLES[key], addCases);
-  return (state, action) => {
-    if (progressReset.match(action) && tablesToReset(action.payload.includeFavorites).includes(key))
-      return EMPTY_TABLES[key];
-    if (tablesReloaded.match(action) && key in action.payload) return action.payload[key] as Tables[Key];
-    return reduce(state, action);
-  };
+function itemAnswer({ item, correct }: Outcome): ItemAnswer[] {
+  return item ? [{ ...itemRef(item), correct }] : [];
 }
 
-/** Reading a long list through its Immer draft would make a proxy for each element. */
-const plain = <Value>(draft: Draft<Value>): Value => original(draft);
+/** One answer for the item asked and for each sign that it took. A slip outweighs a pass. */
+function itemAndSignAnswers(outcome: Outcome): ItemAnswer[] {
+  const signs = (skills: SkillId[], correct: boolean): ItemAnswer[] =>
+    skills.flatMap((skill) => signOfSkill(skill) ?? []).map((sign) => ({ ...itemRef(sign), correct }));
+  const slipped = outcome.slips.map(({ skill }) => skill);
+  const answers = [...signs(outcome.passed, true), ...signs(slipped, false), ...itemAnswer(outcome)];
+  return [...new Map(answers.map((answer) => [answer.itemId, answer])).values()];
+}
+
+function lessonPointer(_: unknown, { lessonId, time }: { lessonId: string; time: string }): ContinuePointer {
+  return { screen: 'lesson', section: 'lessons', itemId: lessonId, updatedAt: time };
+}
+
+const STUDY = [
+  itemViewed,
+  studied,
+  learnedSet,
+  favoriteSet,
+  questionAnswered,
+  answerRecorded,
+  lessonStepReached,
+  lessonFinished,
+];
 
 export const tableReducers: { [Key in TableKey]: Reducer<Tables[Key]> } = {
-  progress: table('progress', (on) =>
-    on
-      .addCase(learnedSet, (progress, { payload: { item, learned, time } }) => {
-        progress[itemKey(item)] = withLearned(progress[itemKey(item)] ?? newProgress(item), learned, time);
-      })
-      .addCase(quizFinished, (progress, { payload: { answers, attempt } }) => {
-        for (const answer of answers) {
-          progress[itemKey(answer)] = withAnswer(
-            progress[itemKey(answer)] ?? newProgress(answer),
-            answer.correct,
-            attempt.finishedAt,
-          );
-        }
-      }),
-  ),
+  progress: table('progress', (on) => [
+    on(learnedSet, (progress, { item, learned, time }) => ({
+      ...progress,
+      [itemKey(item)]: withLearned(progress[itemKey(item)] ?? newProgress(item), learned, time),
+    })),
+    on(answerRecorded, (progress, { outcome, time }) => withAnswers(progress, itemAndSignAnswers(outcome), time)),
+    on(quizFinished, (progress, { outcomes = [], answers = outcomes.flatMap(itemAnswer), attempt }) =>
+      withAnswers(progress, answers, attempt.finishedAt),
+    ),
+  ]),
 
-  favorites: table('favorites', (on) =>
-    on.addCase(favoriteSet, (favorites, { payload: { item, starred, time } }) => {
-      const others = plain(favorites).filter(({ itemId }) => itemId !== item.itemId);
+  lessons: table('lessons', (on) => [
+    on(lessonStepReached, (lessons, { lessonId, place }) => ({
+      ...lessons,
+      [lessonId]: { lessonId, finishedAt: null, ...lessons[lessonId], place },
+    })),
+    on(lessonFinished, (lessons, { lessonId, time }) => ({
+      ...lessons,
+      [lessonId]: { ...lessons[lessonId], lessonId, finishedAt: lessons[lessonId]?.finishedAt ?? time, place: null },
+    })),
+  ]),
+
+  schedule: table('schedule', (on) => [
+    on(learnedSet, (schedule, { item: { itemId }, learned, day }) => {
+      const item = findItem(itemId);
+      return withMark(schedule, item ? skillsOf(item) : [], learned, day);
+    }),
+    on(answerRecorded, (schedule, { outcome, day }) => withOutcome(schedule, outcome, day)),
+    on(quizFinished, (schedule, { outcomes = [], attempt }) => {
+      const day = studyDay(new Date(attempt.finishedAt));
+      return outcomes.reduce((next, outcome) => withOutcome(next, outcome, day), schedule);
+    }),
+  ]),
+
+  mixUps: table('mixUps', (on) => [
+    on(answerRecorded, (mixUps, { outcome }) => withMixUps(mixUps, outcome)),
+    on(quizFinished, (mixUps, { outcomes = [] }) => outcomes.reduce(withMixUps, mixUps)),
+  ]),
+
+  favorites: table('favorites', (on) => [
+    on(favoriteSet, (favorites, { item, starred, time }) => {
+      const others = favorites.filter(({ itemId }) => itemId !== item.itemId);
       return starred ? [...others, { ...item, addedAt: time }] : others;
     }),
-  ),
+    on(favoriteRestored, (favorites, { favorite, index }) =>
+      favorites.some(({ itemId }) => itemId === favorite.itemId)
+        ? favorites
+        : [...favorites.slice(0, index), favorite, ...favorites.slice(index)],
+    ),
+  ]),
 
-  quizAttempts: table('quizAttempts', (on) =>
-    on.addCase(quizFinished, (attempts, { payload }) => foldAttempts([...plain(attempts), payload.attempt])),
-  ),
+  quizAttempts: table('quizAttempts', (on) => [
+    on(quizFinished, (attempts, { attempt }) => foldAttempts([...attempts, attempt])),
+  ]),
 
-  bestScores: table('bestScores', (on) =>
-    on.addCase(quizFinished, (best, { payload }) => withAttempt(plain(best), payload.attempt)),
-  ),
+  bestScores: table('bestScores', (on) => [on(quizFinished, (best, { attempt }) => withAttempt(best, attempt))]),
 
-  continue: table('continue', (on) => on.addCase(itemViewed, (_, { payload }) => payload.pointer)),
+  continue: table('continue', (on) => [
+    on(itemViewed, (_, { pointer }) => pointer),
+    on(lessonStepReached, lessonPointer),
+    on(lessonFinished, lessonPointer),
+  ]),
 
   studyDays: table('studyDays', (on) =>
-    on
-      .addCase(itemViewed, (days, { payload }) => withStudyDay(plain(days), payload.day))
-      .addCase(questionAnswered, (days, { payload }) => withStudyDay(plain(days), payload.day)),
+    STUDY.map((event) => on<{ day: string }>(event, (days, { day }) => withStudyDay(days, day))),
   ),
 
-  settings: table('settings', (on) =>
-    on.addCase(settingsChanged, (settings, { payload }) => ({ ...settings, ...payload })),
-  ),
+  settings: table('settings', (on) => [on(settingsChanged, (settings, changes) => ({ ...settings, ...changes }))]),
 };

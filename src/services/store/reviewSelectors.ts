@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { daysToNextReview, reviewNeeds } from '../../utils/reviewNeeds';
+import { strengthened } from '../../utils/schedule';
+import type { SkillId } from '../../utils/skills';
+import { studyDay } from '../../utils/studyDays';
+import type { Schedule } from '../../utils/userData';
+import { itemOfSkill } from '../skillItems';
+import type { RootState } from './store';
+
+const isInCourse = (skill: SkillId): boolean => itemOfSkill(skill) !== undefined;
+
+const selectSchedule = createSelector([(state: RootState) => state.schedule], (schedule): Schedule =>
+  Object.fromEntries(Object.entries(schedule).filter(([skill]) => isInCourse(skill))),
+);
+
+const selectMixUps = createSelector([(state: RootState) => state.mixUps], (mixUps) =>
+  mixUps.filter(({ skill, takenFor }) => isInCourse(skill) && isInCourse(takenFor)),
+);
+
+const selectToday = (_: RootState, now: Date): string => studyDay(now);
+
+export const selectReviewNeeds = createSelector([selectSchedule, selectMixUps, selectToday], reviewNeeds);
+
+/** In days from now: zero if something is due, and undefined if nothing is scheduled. */
+export const selectNextDue = createSelector([selectSchedule, selectToday], daysToNextReview);
+
+export function selectIsReviewDue(state: RootState, now: Date): boolean {
+  return selectNextDue(state, now) === 0;
+}
+
+/** What has got stronger since `state.schedule` was `before`. */
+export const selectStrongerSkills = createSelector(
+  [(_: RootState, before: Schedule) => before, selectSchedule],
+  strengthened,
+);

@@ -1,0 +1,24 @@
+import { worstFirst } from './mixUps';
+import { dueDate, weakestFirst } from './schedule';
+import type { SkillId } from './skills';
+import { daysBetween } from './studyDays';
+import type { MixUp, Schedule } from './userData';
+
+export function reviewNeeds(
+  schedule: Schedule,
+  mixUps: MixUp[],
+  today: string,
+): { dueSkills: SkillId[]; knownSkills: SkillId[]; mixUps: MixUp[] } {
+  const due = Object.entries(schedule).filter(([, record]) => dueDate(record, today) === today);
+  return { dueSkills: weakestFirst(due, today), knownSkills: Object.keys(schedule), mixUps: worstFirst(mixUps) };
+}
+
+/** Zero if something is due now, and undefined if nothing is scheduled. */
+export function daysToNextReview(schedule: Schedule, today: string): number | undefined {
+  let first: string | undefined;
+  for (const record of Object.values(schedule)) {
+    const date = dueDate(record, today);
+    if (first === undefined || date < first) first = date;
+  }
+  return first === undefined ? undefined : daysBetween(today, first);
+}
