@@ -1,4 +1,5 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { REPEAT_WITHIN_MS, SAME_SPOT_WITHIN } from '../../src/utils/tapRun';
 import { seeded } from '../support/seeded';
 
 export { expect };
@@ -7,6 +8,7 @@ export { expect };
 export const test = base.extend({
   context: async ({ context }, run) => {
     await context.addInitScript(`Math.random = (${seeded})(${Number(process.env.SEED ?? 1)});`);
+    await context.addInitScript(() => addEventListener('pointerup', (event) => (window.lastLift = event), true));
     const faults = [];
     context.on('weberror', (error) => faults.push(error.error().message));
     await context.route(
@@ -34,6 +36,22 @@ export async function seed(page: Page, tables: object) {
 
 export const stored = (page: Page, key: string) => page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
 
+/** Taps as an unhurried learner does: after a pause, if the last tap was just there. A quicker tap may be taken for its repeat. */
+export async function tap(target: Locator) {
+  await target.scrollIntoViewIfNeeded();
+  const pause = await target.evaluate(
+    (element, [time, distance]) => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      const { clientX, clientY, timeStamp } = window.lastLift ?? {};
+      const isNear = Math.hypot(x + width / 2 - clientX, y + height / 2 - clientY) < 2 * distance;
+      return isNear ? timeStamp + time + 10 - performance.now() : 0;
+    },
+    [REPEAT_WITHIN_MS, SAME_SPOT_WITHIN],
+  );
+  if (pause > 0) await target.page().waitForTimeout(pause);
+  await target.tap();
+}
+
 /** A real touch drag through the middle of `target`, held still at the end so that it does not fling. */
 export async function swipe(target: Locator, dx: number, dy = 0) {
   const { x, y, width, height } = await target.boundingBox();
@@ -48,8 +66,8 @@ export async function swipe(target: Locator, dx: number, dy = 0) {
 }
 
 export async function startQuiz(page: Page, type: string) {
-  await page.getByTestId(`quiz-type-${type}`).tap();
-  await page.getByTestId('quiz-start').tap();
+  await tap(page.getByTestId(`quiz-type-${type}`));
+  await tap(page.getByTestId('quiz-start'));
   await expect(page.getByTestId('quiz-option')).toHaveCount(4);
 }
 
@@ -57,7 +75,7 @@ export async function startQuiz(page: Page, type: string) {
 export async function finishQuiz(page: Page, length: number) {
   for (let question = 1; question <= length; question += 1) {
     await expect(page.getByTestId('quiz-progress')).toHaveText(`${question} / ${length}`);
-    await page.getByTestId('quiz-option').first().tap();
+    await tap(page.getByTestId('quiz-option').first());
   }
   await expect(page.getByTestId('quiz-score')).toBeVisible();
 }

@@ -24,10 +24,21 @@ export async function press(element) {
   fireEvent.press(element);
   await wait(FRAME_MS);
 }
+
+const SPOT = { pageX: 100, pageY: 100 };
+
+/** A finger's tap at a spot on the screen. Unlike `press`, which is how a screen reader taps, it meets the tap guard. */
+export async function touch(element, spot = SPOT) {
+  const nativeEvent = { ...spot, timestamp: Date.now() };
+  fireEvent(element, 'touchStart', { nativeEvent });
+  fireEvent.press(element, { nativeEvent: { changedTouches: [nativeEvent] } });
+  await wait(FRAME_MS);
+}
+
 export const tap = (testID: string) => press(screen.getByTestId(testID));
 export const tapText = (text: string | RegExp) => press(screen.getByText(text));
 export const tapButton = (name: string | RegExp) => press(screen.getByRole('button', { name }));
-export const openTab = (name: string) => press(screen.getByRole('tab', { name }));
+export const openTab = (name: string) => tap(`tab-${name.toLowerCase()}`);
 
 export const textOf = (node): string => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 export const text = (testID: string) => textOf(screen.getByTestId(testID));

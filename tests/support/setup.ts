@@ -4,7 +4,10 @@ import { device } from './device';
 
 jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./device').device.storage);
 jest.mock('expo-audio', () => jest.requireActual('./device').audioStandIn);
-jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
+  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+}));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => undefined),

@@ -1,5 +1,4 @@
-import { memo, type ReactElement } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import type { ReactElement } from 'react';
 import { CORNER, SPACE, type ColorName } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
@@ -19,16 +18,9 @@ const INKS: Record<Kind, ColorName> = {
 /** A button with only an icon still needs a name. */
 type Content = { label: string; icon?: IconName } | { label?: undefined; icon: IconName; 'aria-label': string };
 
-type Props = TappableProps & Content & { kind?: Kind; maxScale?: number };
+type Props = TappableProps & Content & { kind?: Kind; maxScale?: number; onPress: () => void };
 
-const ButtonFace = memo(function ButtonFace({
-  kind = 'outlined',
-  label,
-  icon,
-  maxScale,
-  style,
-  ...rest
-}: Props): ReactElement {
+export function Button({ kind = 'outlined', label, icon, maxScale, style, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -41,11 +33,6 @@ const ButtonFace = memo(function ButtonFace({
       )}
     </Tappable>
   );
-});
-
-/** Redraws only when its look changes, and not for each new handler. */
-export function Button({ onPress, ...rest }: Props & { onPress: () => void }): ReactElement {
-  return <ButtonFace {...rest} onPress={useLatestCallback(onPress)} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -3,6 +3,40 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
+import { useTapGuard } from '../../providers/useTapGuard';
+import { scaleLimit } from './scaleLimit';
+
+// Paper gives a chip's state only as `accessibilityState`, which a browser does not get.
+const SELECTED_SUFFIX = Platform.OS === 'web' ? ', selected' : '';
+
+/** Chips often stay put above a list, which large text must not push off the screen. */
+const CHIP_SCALE = 2;
+
+interface ChoiceProps {
+  testID: string;
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Choice({ testID, label, isSelected, onPress }: ChoiceProps): ReactElement {
+  const guard = useTapGuard(onPress);
+  return (
+    <Chip
+      {...guard}
+      testID={testID}
+      mode={isSelected ? 'flat' : 'outlined'}
+      selected={isSelected}
+      accessibilityLabel={label + (isSelected ? SELECTED_SUFFIX : '')}
+      compact
+      {...scaleLimit(CHIP_SCALE)}
+      style={styles.chip}
+      textStyle={styles.label}
+    >
+      {label}
+    </Chip>
+  );
+}
 
 interface Props<Value extends string> {
   /** Starts each chip's testID. */
@@ -12,31 +46,22 @@ interface Props<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-// Paper gives a chip's state only as `accessibilityState`, which a browser does not get.
-const SELECTED_SUFFIX = Platform.OS === 'web' ? ', selected' : '';
-
 /** One choice among a few. */
 export function Chips<Value extends string>({ name, labels, value, onChange }: Props<Value>): ReactElement {
   const { tap } = useFeedback();
   return (
     <View style={styles.chips}>
       {(Object.keys(labels) as Value[]).map((choice) => (
-        <Chip
+        <Choice
           key={choice}
           testID={`${name}-${choice}`}
-          mode={choice === value ? 'flat' : 'outlined'}
-          selected={choice === value}
-          accessibilityLabel={labels[choice] + (choice === value ? SELECTED_SUFFIX : '')}
-          compact
-          style={styles.chip}
-          textStyle={styles.label}
+          label={labels[choice]}
+          isSelected={choice === value}
           onPress={() => {
             tap();
             onChange(choice);
           }}
-        >
-          {labels[choice]}
-        </Chip>
+        />
       ))}
     </View>
   );

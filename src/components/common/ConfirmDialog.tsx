@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View, type ModalProps } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { CORNER, SPACE } from '../../providers/theme';
@@ -20,33 +21,40 @@ interface Props extends PropsWithChildren {
   message: string;
   cancelLabel: string;
   confirmLabel: string;
-  confirmFirst?: boolean;
   onCancel: () => void;
   onConfirm: () => void;
 }
 
-/** Shown while mounted. The Modal around Paper's dialog holds the focus of keyboards and screen readers. */
+/**
+ * Shown while mounted, with new controls for each title.
+ * The Modal around Paper's dialog holds the focus of keyboards and screen readers.
+ */
 export function ConfirmDialog({
   title,
   message,
   cancelLabel,
   confirmLabel,
-  confirmFirst,
   onCancel,
   onConfirm,
   children,
 }: Props): ReactElement {
   const { rule } = useColors();
+  // A modal stays in front of whichever screen comes next.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) onCancel();
+  }, [isFocused, onCancel]);
   return (
     <Modal {...FULL_WINDOW_MODAL} aria-label={title} onRequestClose={onCancel}>
-      <Dialog visible onDismiss={onCancel} style={[styles.dialog, { borderColor: rule }]}>
-        <ScrollView {...KEYBOARD_SCROLLS} contentContainerStyle={styles.content}>
+      {/* The backdrop is no control, or the second of two taps on a button would close the dialog that it opened. */}
+      <Dialog visible dismissable={false} onDismiss={onCancel} style={[styles.dialog, { borderColor: rule }]}>
+        <ScrollView key={title} {...KEYBOARD_SCROLLS} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
           <AppText>{message}</AppText>
           {children}
-          <View style={[styles.actions, confirmFirst && styles.swapped]}>
+          <View style={styles.actions}>
             <Button label={cancelLabel} onPress={onCancel} style={styles.action} />
             <Button kind="filled" label={confirmLabel} onPress={onConfirm} style={styles.action} />
           </View>
@@ -69,6 +77,5 @@ const styles = StyleSheet.create({
   },
   content: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl, gap: SPACE.m },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, marginTop: SPACE.s },
-  swapped: { flexDirection: 'row-reverse' },
   action: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
@@ -11,6 +11,10 @@ import { Tappable } from './Tappable';
 
 // Off by default in a browser, where the other tabs would stay in reach of the keyboard behind the open one.
 if (Platform.OS === 'web') enableScreens();
+
+// iOS has no trait for a tab: it takes the buttons in a tab bar for tabs.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_LIST: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 const TABS: { route: string; label: string; icon: IconName; selectedIcon: IconName }[] = [
   { route: 'index', label: 'Home', icon: 'home-outline', selectedIcon: 'home' },
@@ -26,14 +30,15 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { left, right, bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST} collapsable={false} style={styles.tabs}>
         {TABS.map(({ route, label, icon, selectedIcon }) => {
           const selected = state.routes[state.index]?.name === route;
           const color = selected ? 'accent' : 'fadedInk';
           return (
             <Tappable
               key={route}
-              role="tab"
+              testID={`tab-${label.toLowerCase()}`}
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={selected}
               onPress={() => navigation.navigate(route)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TARGET } from '../../providers/theme';
+import { useTapGuard } from '../../providers/useTapGuard';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -13,11 +14,13 @@ function pressOnSpace(event: KeyboardEvent): void {
   (event.target as HTMLElement).click();
 }
 
-/** The base of every control: a role, a full-size target and a pressed look. */
-export function Tappable({ style, role = 'button', disabled, ...rest }: TappableProps): ReactElement {
+/** The base of every control: a role, a full-size target, a pressed look and the guard against stray taps. */
+export function Tappable({ style, role = 'button', disabled, onPress, ...rest }: TappableProps): ReactElement {
+  const guard = useTapGuard(onPress);
   return (
     <Pressable
       {...rest}
+      {...guard}
       {...(Platform.OS === 'web' && role !== 'button' && ({ onKeyDown: pressOnSpace } as object))}
       role={role}
       disabled={disabled}

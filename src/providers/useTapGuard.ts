@@ -1,0 +1,19 @@
+import { useId } from 'react';
+import type { GestureResponderEvent, ViewProps } from 'react-native';
+import { isPressMeant, watchTouches } from '../services/tapGuard';
+
+type OnPress = (event: GestureResponderEvent) => void;
+
+/**
+ * The props that make a control ignore a touch that was meant for whatever stood in its place a moment ago.
+ * A control is one mounted component, so one that takes on a new meaning needs a new `key`.
+ */
+export function useTapGuard(onPress: OnPress | null | undefined): ViewProps & { onPress: OnPress } {
+  const control = useId();
+  return {
+    ...watchTouches(control),
+    onPress: (event) => {
+      if (isPressMeant(control, event)) onPress?.(event);
+    },
+  };
+}
