@@ -1,7 +1,10 @@
-import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
+import { readFileSync, writeFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
 import categories from '../../assets/content/categories.json';
-import { FONT_SOURCES } from './fontSources';
+import { carrier, SCHOOL_LETTERS } from './drawings';
+import { FONT_FILES, FONT_SOURCES } from './fontSources';
+import { LICENCE_NAMES, redraw } from './redraw';
 
 const ICON_SET = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
@@ -27,14 +30,32 @@ async function writeIcons(): Promise<void> {
   writeFileSync('assets/fonts/icons.json', `${JSON.stringify(Object.fromEntries(used), null, 2)}\n`);
 }
 
-export async function writeFonts(): Promise<void> {
-  copyFileSync(FONT_SOURCES.print, 'assets/fonts/print.ttf');
-  copyFileSync(FONT_SOURCES.printBold, 'assets/fonts/print-bold.ttf');
-  // Without "calt", Playpen keeps to one shape for each letter.
-  const cursive = await subsetFont(readFileSync(FONT_SOURCES.playpen), ` ◌${characterRange(0x5b0, 0x5ea)}${characterRange(0xfb1d, 0xfb4e)}`, {
-    keepFeatures: ['ccmp', 'kern', 'mark', 'mkmk'],
-    preserveNameIds: [13, 14],
+async function writeTextFonts(): Promise<void> {
+  const printCarrier = { '◌': carrier([297, 295], 250) };
+  writeFileSync(FONT_FILES.print, await redraw(readFileSync(FONT_SOURCES.print), printCarrier));
+  writeFileSync(FONT_FILES.printBold, await redraw(readFileSync(FONT_SOURCES.printBold), printCarrier));
+  // Without "calt", Playpen keeps to one shape for each letter. Its "kern" is for the shapes that are replaced.
+  const hebrew = characterRange(0x5b0, 0x5f4);
+  const cursive = await subsetFont(readFileSync(FONT_SOURCES.cursive), ` ,.!?◌${hebrew}`, {
+    keepFeatures: ['ccmp', 'mark', 'mkmk'],
+    preserveNameIds: LICENCE_NAMES,
   });
-  writeFileSync('assets/fonts/cursive.ttf', cursive);
+  writeFileSync(FONT_FILES.cursive, await redraw(cursive, { ...SCHOOL_LETTERS, '◌': carrier([344, 290], 265) }));
+}
+
+/** Each character's advance in ems, in whichever of the two hands has it wider. Marks take none, and are left out. */
+function writeAdvances(): void {
+  const fonts = [FONT_FILES.print, FONT_FILES.cursive].map((path) => create(readFileSync(path)) as Font);
+  const advances = [...` ,.!?:◌־׃׳״${characterRange(0x5d0, 0x5ea)}`].map((character) => {
+    const having = fonts.filter((font) => font.hasGlyphForCodePoint(character.charCodeAt(0)));
+    const inEms = having.map((font) => font.glyphForCodePoint(character.charCodeAt(0)).advanceWidth / font.unitsPerEm);
+    return [character, Math.max(...inEms)];
+  });
+  writeFileSync('assets/fonts/advances.json', `${JSON.stringify(Object.fromEntries(advances), null, 2)}\n`);
+}
+
+export async function writeFonts(): Promise<void> {
+  await writeTextFonts();
+  writeAdvances();
   await writeIcons();
 }

@@ -2,7 +2,8 @@ import { writeAssetMaps } from './assetMaps';
 import { writeFonts } from './fonts';
 import { writeAppIcons, writeHandwriting } from './letterImages';
 
-writeHandwriting();
-writeAppIcons();
-writeAssetMaps();
-void writeFonts();
+void writeFonts().then(() => {
+  writeHandwriting();
+  writeAppIcons();
+  writeAssetMaps();
+});
