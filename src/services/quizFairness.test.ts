@@ -1,8 +1,7 @@
-import { seeded } from '../../tests/support/seeded';
 import { findItem, itemsByType } from './catalogue';
 import { drawQuiz } from '../utils/drawQuiz';
 import { QUIZ_ITEM_TYPES, QUIZ_TYPES } from '../utils/quiz';
-import { sample } from '../utils/random';
+import { sample, seededRandom as seeded } from '../utils/random';
 
 // Written out here, so that the check does not depend on the data that the engine uses.
 const SOUND_ALIKE = [
@@ -21,13 +20,20 @@ const MEAN_ALIKE = [['w_shalom', 'w_lehitraot']];
 
 const poolOf = (type) => QUIZ_ITEM_TYPES[type].flatMap((itemType) => itemsByType[itemType]);
 
-function faults(type, { itemId, itemType, options }) {
-  const ids = options.map((option) => option.itemId);
+// A consonant's option stands for its letter.
+const itemIdOf = ({ id, shows }) =>
+  id.startsWith('c_') ? itemsByType.letter.find(({ record }) => record.glyph === shows.hebrew[0]).itemId : id;
+
+function faults(type, { item: { itemId, itemType }, options, rightId }) {
+  const ids = [...new Set(options.map(itemIdOf))];
   const alike = type === 'sounds' ? SOUND_ALIKE : MEAN_ALIKE;
-  const labels = options.map(({ label, hebrew }) => label ?? hebrew);
+  const labels = options.map(({ shows }) => shows.label ?? shows.hebrew);
   return [
     new Set(labels).size !== 4 && 'not four different options',
-    ids.filter((id) => id === itemId).length !== 1 && 'not one right option',
+    options
+      .filter(({ id }) => id === rightId)
+      .map(itemIdOf)
+      .join() !== itemId && 'not one right option',
     ids.some((id) => findItem(id).itemType !== itemType) && 'mixed types',
     alike.some((group) => ids.filter((id) => group.includes(id)).length > 1) && 'two alike',
     /^s_(?!.*hataf).*_kamatz$/.test(itemId) &&
@@ -44,13 +50,13 @@ test.each(QUIZ_TYPES)('1,000 %s quizzes are fair and have no repeats', (type) =>
     const random = seeded(seed);
     const pool = seed % 2 ? poolOf(type) : sample(poolOf(type), 4 + (seed % 9), random);
     const questions = drawQuiz(type, pool, itemsByType, random);
-    const asked = new Set(questions.map(({ itemId }) => findItem(itemId)));
+    const asked = new Set(questions.map(({ item }) => findItem(item.itemId)));
     if (questions.length !== Math.min(10, pool.length) || asked.size !== questions.length)
       found.push([seed, 'length or repeat']);
     if (![...asked].every((item) => pool.includes(item))) found.push([seed, 'outside the pool']);
     for (const question of questions) {
-      found.push(...faults(type, question).map((fault) => [seed, question.itemId, fault]));
-      rightPlaces[question.options.findIndex(({ itemId }) => itemId === question.itemId)] += 1;
+      found.push(...faults(type, question).map((fault) => [seed, question.rightId, fault]));
+      rightPlaces[question.options.findIndex(({ id }) => id === question.rightId)] += 1;
     }
   }
   expect(found).toEqual([]);
@@ -59,7 +65,7 @@ test.each(QUIZ_TYPES)('1,000 %s quizzes are fair and have no repeats', (type) =>
 
 test('syllable options are two consonants by two vowels', () => {
   for (const [seed, item] of itemsByType.syllable.entries()) {
-    const labels = drawQuiz('syllables', [item], itemsByType, seeded(seed))[0].options.map(({ label }) => label);
+    const labels = drawQuiz('syllables', [item], itemsByType, seeded(seed))[0].options.map(({ shows }) => shows.label);
     expect([
       new Set(labels.map((label) => label.slice(0, -1))).size,
       new Set(labels.map((label) => label.at(-1))).size,
@@ -70,8 +76,8 @@ test('syllable options are two consonants by two vowels', () => {
 test('a letter with two sounds is shown as the one that was played', () => {
   const seen = new Set();
   for (let seed = 1; seed <= 30; seed += 1) {
-    const [{ prompt, options }] = drawQuiz('sounds', [findItem('l_bet')], itemsByType, seeded(seed));
-    seen.add(`${prompt.audioAsset} ${options.find(({ itemId }) => itemId === 'l_bet').hebrew}`);
+    const [{ said, options, rightId }] = drawQuiz('sounds', [findItem('l_bet')], itemsByType, seeded(seed));
+    seen.add(`${said.clips} ${options.find(({ id }) => id === rightId).shows.hebrew}`);
   }
   expect([...seen].sort()).toEqual(['s_ba.m4a \u05D1\u05BC', 's_va.m4a \u05D1']);
 });

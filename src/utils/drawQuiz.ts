@@ -1,44 +1,74 @@
 import type { ItemType } from './course';
 import { itemRef, type CourseItem, type ItemsByType } from './courseItem';
+import type { Slip } from './exercise';
 import { OPTION_COUNT, QUIZ_LENGTH, type Question, type QuizType } from './quiz';
-import { choicesFor, type Choice } from './quizChoices';
+import { choicesFor, type Choice, type Part } from './quizChoices';
+import { drawOptions } from './quizOptions';
 import { pick, sample, type Random } from './random';
+import { handwritingSkill } from './skills';
 
-const consonantOf = (choice?: Choice): string | undefined => choice?.option.label?.slice(0, -1);
-const vowelOf = (choice?: Choice): string | undefined => choice?.option.label?.slice(-1);
+/** The chance, from 0 to 1, that a letter or a final is asked in handwriting. */
+export type HandwritingChance = (item: CourseItem) => number;
 
-/**
- * Syllable options are two consonants by two vowels (ba, bi, ma, mi), so the learner must read both parts,
- * and the right one can't be spotted as the one most like the others.
- */
-function completesSquare(candidate: Choice, [right, sameConsonant, sameVowel]: Choice[]): boolean {
-  if (!sameConsonant) return consonantOf(candidate) === consonantOf(right);
-  if (!sameVowel) return vowelOf(candidate) === vowelOf(right);
-  return consonantOf(candidate) === consonantOf(sameVowel) && vowelOf(candidate) === vowelOf(sameConsonant);
-}
-
-function drawQuestion(item: CourseItem, right: Choice, candidates: Choice[], random: Random): Question {
-  const chosen = [right];
-  while (chosen.length < OPTION_COUNT) {
-    const taken = new Set([right.alsoRight, ...chosen.flatMap(({ answers }) => answers)]);
-    const fair = candidates.filter(
-      (candidate) =>
-        !candidate.answers.some((answer) => taken.has(answer)) &&
-        (item.itemType !== 'syllable' || completesSquare(candidate, chosen)),
-    );
-    chosen.push(pick(fair, random));
+/** One choice for each item, such that no two play one clip. */
+function withoutEchoes([first, ...rest]: Choice[][], taken: Choice[] = []): Choice[] | undefined {
+  if (!first) return taken;
+  for (const choice of first.filter(({ said }) => taken.every((other) => other.said.clips[0] !== said.clips[0]))) {
+    const found = withoutEchoes(rest, [...taken, choice]);
+    if (found) return found;
   }
-  const options = sample(chosen, OPTION_COUNT, random).map(({ option }) => option);
-  return { ...itemRef(item), prompt: right.prompt, options };
+  return undefined;
 }
 
-/** Questions come from `pool`; wrong options come from all `items` of the question's type. */
-export function drawQuiz(type: QuizType, pool: CourseItem[], items: ItemsByType, random: Random): Question[] {
-  const candidates: Partial<Record<ItemType, Choice[]>> = {};
-  return sample(pool, QUIZ_LENGTH, random).map((item) => {
-    const sameType = (candidates[item.itemType] ??= items[item.itemType].flatMap((other) =>
-      choicesFor(other, type, items),
-    ));
-    return drawQuestion(item, pick(choicesFor(item, type, items), random), sameType, random);
+function drawSounds(pool: Choice[][], random: Random): Choice[] {
+  const kept: Choice[][] = [];
+  const echoes: Choice[] = [];
+  for (const forms of sample(pool, pool.length, random).map((own) => sample(own, own.length, random))) {
+    if (kept.length === QUIZ_LENGTH) break;
+    if (withoutEchoes([...kept, forms])) kept.push(forms);
+    else echoes.push(pick(forms, random));
+  }
+  // A small pool is asked in full, echoes and all.
+  return sample([...(withoutEchoes(kept) ?? []), ...echoes].slice(0, QUIZ_LENGTH), QUIZ_LENGTH, random);
+}
+
+function toQuestion(kind: Question['kind'], right: Choice, choices: Choice[]): Question {
+  const partsOf = ({ item, parts }: Choice): Part[] =>
+    kind === 'match' ? [{ skill: handwritingSkill(item.itemId), value: item.itemId }] : parts;
+  const slipsOf = (choice: Choice): Slip[] =>
+    partsOf(right).flatMap(({ skill, value }, index) => {
+      const other = partsOf(choice)[index];
+      if (other?.value === value) return [];
+      // A word taken for another was not read; the two are not mixed up.
+      return right.item.itemType === 'word' ? { skill } : { skill, takenFor: other?.skill };
+    });
+  const options = choices.map((choice) => ({
+    id: choice.id,
+    said: choice.said,
+    shows: choice.shows,
+    slips: slipsOf(choice),
+  }));
+  const skills = [...new Set(options.flatMap(({ slips }) => slips.map(({ skill }) => skill)))];
+  return { kind, item: itemRef(right.item), skills, said: right.said, options, rightId: right.id };
+}
+
+export function drawQuiz(
+  type: QuizType,
+  pool: CourseItem[],
+  items: ItemsByType,
+  random: Random,
+  handwritingChance: HandwritingChance = () => 0,
+): Question[] {
+  const forms = (item: CourseItem): Choice[] => choicesFor(item, type, items);
+  const inPool = new Set(pool);
+  const everyChoice: Partial<Record<ItemType, Choice[]>> = {};
+  const asked =
+    type === 'sounds' ? drawSounds(pool.map(forms), random) : sample(pool, QUIZ_LENGTH, random).flatMap(forms);
+  return asked.map((right) => {
+    const sameType = (everyChoice[right.item.itemType] ??= items[right.item.itemType].flatMap(forms));
+    const own = sameType.filter(({ item }) => inPool.has(item));
+    const choices = sample(drawOptions(right, own, sameType, random), OPTION_COUNT, random);
+    const isHandwritten = (type === 'letters' || type === 'finals') && random() < handwritingChance(right.item);
+    return toQuestion(type === 'sounds' ? 'hear' : isHandwritten ? 'match' : 'read', right, choices);
   });
 }

@@ -1,5 +1,6 @@
 import type { ItemType } from './course';
 import type { ItemRef } from './courseItem';
+import type { ChoiceExercise } from './exercise';
 
 export const QUIZ_TYPES = ['letters', 'sounds', 'syllables', 'finals', 'vocabulary', 'favorites'] as const;
 export type QuizType = (typeof QUIZ_TYPES)[number];
@@ -20,19 +21,8 @@ export const QUIZ_ITEM_TYPES: Record<QuizType, ItemType[]> = {
   favorites: ['letter', 'finalForm', 'vowel', 'syllable', 'word'],
 };
 
-export type Prompt = { kind: 'hebrew'; hebrew: string } | { kind: 'sound'; audioAsset: string };
-
-export interface Option {
-  itemId: string;
-  hebrew?: string;
-  label?: string;
-}
-
-/** The right option is the one with the question's own `itemId`. */
-export interface Question extends ItemRef {
-  prompt: Prompt;
-  options: Option[];
-}
+/** A quiz asks about one item at a time. */
+export type Question = ChoiceExercise & { item: ItemRef };
 
 export interface Answer extends ItemRef {
   correct: boolean;

@@ -1,48 +1,94 @@
+import type { Consonant } from './course';
 import type { CourseItem, ItemsByType } from './courseItem';
+import type { Option, Utterance } from './exercise';
 import { MARK } from './hebrewText';
-import type { Option, Prompt, QuizType } from './quiz';
+import type { QuizType } from './quiz';
+import { consonantSkill, type SkillId } from './skills';
+import { transliterate } from './transliteration';
+
+/** Something that has to be read. Two options differ in it if it has another `value` in each. */
+export interface Part {
+  skill: SkillId;
+  value: string;
+}
 
 /** One way that an item can stand in a quiz, as the question or as a wrong option. */
-export interface Choice {
-  prompt: Prompt;
-  option: Option;
-  /** Everything that its option can be taken to say. Options that share one never meet in a question. */
+export interface Choice extends Omit<Option, 'slips'> {
+  item: CourseItem;
+  /** A syllable's consonant and vowel. Anything else has one. */
+  parts: Part[];
+  /** Everything that it can be taken to say. Items that share one never meet in a question. */
   answers: string[];
   /** Another fair reading of its prompt, which must not be offered as a wrong option. */
   alsoRight?: string;
 }
 
-function otherReading(item: CourseItem, items: ItemsByType): string | undefined {
-  if (item.itemType !== 'syllable') return undefined;
-  // Vav with holam is only a dot's width from holam male.
-  if (item.hebrew.includes(MARK.holamForVav)) return 'o';
-  const alsoReads = items.vowel.find(({ itemId }) => itemId === item.record.vowelId)?.record.alsoReads;
-  return alsoReads && item.label.slice(0, -1) + alsoReads;
+const whole = (skill: SkillId): Part[] => [{ skill, value: skill }];
+
+function utterance(hebrew: string, { ipa, audioAsset }: Pick<Consonant, 'ipa' | 'audioAsset'>): Utterance {
+  return { hebrew, reading: transliterate(ipa), clips: [audioAsset] };
 }
 
-function soundChoices({ itemId, hebrew, record }: CourseItem): Choice[] {
-  const sounds = 'sounds' in record ? record.sounds : [{ ...record, glyph: hebrew }];
-  const answers = sounds.map(({ ipa }) => ipa);
+/** A letter with two sounds is two choices. */
+function soundChoices(item: CourseItem): Choice[] {
+  const { itemId, hebrew, record } = item;
+  const forms =
+    'sounds' in record
+      ? record.sounds.map((sound) => ({ id: consonantSkill(sound.id), glyph: sound.glyph, sound }))
+      : [{ id: itemId, glyph: hebrew, sound: record }];
+  const answers = forms.map(({ sound }) => sound.ipa);
   if ('alsoReads' in record && record.alsoReads) answers.push(record.alsoReads);
-  return sounds.map(({ glyph, audioAsset }) => ({
-    prompt: { kind: 'sound', audioAsset },
-    option: { itemId, hebrew: glyph },
+  return forms.map(({ id, glyph, sound }) => ({
+    id,
+    item,
+    said: utterance(glyph, sound),
+    shows: { hebrew: glyph },
+    parts: whole(id),
     answers,
   }));
 }
 
+function namedChoice(item: CourseItem, type: QuizType, items: ItemsByType): Choice {
+  const { itemId, hebrew, label } = item;
+  const choice = {
+    id: itemId,
+    item,
+    said: utterance(hebrew, item.record),
+    shows: { label },
+    parts: whole(itemId),
+    answers: [label],
+  };
+  switch (item.itemType) {
+    case 'letter':
+      return { ...choice, parts: item.record.sounds.slice(0, 1).flatMap(({ id }) => whole(consonantSkill(id))) };
+    case 'finalForm': {
+      const base = items.letter.find((letter) => letter.itemId === item.record.baseLetterId);
+      return type === 'finals' && base
+        ? { ...choice, shows: { hebrew: base.record.glyph, label: base.label } }
+        : choice;
+    }
+    case 'vowel':
+      return choice;
+    case 'syllable': {
+      const { consonantId, vowelId } = item.record;
+      const { ipa: vowel = '', alsoReads } = items.vowel.find((other) => other.itemId === vowelId)?.record ?? {};
+      const sounds = items.letter.find((letter) => letter.itemId === item.record.letterId)?.record.sounds;
+      const consonant = transliterate(sounds?.find(({ id }) => id === consonantId)?.phoneme ?? '');
+      return {
+        ...choice,
+        parts: [
+          { skill: consonantSkill(consonantId), value: consonant },
+          { skill: vowelId, value: vowel },
+        ],
+        // Vav with holam is only a dot's width from holam male.
+        alsoRight: hebrew.includes(MARK.holamForVav) ? vowel : alsoReads && consonant + alsoReads,
+      };
+    }
+    case 'word':
+      return { ...choice, answers: [...label.split(' / '), ...(item.record.alsoMeans ?? [])] };
+  }
+}
+
 export function choicesFor(item: CourseItem, type: QuizType, items: ItemsByType): Choice[] {
-  if (type === 'sounds') return soundChoices(item);
-  const baseLetter =
-    type === 'finals' && item.itemType === 'finalForm'
-      ? items.letter.find(({ itemId }) => itemId === item.record.baseLetterId)
-      : undefined;
-  return [
-    {
-      prompt: { kind: 'hebrew', hebrew: item.hebrew },
-      option: { itemId: item.itemId, hebrew: baseLetter?.hebrew, label: (baseLetter ?? item).label },
-      answers: item.itemType === 'word' ? [...item.label.split(' / '), ...(item.record.alsoMeans ?? [])] : [item.label],
-      alsoRight: otherReading(item, items),
-    },
-  ];
+  return type === 'sounds' ? soundChoices(item) : [namedChoice(item, type, items)];
 }

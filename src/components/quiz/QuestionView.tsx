@@ -1,66 +1,46 @@
-import { useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useFeedback } from '../../providers/FeedbackProvider';
+import type { ReactElement } from 'react';
+import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch } from '../../providers/storeHooks';
-import { SPACE } from '../../providers/theme';
+import { announce } from '../../services/screenReader';
 import { answerQuestion } from '../../services/store/quizThunks';
+import { grade, type Option } from '../../utils/exercise';
 import type { Question, QuizType } from '../../utils/quiz';
-import { Frame, FRAME_INSET } from '../common/Frame';
-import { Body } from '../common/Screen';
-import { useLayout } from '../common/useLayout';
-import { OptionButton } from './OptionButton';
-import { QuestionPrompt } from './QuestionPrompt';
-import { QuestionStatus } from './QuestionStatus';
+import { ChoiceView } from '../exercise/ChoiceView';
+import type { Stage } from '../exercise/useStage';
+import { verdictLine } from '../exercise/verdict';
+import { instruction } from './quizText';
 
 interface Props {
   type: QuizType;
   index: number;
   question: Question;
+  chosenId?: string;
+  stage: Stage;
 }
 
-export function QuestionView({ type, index, question }: Props): ReactElement {
+export function QuestionView({ type, index, question, chosenId, stage }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { judge } = useFeedback();
-  const { frameWidth, restWidth, height, fontScale, isSidewaysPhone: isSplit } = useLayout();
+  useClipsOnShow(question.kind === 'hear' ? question.said.clips : []);
 
-  const choose = useCallback(
-    (itemId: string) => {
-      if (dispatch(answerQuestion(index, itemId))) judge(itemId === question.itemId);
-    },
-    [dispatch, index, judge, question],
-  );
+  const choose = ({ id }: Option): void => {
+    if (!dispatch(answerQuestion(index, id))) return;
+    const { correct } = grade(question, [id]);
+    judge(correct);
+    announce(verdictLine(question, correct).text);
+  };
 
-  const promptWidth = frameWidth - 2 * FRAME_INSET;
-  // Meanings are long, and large text needs the whole width.
-  const isFullWidth = type !== 'sounds' && frameWidth / fontScale < (question.itemType === 'word' ? 340 : 240);
-  const optionShare = isSplit ? 0.3 : type === 'sounds' ? 0.17 : 0.11;
-  const optionHeight = isFullWidth ? 52 : Math.round(height * optionShare);
   return (
-    <Body style={isSplit ? styles.split : undefined}>
-      <Frame style={isSplit ? { width: frameWidth } : styles.frame}>
-        <QuestionPrompt question={question} width={promptWidth} maxSize={height * (isSplit ? 0.36 : 0.25)} />
-        <QuestionStatus type={type} question={question} width={promptWidth} />
-      </Frame>
-      <View style={[styles.options, isSplit && styles.optionsBeside]}>
-        {question.options.map((option) => (
-          <OptionButton
-            key={option.itemId}
-            option={option}
-            isRight={option.itemId === question.itemId}
-            minHeight={optionHeight}
-            isFullWidth={isFullWidth}
-            maxWidth={restWidth}
-            onChoose={choose}
-          />
-        ))}
-      </View>
-    </Body>
+    <ChoiceView
+      exercise={question}
+      stage={stage}
+      chosenId={chosenId}
+      status={
+        chosenId === undefined
+          ? instruction(type, question)
+          : verdictLine(question, grade(question, [chosenId]).correct)
+      }
+      onChoose={choose}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  split: { flexDirection: 'row' },
-  frame: { flexGrow: 1 },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  optionsBeside: { flex: 1, alignContent: 'stretch' },
-});

@@ -31,11 +31,14 @@ function StartBar({ type, scope }: { type: QuizType; scope: QuizScope }): ReactE
     : `Learn at least ${MIN_POOL} items first.`;
   return (
     <Footer style={styles.startBar}>
-      <View aria-live="polite" style={styles.status}>
+      <View aria-live="polite" collapsable={false} style={styles.status}>
         <AppText variant="heading">{best === undefined ? 'No best score yet' : `Best score: ${best}%`}</AppText>
         <AppText variant="caption" color={canStart ? 'fadedInk' : 'wrong'}>
           {canStart ? `${poolSize} questions` : obstacle}
         </AppText>
+        {!canStart && !lacksFavorites && (
+          <AppText variant="caption" color="fadedInk">{`Learned ${QUIZ_TEXT[type].pool} so far: ${poolSize}`}</AppText>
+        )}
       </View>
       <Button
         testID="quiz-start"

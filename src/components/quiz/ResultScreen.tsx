@@ -1,33 +1,38 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { useAppDispatch } from '../../providers/storeHooks';
+import type { ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { CORNER, SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { getItem } from '../../services/catalogue';
+import { announce } from '../../services/screenReader';
 import type { FinishedQuiz } from '../../services/store/activeQuiz';
 import { startQuiz } from '../../services/store/quizThunks';
+import { itemKey } from '../../utils/courseItem';
 import { percent } from '../../utils/scoring';
 import { Appear } from '../common/Appear';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Frame } from '../common/Frame';
+import { Heading } from '../common/Heading';
 import Icon from '../common/Icon';
-import { openItem } from '../common/navigation';
+import { openMisses } from '../common/navigation';
 import { Body, Footer, Screen } from '../common/Screen';
 import { ItemRow } from '../course/ItemRow';
+import { useOnArrival } from '../exercise/useOnArrival';
+import { MissRow } from './MissRow';
 import { QUIZ_TEXT } from './quizText';
 
-export function ResultScreen({ quiz: { attempt, isNewBest } }: { quiz: FinishedQuiz }): ReactElement {
+export function ResultScreen({ quiz }: { quiz: FinishedQuiz }): ReactElement {
+  const { attempt, isNewBest, questions, chosenIds } = quiz;
   const styles = useStyles();
   const colors = useColors();
   const dispatch = useAppDispatch();
-  const { type, scope, correct, total } = attempt;
-  const missed = attempt.missedIds.map(getItem);
-  const [firstMissed] = missed;
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`Quiz finished: ${correct} of ${total} right.`),
-    [correct, total],
-  );
+  const { type, scope, correct, total, missedIds, finishedAt } = attempt;
+  const [firstMissed] = missedIds;
+  const progress = useAppSelector((state) => state.progress);
+  const justLearned = questions
+    .filter(({ item }) => progress[itemKey(item)]?.learnedAt === finishedAt)
+    .map(({ item }) => getItem(item.itemId));
+  useOnArrival(() => announce(`Quiz finished: ${correct} of ${total} right.`));
 
   return (
     <Screen title={QUIZ_TEXT[type].title}>
@@ -49,17 +54,27 @@ export function ResultScreen({ quiz: { attempt, isNewBest } }: { quiz: FinishedQ
             </AppText>
           )}
         </Frame>
-        {firstMissed && (
-          <AppText role="heading" variant="heading" color="accent" style={styles.missed}>
-            Missed
-          </AppText>
-        )}
-        {missed.map((item) => (
-          <ItemRow key={item.itemId} item={item} />
+        {justLearned.length > 0 && <Heading>Now learned</Heading>}
+        {justLearned.map((item) => (
+          <ItemRow key={item.itemId} item={item} detail="Right three times in a row" />
         ))}
+        {firstMissed && <Heading>Missed</Heading>}
+        {questions.map(
+          (question, index) =>
+            missedIds.includes(question.item.itemId) && (
+              <MissRow
+                key={question.item.itemId}
+                question={question}
+                chosenIds={chosenIds.slice(index, index + 1)}
+                onOpen={() => openMisses(missedIds, question.item.itemId)}
+              />
+            ),
+        )}
       </Body>
       <Footer style={styles.actions}>
-        {firstMissed && <Button label="Review missed" onPress={() => openItem(firstMissed)} style={styles.action} />}
+        {firstMissed && (
+          <Button label="Review missed" onPress={() => openMisses(missedIds, firstMissed)} style={styles.action} />
+        )}
         <Button
           testID="quiz-retry"
           kind="filled"
@@ -85,7 +100,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: CORNER,
     backgroundColor: colors.cover,
   },
-  missed: { marginTop: SPACE.s },
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
   action: { flexGrow: 1 },
 }));

@@ -1,13 +1,15 @@
 import type { ItemType } from '../../utils/course';
-import type { QuizType } from '../../utils/quiz';
+import type { Question, QuizType } from '../../utils/quiz';
+import type { StatusLine } from '../exercise/Status';
+import { TASK_ICONS } from '../exercise/verdict';
 
-export const QUIZ_TEXT: Record<QuizType, { title: string; summary: string }> = {
-  letters: { title: 'Letter recognition', summary: 'See a letter, pick its name' },
-  sounds: { title: 'Sounds', summary: 'Listen, pick the letter or vowel' },
-  syllables: { title: 'Syllables', summary: 'Read a letter with its vowel' },
-  finals: { title: 'Final letters', summary: 'Match each to its letter' },
-  vocabulary: { title: 'Vocabulary', summary: 'Read a word, pick its meaning' },
-  favorites: { title: 'Favorites', summary: 'Everything that you starred' },
+export const QUIZ_TEXT: Record<QuizType, { title: string; summary: string; pool: string }> = {
+  letters: { title: 'Letter recognition', summary: 'See a letter, pick its name', pool: 'letters' },
+  sounds: { title: 'Sounds', summary: 'Listen, pick the letter or vowel', pool: 'letters and vowels' },
+  syllables: { title: 'Syllables', summary: 'Read a letter with its vowel', pool: 'syllables' },
+  finals: { title: 'Final letters', summary: 'Match each to its letter', pool: 'final letters' },
+  vocabulary: { title: 'Vocabulary', summary: 'Read a word, pick its meaning', pool: 'words' },
+  favorites: { title: 'Favorites', summary: 'Everything that you starred', pool: 'favorites' },
 };
 
 const ASKING: Record<ItemType, string> = {
@@ -18,7 +20,11 @@ const ASKING: Record<ItemType, string> = {
   word: 'What does this mean?',
 };
 
-export function instruction(type: QuizType, itemType: ItemType): string {
+function asking(type: QuizType, itemType: ItemType): string {
   if (type === 'sounds') return itemType === 'vowel' ? 'Which vowel do you hear?' : 'Which letter starts this sound?';
   return type === 'finals' ? 'Which letter does this belong to?' : ASKING[itemType];
+}
+
+export function instruction(type: QuizType, { kind, item }: Question): StatusLine {
+  return { text: asking(type, item.itemType), icon: TASK_ICONS[kind] };
 }

@@ -1,20 +1,23 @@
-import { createReducer, isAnyOf, type Reducer } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Question, QuizScope, QuizType } from '../../utils/quiz';
 import type { QuizAttempt } from '../../utils/userData';
-import { progressReset, questionAdvanced, questionAnswered, quizClosed, quizFinished, quizStarted } from './events';
+import { progressReset, quizFinished } from './events';
 
-export interface RunningQuiz {
-  status: 'running';
+interface DrawnQuiz {
   type: QuizType;
   scope: QuizScope;
   startedAt: string;
   questions: Question[];
+}
+
+export interface RunningQuiz extends DrawnQuiz {
+  status: 'running';
   index: number;
   /** The option chosen for each question so far. The current question is locked once it has one. */
   chosenIds: string[];
 }
 
-export interface FinishedQuiz {
+export interface FinishedQuiz extends Pick<RunningQuiz, 'questions' | 'chosenIds'> {
   status: 'finished';
   attempt: QuizAttempt;
   isNewBest: boolean;
@@ -26,16 +29,33 @@ export function isLocked({ chosenIds, index }: RunningQuiz): boolean {
   return chosenIds.length > index;
 }
 
+const idle = (): ActiveQuiz => ({ status: 'idle' });
+
 /** Never saved, so an abandoned quiz leaves nothing behind. */
-export const activeQuizReducer: Reducer<ActiveQuiz> = createReducer<ActiveQuiz>({ status: 'idle' }, (on) =>
-  on
-    .addCase(quizStarted, (_, { payload }) => ({ status: 'running', ...payload, index: 0, chosenIds: [] }))
-    .addCase(questionAnswered, (quiz, { payload }) => {
-      if (quiz.status === 'running') quiz.chosenIds.push(payload.chosenId);
-    })
-    .addCase(questionAdvanced, (quiz) => {
+const slice = createSlice({
+  name: 'activeQuiz',
+  initialState: idle,
+  reducers: {
+    quizStarted: (_, { payload }: PayloadAction<DrawnQuiz>): ActiveQuiz => ({
+      status: 'running',
+      ...payload,
+      index: 0,
+      chosenIds: [],
+    }),
+    questionAnswered: (quiz, { payload: chosenId }: PayloadAction<string>) => {
+      if (quiz.status === 'running') quiz.chosenIds.push(chosenId);
+    },
+    questionAdvanced: (quiz) => {
       if (quiz.status === 'running') quiz.index += 1;
-    })
-    .addCase(quizFinished, (_, { payload: { attempt, isNewBest } }) => ({ status: 'finished', attempt, isNewBest }))
-    .addMatcher(isAnyOf(quizClosed, progressReset), () => ({ status: 'idle' })),
-);
+    },
+    quizClosed: idle,
+  },
+  extraReducers: (on) =>
+    on.addCase(progressReset, idle).addCase(quizFinished, (quiz, { payload: { attempt, isNewBest } }) => {
+      if (quiz.status !== 'running') return quiz;
+      return { status: 'finished', attempt, isNewBest, questions: quiz.questions, chosenIds: quiz.chosenIds };
+    }),
+});
+
+export const activeQuizReducer = slice.reducer;
+export const { quizStarted, questionAnswered, questionAdvanced, quizClosed } = slice.actions;

@@ -1,20 +1,29 @@
-import { randomUUID } from 'expo-crypto';
-import { itemRef } from '../../utils/courseItem';
+import type { CourseItem } from '../../utils/courseItem';
 import { drawQuiz } from '../../utils/drawQuiz';
+import { grade } from '../../utils/exercise';
 import { MIN_POOL, type QuizScope, type QuizType } from '../../utils/quiz';
 import { percent } from '../../utils/scoring';
+import { afterPaint } from '../afterPaint';
 import { itemsByType } from '../catalogue';
-import { isLocked } from './activeQuiz';
-import { questionAdvanced, questionAnswered, quizClosed, quizFinished, quizStarted } from './events';
-import { selectQuizPool } from './selectors';
+import { newId } from '../newId';
+import { isLocked, questionAdvanced, questionAnswered, quizClosed, quizStarted } from './activeQuiz';
+import { quizFinished, studied } from './events';
+import { selectIsLearned, selectQuizPool } from './selectors';
 import type { AppThunk } from './store';
 
 export function startQuiz(type: QuizType, scope: QuizScope): AppThunk {
   return (dispatch, getState) => {
-    const pool = selectQuizPool(getState(), type, scope);
+    const state = getState();
+    const pool = selectQuizPool(state, type, scope);
     // The pool can shrink between a result and its Retry.
-    if (pool.length < MIN_POOL) dispatch(quizClosed());
-    else dispatch(quizStarted(type, scope, drawQuiz(type, pool, itemsByType, Math.random)));
+    if (pool.length < MIN_POOL) {
+      dispatch(quizClosed());
+      return;
+    }
+    const handwritingChance = (item: CourseItem): number =>
+      state.settings.handwrittenFirst ? 1 : Number(selectIsLearned(state, item)) / 2;
+    const questions = drawQuiz(type, pool, itemsByType, Math.random, handwritingChance);
+    dispatch(quizStarted({ type, scope, questions, startedAt: new Date().toISOString() }));
   };
 }
 
@@ -24,6 +33,7 @@ export function answerQuestion(index: number, chosenId: string): AppThunk<boolea
     const quiz = getState().activeQuiz;
     if (quiz.status !== 'running' || quiz.index !== index || isLocked(quiz)) return false;
     dispatch(questionAnswered(chosenId));
+    afterPaint(() => dispatch(studied()));
     return true;
   };
 }
@@ -38,21 +48,18 @@ export function advanceQuiz(): AppThunk {
       dispatch(questionAdvanced());
       return;
     }
-    const answers = questions.map((question, index) => ({
-      ...itemRef(question),
-      correct: chosenIds[index] === question.itemId,
-    }));
-    const missedIds = answers.filter(({ correct }) => !correct).map(({ itemId }) => itemId);
+    const outcomes = questions.map((question, index) => grade(question, chosenIds.slice(index, index + 1)));
+    const missedIds = outcomes.flatMap(({ correct, item }) => (correct || !item ? [] : item.itemId));
     const attempt = {
-      id: randomUUID(),
+      id: newId(),
       type,
       scope,
-      total: answers.length,
-      correct: answers.length - missedIds.length,
+      total: outcomes.length,
+      correct: outcomes.length - missedIds.length,
       startedAt,
       finishedAt: new Date().toISOString(),
       missedIds,
     };
-    dispatch(quizFinished({ attempt, answers, isNewBest: percent(attempt) > (bestScores[type]?.percent ?? 0) }));
+    dispatch(quizFinished({ attempt, outcomes, isNewBest: percent(attempt) > (bestScores[type]?.percent ?? 0) }));
   };
 }

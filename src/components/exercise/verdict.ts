@@ -1,0 +1,17 @@
+import { rightOptions, type Exercise, type Option } from '../../utils/exercise';
+import type { StatusLine } from './Status';
+
+export type Verdict = 'right' | 'wrong';
+
+export const VERDICT_ICONS = { right: 'check-circle', wrong: 'close-circle' } as const;
+
+/** What a child who reads no English goes by. */
+export const TASK_ICONS = { hear: 'ear-hearing', read: 'eye-outline', match: 'draw', build: 'puzzle-outline' } as const;
+
+export const optionName = ({ shows, said }: Option): string => shows.label ?? shows.hebrew ?? said.hebrew;
+
+export function verdictLine(exercise: Exercise, correct: boolean): StatusLine {
+  if (correct) return { text: 'Right!', icon: VERDICT_ICONS.right, color: 'right' };
+  const name = exercise.kind === 'build' ? exercise.said.hebrew : rightOptions(exercise).map(optionName).join();
+  return { text: `The answer is ${name}.`, icon: 'lightbulb-on-outline', color: 'ink' };
+}

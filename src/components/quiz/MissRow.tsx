@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFeedback } from '../../providers/FeedbackProvider';
+import { getItem } from '../../services/catalogue';
+import { optionsOf } from '../../utils/exercise';
+import type { Question } from '../../utils/quiz';
+import { Button } from '../common/Button';
+import { Handwriting } from '../common/Handwriting';
+import { fittedSize, HebrewText } from '../common/HebrewText';
+import { Row } from '../common/Row';
+import { optionName } from '../exercise/verdict';
+
+interface Props {
+  question: Question;
+  chosenIds: string[];
+  onOpen: () => void;
+}
+
+/** A missed question, in the form that it was asked. */
+export function MissRow({ question, chosenIds, onOpen }: Props): ReactElement {
+  const { speak } = useFeedback();
+  const { kind, said, item } = question;
+  const { label } = getItem(item.itemId);
+  const size = fittedSize(said.hebrew, 124, 34);
+  const asked =
+    kind === 'match' ? (
+      <Handwriting hebrew={said.hebrew} size={size} />
+    ) : (
+      <HebrewText size={size}>{said.hebrew}</HebrewText>
+    );
+  return (
+    <View style={styles.miss}>
+      <Row
+        testID={`miss-${item.itemId}`}
+        leading={asked}
+        title={kind === 'hear' ? `${label}: “${said.reading}”` : label}
+        detail={`You chose ${optionsOf(question, chosenIds).map(optionName).join()}`}
+        onPress={onOpen}
+        style={styles.row}
+      />
+      <Button kind="plain" icon="volume-high" aria-label={`Play ${label}`} onPress={() => speak(said.clips)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ miss: { flexDirection: 'row' }, row: { flex: 1 } });
