@@ -1,6 +1,5 @@
-import { listClips, planClips, type Catalogue, type Clip, type Manifest } from './clips';
+import { listClips, planClips, type Clip, type Manifest } from './clips';
 
-const EMPTY: Catalogue = { letters: [], finalForms: [], vowels: [], syllables: [], words: [] };
 const shalom: Clip = { file: 'w_shalom.m4a', ipa: 'ʃaˈlom', itemId: 'w_shalom' };
 const ken: Clip = { file: 'w_ken.m4a', ipa: 'ken', itemId: 'w_ken' };
 const bothFiles = new Set([shalom.file, ken.file]);
@@ -14,8 +13,16 @@ describe('listClips', () => {
       { id: 'bet', ...ba },
       { id: 'vet', ipa: 'va', audioAsset: 's_va.m4a' },
     ];
-    const clips = listClips({ ...EMPTY, letters: [{ ...bet, sounds }], syllables: [{ id: 's_bet_patach', ...ba }] });
+    const clips = listClips({ letters: [{ ...bet, sounds }], syllables: [{ id: 's_bet_patach', ...ba }] });
     expect(clips.map(({ file }) => file)).toEqual(['l_bet.m4a', 's_ba.m4a', 's_va.m4a']);
+  });
+
+  it('finds tiles and the words of lines, which have no id', () => {
+    const lines = [{ id: 'line_1', words: [{ hebrew: 'בָּא', ipa: 'ba', audioAsset: 's_ba.m4a' }] }];
+    expect(listClips({ lines, tiles: [{ ipa: 'am', audioAsset: 's_am.m4a' }] })).toEqual([
+      { file: 's_ba.m4a', ipa: 'ba', itemId: 'בָּא' },
+      { file: 's_am.m4a', ipa: 'am', itemId: 's_am.m4a' },
+    ]);
   });
 
   it('names both items when one file has two pronunciations', () => {
@@ -23,11 +30,11 @@ describe('listClips', () => {
       { id: 'w_morning', ipa: 'ˈbokeʁ', audioAsset: 'w_boker.m4a' },
       { id: 'w_cowboy', ipa: 'boˈkeʁ', audioAsset: 'w_boker.m4a' },
     ];
-    expect(() => listClips({ ...EMPTY, words })).toThrow(/w_morning.*w_cowboy/);
+    expect(() => listClips({ words })).toThrow(/w_morning.*w_cowboy/);
   });
 
   it('refuses a file outside the audio folder', () => {
-    expect(() => listClips({ ...EMPTY, words: [{ id: 'w_ken', ipa: 'ken', audioAsset: '../ken.m4a' }] })).toThrow('w_ken');
+    expect(() => listClips({ words: [{ id: 'w_ken', ipa: 'ken', audioAsset: '../ken.m4a' }] })).toThrow('w_ken');
   });
 });
 

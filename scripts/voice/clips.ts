@@ -1,16 +1,8 @@
-interface SpokenItem {
-  id: string;
+interface Spoken {
   ipa: string;
   audioAsset: string;
-}
-
-/** The parts of `npm run -s course:json` that speak. */
-export interface Catalogue {
-  letters: (SpokenItem & { sounds: SpokenItem[] })[];
-  finalForms: SpokenItem[];
-  vowels: SpokenItem[];
-  syllables: SpokenItem[];
-  words: SpokenItem[];
+  id?: string;
+  hebrew?: string;
 }
 
 export interface Clip {
@@ -38,12 +30,16 @@ export interface ClipPlan {
 
 const CLIP_FILE_NAME = /^[a-z0-9_]+\.m4a$/;
 
-/** One clip for each file that the course names. */
-export function listClips({ letters, finalForms, vowels, syllables, words }: Catalogue): Clip[] {
-  const letterSounds = letters.flatMap((letter) => letter.sounds);
-  const items = [...letters, ...finalForms, ...vowels, ...syllables, ...letterSounds, ...words];
+function findSpoken(value: unknown): Spoken[] {
+  if (typeof value !== 'object' || value === null) return [];
+  const inside = Object.values(value).flatMap(findSpoken);
+  return 'audioAsset' in value ? [value as Spoken, ...inside] : inside;
+}
+
+/** One clip for each file that is named anywhere in `npm run -s course:json`. */
+export function listClips(catalogue: object): Clip[] {
   const clips = new Map<string, Clip>();
-  for (const { id, ipa, audioAsset: file } of items) {
+  for (const { ipa, audioAsset: file, hebrew = file, id = hebrew } of findSpoken(catalogue)) {
     if (!CLIP_FILE_NAME.test(file)) {
       throw new Error(`${id}: "${file}" must be a file name of a-z, 0-9 and _ that ends in .m4a`);
     }

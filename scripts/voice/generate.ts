@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { listClips, planClips, type Catalogue, type Manifest } from './clips';
+import { listClips, planClips, type Manifest } from './clips';
 import { EFFECTS } from './effects';
 import { writeM4a } from './m4a';
 import { speakClips } from './speakClips';
@@ -12,8 +12,8 @@ const ROOT = join(__dirname, '..', '..');
 const AUDIO_FOLDER = join(ROOT, 'assets', 'audio');
 const MANIFEST_PATH = join(AUDIO_FOLDER, 'clips.json');
 
-function readCatalogue(): Catalogue {
-  return JSON.parse(execSync('npm run -s course:json', { cwd: ROOT, encoding: 'utf8' }));
+function readCatalogue(): object {
+  return JSON.parse(execSync('npm run -s course:json', { cwd: ROOT, encoding: 'utf8', maxBuffer: Infinity }));
 }
 
 function readManifest(): Manifest {

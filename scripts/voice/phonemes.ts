@@ -1,7 +1,7 @@
 const VOWELS = ['a', 'e', 'i', 'o', 'u'] as const;
 // prettier-ignore
 const CONSONANTS = [
-  'b', 'v', 'ɡ', 'd', 'h', 'z', 'χ', 't', 'j', 'k', 'l', 'm', 'n', 's', 'p', 'f', 'ts', 'ʁ', 'ʃ', 'ʔ',
+  'b', 'v', 'ɡ', 'd', 'h', 'z', 'χ', 't', 'j', 'k', 'l', 'm', 'n', 's', 'p', 'f', 'ts', 'ʁ', 'ʃ', 'ʔ', 'ʤ', 'ʒ', 'ʧ',
 ] as const;
 const STRESS_MARK = 'ˈ';
 

@@ -7,7 +7,7 @@ import { master } from './mastering';
 import { parseIpa } from './phonemes';
 import { writeScore } from './score';
 
-/** The average of a Portuguese, a French and an Italian voice. docs/content.md compares the candidates. */
+/** The average of a Portuguese, a French and an Italian voice. docs/voice.md compares the candidates. */
 const COURSE_VOICE = 'pf_dora+ff_siwis+if_sara';
 
 interface SpeakOptions {

@@ -8,7 +8,7 @@ from pathlib import Path
 
 from course import ROOT, Item
 
-ESPEAK_SYMBOLS = str.maketrans({"χ": "X", "ʁ": 'Q"', "ʔ": "?", "ʃ": "S", "ɡ": "g", "ˈ": "'"})
+ESPEAK_SYMBOLS = str.maketrans({"χ": "X", "ʁ": 'Q"', "ʔ": "?", "ʃ": "S", "ɡ": "g", "ʒ": "Z", "ʤ": "dZ", "ʧ": "tS", "ˈ": "'"})
 
 
 def _relocated(items: list[Item], folder: Path, suffix: str) -> list[Item]:
