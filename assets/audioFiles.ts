@@ -1,6 +1,7 @@
 // Written by `npm run assets`.
 export const audioFiles: Record<string, () => number> = {
   'effect_right.m4a': () => require('./audio/effect_right.m4a'),
+  'effect_silence.m4a': () => require('./audio/effect_silence.m4a'),
   'effect_wrong.m4a': () => require('./audio/effect_wrong.m4a'),
   'f_kaf.m4a': () => require('./audio/f_kaf.m4a'),
   'f_mem.m4a': () => require('./audio/f_mem.m4a'),

@@ -9,6 +9,7 @@ const LENGTH_SECONDS = 0.45;
 const ATTACK_SECONDS = 0.012;
 const DECAY_SECONDS = 0.08;
 const AMPLITUDE = 0.11;
+const SILENCE_SECONDS = 5;
 
 function bell({ hertz, startSeconds }: Note, seconds: number): number {
   const age = seconds - startSeconds;
@@ -31,8 +32,10 @@ function chime(firstHertz: number, secondHertz: number): Float32Array {
   });
 }
 
-/** The quiz's answer sounds: a bright step up, and a low step down that doesn't scold. */
 export const EFFECTS: Record<string, Float32Array> = {
+  // A bright step up, and a low step down that doesn't scold.
   'effect_right.m4a': chime(659.25, 987.77),
   'effect_wrong.m4a': chime(392, 329.63),
+  // Looped on a phone, to keep Bluetooth earbuds awake.
+  'effect_silence.m4a': new Float32Array(SILENCE_SECONDS * SAMPLE_RATE),
 };

@@ -1,35 +1,38 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, Pressable, Text, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { announce } from '../services/screenReader';
 import type { Message } from '../services/feedback';
-import { TARGET } from './theme';
-import { useColors } from './ThemeProvider';
+import { announce } from '../services/screenReader';
+import { SPACE, TARGET, TYPE } from './theme';
+import { themedStyles } from './ThemeProvider';
 import { useScreenReader } from './useScreenReader';
+import { useTapGuard } from './useTapGuard';
 
 const MESSAGE_MS = 3500;
 const ACTION_MS = 8000;
+/** The bar lies over the screen, so large text must not let it cover much. */
 const TEXT_SCALE = 1.5;
+const SHARED = { visible: true, accessibilityLiveRegion: 'none', maxFontSizeMultiplier: TEXT_SCALE } as const;
 
 interface Props extends Message {
   onDismiss: () => void;
 }
 
 /** At the top, because the controls and a quiz's options are at the bottom. */
-export function MessageBar(props: Props): ReactElement {
-  const { text, action, onDismiss } = props;
+export function MessageBar({ text, action, onDismiss }: Props): ReactElement {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   useEffect(() => {
     // A browser reads the live region around this, and would say it twice.
     if (Platform.OS !== 'web') announce(action ? `${text}. ${action.label} is available.` : text);
   }, [text, action]);
 
-  if (action) return <ActionBar {...props} action={action} />;
+  if (action) return <ActionBar text={text} action={action} onDismiss={onDismiss} />;
   return (
     <Snackbar
-      {...COMMON}
+      {...SHARED}
       duration={MESSAGE_MS}
       onDismiss={onDismiss}
       wrapperStyle={[styles.bar, styles.passive, { top: top + TARGET }]}
@@ -39,44 +42,57 @@ export function MessageBar(props: Props): ReactElement {
   );
 }
 
-/** Lies over the screen's title, where the second half of a double tap can't land, and goes when the screen does. */
+/** Lies over the screen's title, clear of its controls, and goes when the screen does. */
 function ActionBar({ text, action, onDismiss }: Required<Props>): ReactElement {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const colors = useColors();
-  const hasScreenReader = useScreenReader();
+  const guard = useTapGuard(() => {
+    onDismiss();
+    action.onPress();
+  });
+
   const path = usePathname();
   const [firstPath] = useState(path);
   useEffect(() => {
     if (path !== firstPath) onDismiss();
   }, [path, firstPath, onDismiss]);
 
+  // Finding the button by ear takes longer than any fair limit.
+  const hasScreenReader = useScreenReader();
+
   return (
     <Snackbar
-      {...COMMON}
+      // Paper reads the duration once.
       key={String(hasScreenReader)}
+      {...SHARED}
       duration={hasScreenReader ? Infinity : ACTION_MS}
       onDismiss={onDismiss}
-      action={{
-        ...action,
-        textColor: colors.page,
-        contentStyle: styles.action,
-        labelStyle: styles.label,
-        maxFontSizeMultiplier: TEXT_SCALE,
-      }}
       style={styles.overTitle}
+      contentStyle={styles.content}
       wrapperStyle={[styles.bar, { top }]}
     >
-      {text}
+      <View style={styles.row}>
+        <Text maxFontSizeMultiplier={TEXT_SCALE} style={styles.text}>
+          {text}
+        </Text>
+        <Pressable {...guard} role="button" style={({ pressed }) => [styles.action, pressed && styles.pressed]}>
+          <Text maxFontSizeMultiplier={TEXT_SCALE} style={styles.label}>
+            {action.label}
+          </Text>
+        </Pressable>
+      </View>
     </Snackbar>
   );
 }
 
-const COMMON = { visible: true, accessibilityLiveRegion: 'none', maxFontSizeMultiplier: TEXT_SCALE } as const;
-
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: { bottom: 'auto', maxWidth: 480, alignSelf: 'center', paddingBottom: 0 },
   passive: { pointerEvents: 'none' },
-  overTitle: { marginVertical: 2 },
-  action: { minHeight: TARGET },
-  label: { textDecorationLine: 'underline' },
-});
+  overTitle: { marginVertical: SPACE.xs },
+  content: { marginHorizontal: 0, marginVertical: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { ...TYPE.body, flex: 1, marginLeft: SPACE.l, marginVertical: SPACE.xs, color: colors.page },
+  action: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center', paddingHorizontal: SPACE.l },
+  pressed: { opacity: 0.6 },
+  label: { ...TYPE.heading, color: colors.page, textDecorationLine: 'underline' },
+}));

@@ -1,9 +1,14 @@
-import type { ClipEnding, Speaker } from './clips';
+import { isChime, type ClipEnding, type Speaker } from './clips';
 
 /** Each clip also ends in about 140 ms of silence. */
 export const GAP_MS = 120;
 /** A stalled download, or a phone call, leaves a clip with no ending. The longest lasts under two seconds. */
 export const CLIP_LIMIT_MS = 6000;
+/** Idle Bluetooth earbuds lose the start of a sound while they wake, so the output is kept busy between clips. */
+export const AWAKE_MS = 60_000;
+export const WAKE_MS = 400;
+
+type Timer = ReturnType<typeof setTimeout>;
 
 export interface SequenceHandlers {
   /** The clip at `index` is starting. */
@@ -17,18 +22,24 @@ export interface SequenceHandlers {
 /** Plays clips in turn. A new sequence cancels the last, whose handlers then stay quiet. */
 export class ClipPlayer {
   private sequence?: { clips: string[]; on: SequenceHandlers };
-  private timer?: ReturnType<typeof setTimeout>;
+  private timer?: Timer;
+  private sleepTimer?: Timer;
 
   constructor(private readonly speaker: Speaker) {}
 
   prepare(clips: string[]): void {
-    this.speaker.prepare(clips);
+    this.speaker.prepare?.(clips);
+    this.keepAwake();
   }
 
   play(clips: string[], on: SequenceHandlers = {}): void {
     this.cancel();
     this.sequence = { clips, on };
-    this.playFrom(0);
+    // A chime can spare its start, and wakes the earbuds for what follows.
+    const mustWait = this.sleepTimer === undefined && clips[0] !== undefined && !isChime(clips[0]);
+    if (clips.length > 0) this.keepAwake();
+    if (mustWait) this.timer = setTimeout(() => this.playFrom(0), WAKE_MS);
+    else this.playFrom(0);
   }
 
   cancel(): void {
@@ -38,7 +49,7 @@ export class ClipPlayer {
     this.speaker.stop();
   }
 
-  /** Goes quiet while the app is out of sight. The sequence ends, so that no screen is left waiting for it. */
+  /** Goes quiet while the app is idle or out of sight. The sequence ends, so that no screen is left waiting for it. */
   suspend(): void {
     this.finish();
     this.release();
@@ -46,7 +57,15 @@ export class ClipPlayer {
 
   release(): void {
     this.cancel();
+    clearTimeout(this.sleepTimer);
+    this.sleepTimer = undefined;
     this.speaker.release();
+  }
+
+  private keepAwake(): void {
+    clearTimeout(this.sleepTimer);
+    this.sleepTimer = setTimeout(() => this.suspend(), AWAKE_MS);
+    this.speaker.keepAwake();
   }
 
   private playFrom(index: number): void {

@@ -1,7 +1,8 @@
 import { afterPaint } from './afterPaint';
 import type { ClipPlayer, SequenceHandlers } from './audio';
-import { EFFECTS } from './clips';
+import { CHIMES } from './clips';
 import { playHaptic, type Haptic } from './haptics';
+import { studied } from './store/events';
 import type { OpenStore } from './store/store';
 
 export interface Message {
@@ -44,12 +45,13 @@ export function createFeedback(
   return {
     speak: (clips, on) => {
       play([], [clips].flat(), on);
+      afterPaint(() => store.dispatch(studied()));
     },
     hush: () => player.cancel(),
     judge: (correct, thenSay = [], on) => {
       const verdict = correct ? 'right' : 'wrong';
       haptic(verdict);
-      play(store.getState().settings.soundsOn ? [EFFECTS[verdict]] : [], thenSay, on);
+      play(store.getState().settings.soundsOn ? [CHIMES[verdict]] : [], thenSay, on);
     },
     prepare: (clips) => afterPaint(() => player.prepare(clips)),
     tap: () => haptic('tap'),

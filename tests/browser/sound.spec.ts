@@ -1,39 +1,82 @@
 import { course } from '../../src/services/course';
 import { expect, test } from './fixtures';
 
+const UNAVAILABLE = 'Sound unavailable for this item';
+
 test.beforeEach(({ page }) =>
   page.addInitScript(() => {
     const { play } = HTMLMediaElement.prototype;
-    const all = new Set<HTMLMediaElement>();
-    window.sound = { mostAtOnce: 0, ended: [] };
+    window.sound = { elements: new Set(), ended: [], isRefused: false, refusals: 0 };
     HTMLMediaElement.prototype.play = function () {
-      const result = play.call(this);
-      all.add(this);
-      window.sound.mostAtOnce = Math.max(window.sound.mostAtOnce, [...all].filter(({ paused }) => !paused).length);
-      this.addEventListener('ended', () => window.sound.ended.push(this.src.match(/(\w+)\.\w+\.m4a/)[1]));
-      return result;
+      const { sound } = window;
+      if (sound.isRefused) {
+        sound.refusals += 1;
+        return Promise.reject(new DOMException('The page has not been touched.', 'NotAllowedError'));
+      }
+      if (!sound.elements.has(this))
+        this.addEventListener('ended', () => sound.ended.push(this.src.match(/(\w+)\.\w+\.m4a/)[1]));
+      sound.elements.add(this);
+      return play.call(this);
     };
   }),
 );
 
-test('100 quick syllables play one at a time, and the last plays to its end', async ({ page }) => {
+const ended = (page) => page.evaluate(() => window.sound.ended);
+
+test('100 quick syllables play on one element, and the last plays to its end', async ({ page }) => {
   await page.goto(`/item/syllable/${course.syllables[0].id}`);
   for (let count = 1; count <= 100; count += 1) {
     await page.getByTestId('item-next').tap();
     await page.getByTestId('item-play').tap();
   }
   await expect(page.getByTestId('item-glyph')).toHaveText(course.syllables[100].text);
-  await expect
-    .poll(() => page.evaluate(() => `${window.sound.ended.at(-1)}.m4a`))
-    .toBe(course.syllables[100].audioAsset);
-  expect(await page.evaluate(() => window.sound.mostAtOnce)).toBe(1);
+  await expect.poll(async () => `${(await ended(page)).at(-1)}.m4a`).toBe(course.syllables[100].audioAsset);
+  expect(await page.evaluate(() => window.sound.elements.size)).toBe(1);
 });
 
-test('a missing clip says so, and the next one plays', async ({ page }) => {
-  await page.route(/l_bet\..*m4a/, (route) => route.fulfill({ status: 404 }));
+test("a card's clip is loaded before the tap, and can be heard again", async ({ page }) => {
+  const loaded = page.waitForResponse(/l_bet\..*m4a/);
   await page.goto('/item/letter/l_bet');
+  await loaded;
+  for (const heard of [['l_bet'], ['l_bet', 'l_bet']]) {
+    await page.getByTestId('item-play').tap();
+    await expect.poll(() => ended(page)).toEqual(heard);
+  }
+});
+
+test('a missing clip says so when it is asked for, and plays once it is back', async ({ page }) => {
+  await page.route(/l_bet\..*m4a/, (route) => route.fulfill({ status: 404 }));
+  const refused = page.waitForResponse(/l_bet\..*m4a/);
+  await page.goto('/item/letter/l_bet');
+  await refused;
+  await expect(page.getByText(UNAVAILABLE)).toBeHidden();
   await page.getByTestId('item-play').tap();
-  await expect(page.getByText('Sound unavailable for this item')).toBeVisible();
-  await page.getByRole('button', { name: /, ba$/ }).tap();
-  await expect.poll(() => page.evaluate(() => window.sound.ended)).toEqual(['s_ba']);
+  await expect(page.locator('[aria-live=polite]').getByText(UNAVAILABLE)).toBeVisible();
+  await page.unrouteAll();
+  await page.getByTestId('item-play').tap();
+  await expect.poll(() => ended(page)).toEqual(['l_bet']);
+});
+
+test('a refusal to play is no error and no missing sound', async ({ page }) => {
+  await page.goto('/item/letter/l_bet');
+  await page.evaluate(() => (window.sound.isRefused = true));
+  await page.getByTestId('item-play').tap();
+  await page.waitForFunction(() => window.sound.refusals === 1);
+  await page.evaluate(() => (window.sound.isRefused = false));
+  await page.getByTestId('item-play').tap();
+  await expect.poll(() => ended(page)).toEqual(['l_bet']);
+  expect(await page.getByText(UNAVAILABLE).count()).toBe(0);
+});
+
+test('sound stops when the page is hidden', async ({ page }) => {
+  await page.goto('/item/word/w_lehitraot');
+  await page.getByTestId('item-play').tap();
+  const isPausedInMidClip = await page.waitForFunction(() => {
+    const [element] = window.sound.elements;
+    if (!(element?.currentTime > 0)) return undefined;
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+    return [element.paused && !element.ended];
+  });
+  expect(await isPausedInMidClip.jsonValue()).toEqual([true]);
 });

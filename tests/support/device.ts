@@ -11,6 +11,8 @@ const fresh = () => ({
   heard: [] as string[],
   playing: undefined as string | undefined,
   playerCount: 0,
+  /** Whether a loop is playing. */
+  isOutputAwake: false,
   playsInSilentMode: false,
   audioModeRefusals: 0,
   hasScreenReader: false,
@@ -55,9 +57,11 @@ export const audioStandIn = {
     let finishing;
     const pause = () => {
       clearTimeout(finishing);
-      device.playing = undefined;
+      if (player.loop) device.isOutputAwake = false;
+      else device.playing = undefined;
     };
-    return {
+    const player = {
+      loop: false,
       addListener: (_, added) => (listener = added),
       replace({ uri }) {
         pause();
@@ -67,6 +71,7 @@ export const audioStandIn = {
         );
       },
       play() {
+        if (player.loop) device.isOutputAwake = true;
         if (!clip) return;
         if (!device.isSilent || device.playsInSilentMode) device.heard.push(clip);
         device.playing = clip;
@@ -79,5 +84,6 @@ export const audioStandIn = {
       pause,
       release: pause,
     };
+    return player;
   },
 };

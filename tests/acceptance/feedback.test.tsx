@@ -1,0 +1,130 @@
+import { router, Slot } from 'expo-router';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { AppProviders } from '../../src/providers/AppProviders';
+import { useClipsOnShow, useFeedback } from '../../src/providers/FeedbackProvider';
+import { CHIMES } from '../../src/services/clips';
+import type { Feedback } from '../../src/services/feedback';
+import { studyDay } from '../../src/utils/studyDays';
+import { FRAME_MS, tapButton, wait } from '../support/app';
+import { device } from '../support/device';
+
+const [BA, GA] = ['s_ba.m4a', 's_ga.m4a'];
+const UNAVAILABLE = 'Sound unavailable for this item';
+
+/** The app's providers around a screen that only hands over its feedback. */
+async function open(tables = {}): Promise<Feedback> {
+  const report = jest.fn();
+  function Probe() {
+    useClipsOnShow([BA]);
+    report(useFeedback());
+    return null;
+  }
+  function Layout() {
+    return (
+      <AppProviders>
+        <Slot />
+      </AppProviders>
+    );
+  }
+  device.storage.reset(tables);
+  renderRouter({ _layout: Layout, index: Probe, other: () => null });
+  await wait();
+  await wait(FRAME_MS);
+  return report.mock.lastCall[0];
+}
+
+test('hearing counts as studying, and showing a screen with sound does not', async () => {
+  const { speak } = await open();
+  expect(device.storage.json('studyDays')).toBeNull();
+  speak(BA);
+  await wait(FRAME_MS);
+  expect(device.heard).toEqual([BA]);
+  expect(device.storage.json('studyDays')).toEqual([studyDay(new Date())]);
+});
+
+test.each([
+  [true, [CHIMES.wrong, BA, GA]],
+  [false, [BA, GA]],
+])('with sound effects %s, an answer is followed by its Hebrew', async (soundsOn, heard) => {
+  const { judge } = await open({ settings: { theme: 'system', soundsOn, hapticsOn: true, handwrittenFirst: false } });
+  const clip = jest.fn();
+  judge(false, [BA, GA], { clip });
+  await wait(2000);
+  expect(device.heard).toEqual(heard);
+  expect(clip.mock.calls).toEqual([[0], [1]]);
+});
+
+test('a failed word is shown and spoken, and a failed chime is not', async () => {
+  const { judge } = await open();
+  device.brokenClips.add(CHIMES.right).add(GA);
+  const failure = jest.fn();
+  judge(true, [BA], { failure });
+  await wait(1000);
+  expect(screen.queryByText(UNAVAILABLE)).toBeNull();
+  judge(true, [BA, GA], { failure });
+  await wait(1000);
+  expect(failure.mock.calls).toEqual([[1]]);
+  expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
+  expect(device.announced).toEqual([UNAVAILABLE]);
+});
+
+test('hush stops the clip, and its handlers stay quiet', async () => {
+  const { speak, hush } = await open();
+  const end = jest.fn();
+  speak([BA, GA], { end });
+  await wait(100);
+  hush();
+  await wait(FRAME_MS);
+  expect(device.playing).toBeUndefined();
+  await wait(10_000);
+  expect(device.heard).toEqual([BA]);
+  expect(end).not.toHaveBeenCalled();
+});
+
+test('sound stops in the background, and works again afterwards', async () => {
+  const { speak } = await open();
+  const end = jest.fn();
+  speak([BA, GA], { end });
+  await wait(100);
+  act(() => device.moveApp('background'));
+  expect(device).toMatchObject({ playing: undefined, isOutputAwake: false });
+  expect(end).toHaveBeenCalledTimes(1);
+  await wait(2000);
+  act(() => device.moveApp('active'));
+  speak(BA);
+  await wait(2000);
+  expect(device.heard).toEqual([BA, BA]);
+});
+
+describe('a message with an action', () => {
+  async function offerUndo() {
+    const { tell } = await open();
+    const onPress = jest.fn();
+    act(() => tell('Removed', { label: 'Undo', onPress }));
+    await wait(FRAME_MS);
+    return onPress;
+  }
+
+  test('is spoken, and can still be tapped after seven seconds', async () => {
+    const onPress = await offerUndo();
+    expect(device.announced).toEqual(['Removed. Undo is available.']);
+    await wait(7000);
+    await tapButton('Undo');
+    expect(onPress).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Removed')).toBeNull();
+  });
+
+  test.each([false, true])('outstays its time only for a screen reader (%s)', async (hasScreenReader) => {
+    device.hasScreenReader = hasScreenReader;
+    await offerUndo();
+    await wait(20_000);
+    expect(screen.queryByText('Removed') !== null).toBe(hasScreenReader);
+  });
+
+  test('goes with its screen', async () => {
+    await offerUndo();
+    act(() => router.push('/other'));
+    await wait(FRAME_MS);
+    expect(screen.queryByText('Removed')).toBeNull();
+  });
+});
