@@ -42,3 +42,8 @@ test('the splash has the ground colour of each theme', () => {
   const splash = ({ resources }) => resources.color.find(({ $ }) => $.name === 'splashscreen_background')._;
   expect([splash(android.colors), splash(android.colorsNight)]).toEqual([PALETTES.light.ground, PALETTES.dark.ground]);
 });
+
+test("Android draws no scrim of the system's theme behind its button bar", () => {
+  const { item } = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+  expect(item.find(({ $ }) => $.name === 'android:enforceNavigationBarContrast')._).toBe('false');
+});

@@ -16,15 +16,19 @@ export function LoadGate({ children }: PropsWithChildren): ReactElement | null {
     const syncing = opening.then(({ saver }) => keepInSync(saver));
     Promise.all([opening, loadFonts()])
       .then(([store]) => setOpened(store))
-      // Thrown during render, a failure reaches the root error boundary.
+      // Thrown during render, a failure reaches the root error boundary, which hides the splash.
       .catch((error: unknown) =>
         setOpened(() => {
           throw error;
         }),
-      )
-      .finally(SplashScreen.hide);
+      );
     return () => void syncing.then((stop) => stop());
   }, []);
+
+  // An effect runs once the first screen is in place; sooner, the splash would give way to an empty window.
+  useEffect(() => {
+    if (opened) SplashScreen.hide();
+  }, [opened]);
 
   return opened ? <Provider store={opened.store}>{children}</Provider> : null;
 }

@@ -1,16 +1,9 @@
 import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
-import { AccessibilityInfo, StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { navigationTheme, paperTheme } from './libraryThemes';
 import { useAppSelector } from './storeHooks';
@@ -18,6 +11,7 @@ import { PALETTES, type Colors, type Scheme } from './theme';
 
 const SchemeContext = createContext<Scheme>('light');
 const ReducedMotionContext = createContext(false);
+const FontScaleContext = createContext(1);
 
 export function useColors(): Colors {
   return PALETTES[useContext(SchemeContext)];
@@ -25,6 +19,11 @@ export function useColors(): Colors {
 
 export function useReducedMotion(): boolean {
   return useContext(ReducedMotionContext);
+}
+
+/** The system's text size. Unlike `useWindowDimensions`, it costs each piece of text no subscription. */
+export function useFontScale(): number {
+  return useContext(FontScaleContext);
 }
 
 /** Makes a hook that gives a component's styles for the current theme. Each theme's sheet is built once. */
@@ -53,8 +52,8 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = setting === 'system' ? systemScheme : setting;
   const reducedMotion = useSystemReducedMotion();
-  const paper = useMemo(() => paperTheme(scheme, reducedMotion), [scheme, reducedMotion]);
-  const navigation = useMemo(() => navigationTheme(scheme), [scheme]);
+  const { fontScale } = useWindowDimensions();
+  const barStyle = scheme === 'dark' ? 'light' : 'dark';
 
   // The window shows through during rotation and transitions.
   useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].ground), [scheme]);
@@ -62,10 +61,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <SchemeContext value={scheme}>
       <ReducedMotionContext value={reducedMotion}>
-        <PaperThemeProvider theme={paper}>
-          <NavigationThemeProvider value={navigation}>
-            <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            {children}
+        <PaperThemeProvider theme={paperTheme(scheme, reducedMotion)}>
+          <NavigationThemeProvider value={navigationTheme(scheme)}>
+            <StatusBar style={barStyle} />
+            <NavigationBar style={barStyle} />
+            <FontScaleContext value={fontScale}>{children}</FontScaleContext>
           </NavigationThemeProvider>
         </PaperThemeProvider>
       </ReducedMotionContext>

@@ -13,6 +13,9 @@ test.each([
   ['First ד, ר', 'First <ד>, <ר>'],
   ['Say בֹּקֶר טוֹב!', 'Say <בֹּקֶר טוֹב>!'],
   ['and ◌וֹ says', 'and <◌וֹ> says'],
+  ['ג׳ says j', '^<ג׳> says j'],
+  ['In כָּל־הָאָֽרֶץ׃ and בְּרֵאשִׁ֖ית.', 'In <כָּל־הָאָֽרֶץ׃> and <בְּרֵאשִׁ֖ית>.'],
+  ['Say לֹ and לוֹ', 'Say <לֹ\u00A0> and <לוֹ>'],
   ['No Hebrew', 'No Hebrew'],
   ['', ''],
 ])('isolates the Hebrew in “%s”', (sentence, expected) => expect(drawn(sentence)).toBe(expected));

@@ -13,16 +13,15 @@ const DOTTED_CIRCLE = '\u25CC';
 const LEFT_TO_RIGHT_MARK = '\u200E';
 const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const END_ISOLATE = '\u2069';
-const HEBREW_PHRASE = /([\u25CC\u05B0-\u05EA]+(?: [\u05B0-\u05EA]+)*)/;
+const NO_BREAK_SPACE = '\u00A0';
+// The whole Hebrew block: with the letters and points come the chanting marks, maqaf, sof pasuk and geresh.
+const HEBREW_PHRASE = /([\u25CC\u0591-\u05F4]+(?: [\u0591-\u05F4]+)*)/;
+/** A word's last letter with holam, whose dot hangs over the left edge of all but vav. */
+const OVERHANGING_END = /(?:[^\u05D5]\u05B9|\u05BA)[\u05BC\u05C1\u05C2]*(?= |$)/g;
 
 /** Splits a word into letters, each with its marks. */
 export function clusters(word: string): string[] {
   return word.match(/[\u05D0-\u05EA][\u05B0-\u05C7]*/g) ?? [];
-}
-
-/** The most that `text` takes in print, in ems. Marks take nothing, and shin is wider than every other letter. */
-export function printedWidth(text: string): number {
-  return [...text.replace(/[\u05B0-\u05C7]/g, '')].reduce((sum, letter) => sum + (letter === 'ש' ? 0.74 : 0.64), 0);
 }
 
 export function onDottedCircle(mark: string): string {
@@ -44,7 +43,11 @@ export interface TextRun {
 export function isolatedRuns(sentence: string): TextRun[] {
   const pieces = sentence.split(HEBREW_PHRASE);
   return pieces.map((piece, index) => {
-    if (index % 2 === 1) return { text: RIGHT_TO_LEFT_ISOLATE + piece + END_ISOLATE, isHebrew: true };
+    if (index % 2 === 1) {
+      // At the start of a line Android would cut that dot off, unless a space is there to hold it.
+      const spaced = piece.replace(OVERHANGING_END, `$&${NO_BREAK_SPACE}`);
+      return { text: RIGHT_TO_LEFT_ISOLATE + spaced + END_ISOLATE, isHebrew: true };
+    }
     // A sentence that starts in Hebrew would otherwise run right to left as a whole.
     return { text: index === 0 && piece === '' && pieces.length > 1 ? LEFT_TO_RIGHT_MARK : piece, isHebrew: false };
   });

@@ -1,9 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TYPE, type ColorName } from '../../providers/theme';
-import { themedStyles } from '../../providers/ThemeProvider';
+import { themedStyles, useFontScale } from '../../providers/ThemeProvider';
+import { FONT } from '../../services/fonts';
 import { isolatedRuns } from '../../utils/hebrewText';
-import { scaleLimit } from './scaleLimit';
+import { MaxScaleContext } from './maxScale';
+import { NEVER_SCALED } from './scaleLimit';
 import { longestWordWidth } from './textWidth';
 
 interface Props extends TextProps {
@@ -19,8 +21,11 @@ interface Props extends TextProps {
 // `lang` tells a browser's screen reader the language; React Native has its own prop for it.
 export const IN_HEBREW = { lang: 'he', accessibilityLanguage: 'he' };
 
+/** Larger than the English around it, or its dots would be specks, and on a line that is tall enough to hold them. */
+const INLINE_HEBREW = { fontSize: 24, lineHeight: 34 };
+
 /** English text, which may have Hebrew in it. */
-export const AppText = memo(function AppText({
+export function AppText({
   variant = 'body',
   color = 'ink',
   centered,
@@ -31,30 +36,42 @@ export const AppText = memo(function AppText({
   ...rest
 }: Props): ReactElement {
   const inks = useInks();
-  const limit =
-    fitWidth !== undefined && typeof children === 'string'
-      ? Math.max(1, fitWidth / longestWordWidth(children, variant))
-      : maxScale;
+  const fontScale = useFontScale();
+  const sharedMaxScale = useContext(MaxScaleContext);
+  const text = typeof children === 'string' ? children : '';
+  const runs = isolatedRuns(text);
+  const hasHebrew = runs.some(({ isHebrew }) => isHebrew);
+  const fittingScale = fitWidth === undefined ? Infinity : Math.max(1, fitWidth / longestWordWidth(text, variant));
+  const limit = Math.min(maxScale ?? Infinity, sharedMaxScale ?? Infinity, fittingScale);
+  // Text over its limit is scaled here: Android's own cap, maxFontSizeMultiplier, lets the line height grow on.
+  const isCapped = fontScale > limit;
+  const scale = isCapped ? limit : 1;
+  const { fontSize = TYPE[variant].fontSize, lineHeight = TYPE[variant].lineHeight } = StyleSheet.flatten(style) ?? {};
+  const metrics = (isCapped || hasHebrew) && {
+    fontSize: fontSize * scale,
+    lineHeight: Math.max(lineHeight, hasHebrew ? INLINE_HEBREW.lineHeight : 0) * scale,
+  };
+  const hebrewStyle = [styles.hebrew, inks.accent, { fontSize: INLINE_HEBREW.fontSize * scale }];
   return (
     <Text
       {...rest}
-      {...scaleLimit(limit)}
-      style={[styles[variant], styles.english, inks[color], centered && styles.centered, style]}
+      {...(isCapped && NEVER_SCALED)}
+      style={[styles[variant], styles.english, inks[color], centered && styles.centered, style, metrics]}
     >
-      {typeof children === 'string'
-        ? isolatedRuns(children).map(({ text, isHebrew }, index) =>
-            isHebrew ? (
-              <Text key={index} {...IN_HEBREW} style={[styles.hebrew, inks.accent]}>
-                {text}
+      {hasHebrew
+        ? runs.map((run, index) =>
+            run.isHebrew ? (
+              <Text key={index} {...IN_HEBREW} style={hebrewStyle}>
+                {run.text}
               </Text>
             ) : (
-              text
+              run.text
             ),
           )
         : children}
     </Text>
   );
-});
+}
 
 export const useInks = themedStyles(
   (colors) =>
@@ -67,7 +84,6 @@ export const useInks = themedStyles(
 const styles = StyleSheet.create({
   ...TYPE,
   english: { writingDirection: 'ltr', flexShrink: 1, maxWidth: '100%' },
-  // Larger than the English around it, or its dots would be specks.
-  hebrew: { fontSize: 24 },
+  hebrew: { fontFamily: FONT.print },
   centered: { textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import codePoints from '../../../assets/fonts/icons.json';
 import { FONT } from '../../services/fonts';
@@ -15,12 +15,12 @@ interface Props {
 }
 
 /** Always decoration: the control around it has the name. Paper draws its icons with this too (see metro.config.js). */
-export default memo(function Icon({ name, color, size = 24, placement }: Props): ReactElement {
+export default function Icon({ name, color, size = 24, placement }: Props): ReactElement {
   return (
     <Text aria-hidden {...NEVER_SCALED} style={[styles.icon, placement, { color, fontSize: size, lineHeight: size }]}>
       {String.fromCodePoint(codePoints[name])}
     </Text>
   );
-});
+}
 
 const styles = StyleSheet.create({ icon: { fontFamily: FONT.icons, userSelect: 'none' } });
