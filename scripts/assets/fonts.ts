@@ -1,7 +1,7 @@
 import { create, type Font } from 'fontkit';
 import { readFileSync, writeFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
-import categories from '../../assets/content/categories.json';
+import { categories } from '../../assets/content/categories';
 import { carrier, SCHOOL_LETTERS } from './drawings';
 import { FONT_FILES, FONT_SOURCES } from './fontSources';
 import { LICENCE_NAMES, redraw } from './redraw';

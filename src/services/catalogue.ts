@@ -1,3 +1,4 @@
+import type { Lesson, Line, Rule } from '../utils/course';
 import { normaliseCourse, type CourseItem, type ItemsByType } from '../utils/courseItem';
 import { SECTION_OF } from '../utils/sections';
 import { course } from './course';
@@ -28,10 +29,30 @@ export function findItem(itemId: string): CourseItem | undefined {
 }
 
 /** For ids that the content itself holds; a test checks that each exists. */
+function required<Found>(found: Found | undefined, id: string): Found {
+  if (!found) throw new Error(`The course has no "${id}".`);
+  return found;
+}
+
 export function getItem(itemId: string): CourseItem {
-  const item = findItem(itemId);
-  if (!item) throw new Error(`The course has no item "${itemId}".`);
-  return item;
+  return required(findItem(itemId), itemId);
+}
+
+export function findLesson(lessonId: string): Lesson | undefined {
+  return course.lessons.find(({ id }) => id === lessonId);
+}
+
+export function findRule(ruleId: string): Rule | undefined {
+  return course.rules.find(({ id }) => id === ruleId);
+}
+
+export function getRule(ruleId: string): Rule {
+  return required(findRule(ruleId), ruleId);
+}
+
+export function getLine(lineId: string): Line {
+  const line = course.lines.find(({ id }) => id === lineId);
+  return required(line, lineId);
 }
 
 export function findCategoryDeck(categoryId: string): Deck | undefined {

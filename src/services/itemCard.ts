@@ -50,7 +50,7 @@ export function itemCard(item: CourseItem): ItemCard {
         paragraphs: [explanation],
         samples: sounds.map((sound) => ({
           hebrew: pointConsonant(sound.glyph, MARK.kamatz),
-          reading: sound.transliteration,
+          reading: sounds.length > 1 ? `${sound.transliteration} (${sound.name})` : sound.transliteration,
           audioAsset: sound.audioAsset,
         })),
         link: finalFormId ? { item: getItem(finalFormId), detail: 'Its shape at the end of a word' } : undefined,

@@ -1,6 +1,9 @@
-import type { Category, Consonant, Course, FinalForm, Letter, Spoken, Syllable, Vowel, Word } from './course';
+import type { Category, Consonant, Course, FinalForm, Lesson, Letter, Spoken, Syllable, Vowel, Word } from './course';
+import { buildLine, buildRule, glossaryOf, type FormSource, type LineSource, type RuleSource } from './buildLines';
 import { pointConsonant } from './hebrewText';
-import { transliterate } from './transliteration';
+import { once } from './once';
+import { tilesOf } from './splitWord';
+import { clipName, transliterate } from './transliteration';
 
 type LetterSource = Omit<Letter, 'order' | 'transliteration' | 'sounds' | 'finalFormId'> & {
   consonants: Pick<Consonant, 'id' | 'name' | 'glyph' | 'phoneme'>[];
@@ -20,15 +23,17 @@ export interface CourseSource {
   syllables: SyllablePairs[];
   categories: Omit<Category, 'order'>[];
   words: Word[];
+  forms: FormSource[];
+  lessons: Lesson[];
+  rules: RuleSource[];
+  lines: LineSource[];
+  /** The ipa of syllables that no word has, for made-up near misses. */
+  extraTiles: string[];
 }
 
-/** Clips are named by sound, so syllables that sound alike share one. */
-function spokenSyllable(
-  consonantSpelling: string,
-  phoneme: string,
-  vowel: string,
-): Spoken & { transliteration: string } {
-  const transliteration = consonantSpelling + vowel;
+/** Takes the consonant's spelling ready made, since this runs for every syllable at start-up. */
+function spokenSyllable(spelling: string, phoneme: string, vowel: string): Spoken & { transliteration: string } {
+  const transliteration = spelling + vowel;
   return { ipa: phoneme + vowel, transliteration, audioAsset: `s_${transliteration}.m4a` };
 }
 
@@ -62,21 +67,42 @@ function buildSyllables(letter: Letter, consonant: Consonant, vowels: Vowel[], p
     }));
 }
 
+function buildTiles(syllables: Syllable[], { words, extraTiles }: CourseSource): Spoken[] {
+  const sounds = [...syllables, ...words.flatMap(tilesOf)].map(({ ipa }) => ipa);
+  return [...new Set([...sounds, ...extraTiles])].map((ipa) => ({ ipa, audioAsset: clipName(ipa) }));
+}
+
+/** Rules, lines and tiles are worked out on first use, to keep start-up quick. */
 export function buildCourse(source: CourseSource): Course {
   const letters = source.letters.map((letter, index) => buildLetter(letter, index, source.finalForms));
   const vowels = source.vowels.map((vowel, index) => ({
     ...vowel,
     order: index + 1,
-    audioAsset: spokenSyllable('', '', vowel.ipa).audioAsset,
+    audioAsset: clipName(vowel.ipa),
   }));
+  const syllables = letters.flatMap((letter) =>
+    letter.sounds.flatMap((consonant) => buildSyllables(letter, consonant, vowels, source.syllables)),
+  );
+  const glossary = once(() => glossaryOf(source.words, source.forms));
+  const rules = once(() => source.rules.map((rule) => buildRule(rule, glossary())));
+  const lines = once(() => source.lines.map((line) => buildLine(line, glossary())));
+  const tiles = once(() => buildTiles(syllables, source));
   return {
     letters,
     finalForms: source.finalForms,
     vowels,
-    syllables: letters.flatMap((letter) =>
-      letter.sounds.flatMap((consonant) => buildSyllables(letter, consonant, vowels, source.syllables)),
-    ),
+    syllables,
     categories: source.categories.map((category, index) => ({ ...category, order: index + 1 })),
     words: source.words,
+    lessons: source.lessons,
+    get rules() {
+      return rules();
+    },
+    get lines() {
+      return lines();
+    },
+    get tiles() {
+      return tiles();
+    },
   };
 }

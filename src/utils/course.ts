@@ -1,3 +1,5 @@
+import type icons from '../../assets/fonts/icons.json';
+
 export const ITEM_TYPES = ['letter', 'finalForm', 'vowel', 'syllable', 'word'] as const;
 export type ItemType = (typeof ITEM_TYPES)[number];
 
@@ -5,6 +7,18 @@ export type ItemType = (typeof ITEM_TYPES)[number];
 export interface Spoken {
   ipa: string;
   audioAsset: string;
+}
+
+/** One syllable of a word, as written. The last one keeps any space or punctuation that follows it. */
+export interface Tile extends Spoken {
+  hebrew: string;
+}
+
+/** A word as it stands in a line or in a rule's example, with its maqaf or punctuation. */
+export interface WordForm extends Spoken {
+  hebrew: string;
+  transliteration: string;
+  meaning: string;
 }
 
 /** One way to read a letter, spoken with the vowel "a". Bet, kaf, pe and shin have two. */
@@ -26,6 +40,8 @@ export interface Letter extends Spoken {
   glyph: string;
   handwrittenAsset: string;
   transliteration: string;
+  /** One sentence for its lesson, which names no sign that comes later. */
+  intro: string;
   explanation: string;
   sounds: Consonant[];
   finalFormId?: string;
@@ -41,6 +57,8 @@ export interface FinalForm extends Spoken {
   glyph: string;
   handwrittenAsset: string;
   transliteration: string;
+  /** One sentence for its lesson, which names no sign that comes later. */
+  intro: string;
   explanation: string;
   exampleWordId: string;
 }
@@ -51,6 +69,8 @@ export interface Vowel extends Spoken {
   name: string;
   mark: string;
   soundLabel: string;
+  /** One sentence for its lesson, which names no sign that comes later. */
+  intro: string;
   explanation: string;
   exampleSyllableIds: string[];
   /** A rarer reading, which a quiz must not offer as a wrong answer. */
@@ -70,18 +90,43 @@ export interface Category {
   id: string;
   order: number;
   title: string;
-  icon: string;
+  icon: keyof typeof icons;
 }
 
-export interface Word extends Spoken {
+export interface Word extends WordForm {
   id: string;
   categoryId: string;
-  hebrew: string;
-  transliteration: string;
-  meaning: string;
+  /** The name of an icon in Fluent Emoji Flat. */
+  picture?: string;
   note?: string;
   /** Meanings left off the card, which a quiz must not offer as wrong answers. */
   alsoMeans?: string[];
+}
+
+export interface Rule {
+  id: string;
+  title: string;
+  /** A little Hebrew that stands for it. */
+  emblem: string;
+  explanation: string;
+  examples: WordForm[];
+}
+
+export interface Line {
+  id: string;
+  hebrew: string;
+  transliteration: string;
+  meaning: string;
+  words: WordForm[];
+}
+
+export interface Lesson {
+  id: string;
+  title: string;
+  /** Item and rule ids, in order. */
+  teaches: string[];
+  wordIds: string[];
+  lineIds: string[];
 }
 
 export interface Course {
@@ -91,4 +136,9 @@ export interface Course {
   syllables: Syllable[];
   categories: Category[];
   words: Word[];
+  lessons: Lesson[];
+  rules: Rule[];
+  lines: Line[];
+  /** Every syllable sound that has a clip. */
+  tiles: Spoken[];
 }

@@ -43,6 +43,13 @@ export function normaliseCourse(course: Course): ItemsByType {
   };
 }
 
+/** An item as a heading: a letter with two sounds has both of its forms and both of its names, as in "Bet / Vet". */
+export function fullForm(item: CourseItem): Pick<CourseItem, 'hebrew' | 'label'> {
+  if (item.itemType !== 'letter') return item;
+  const { sounds } = item.record;
+  return { hebrew: sounds.map(({ glyph }) => glyph).join(' '), label: sounds.map(({ name }) => name).join(' / ') };
+}
+
 export function itemKey({ itemType, itemId }: ItemRef): string {
   return `${itemType}:${itemId}`;
 }

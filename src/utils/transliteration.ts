@@ -1,4 +1,4 @@
-const SPELLINGS: Record<string, string> = { ɡ: 'g', χ: 'kh', j: 'y', ʁ: 'r', ʃ: 'sh', ʔ: '' };
+const SPELLINGS: Record<string, string> = { ɡ: 'g', χ: 'kh', j: 'y', ʁ: 'r', ʃ: 'sh', ʔ: '', ʤ: 'j', ʒ: 'zh', ʧ: 'ch' };
 
 // The stressed vowel keeps each following consonant except the one that opens the next syllable.
 const STRESSED_SYLLABLE = /ˈ([^aeiou]*[aeiou](?:(?!(?:ts|[^aeiou])[aeiou])(?:ts|[^aeiou ]))*)/;
@@ -12,7 +12,7 @@ export interface ReadingPart {
 export function readingParts(ipa: string): ReadingPart[] {
   const pieces = ipa
     .split(STRESSED_SYLLABLE)
-    .map((piece) => piece.replace(/[ɡχjʁʃʔ]/g, (sound) => SPELLINGS[sound] ?? sound));
+    .map((piece) => piece.replace(/[ɡχjʁʃʔʤʒʧ]/g, (sound) => SPELLINGS[sound] ?? sound));
   return pieces
     .map((piece, index) => {
       const nextLetter = pieces
@@ -29,4 +29,10 @@ export function transliterate(ipa: string): string {
   return readingParts(ipa)
     .map(({ text }) => text)
     .join('');
+}
+
+/** Clips are named by sound, so whatever sounds alike shares one: `s_` for one syllable, and `w_` for more. */
+export function clipName(ipa: string): string {
+  const prefix = /[aeiou].*[aeiou]/.test(ipa) ? 'w' : 's';
+  return `${prefix}_${transliterate(ipa).replaceAll("'", '').replaceAll(' ', '_')}.m4a`;
 }

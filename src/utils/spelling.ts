@@ -1,0 +1,53 @@
+import { MARK } from './hebrewText';
+
+export const HOLAM_MALE = `ו${MARK.holam}`;
+export const SHURUK = `ו${MARK.dagesh}`;
+export const MAQAF = '\u05BE';
+export const SOF_PASUK = '\u05C3';
+export const GERESH = '\u05F3';
+/** Meteg and the chanting marks. */
+export const CHANT_MARK = /[\u0591-\u05AF\u05BD]/;
+
+/** A letter with its vowel, which may be a mark or a whole וֹ or וּ. */
+export interface Unit {
+  /** As printed, with whatever follows it before the next letter. */
+  text: string;
+  /** The letter with its dagesh, shin's dot or geresh. */
+  consonant: string;
+  /** Empty where it has none. */
+  vowel: string;
+}
+
+/** Each keeps its maqaf or punctuation. */
+export function printedWords(text: string): string[] {
+  return text.match(/[^ \u05BE]+\u05BE?/g) ?? [];
+}
+
+/** Keeps only what is read: letters, points and geresh. */
+export function withoutExtras(text: string): string {
+  return text.replace(/[^\u05B0-\u05BC\u05C1\u05C2\u05D0-\u05EA\u05F3]/g, '');
+}
+
+/** Cuts one word. */
+export function unitsOf(word: string): Unit[] {
+  const units: Unit[] = [];
+  for (const text of word.match(/[\u05D0-\u05EA][^\u05D0-\u05EA]*/g) ?? []) {
+    const pointed = withoutExtras(text);
+    const previous = units.at(-1);
+    if (previous?.vowel === '' && (pointed === HOLAM_MALE || pointed === SHURUK)) {
+      previous.text += text;
+      previous.vowel = pointed;
+    } else if (!previous && pointed === SHURUK) {
+      units.push({ text, consonant: '', vowel: SHURUK });
+    } else {
+      const vowel = /[\u05B0-\u05BB]/.exec(pointed)?.[0] ?? '';
+      units.push({ text, consonant: pointed.replace(vowel, ''), vowel });
+    }
+  }
+  return units;
+}
+
+/** Whether its letters hold yod, he, vav, he in a row: the Name, which the app never prints. */
+export function spellsTheName(text: string): boolean {
+  return /\u05D9\u05D4\u05D5\u05D4/.test(text.replace(/[^\u05D0-\u05EA ]/g, ''));
+}
