@@ -1,67 +1,63 @@
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, Text, View } from 'react-native';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announce } from '../services/screenReader';
+import { saveAgain } from '../services/store/saveAgain';
 import { damageReported } from '../services/store/storageStatus';
+import { NoticeBar, type Notice } from './NoticeBar';
 import { useAppDispatch, useAppSelector } from './storeHooks';
-import { SPACE, TARGET, TYPE } from './theme';
 import { themedStyles } from './ThemeProvider';
 
-const NOTICES = {
-  damaged: 'Some of your saved progress was damaged and could not be opened. The rest is safe.',
-  paused: 'The app can’t save for now. Your earlier progress is safe. Close the app and open it again.',
-  failing: 'The app can’t save your latest progress, and will keep trying. Check that this device has free space.',
-};
+/** While saving fails, OK only folds its notice down to one line. */
+type Stage = 'open' | 'folded' | 'confirming';
 
-/** Shows one notice at a time above the app, where it covers nothing, until the learner dismisses it. */
-export function StorageNotices({ children }: PropsWithChildren): ReactElement {
-  const styles = useStyles();
+function useNotice(): Notice | undefined {
   const dispatch = useAppDispatch();
   const { saving, damageToReport } = useAppSelector((state) => state.storageStatus);
-  const [dismissed, setDismissed] = useState<typeof saving>('working');
-  if (saving === 'working' && dismissed !== 'working') setDismissed('working');
+  const [stage, setStage] = useState<Stage>('open');
+  if (saving === 'working' && stage !== 'open') setStage('open');
+  const goTo = (label: string, next: Stage): Notice['actions'][number] => ({ label, onPress: () => setStage(next) });
 
-  const savingNotice = saving === 'working' || saving === dismissed ? undefined : NOTICES[saving];
-  const notice = savingNotice ?? (damageToReport ? NOTICES.damaged : undefined);
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice);
-  }, [notice]);
+  if (saving === 'working') {
+    if (!damageToReport) return undefined;
+    return {
+      text: 'Some of your saved progress was damaged and could not be opened. The rest is safe.',
+      actions: [{ label: 'OK', onPress: () => dispatch(damageReported()) }],
+    };
+  }
+  if (stage === 'folded') return { text: 'Progress is not being saved.', actions: [goTo('Why?', 'open')] };
+  if (saving === 'failing')
+    return {
+      text: 'The app can’t save your latest progress, and will keep trying. Check that this device has free space.',
+      actions: [goTo('OK', 'folded')],
+    };
+  if (stage === 'open')
+    return {
+      text: 'The app can’t save for now, because it could not read all of your progress. Close the app and open it again. If this notice comes back, choose Save again.',
+      actions: [goTo('Save again', 'confirming'), goTo('OK', 'folded')],
+    };
+  return {
+    text: 'Anything that still can’t be read will be erased. The rest is kept, with all that you have done since.',
+    actions: [goTo('Cancel', 'open'), { label: 'Keep the rest', onPress: () => dispatch(saveAgain()) }],
+  };
+}
 
+/** Shows one notice at a time above the app, where it covers nothing. */
+export function StorageNotices({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const insetsBelow = useMemo(() => (notice ? { ...insets, top: 0 } : insets), [insets, notice]);
+  const notice = useNotice();
+  const text = notice?.text;
+  useEffect(() => {
+    if (text) announce(text);
+  }, [text]);
 
   return (
     <View style={styles.app}>
-      {notice && (
-        <View
-          role="alert"
-          style={[styles.notice, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
-        >
-          <Text style={styles.text}>{notice}</Text>
-          <Pressable
-            role="button"
-            onPress={() => (savingNotice ? setDismissed(saving) : dispatch(damageReported()))}
-            style={({ pressed }) => [styles.button, pressed && styles.pressed]}
-          >
-            <Text style={styles.buttonText}>OK</Text>
-          </Pressable>
-        </View>
-      )}
-      <SafeAreaInsetsContext value={insetsBelow}>{children}</SafeAreaInsetsContext>
+      {notice && <NoticeBar {...notice} />}
+      <SafeAreaInsetsContext value={notice ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
     </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  app: { flex: 1, backgroundColor: colors.ground },
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: colors.wrongGround,
-    borderBottomWidth: 1,
-    borderColor: colors.wrong,
-  },
-  text: { ...TYPE.caption, flex: 1, margin: SPACE.m, color: colors.ink },
-  button: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: SPACE.l },
-  pressed: { opacity: 0.6 },
-  buttonText: { ...TYPE.heading, color: colors.wrong },
-}));
+const useStyles = themedStyles((colors) => ({ app: { flex: 1, backgroundColor: colors.ground } }));

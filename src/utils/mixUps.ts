@@ -29,7 +29,7 @@ function withToldApart(mixUps: MixUp[], avoided: Slip[]): MixUp[] {
 }
 
 /** The list has the latest slip first. */
-export function withMixUps(mixUps: MixUp[], { slips, toldApart = [] }: Outcome & { toldApart?: Slip[] }): MixUp[] {
+export function withMixUps(mixUps: MixUp[], { slips, toldApart }: Outcome): MixUp[] {
   return slips.reduce(withSlip, withToldApart(mixUps, toldApart));
 }
 

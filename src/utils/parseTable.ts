@@ -15,18 +15,36 @@ import {
   type Tables,
 } from './userData';
 
-/** `damaged` says that some or all of the stored text is missing from `value`. */
+/** Records of a kind that a later version added, in their table's own shape. They are never shown, and saved again. */
+type UnknownRecords = object;
+
 export interface Parsed<Value> {
   value: Value;
+  unknown?: UnknownRecords;
+  /** Some or all of the text is in neither of the above. */
   damaged: boolean;
 }
 
+type Verdict = 'good' | 'unknown' | 'damaged';
+
 // Records are checked, not rebuilt, so that fields which this version doesn't know survive a save.
+
+function verdictOn(record: unknown, schema: v.GenericSchema): Verdict {
+  const { issues } = v.safeParse(schema, record);
+  if (!issues) return 'good';
+  return issues.some(({ type, input }) => type === 'picklist' && typeof input === 'string') ? 'unknown' : 'damaged';
+}
+
+function byVerdict<Part>(parts: Part[], judge: (part: Part) => Verdict): Record<Verdict, Part[]> {
+  const piles: Record<Verdict, Part[]> = { good: [], unknown: [], damaged: [] };
+  for (const part of parts) piles[judge(part)].push(part);
+  return piles;
+}
 
 function goodElements<Element>(json: unknown, schema: v.GenericSchema<Element>): Parsed<Element[]> {
   if (!Array.isArray(json)) return { value: [], damaged: true };
-  const value = json.filter((element: unknown) => v.is(schema, element));
-  return { value, damaged: value.length < json.length };
+  const { good, unknown, damaged } = byVerdict<Element>(json, (element) => verdictOn(element, schema));
+  return { value: good, unknown: unknown.length > 0 ? unknown : undefined, damaged: damaged.length > 0 };
 }
 
 function goodFields<Value extends object>(
@@ -35,9 +53,14 @@ function goodFields<Value extends object>(
   schemaOf: (name: string) => v.GenericSchema,
 ): Parsed<Value> {
   if (typeof json !== 'object' || json === null || Array.isArray(json)) return { value: defaults, damaged: true };
-  const fields = Object.entries(json);
-  const good = fields.filter(([name, field]) => v.is(schemaOf(name), field));
-  return { value: { ...defaults, ...Object.fromEntries(good) }, damaged: good.length < fields.length };
+  const { good, unknown, damaged } = byVerdict(Object.entries(json), ([name, field]) =>
+    verdictOn(field, schemaOf(name)),
+  );
+  return {
+    value: { ...defaults, ...Object.fromEntries(good) },
+    unknown: unknown.length > 0 ? Object.fromEntries(unknown) : undefined,
+    damaged: damaged.length > 0,
+  };
 }
 
 const SETTING_SCHEMAS = new Map<string, v.GenericSchema>(Object.entries(settingsSchema.entries));
@@ -50,8 +73,10 @@ const PARSERS: { [Key in TableKey]: (json: unknown) => Parsed<Tables[Key]> } = {
   schedule: (json) => goodFields(json, {}, () => skillRecordSchema),
   mixUps: (json) => goodElements(json, mixUpSchema),
   favorites: (json) => goodElements(json, favoriteSchema),
-  continue: (json) =>
-    v.is(continuePointerSchema, json) ? { value: json, damaged: false } : { value: null, damaged: true },
+  continue: (json) => {
+    const { value, unknown, damaged } = goodElements([json], continuePointerSchema);
+    return { value: value[0] ?? null, unknown: unknown && (json as object), damaged };
+  },
   studyDays: (json) => {
     const { value, damaged } = goodElements(json, studyDaySchema);
     return { value: [...new Set(value)].sort(), damaged };
@@ -68,4 +93,11 @@ export function parseTable<Key extends TableKey>(key: Key, text: string | null):
     return { value: EMPTY_TABLES[key], damaged: true };
   }
   return PARSERS[key](json);
+}
+
+/** Null for a table with nothing in it. */
+export function printTable(key: TableKey, value: Tables[TableKey], unknown?: UnknownRecords): string | null {
+  if (!unknown) return value === EMPTY_TABLES[key] ? null : JSON.stringify(value);
+  if (key === 'continue') return JSON.stringify(value ?? unknown);
+  return JSON.stringify(Array.isArray(value) ? [unknown, value].flat() : { ...unknown, ...value });
 }

@@ -134,7 +134,6 @@ export const EMPTY_TABLES: Tables = {
   settings: { theme: 'system', soundsOn: true, hapticsOn: true, handwrittenFirst: false },
 };
 
-/** In the order that they are saved. */
 export const TABLE_KEYS = Object.keys(EMPTY_TABLES) as TableKey[];
 
 export function tablesToReset(includeFavorites: boolean): TableKey[] {

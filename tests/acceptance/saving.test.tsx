@@ -1,11 +1,13 @@
-import { screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { act, screen } from 'expo-router/testing-library';
 import sample from '../fixtures/stored-v1.json';
 import { launch, openTab, press, relaunch, tap, tapButton, text, wait } from '../support/app';
 import { device } from '../support/device';
 import { favorites, learned } from '../support/records';
 
-test('what version 0.1.0 stored opens whole and unchanged', async () => {
+const asTexts = (tables) =>
+  Object.fromEntries(Object.entries(tables).map(([key, value]) => [key, JSON.stringify(value)]));
+
+test('what version 0.1.0 stored opens whole, and gains only a schedule', async () => {
   jest.useFakeTimers({ now: new Date('2027-01-05T20:00:00Z') });
   await launch('/statistics', sample);
   expect(['stat-quizzes-taken', 'stat-total-answers', 'stat-days-in-a-row'].map(text)).toEqual(['252', '2515', '3']);
@@ -18,9 +20,7 @@ test('what version 0.1.0 stored opens whole and unchanged', async () => {
   expect(screen.getByText('Syllable practice · ba')).toBeVisible();
   expect(screen.getByText('3 saved')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
-  expect(Object.fromEntries(device.storage.values)).toEqual(
-    Object.fromEntries(Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)])),
-  );
+  expect(Object.fromEntries(device.storage.values)).toEqual({ ...asTexts(sample), schedule: expect.any(String) });
 });
 
 test('damage is told once', async () => {
@@ -53,10 +53,47 @@ test('lasting failure shows a notice, and going to the background retries', asyn
   await wait(1000);
   expect(screen.getByText(/can’t save your latest progress/)).toBeVisible();
   device.storage.failingWrites.clear();
-  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background'));
+  act(() => device.moveApp('background'));
   await wait();
   expect(device.storage.json('favorites')).toHaveLength(1);
   expect(screen.queryByText(/can’t save/)).toBeNull();
+});
+
+test('a sign stays for as long as saving fails, and Settings says so', async () => {
+  await launch('/settings');
+  expect(screen.getByText(/It is saved on this device/)).toBeVisible();
+  device.storage.failingWrites.add('*');
+  await tap('theme-dark');
+  await wait(1000);
+  await tapButton('OK');
+  await wait(60_000);
+  expect(screen.getByText('Progress is not being saved.')).toBeVisible();
+  expect(screen.queryByText(/It is saved on this device/)).toBeNull();
+  expect(screen.getByText(/is not saved yet/)).toBeVisible();
+  await tapButton('Why?');
+  expect(screen.getByText(/free space/)).toBeVisible();
+  device.storage.failingWrites.clear();
+  await wait(30_000);
+  expect(screen.queryByText(/can’t save|not being saved/)).toBeNull();
+  expect(screen.getByText(/It is saved on this device/)).toBeVisible();
+});
+
+test('a value that can never be read is given up only on request, and the rest is kept', async () => {
+  device.storage.reset({ progress: learned('l_bet', 'l_gimel'), favorites: favorites('w_toda') });
+  device.storage.failingReads.add('progress');
+  const before = new Map(device.storage.values);
+  await launch('/item/letter/l_aleph');
+  await tap('item-learned');
+  await tapButton('Save again');
+  await tapButton('Cancel');
+  expect(device.storage.values).toEqual(before);
+  await tapButton('Save again');
+  await tapButton('Keep the rest');
+  expect(screen.queryByText(/can’t/)).toBeNull();
+  await relaunch('/item/letter/l_aleph');
+  expect(screen.queryByText(/can’t/)).toBeNull();
+  expect(screen.getByTestId('item-learned')).toBeChecked();
+  expect(device.storage.json('favorites')).toEqual(favorites('w_toda'));
 });
 
 test('nothing can be tapped before loading ends', async () => {
@@ -80,6 +117,6 @@ test('Reset erases favorites when asked, and claims no success that it has not h
   await tapButton('Reset');
   expect(screen.getByText(/could not be saved yet/)).toBeOnTheScreen();
   device.storage.failingWrites.clear();
-  await wait(1000);
+  await wait(2000);
   expect(device.storage.values.size).toBe(0);
 });

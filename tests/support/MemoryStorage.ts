@@ -1,6 +1,7 @@
 /** AsyncStorage over a Map, with switches that make calls fail or wait. As on iOS, multi-key calls are not atomic. */
 export class MemoryStorage {
   values = new Map<string, string>();
+  /** Each fails until its key is written or removed. */
   failingReads = new Set<string>();
   failingWrites = new Set<string>();
   /** While this is an array, each write waits in it until the test calls it. */
@@ -23,6 +24,14 @@ export class MemoryStorage {
     return JSON.parse(this.values.get(key) ?? 'null');
   }
 
+  private lastTurn: Promise<unknown> = Promise.resolve();
+  /** Stands in for the turns that browser tabs take. */
+  takeTurn = (work: () => Promise<void>) => {
+    const turn = this.lastTurn.then(work);
+    this.lastTurn = turn.catch(() => undefined);
+    return turn;
+  };
+
   releaseWrites() {
     const held = this.heldWrites ?? [];
     this.heldWrites = undefined;
@@ -33,6 +42,7 @@ export class MemoryStorage {
     if (this.heldWrites) await new Promise<void>((resolve) => this.heldWrites?.push(resolve));
     if (this.failingWrites.has(key) || this.failingWrites.has('*')) throw new Error(`Can't write ${key}`);
     change();
+    this.failingReads.delete(key);
   }
 
   getItem = async (key: string) => {

@@ -32,6 +32,16 @@ export const attempts = (count: number, first = 0) =>
     attempt(String(QUIZ_TYPES[(first + index) % 6]), 3 + ((first + index) % 7), first + index),
   );
 
+/** A right answer that took these skills. */
+export const right = (...passed: string[]) => ({ correct: true, passed, slips: [], toldApart: [] });
+
+export const wrong = (skill: string, takenFor?: string) => ({
+  correct: false,
+  passed: [],
+  slips: [{ skill, takenFor }],
+  toldApart: [],
+});
+
 /** Everything learned, 10,000 attempts and 3,650 days up to `today`. */
 export function tenYears(today: string) {
   const { letters, finalForms, vowels, syllables, words } = course;

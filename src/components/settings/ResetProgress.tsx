@@ -14,7 +14,7 @@ import { Tappable } from '../common/Tappable';
 const OUTCOMES: Record<ResetOutcome, string> = {
   done: 'Your progress has been reset.',
   unfinished: 'The reset could not be saved yet. The app will keep trying.',
-  refused: 'Nothing was erased, because the app can’t save for now. Close it and open it again.',
+  refused: 'Nothing was erased, because the app can’t save for now. See the notice at the top.',
 };
 
 export function ResetProgress(): ReactElement {

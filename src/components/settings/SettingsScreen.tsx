@@ -6,6 +6,7 @@ import { Chips } from '../common/Chips';
 import { Panel } from '../common/Panel';
 import { Body, Screen } from '../common/Screen';
 import { ResetProgress } from './ResetProgress';
+import { SavingStatus } from './SavingStatus';
 import { SettingSwitch } from './SettingSwitch';
 
 const THEMES = { system: 'System', light: 'Light', dark: 'Dark' };
@@ -28,11 +29,12 @@ export function SettingsScreen(): ReactElement {
           <SettingSwitch setting="soundsOn" label="Sound effects" detail="Pronunciation always plays." />
           <SettingSwitch setting="hapticsOn" label="Haptics" />
           <SettingSwitch setting="handwrittenFirst" label="Show handwritten form first" />
+          <AppText variant="caption" color="fadedInk">
+            This app teaches everyday Israeli pronunciation. Some communities read prayers differently.
+          </AppText>
         </Panel>
         <Panel title="Your progress">
-          <AppText variant="caption" color="fadedInk">
-            It is saved on this device. The app has no account and collects nothing.
-          </AppText>
+          <SavingStatus />
           <ResetProgress />
         </Panel>
       </Body>

@@ -1,75 +1,65 @@
-import type { Reducer, UnknownAction } from '@reduxjs/toolkit';
-import { parseTable } from '../../utils/parseTable';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { printTable } from '../../utils/parseTable';
 import { TABLE_KEYS, tablesToReset, type TableKey, type Tables } from '../../utils/userData';
 import { progressReset, tablesReloaded } from '../store/events';
-import { damageFound, savingChanged } from '../store/storageStatus';
-import { tableReducers } from '../store/tables';
-import { keepDamagedCopy } from './damagedCopies';
-import { eraseTables } from './eraseTables';
-import type { Loaded } from './loadTables';
+import { damageFound, savingChanged, type StorageStatus } from '../store/storageStatus';
+import { replay } from '../store/tables';
+import { isDamagedCopyOf, keepDamagedCopy } from './damagedCopies';
+import { readStored, type Stored, type StoredTable } from './readStored';
 import type { Storage } from './Storage';
+import { commitWrites, finishWrites, type Writes } from './writeAhead';
 
 export const RETRY_MS = 1000;
 const MAX_RETRY_MS = 30_000;
 /** One failure that the retry mends is not worth a notice. */
 const FAILURES_BEFORE_NOTICE = 2;
 
+export interface SaverOptions {
+  /** Puts off the save that follows a change. */
+  defer?: (save: () => void) => void;
+  /** Given where others write to the same storage. Runs `work` while none of them does, and their writes can be seen. */
+  takeTurn?: (work: () => Promise<void>) => Promise<void>;
+}
+
 interface StoreAccess {
-  getState: () => Tables;
+  getState: () => Tables & { storageStatus: StorageStatus };
   dispatch: (action: UnknownAction) => void;
 }
 
-/** The only writer. It works in passes, one at a time, and each pass saves the current state of what is unsaved. */
+/** The only writer. It works in passes, one at a time, and each pass saves all that has changed or none of it. */
 export class Saver {
-  /** For each unsaved table, the events that storage hasn't got yet. */
-  private readonly unsaved: Map<TableKey, UnknownAction[]>;
-  /** The text last read or written, to tell when another tab has changed it. */
-  private readonly texts: Map<string, string | null>;
-  /** Tables whose text must be copied aside before it is overwritten. */
-  private readonly damaged: Set<TableKey>;
-  private resetting: TableKey[];
-  private stopped: boolean;
-  private lastPass: Promise<void> = Promise.resolve();
+  /** The events that storage hasn't got yet. */
+  private readonly events: UnknownAction[] = [];
+  private hasGivenUp = false;
+  /** From giving up until every table has been written again. */
+  private isRewriting = false;
+  private isStopped = false;
+  private lastPass: Promise<boolean> = Promise.resolve(true);
   private passIsWaiting = false;
   private failures = 0;
   private retry?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly storage: Storage,
-    loaded: Loaded,
-    private readonly shared: boolean,
+    private stored: Stored,
     private readonly store: StoreAccess,
-  ) {
-    this.unsaved = new Map(loaded.unsaved.map((key) => [key, []]));
-    this.texts = loaded.texts;
-    this.damaged = new Set(loaded.damaged);
-    this.resetting = loaded.resetting;
-    // On iOS, a write to any key makes a failed read permanent.
-    this.stopped = loaded.readFailed;
+    private readonly options: SaverOptions,
+  ) {}
+
+  record(event: UnknownAction, before: Tables, after: Tables): void {
+    const isChange = progressReset.match(event) || TABLE_KEYS.some((key) => before[key] !== after[key]);
+    if (!isChange || tablesReloaded.match(event)) return;
+    this.events.push(event);
+    this.syncSoon();
   }
 
-  record(action: UnknownAction, before: Tables, after: Tables): void {
-    if (this.stopped || tablesReloaded.match(action)) return;
-    if (progressReset.match(action)) {
-      const keys = tablesToReset(action.payload.includeFavorites);
-      this.resetting = [...new Set([...this.resetting, ...keys])];
-      for (const key of keys) {
-        this.unsaved.delete(key);
-        this.damaged.delete(key);
-      }
-      void this.sync();
-      return;
-    }
-    for (const key of TABLE_KEYS.filter((name) => before[name] !== after[name])) {
-      const events = this.unsaved.get(key) ?? [];
-      events.push(action);
-      this.unsaved.set(key, events);
-      void this.sync();
-    }
+  syncSoon(): void {
+    const { defer = (save) => save() } = this.options;
+    defer(() => void this.sync());
   }
 
-  /** Resolves when a pass that began after this call has ended, whether or not it saved everything. */
-  sync(): Promise<void> {
+  /** Resolves when a pass that began after this call has ended, with whether it saved everything. */
+  sync(): Promise<boolean> {
     if (!this.passIsWaiting) {
       this.passIsWaiting = true;
       this.lastPass = this.lastPass.then(() => this.runPass());
@@ -77,78 +67,105 @@ export class Saver {
     return this.lastPass;
   }
 
-  isResetting(): boolean {
-    return this.resetting.length > 0;
+  /** Ends the pause after a failed read. Whatever a second read can't get is overwritten. */
+  giveUpUnreadable(): Promise<boolean> {
+    this.hasGivenUp = true;
+    this.isRewriting = true;
+    this.store.dispatch(savingChanged('working'));
+    return this.sync();
   }
 
   /** Ends the retries when the app is taken down. */
   stop(): void {
-    this.stopped = true;
+    this.isStopped = true;
     clearTimeout(this.retry);
   }
 
-  private async runPass(): Promise<void> {
+  private async runPass(): Promise<boolean> {
     this.passIsWaiting = false;
     clearTimeout(this.retry);
-    let failed = false;
-    const steps = [() => this.finishReset(), ...TABLE_KEYS.map((key) => () => this.syncTable(key))];
-    for (const step of steps) {
-      if (this.stopped) return;
-      await step().catch(() => (failed = true));
-    }
+    const { saving } = this.store.getState().storageStatus;
+    // On iOS, a write to any key makes a failed read permanent.
+    if (this.isStopped || saving === 'paused') return false;
 
-    const wasFailing = this.failures >= FAILURES_BEFORE_NOTICE;
-    this.failures = failed ? this.failures + 1 : 0;
-    const isFailing = this.failures >= FAILURES_BEFORE_NOTICE;
-    if (isFailing !== wasFailing) this.store.dispatch(savingChanged(isFailing ? 'failing' : 'working'));
-    if (failed) this.retry = setTimeout(() => void this.sync(), Math.min(RETRY_MS * this.failures, MAX_RETRY_MS));
+    const isSaved = await this.save().then(
+      () => true,
+      () => false,
+    );
+    this.failures = isSaved ? 0 : this.failures + 1;
+    const status = this.failures >= FAILURES_BEFORE_NOTICE ? 'failing' : 'working';
+    if (status !== saving) this.store.dispatch(savingChanged(status));
+    if (!isSaved) this.retry = setTimeout(() => void this.sync(), Math.min(RETRY_MS * this.failures, MAX_RETRY_MS));
+    return isSaved;
   }
 
-  private async finishReset(): Promise<void> {
-    const keys = this.resetting;
-    if (keys.length === 0) return;
-    await eraseTables(this.storage, keys);
-    for (const key of keys) this.texts.set(key, null);
-    // Another reset may have begun meanwhile.
-    if (this.resetting === keys) this.resetting = [];
+  private async save(): Promise<void> {
+    const { takeTurn } = this.options;
+    if (takeTurn && !this.hasWork()) await this.catchUp();
+    if (!this.hasWork()) return;
+    const work = async (): Promise<void> => {
+      if (takeTurn || this.isRewriting) await this.catchUp();
+      await this.write();
+    };
+    await (takeTurn ? takeTurn(work) : work());
   }
 
-  private async syncTable(key: TableKey): Promise<void> {
-    if (this.shared) this.takeOtherTabsChanges(key, await this.storage.getItem(key));
-    if (this.damaged.has(key)) {
-      await keepDamagedCopy(this.storage, key, this.texts.get(key) ?? '');
-      this.damaged.delete(key);
-    }
-
-    // Nothing is awaited from these checks to the write, so no reset can slip in between.
-    const events = this.unsaved.get(key);
-    const aheadOfItsAttempt = key === 'bestScores' && this.unsaved.has('quizAttempts');
-    if (!events || this.resetting.includes(key) || aheadOfItsAttempt) return;
-    const savedCount = events.length;
-    const value = this.store.getState()[key];
-    const text = value === null ? null : JSON.stringify(value);
-    await (text === null ? this.storage.removeItem(key) : this.storage.setItem(key, text));
-
-    this.texts.set(key, text);
-    events.splice(0, savedCount);
-    if (events.length === 0 && this.unsaved.get(key) === events) this.unsaved.delete(key);
+  private hasWork(): boolean {
+    return this.events.length > 0 || this.stored.unfinished !== undefined || this.unsavedKeys().length > 0;
   }
 
-  /** Starts again from what the other tab saved, and replays this tab's unsaved events on it. */
-  private takeOtherTabsChanges<Key extends TableKey>(key: Key, text: string | null): void {
-    if (text === this.texts.get(key) || this.resetting.includes(key)) return;
-    const { value, damaged } = parseTable(key, text);
-    const events = this.unsaved.get(key) ?? [];
-    const reduce: Reducer<Tables[Key]> = tableReducers[key];
-    this.texts.set(key, text);
-    this.damaged.delete(key);
-    if (damaged) {
-      // This tab's copy is the better one, and replaces the damaged text.
-      this.damaged.add(key);
-      this.unsaved.set(key, events);
-      this.store.dispatch(damageFound());
-    } else {
-      this.store.dispatch(tablesReloaded({ [key]: events.reduce(reduce, value) }));
+  private unsavedKeys(): TableKey[] {
+    const state = this.store.getState();
+    const { tables } = this.stored;
+    return TABLE_KEYS.filter((key) => this.isRewriting || tables[key].damaged || tables[key].value !== state[key]);
+  }
+
+  private erasedKeys(): TableKey[] {
+    return this.events.filter(progressReset.match).flatMap(({ payload }) => tablesToReset(payload.includeFavorites));
+  }
+
+  /** Starts again from what storage holds now, and replays the unsaved events on it. */
+  private async catchUp(): Promise<void> {
+    const { stored, current, readFailed } = await readStored(this.storage, this.stored);
+    if (readFailed && !this.hasGivenUp) throw new Error('Storage could not be read.');
+    const changed = TABLE_KEYS.filter((key) => stored.tables[key] !== this.stored.tables[key]);
+    this.stored = stored;
+    if (changed.length > 0) this.store.dispatch(tablesReloaded(replay(current, this.events)));
+    if (changed.some((key) => stored.tables[key].damaged)) this.store.dispatch(damageFound());
+  }
+
+  private async write(): Promise<void> {
+    const { storage } = this;
+    const { tables, unfinished } = this.stored;
+    for (const key of TABLE_KEYS) {
+      const { damaged, text } = tables[key];
+      if (damaged && !this.erasedKeys().includes(key)) await keepDamagedCopy(storage, key, text ?? '');
     }
+    const storedKeys = this.erasedKeys().length > 0 ? await storage.getAllKeys() : [];
+
+    // Nothing is awaited from here to the commit, so it holds exactly these events.
+    const eventCount = this.events.length;
+    const erased = this.erasedKeys();
+    const copies = storedKeys.filter((name) => erased.some((key) => isDamagedCopyOf(name, key)));
+    const state = this.store.getState();
+    const saved: Record<TableKey, StoredTable> = { ...tables };
+    const writes: Writes = Object.fromEntries(copies.map((name) => [name, null]));
+    for (const key of new Set([...this.unsavedKeys(), ...erased])) {
+      const unknown = erased.includes(key) ? undefined : tables[key].unknown;
+      saved[key] = { value: state[key], unknown, damaged: false, text: printTable(key, state[key], unknown) };
+      writes[key] = saved[key].text;
+    }
+    const left = await commitWrites(storage, writes, unfinished).catch(async (error: unknown) => {
+      if (erased.length === 0) throw error;
+      // A full disk must not block the one action that frees space.
+      await storage.multiRemove([...erased, ...copies]);
+      return commitWrites(storage, writes, unfinished);
+    });
+
+    this.stored = { tables: saved, unfinished: left };
+    this.events.splice(0, eventCount);
+    if (left) await finishWrites(storage, left);
+    this.stored = { tables: saved };
+    this.isRewriting = false;
   }
 }

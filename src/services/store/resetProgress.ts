@@ -8,7 +8,6 @@ export function resetProgress(includeFavorites: boolean): AppThunk<Promise<Reset
   return async (dispatch, getState, saver) => {
     if (getState().storageStatus.saving === 'paused') return 'refused';
     dispatch(progressReset({ includeFavorites }));
-    await saver.sync();
-    return saver.isResetting() ? 'unfinished' : 'done';
+    return (await saver.sync()) ? 'done' : 'unfinished';
   };
 }

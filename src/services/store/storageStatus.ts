@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface StorageStatus {
-  /** "paused" lasts until the next launch: a read failed, so a write could destroy what is stored. */
+  /** "paused": a read failed, so a write could destroy what is stored. It lasts until the next launch, or `saveAgain`. */
   saving: 'working' | 'failing' | 'paused';
   damageToReport: boolean;
 }

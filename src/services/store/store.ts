@@ -1,10 +1,10 @@
-import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import { loadTables } from '../storage/loadTables';
-import { Saver } from '../storage/Saver';
+import { combineReducers, configureStore, isAction } from '@reduxjs/toolkit';
+import type { Middleware, Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import { readStored } from '../storage/readStored';
+import { Saver, type SaverOptions } from '../storage/Saver';
 import type { Storage } from '../storage/Storage';
 import { activeQuizReducer } from './activeQuiz';
-import { storageStatusReducer } from './storageStatus';
+import { storageStatusReducer, type StorageStatus } from './storageStatus';
 import { tableReducers } from './tables';
 
 const reducer = combineReducers({
@@ -22,35 +22,33 @@ export interface OpenStore {
   saver: Saver;
 }
 
-/** `shared` says that others write to the same storage meanwhile, as browser tabs do. */
-export async function openStore(storage: Storage, shared: boolean): Promise<OpenStore> {
-  const loaded = await loadTables(storage);
-  const saver: Saver = new Saver(storage, loaded, shared, {
-    getState: () => store.getState(),
-    dispatch: (action) => store.dispatch(action),
-  });
+export async function openStore(storage: Storage, options: SaverOptions = {}): Promise<OpenStore> {
+  const { stored, current, readFailed } = await readStored(storage);
+  const storageStatus: StorageStatus = {
+    saving: readFailed ? 'paused' : 'working',
+    damageToReport: Object.values(stored.tables).some(({ damaged }) => damaged),
+  };
+  const saver: Saver = new Saver(
+    storage,
+    stored,
+    { getState: () => store.getState(), dispatch: (action) => store.dispatch(action) },
+    options,
+  );
 
-  const listener = createListenerMiddleware<RootState>();
-  listener.startListening({
-    predicate: () => true,
-    effect: (action, api) => saver.record(action, api.getOriginalState(), api.getState()),
-  });
+  const recording: Middleware<object, RootState> = (api) => (next) => (action) => {
+    const before = api.getState();
+    const result = next(action);
+    if (isAction(action)) saver.record(action, before, api.getState());
+    return result;
+  };
 
   const store: OpenStore['store'] = configureStore({
     reducer,
-    preloadedState: {
-      ...loaded.tables,
-      storageStatus: {
-        saving: loaded.readFailed ? 'paused' : 'working',
-        damageToReport: loaded.damaged.length > 0,
-      } as const,
-    },
+    preloadedState: { ...current, storageStatus },
     middleware: (defaults) =>
-      // The development checks walk the whole state on every event, and Immer already freezes it.
-      defaults({ thunk: { extraArgument: saver }, immutableCheck: false, serializableCheck: false }).prepend(
-        listener.middleware,
-      ),
+      // The development checks walk the whole state on every event.
+      defaults({ thunk: { extraArgument: saver }, immutableCheck: false, serializableCheck: false }).concat(recording),
   });
-  void saver.sync();
+  saver.syncSoon();
   return { store, saver };
 }

@@ -1,4 +1,4 @@
-import type { Reducer } from '@reduxjs/toolkit';
+import { combineReducers, type Reducer, type UnknownAction } from '@reduxjs/toolkit';
 import { itemKey, itemRef } from '../../utils/courseItem';
 import type { Outcome } from '../../utils/exercise';
 import { foldAttempts } from '../../utils/foldAttempts';
@@ -124,3 +124,8 @@ export const tableReducers: { [Key in TableKey]: Reducer<Tables[Key]> } = {
 
   settings: table('settings', (on) => [on(settingsChanged, (settings, changes) => ({ ...settings, ...changes }))]),
 };
+
+export function replay(tables: Tables, events: UnknownAction[]): Tables {
+  const reduce = combineReducers(tableReducers);
+  return events.reduce((next, event) => reduce(next, event), tables);
+}
