@@ -18,6 +18,8 @@ const NO_BREAK_SPACE = '\u00A0';
 const HEBREW_PHRASE = /([\u25CC\u0591-\u05F4]+(?: [\u0591-\u05F4]+)*)/;
 /** A word's last letter with holam, whose dot hangs over the left edge of all but vav. */
 const OVERHANGING_END = /(?:[^\u05D5]\u05B9|\u05BA)[\u05BC\u05C1\u05C2]*(?= |$)/g;
+/** A word's first letter with a wide vowel under a stem on its right: tsere, segol or kubutz. */
+const OVERHANGING_START = /(^| )(?=[דוזר][\u05B5\u05B6\u05BB])/g;
 
 /** Splits a word into letters, each with its marks. */
 export function clusters(word: string): string[] {
@@ -44,8 +46,10 @@ export function isolatedRuns(sentence: string): TextRun[] {
   const pieces = sentence.split(HEBREW_PHRASE);
   return pieces.map((piece, index) => {
     if (index % 2 === 1) {
-      // At the start of a line Android would cut that dot off, unless a space is there to hold it.
-      const spaced = piece.replace(OVERHANGING_END, `$&${NO_BREAK_SPACE}`);
+      // At the edge of a line Android would cut those dots off, unless a space is there to hold them.
+      const spaced = piece
+        .replace(OVERHANGING_END, `$&${NO_BREAK_SPACE}`)
+        .replace(OVERHANGING_START, `$1${NO_BREAK_SPACE}`);
       return { text: RIGHT_TO_LEFT_ISOLATE + spaced + END_ISOLATE, isHebrew: true };
     }
     // A sentence that starts in Hebrew would otherwise run right to left as a whole.

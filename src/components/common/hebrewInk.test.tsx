@@ -1,5 +1,4 @@
 import { render, screen } from '@testing-library/react-native';
-import { create } from 'fontkit';
 import { readFileSync } from 'node:fs';
 import { StyleSheet } from 'react-native';
 import { TYPE } from '../../providers/theme';
@@ -10,6 +9,8 @@ import { isolatedRuns } from '../../utils/hebrewText';
 import { AppText } from './AppText';
 import { HebrewText } from './HebrewText';
 
+// fontkit is an ES module, which Node can require and Jest's own loader can't.
+const { create } = process.getBuiltinModule('node:module').createRequire(__filename)('fontkit');
 const open = (name: string) => create(readFileSync(`assets/fonts/${name}.ttf`));
 const FONTS = { [FONT.print]: open('print'), [FONT.cursive]: open('cursive') };
 
