@@ -1,3 +1,4 @@
+import type { Slip } from './exercise';
 import { worstFirst } from './mixUps';
 import { dueDate, weakestFirst } from './schedule';
 import type { SkillId } from './skills';
@@ -21,4 +22,14 @@ export function daysToNextReview(schedule: Schedule, today: string): number | un
     if (first === undefined || date < first) first = date;
   }
   return first === undefined ? undefined : daysBetween(today, first);
+}
+
+export const WEAK_SPOT_COUNT = 5;
+
+/** Mix-ups come first, and stand for both of their skills. */
+export function weakSpots(schedule: Schedule, mixUps: MixUp[], today: string): Slip[] {
+  const pairs = worstFirst(mixUps).slice(0, WEAK_SPOT_COUNT);
+  const paired = pairs.flatMap(({ skill, takenFor }) => [skill, takenFor]);
+  const others = weakestFirst(Object.entries(schedule), today).filter((skill) => !paired.includes(skill));
+  return [...pairs, ...others.map((skill) => ({ skill }))].slice(0, WEAK_SPOT_COUNT);
 }

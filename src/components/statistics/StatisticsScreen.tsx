@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
+import { useNow } from '../../providers/useNow';
 import { itemsByType } from '../../services/catalogue';
+import { selectFinishedLessonCount } from '../../services/store/lessonSelectors';
 import { selectQuizTotals } from '../../services/store/selectors';
 import { SECTIONS } from '../../utils/sections';
 import { daysInARow } from '../../utils/studyDays';
@@ -15,6 +17,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Panel } from '../common/Panel';
 import { Body, Screen } from '../common/Screen';
 import { LearnedProgress } from '../course/LearnedProgress';
+import { NeedsPractice } from './NeedsPractice';
 import { QuizScores } from './QuizScores';
 
 function Figure({ value, label, testID }: { value: number; label: string; testID: string }): ReactElement {
@@ -33,6 +36,8 @@ function Figure({ value, label, testID }: { value: number; label: string; testID
 
 export function StatisticsScreen(): ReactElement {
   const styles = useStyles();
+  const now = useNow();
+  const lessonCount = useAppSelector(selectFinishedLessonCount);
   const { quizzes, total } = useAppSelector(selectQuizTotals);
   const studyDays = useAppSelector((state) => state.studyDays);
   const hasScores = useAppSelector((state) => Object.keys(state.bestScores).length > 0);
@@ -40,10 +45,12 @@ export function StatisticsScreen(): ReactElement {
     <Screen title="Statistics">
       <Body>
         <View style={styles.figures}>
-          <Figure testID="stat-days-in-a-row" value={daysInARow(studyDays, new Date())} label="Days in a row" />
+          <Figure testID="stat-days-in-a-row" value={daysInARow(studyDays, now)} label="Days in a row" />
+          <Figure testID="stat-lessons-finished" value={lessonCount} label="Lessons finished" />
           <Figure testID="stat-quizzes-taken" value={quizzes} label="Quizzes taken" />
           <Figure testID="stat-total-answers" value={total} label="Total answers" />
         </View>
+        <NeedsPractice now={now} />
         <Panel title="Quizzes">
           {hasScores ? (
             <QuizScores />
@@ -71,6 +78,7 @@ const useStyles = themedStyles((colors) => ({
   figure: {
     ...boxStyle(colors),
     flexGrow: 1,
+    minWidth: '40%',
     alignItems: 'center',
     paddingVertical: SPACE.m,
     paddingHorizontal: SPACE.xs,

@@ -1,7 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { itemRef, type ItemRef } from '../../utils/courseItem';
 import type { Outcome } from '../../utils/exercise';
-import type { Answer, Question, QuizScope, QuizType } from '../../utils/quiz';
 import { SECTION_OF } from '../../utils/sections';
 import { studyDay } from '../../utils/studyDays';
 import type { ContinuePointer, Favorite, LessonPlace, QuizAttempt, Settings, Tables } from '../../utils/userData';
@@ -51,25 +50,12 @@ export const lessonFinished = createAction('lessonFinished', (lessonId: string) 
   payload: { lessonId, time: now(), day: today() },
 }));
 
-export const quizStarted = createAction('quizStarted', (type: QuizType, scope: QuizScope, questions: Question[]) => ({
-  payload: { type, scope, questions, startedAt: now() },
-}));
-
-export const questionAnswered = createAction('questionAnswered', (chosenId: string) => ({
-  payload: { chosenId, day: today() },
-}));
-
-export const questionAdvanced = createAction('questionAdvanced');
-export const quizFinished = createAction<{
-  attempt: QuizAttempt;
-  outcomes?: Outcome[];
-  answers?: Answer[];
-  isNewBest: boolean;
-}>('quizFinished');
-export const quizClosed = createAction('quizClosed');
+export const quizFinished = createAction<{ attempt: QuizAttempt; outcomes: Outcome[]; isNewBest: boolean }>(
+  'quizFinished',
+);
 
 export const settingsChanged = createAction<Partial<Settings>>('settingsChanged');
 export const progressReset = createAction<{ includeFavorites: boolean }>('progressReset');
 
-/** Another browser tab saved these. */
-export const tablesReloaded = createAction<Partial<Tables>>('tablesReloaded');
+/** Storage held these, from another browser tab or a second read. */
+export const tablesReloaded = createAction<Tables>('tablesReloaded');

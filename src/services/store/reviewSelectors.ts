@@ -1,13 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { daysToNextReview, reviewNeeds } from '../../utils/reviewNeeds';
+import { daysToNextReview, reviewNeeds, weakSpots } from '../../utils/reviewNeeds';
 import { strengthened } from '../../utils/schedule';
 import type { SkillId } from '../../utils/skills';
 import { studyDay } from '../../utils/studyDays';
 import type { Schedule } from '../../utils/userData';
+import { findRule } from '../catalogue';
 import { itemOfSkill } from '../skillItems';
 import type { RootState } from './store';
 
-const isInCourse = (skill: SkillId): boolean => itemOfSkill(skill) !== undefined;
+const isInCourse = (skill: SkillId): boolean => (itemOfSkill(skill) ?? findRule(skill)) !== undefined;
 
 const selectSchedule = createSelector([(state: RootState) => state.schedule], (schedule): Schedule =>
   Object.fromEntries(Object.entries(schedule).filter(([skill]) => isInCourse(skill))),
@@ -33,3 +34,5 @@ export const selectStrongerSkills = createSelector(
   [(_: RootState, before: Schedule) => before, selectSchedule],
   strengthened,
 );
+
+export const selectWeakSpots = createSelector([selectSchedule, selectMixUps, selectToday], weakSpots);

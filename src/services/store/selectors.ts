@@ -8,7 +8,7 @@ import type { RootState } from './store';
 
 // Each goes by the catalogue, so saved records with unknown ids are neither shown nor counted.
 
-export function selectIsLearned(state: RootState, item: ItemRef): boolean {
+export function selectIsLearned(state: Pick<RootState, 'progress'>, item: ItemRef): boolean {
   return state.progress[itemKey(item)]?.learned ?? false;
 }
 

@@ -21,7 +21,7 @@ export function table<Key extends TableKey>(
   return (value = EMPTY_TABLES[key], action: UnknownAction) => {
     if (progressReset.match(action) && tablesToReset(action.payload.includeFavorites).includes(key))
       return EMPTY_TABLES[key];
-    if (tablesReloaded.match(action) && key in action.payload) return action.payload[key] as Tables[Key];
+    if (tablesReloaded.match(action)) return action.payload[key];
     const update = updates.get(action.type);
     return update ? update(value, action.payload as never) : value;
   };

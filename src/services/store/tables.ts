@@ -19,7 +19,6 @@ import {
   learnedSet,
   lessonFinished,
   lessonStepReached,
-  questionAnswered,
   quizFinished,
   settingsChanged,
   studied,
@@ -43,16 +42,7 @@ function lessonPointer(_: unknown, { lessonId, time }: { lessonId: string; time:
   return { screen: 'lesson', section: 'lessons', itemId: lessonId, updatedAt: time };
 }
 
-const STUDY = [
-  itemViewed,
-  studied,
-  learnedSet,
-  favoriteSet,
-  questionAnswered,
-  answerRecorded,
-  lessonStepReached,
-  lessonFinished,
-];
+const STUDY = [itemViewed, studied, learnedSet, favoriteSet, answerRecorded, lessonStepReached, lessonFinished];
 
 export const tableReducers: { [Key in TableKey]: Reducer<Tables[Key]> } = {
   progress: table('progress', (on) => [
@@ -61,8 +51,8 @@ export const tableReducers: { [Key in TableKey]: Reducer<Tables[Key]> } = {
       [itemKey(item)]: withLearned(progress[itemKey(item)] ?? newProgress(item), learned, time),
     })),
     on(answerRecorded, (progress, { outcome, time }) => withAnswers(progress, itemAndSignAnswers(outcome), time)),
-    on(quizFinished, (progress, { outcomes = [], answers = outcomes.flatMap(itemAnswer), attempt }) =>
-      withAnswers(progress, answers, attempt.finishedAt),
+    on(quizFinished, (progress, { outcomes, attempt }) =>
+      withAnswers(progress, outcomes.flatMap(itemAnswer), attempt.finishedAt),
     ),
   ]),
 
@@ -83,7 +73,7 @@ export const tableReducers: { [Key in TableKey]: Reducer<Tables[Key]> } = {
       return withMark(schedule, item ? skillsOf(item) : [], learned, day);
     }),
     on(answerRecorded, (schedule, { outcome, day }) => withOutcome(schedule, outcome, day)),
-    on(quizFinished, (schedule, { outcomes = [], attempt }) => {
+    on(quizFinished, (schedule, { outcomes, attempt }) => {
       const day = studyDay(new Date(attempt.finishedAt));
       return outcomes.reduce((next, outcome) => withOutcome(next, outcome, day), schedule);
     }),
@@ -91,7 +81,7 @@ export const tableReducers: { [Key in TableKey]: Reducer<Tables[Key]> } = {
 
   mixUps: table('mixUps', (on) => [
     on(answerRecorded, (mixUps, { outcome }) => withMixUps(mixUps, outcome)),
-    on(quizFinished, (mixUps, { outcomes = [] }) => outcomes.reduce(withMixUps, mixUps)),
+    on(quizFinished, (mixUps, { outcomes }) => outcomes.reduce(withMixUps, mixUps)),
   ]),
 
   favorites: table('favorites', (on) => [

@@ -1,0 +1,35 @@
+import { consonantSkill, handwritingSkill, type SkillId } from '../utils/skills';
+import { findRule } from './catalogue';
+import { itemOfSkill } from './skillItems';
+
+export interface SkillDescription {
+  hebrew: string;
+  /** The skill is reading `hebrew` in handwriting. */
+  isHandwritten: boolean;
+  name: string;
+  /** A rule's is its first example. */
+  clip: string | undefined;
+  /** The card or rule that teaches it. */
+  href: string;
+}
+
+/** Undefined for a skill that the course doesn't have. */
+export function describeSkill(skill: SkillId): SkillDescription | undefined {
+  const item = itemOfSkill(skill);
+  if (!item) {
+    const rule = findRule(skill);
+    if (!rule) return undefined;
+    const clip = rule.examples[0]?.audioAsset;
+    return { hebrew: rule.emblem, isHandwritten: false, name: rule.title, clip, href: `/rule/${rule.id}` };
+  }
+  const isHandwritten = skill === handwritingSkill(item.itemId);
+  const sound =
+    item.itemType === 'letter' ? item.record.sounds.find(({ id }) => consonantSkill(id) === skill) : undefined;
+  return {
+    hebrew: sound?.glyph ?? item.hebrew,
+    isHandwritten,
+    name: isHandwritten ? `Handwritten ${item.label}` : (sound?.name ?? item.label),
+    clip: (sound ?? item.record).audioAsset,
+    href: `/item/${item.itemType}/${item.itemId}`,
+  };
+}
