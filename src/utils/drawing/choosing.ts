@@ -1,0 +1,34 @@
+import { sample, type Random } from '../random';
+
+export const shuffled = <Item>(items: readonly Item[], random: Random): Item[] => sample(items, items.length, random);
+
+/** Those that pass come first, and each group keeps its order. */
+export function preferring<Item>(items: readonly Item[], isPreferred: (item: Item) => boolean): Item[] {
+  return [...items.filter(isPreferred), ...items.filter((item) => !isPreferred(item))];
+}
+
+/** The first thing that `attempt` makes of an item. Later items are never tried. */
+export function firstOf<Item, Result>(
+  items: Iterable<Item>,
+  attempt: (item: Item) => Result | undefined,
+): Result | undefined {
+  for (const item of items) {
+    const result = attempt(item);
+    if (result !== undefined) return result;
+  }
+  return undefined;
+}
+
+/** Up to `count` items, in order, each of which fits with those before it. */
+export function gather<Item>(
+  items: Iterable<Item>,
+  count: number,
+  fits: (item: Item, gathered: Item[]) => boolean,
+): Item[] {
+  const gathered: Item[] = [];
+  for (const item of items) {
+    if (gathered.length >= count) break;
+    if (fits(item, gathered)) gathered.push(item);
+  }
+  return gathered;
+}
