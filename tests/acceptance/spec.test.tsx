@@ -108,7 +108,7 @@ test('7. learned by streak', async () => {
     await tap('quiz-retry');
   }
   await relaunch('/section/alphabet');
-  expect(screen.getByRole('button', { name: 'ב, Bet, learned, favorite' })).toBeVisible();
+  expect(screen.getByRole('button', { name: /, Bet \/ Vet, learned, favorite$/ })).toBeVisible();
   expect(screen.getByRole('button', { name: 'ה, He' })).toBeVisible();
 });
 

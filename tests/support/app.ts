@@ -16,6 +16,8 @@ export async function launch(url = '/', tables?: object) {
 }
 
 export async function relaunch(url = '/') {
+  // Saving waits for a frame.
+  await wait(2 * FRAME_MS);
   screen.unmount();
   await launch(url);
 }

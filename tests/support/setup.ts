@@ -6,7 +6,6 @@ jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual(
 jest.mock('expo-audio', () => jest.requireActual('./device').audioStandIn);
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
-  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

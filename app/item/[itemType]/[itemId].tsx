@@ -3,6 +3,6 @@ import type { ReactElement } from 'react';
 import { ItemScreen } from '../../../src/components/course/ItemScreen';
 
 export default function ItemRoute(): ReactElement {
-  const { itemType, itemId } = useLocalSearchParams<{ itemType: string; itemId: string }>();
-  return <ItemScreen itemType={itemType} itemId={itemId} />;
+  const { itemType, itemId, misses } = useLocalSearchParams<{ itemType: string; itemId: string; misses?: string }>();
+  return <ItemScreen itemType={itemType} itemId={itemId} missedIds={misses?.toString()} />;
 }

@@ -42,12 +42,14 @@ interface Props<Value extends string> {
   /** Starts each chip's testID. */
   name: string;
   labels: Record<Value, string>;
+  /** How many things each choice holds. */
+  counts?: Record<Value, number>;
   value: Value;
   onChange: (value: Value) => void;
 }
 
 /** One choice among a few. */
-export function Chips<Value extends string>({ name, labels, value, onChange }: Props<Value>): ReactElement {
+export function Chips<Value extends string>({ name, labels, counts, value, onChange }: Props<Value>): ReactElement {
   const { tap } = useFeedback();
   return (
     <View style={styles.chips}>
@@ -55,7 +57,7 @@ export function Chips<Value extends string>({ name, labels, value, onChange }: P
         <Choice
           key={choice}
           testID={`${name}-${choice}`}
-          label={labels[choice]}
+          label={counts ? `${labels[choice]} ${counts[choice]}` : labels[choice]}
           isSelected={choice === value}
           onPress={() => {
             tap();

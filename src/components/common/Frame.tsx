@@ -10,7 +10,7 @@ export const FRAME_INSET = SPACE.l;
 export function Frame({ style, children, ...rest }: ViewProps): ReactElement {
   const styles = useStyles();
   return (
-    <View {...rest} style={[styles.outer, style]}>
+    <View {...rest} collapsable={false} style={[styles.outer, style]}>
       <View style={styles.inner} />
       {children}
     </View>

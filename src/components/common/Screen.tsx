@@ -5,7 +5,10 @@ import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { MaxScaleContext } from './maxScale';
+import { MoreBelow, useMoreBelow } from './MoreBelow';
 import { goBack } from './navigation';
+import { useLayout } from './useLayout';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -22,7 +25,7 @@ const HEADER_SCALE = 1.15;
 /** A position, such as "3 / 10", at the end of the header. */
 export function HeaderCount({ testID, children }: { testID: string; children: string }): ReactElement {
   return (
-    <AppText testID={testID} variant="caption" color="fadedInk" maxScale={HEADER_SCALE} style={bodyStyles.count}>
+    <AppText testID={testID} variant="caption" color="fadedInk" style={bodyStyles.count}>
       {children}
     </AppText>
   );
@@ -40,13 +43,15 @@ export function Screen({ title, isTab, leading = BACK, trailing, children }: Pro
         { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: isTab ? 0 : bottom },
       ]}
     >
-      <View style={[styles.header, isTab && styles.tabHeader]}>
-        {!isTab && leading}
-        <AppText role="heading" variant="title" color="accent" maxScale={HEADER_SCALE} style={styles.title}>
-          {title}
-        </AppText>
-        {trailing}
-      </View>
+      <MaxScaleContext value={HEADER_SCALE}>
+        <View style={[styles.header, isTab && styles.tabHeader]}>
+          {!isTab && leading}
+          <AppText role="heading" variant="title" color="accent" style={styles.title}>
+            {title}
+          </AppText>
+          {trailing}
+        </View>
+      </MaxScaleContext>
       {children}
     </View>
   );
@@ -63,21 +68,40 @@ export const column = {
 /** In a browser, a scrolling area takes the keyboard's focus so that it can be scrolled without a mouse. */
 export const KEYBOARD_SCROLLS = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
 
+/** Around a scrolling view and its `MoreBelow`. */
+export const SCROLL_AREA = { flex: 1, overflow: 'hidden' } as const satisfies ViewStyle;
+
 export function Body({ children, style }: PropsWithChildren<{ style?: ViewStyle }>): ReactElement {
+  const [hasMore, watcher] = useMoreBelow();
   return (
-    <ScrollView {...KEYBOARD_SCROLLS} contentContainerStyle={[bodyStyles.content, style]}>
-      {children}
-    </ScrollView>
+    <View style={SCROLL_AREA}>
+      <ScrollView {...KEYBOARD_SCROLLS} {...watcher} contentContainerStyle={[bodyStyles.content, style]}>
+        {children}
+      </ScrollView>
+      {hasMore && <MoreBelow />}
+    </View>
   );
 }
 
-/** Controls that stay in reach below the body. */
+/** A footer's text may grow by one time its size for each of these in the window's height, up to double. */
+const HEIGHT_PER_SCALE = 320;
+const FOOTER_SCALE = { least: 1.3, most: 2 };
+
+/** Controls that stay in reach below the body. Their text grows only so far, and past half the screen they scroll. */
 export function Footer({ children, style }: PropsWithChildren<{ style?: ViewStyle }>): ReactElement {
   const styles = useStyles();
+  const { height } = useLayout();
   return (
-    <View style={styles.footer}>
-      <View style={[bodyStyles.controls, style]}>{children}</View>
-    </View>
+    <MaxScaleContext value={Math.min(FOOTER_SCALE.most, Math.max(FOOTER_SCALE.least, height / HEIGHT_PER_SCALE))}>
+      <ScrollView
+        testID="footer"
+        alwaysBounceVertical={false}
+        style={styles.footer}
+        contentContainerStyle={[bodyStyles.controls, style]}
+      >
+        {children}
+      </ScrollView>
+    </MaxScaleContext>
   );
 }
 
@@ -99,5 +123,5 @@ const useStyles = themedStyles((colors) => ({
   },
   tabHeader: { paddingHorizontal: SPACE.l },
   title: { flex: 1 },
-  footer: { borderTopWidth: 1, borderColor: colors.faintRule },
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '50%', borderTopWidth: 1, borderColor: colors.faintRule },
 }));

@@ -2,13 +2,17 @@ import { router } from 'expo-router';
 import { getItem } from '../../services/catalogue';
 import type { ItemRef } from '../../utils/courseItem';
 
-export function openItem({ itemType, itemId }: ItemRef): void {
-  router.navigate(`/item/${itemType}/${itemId}`);
+export function itemHref({ itemType, itemId }: ItemRef): string {
+  return `/item/${itemType}/${itemId}`;
+}
+
+export function openItem(item: ItemRef): void {
+  router.navigate(itemHref(item));
 }
 
 /** Opens `firstId`'s card in a deck of just these items, which leaves Continue where it was. */
 export function openMisses(itemIds: string[], firstId: string): void {
-  router.navigate(`/item/${getItem(firstId).itemType}/${firstId}?misses=${itemIds.join(',')}`);
+  router.navigate(`${itemHref(getItem(firstId))}?misses=${itemIds.join(',')}`);
 }
 
 export function goHome(): void {

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
@@ -24,24 +23,22 @@ export interface Layout {
 export function useLayout(): Layout {
   const { width: windowWidth, height, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  return useMemo(() => {
-    const width = windowWidth - left - right;
-    const isTablet = Math.min(windowWidth, height) >= TABLET_SIDE;
-    const isLandscape = windowWidth > height;
-    const isSidewaysPhone = isLandscape && !isTablet;
-    const contentWidth = Math.min(width, CONTENT_WIDTH) - 2 * SPACE.l;
-    return {
-      width,
-      height,
-      contentWidth,
-      fontScale,
-      isTablet,
-      isLandscape,
-      isSidewaysPhone,
-      frameWidth: isSidewaysPhone ? contentWidth / 2 : contentWidth,
-      restWidth: isSidewaysPhone ? contentWidth / 2 - SPACE.l : contentWidth,
-    };
-  }, [windowWidth, height, fontScale, left, right]);
+  const width = windowWidth - left - right;
+  const isTablet = Math.min(windowWidth, height) >= TABLET_SIDE;
+  const isLandscape = windowWidth > height;
+  const isSidewaysPhone = isLandscape && !isTablet;
+  const contentWidth = Math.min(width, CONTENT_WIDTH) - 2 * SPACE.l;
+  return {
+    width,
+    height,
+    contentWidth,
+    fontScale,
+    isTablet,
+    isLandscape,
+    isSidewaysPhone,
+    frameWidth: isSidewaysPhone ? contentWidth / 2 : contentWidth,
+    restWidth: isSidewaysPhone ? contentWidth / 2 - SPACE.l : contentWidth,
+  };
 }
 
 /** As many equal columns as fit, where each needs `minWidth` at the normal text size. */

@@ -6,7 +6,7 @@ import { useColors } from '../../providers/ThemeProvider';
 import { findCategoryDeck, itemsByType } from '../../services/catalogue';
 import { course } from '../../services/course';
 import { SECTION_OF } from '../../utils/sections';
-import Icon, { type IconName } from '../common/Icon';
+import Icon from '../common/Icon';
 import { Row } from '../common/Row';
 import { Body, Screen } from '../common/Screen';
 import { columnsFor, useLayout } from '../common/useLayout';
@@ -24,7 +24,7 @@ export function CategoriesScreen(): ReactElement {
             <Row
               key={id}
               title={title}
-              leading={<Icon name={icon as IconName} color={colors.accent} size={32} />}
+              leading={<Icon name={icon} color={colors.accent} size={32} />}
               onPress={() => router.navigate(`/category/${id}`)}
               style={{ width }}
             >

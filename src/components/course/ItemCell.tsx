@@ -1,37 +1,35 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { selectIsFavorite, selectIsLearned } from '../../services/store/selectors';
-import type { CourseItem } from '../../utils/courseItem';
+import { fullForm, type CourseItem } from '../../utils/courseItem';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 
-interface Props {
-  item: CourseItem;
+export interface CellSize {
   width: number;
   minHeight: number;
   glyphSize: number;
+}
+
+interface Props {
+  item: CourseItem;
+  size: CellSize;
   isCurrent: boolean;
   onOpen: (item: CourseItem) => void;
 }
 
-export const ItemCell = memo(function ItemCell({
-  item,
-  width,
-  minHeight,
-  glyphSize,
-  isCurrent,
-  onOpen,
-}: Props): ReactElement {
+export function ItemCell({ item, size: { width, minHeight, glyphSize }, isCurrent, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const learned = useAppSelector((state) => selectIsLearned(state, item));
   const starred = useAppSelector((state) => selectIsFavorite(state, item));
-  const name = [item.hebrew, item.label, learned && 'learned', starred && 'favorite'].filter(Boolean).join(', ');
+  const { hebrew, label } = fullForm(item);
+  const name = [hebrew, label, learned && 'learned', starred && 'favorite'].filter(Boolean).join(', ');
   return (
     <Tappable
       testID={`cell-${item.itemId}`}
@@ -39,15 +37,15 @@ export const ItemCell = memo(function ItemCell({
       onPress={() => onOpen(item)}
       style={[styles.cell, learned && styles.learned, isCurrent && styles.current, { width, minHeight }]}
     >
-      <HebrewText size={fittedSize(item.hebrew, width - SPACE.s, glyphSize)}>{item.hebrew}</HebrewText>
-      <AppText variant="caption" color="fadedInk" centered>
-        {item.label}
+      <HebrewText size={fittedSize(hebrew, width - SPACE.s, glyphSize)}>{hebrew}</HebrewText>
+      <AppText variant="caption" color="fadedInk" centered fitWidth={width - SPACE.s}>
+        {label}
       </AppText>
       {learned && <Icon name="check-circle" color={colors.right} size={16} placement={styles.tick} />}
       {starred && <Icon name="star" color={colors.rule} size={16} placement={styles.star} />}
     </Tappable>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   cell: { ...boxStyle(colors), alignItems: 'center', justifyContent: 'center', paddingBottom: SPACE.xs },

@@ -2,49 +2,36 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
+import type { CourseItem } from '../../utils/courseItem';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Screen';
-import { useLayout } from '../common/useLayout';
-import { useCurrentItem } from './currentItem';
 import { LearnedToggle, StarToggle } from './ItemToggles';
 
-/** The controls stay put, so on a phone held sideways large text must not let them cover the item. */
-const SIDEWAYS_SCALE = 1.4;
-
 interface Props {
+  item: CourseItem;
   /** The arrows on either side of the play button. */
   before?: ReactNode;
   after?: ReactNode;
 }
 
-function PlayButton({ maxScale }: { maxScale?: number }): ReactElement {
-  const item = useCurrentItem();
+export function ItemControls({ item, before, after }: Props): ReactElement {
   const { speak } = useFeedback();
-  return (
-    <Button
-      testID="item-play"
-      kind="filled"
-      icon="volume-high"
-      label="Listen"
-      maxScale={maxScale}
-      style={styles.play}
-      onPress={() => speak(item.record.audioAsset)}
-    />
-  );
-}
-
-/** Acts on the current item. */
-export function ItemControls({ before, after }: Props): ReactElement {
-  const maxScale = useLayout().isSidewaysPhone ? SIDEWAYS_SCALE : undefined;
   return (
     <Footer style={styles.controls}>
       <View style={styles.group}>
-        <StarToggle />
-        <LearnedToggle maxScale={maxScale} />
+        <StarToggle item={item} />
+        <LearnedToggle item={item} />
       </View>
       <View style={styles.group}>
         {before}
-        <PlayButton maxScale={maxScale} />
+        <Button
+          testID="item-play"
+          kind="filled"
+          icon="volume-high"
+          label="Listen"
+          style={styles.play}
+          onPress={() => speak(item.record.audioAsset)}
+        />
         {after}
       </View>
     </Footer>

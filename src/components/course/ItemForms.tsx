@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { Image, View } from 'react-native';
-import { handwritingFiles } from '../../../assets/handwritingFiles';
+import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
-import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import type { CourseItem } from '../../utils/courseItem';
+import { themedStyles } from '../../providers/ThemeProvider';
+import { fullForm, type CourseItem } from '../../utils/courseItem';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
+import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
-import { useIsCurrent } from './currentItem';
 
 const CAPTION_HEIGHT = 20;
 const CAPTION_WIDTH = 102;
@@ -19,40 +18,30 @@ interface FormProps {
   item: CourseItem;
   width: number;
   height: number;
+  /** On a page beside the one that fills the screen. */
+  isAside?: boolean;
 }
 
 const sizeFor = ({ item, width, height }: FormProps): number =>
-  fittedSize(item.hebrew, width, height / HEBREW_LINE_HEIGHT);
+  fittedSize(fullForm(item).hebrew, width, height / HEBREW_LINE_HEIGHT);
 
 function Printed(props: FormProps): ReactElement {
-  const isCurrent = useIsCurrent(props.item);
   return (
-    <HebrewText testID={isCurrent ? 'item-glyph' : undefined} size={sizeFor(props)}>
-      {props.item.hebrew}
+    <HebrewText testID={props.isAside ? undefined : 'item-glyph'} size={sizeFor(props)}>
+      {fullForm(props.item).hebrew}
     </HebrewText>
   );
 }
 
 function Handwritten(props: FormProps): ReactElement {
-  const colors = useColors();
   const { item, width, height } = props;
-  if (!('handwrittenAsset' in item.record)) {
-    return (
-      <HebrewText testID="item-handwriting" cursive size={Math.floor(sizeFor(props) * 0.9)}>
-        {item.hebrew}
-      </HebrewText>
-    );
-  }
-  const side = Math.min(width, height);
+  const size = 'handwrittenAsset' in item.record ? Math.min(width, height) / HEBREW_LINE_HEIGHT : sizeFor(props) * 0.9;
   return (
-    <Image
+    <Handwriting
       testID="item-handwriting"
-      accessible
-      aria-label={`${item.label}, handwritten`}
-      source={handwritingFiles[item.record.handwrittenAsset]?.()}
-      tintColor={colors.ink}
-      fadeDuration={0}
-      style={{ width: side, height: side }}
+      hebrew={item.hebrew}
+      size={Math.floor(size)}
+      label={`${item.label}, handwritten`}
     />
   );
 }
@@ -67,6 +56,7 @@ export function ItemForms({
   item,
   width,
   height,
+  isAside,
   arrangement,
 }: FormProps & { arrangement: keyof typeof FIRST_SHARE }): ReactElement {
   const styles = useStyles();
@@ -87,7 +77,7 @@ export function ItemForms({
         return (
           <View key={caption} style={[styles.form, index === 1 && (isStrip ? styles.strip : styles.divided)]}>
             <View style={[styles.form, box]}>
-              <Form item={item} {...box} />
+              <Form item={item} isAside={isAside} {...box} />
             </View>
             {(isStrip || !isStacked) && (
               <AppText variant="caption" color="fadedInk" maxScale={1.15}>

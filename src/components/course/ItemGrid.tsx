@@ -1,13 +1,20 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { SPACE, TYPE } from '../../providers/theme';
-import type { ItemType } from '../../utils/course';
+import { getItem, itemsByType } from '../../services/catalogue';
+import { ITEM_TYPES, type ItemType } from '../../utils/course';
 import type { CourseItem } from '../../utils/courseItem';
+import { gridRows, type GridRow } from '../../utils/gridRows';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { HEBREW_LINE_HEIGHT } from '../common/HebrewText';
+import { List } from '../common/List';
+import { MaxScaleContext } from '../common/maxScale';
 import { column } from '../common/Screen';
-import { columnsFor, useLayout } from '../common/useLayout';
-import { ItemCell } from './ItemCell';
+import { columnsFor, useLayout, type Layout } from '../common/useLayout';
+import { ItemCell, type CellSize } from './ItemCell';
 import { LearnedProgress } from './LearnedProgress';
+import { LetterPicker } from './LetterPicker';
 
 const CELLS: Record<ItemType, { minWidth: number; glyphSize: number }> = {
   letter: { minWidth: 76, glyphSize: 46 },
@@ -17,6 +24,38 @@ const CELLS: Record<ItemType, { minWidth: number; glyphSize: number }> = {
   word: { minWidth: 136, glyphSize: 42 },
 };
 const TABLET_SCALE = 1.45;
+const HEADING_HEIGHT = 44;
+/** The progress above the grid stays put, and its headings have a set height. */
+const BAR_SCALE = 1.3;
+/** The header and the progress, at their smallest. */
+const ABOVE_GRID = 96;
+
+/** A deck of mixed items takes the cell of its widest kind. */
+function measureCells(layout: Layout, items: CourseItem[]): CellSize & { columns: number } {
+  const cell = CELLS[ITEM_TYPES.findLast((type) => items.some(({ itemType }) => itemType === type)) ?? 'letter'];
+  const scale = layout.isTablet ? TABLET_SCALE : 1;
+  const { count, width } = columnsFor(layout, cell.minWidth * scale);
+  const glyphSize = Math.round(cell.glyphSize * scale * Math.max(1, layout.fontScale));
+  const minHeight = Math.ceil(glyphSize * HEBREW_LINE_HEIGHT + TYPE.caption.lineHeight * layout.fontScale) + SPACE.m;
+  return { columns: count, width, minHeight, glyphSize };
+}
+
+/** Where each row starts, and then where the last one ends. */
+function rowOffsets(rows: GridRow[], cellHeight: number): number[] {
+  const offsets = [0];
+  let offset = 0;
+  for (const { headingId } of rows) offsets.push((offset += cellHeight + SPACE.s + (headingId ? HEADING_HEIGHT : 0)));
+  return offsets;
+}
+
+function Heading({ letterId }: { letterId: string }): ReactElement {
+  const { hebrew, label } = getItem(letterId);
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="heading" maxScale={BAR_SCALE}>{`${hebrew}  ${label}`}</AppText>
+    </View>
+  );
+}
 
 interface Props {
   items: CourseItem[];
@@ -27,60 +66,80 @@ interface Props {
 
 export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
   const layout = useLayout();
-  const list = useRef<FlatList<CourseItem[]>>(null);
+  const list = useRef<FlatList<GridRow>>(null);
   const [hasScrolled, setScrolled] = useState(false);
-  const cell = CELLS[items[0]?.itemType ?? 'letter'];
-  const scale = layout.isTablet ? TABLET_SCALE : 1;
-  const { count, width } = columnsFor(layout, cell.minWidth * scale);
-  const glyphSize = Math.round(cell.glyphSize * scale * Math.max(1, layout.fontScale));
-  const cellHeight = Math.ceil(glyphSize * HEBREW_LINE_HEIGHT + TYPE.caption.lineHeight * layout.fontScale) + SPACE.m;
-  const rowHeight = cellHeight + SPACE.s;
+  const [isPicking, setPicking] = useState(false);
+  const isGrouped = items === itemsByType.syllable;
+  const size = measureCells(layout, items);
+  const rows = gridRows(items, size.columns, isGrouped);
+  const offsets = rowOffsets(rows, size.minHeight);
+  const offsetOf = (row: number): number => offsets[row] ?? Infinity;
 
-  const rows = useMemo(
-    () =>
-      Array.from({ length: Math.ceil(items.length / count) }, (_, row) => items.slice(row * count, (row + 1) * count)),
-    [items, count],
-  );
-  const visibleRows = Math.floor(layout.height / rowHeight);
+  const room = layout.height - ABOVE_GRID;
+  const visibleRows = Math.ceil(room / (size.minHeight + SPACE.s));
+  const currentRow = rows.findIndex((row) => current && row.items.includes(current));
   // Near the top, the current row is in view already.
-  const currentRow = current ? Math.floor(items.indexOf(current) / count) : 0;
-  const firstRow =
-    currentRow < visibleRows - 2 ? 0 : Math.max(0, Math.min(currentRow - 1, rows.length - visibleRows + 1));
+  const isNearTop = currentRow < 1 || offsetOf(currentRow + 2) < room;
+  const firstRow = isNearTop
+    ? 0
+    : Math.max(0, Math.min(visibleRows > 3 ? currentRow - 1 : currentRow, rows.length - visibleRows + 1));
   // A list draws the rows above its initial one only after a scroll, which never comes if they all fit.
   const mayFit = rows.length <= visibleRows;
-  const scrollToFirstRow = (): void => list.current?.scrollToIndex({ index: firstRow, animated: false });
+  const scrollToRow = (index: number): void => list.current?.scrollToIndex({ index, animated: false });
 
   return (
     <>
-      <View style={styles.progress}>
-        <LearnedProgress items={items} />
-      </View>
-      <FlatList
+      <MaxScaleContext value={BAR_SCALE}>
+        <View style={styles.bar}>
+          <View style={styles.progress}>
+            <LearnedProgress items={items} />
+          </View>
+          {isGrouped && (
+            <Button
+              testID="letter-picker"
+              icon={isPicking ? 'close' : 'chevron-down'}
+              label="Letter"
+              aria-label="Go to a letter"
+              aria-expanded={isPicking}
+              onPress={() => setPicking(!isPicking)}
+            />
+          )}
+        </View>
+      </MaxScaleContext>
+      {isPicking && (
+        <LetterPicker
+          onPick={(letterId) => {
+            scrollToRow(rows.findIndex(({ headingId }) => headingId === letterId));
+            setPicking(false);
+          }}
+        />
+      )}
+      <List
         ref={list}
+        testID="item-grid"
         data={rows}
         initialNumToRender={visibleRows}
         maxToRenderPerBatch={3}
-        windowSize={5}
+        windowSize={3}
         // While this is set, the web's list draws no more rows at the very top.
         initialScrollIndex={hasScrolled || mayFit ? 0 : firstRow}
-        onContentSizeChange={mayFit && firstRow > 0 ? scrollToFirstRow : undefined}
+        onContentSizeChange={mayFit && firstRow > 0 ? () => scrollToRow(firstRow) : undefined}
         onScroll={firstRow > 0 ? () => setScrolled(true) : undefined}
-        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+        getItemLayout={(_, index) => ({
+          index,
+          length: offsetOf(index + 1) - offsetOf(index),
+          offset: offsetOf(index),
+        })}
         contentContainerStyle={styles.grid}
         renderItem={({ item: row }) => (
-          <View style={styles.row}>
-            {row.map((item) => (
-              <ItemCell
-                key={item.itemId}
-                item={item}
-                width={width}
-                minHeight={cellHeight}
-                glyphSize={glyphSize}
-                isCurrent={item === current}
-                onOpen={onOpen}
-              />
-            ))}
-          </View>
+          <>
+            {row.headingId !== undefined && <Heading letterId={row.headingId} />}
+            <View style={styles.row}>
+              {row.items.map((item) => (
+                <ItemCell key={item.itemId} item={item} size={size} isCurrent={item === current} onOpen={onOpen} />
+              ))}
+            </View>
+          </>
         )}
       />
     </>
@@ -88,7 +147,9 @@ export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  progress: { ...column, paddingBottom: SPACE.m },
+  bar: { ...column, flexDirection: 'row', alignItems: 'center', gap: SPACE.l, paddingBottom: SPACE.m },
+  progress: { flex: 1 },
   grid: { ...column, paddingBottom: SPACE.s },
+  heading: { height: HEADING_HEIGHT, justifyContent: 'center' },
   row: { flexDirection: 'row', gap: SPACE.s, marginBottom: SPACE.s },
 });

@@ -1,36 +1,28 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
+import type { Deck } from '../../services/catalogue';
+import type { CourseItem } from '../../utils/courseItem';
 import { Button } from '../common/Button';
 import { FULL_WINDOW_MODAL } from '../common/ConfirmDialog';
 import { Screen } from '../common/Screen';
-import { useCurrentItem } from './currentItem';
 import { ItemGrid } from './ItemGrid';
-import { usePaging } from './PagingProvider';
 
-function IndexGrid({ onClose }: { onClose: () => void }): ReactElement {
-  const { deck, show } = usePaging();
-  return (
-    <Modal {...FULL_WINDOW_MODAL} aria-label={`${deck.title} index`} onRequestClose={onClose}>
-      <Screen
-        title="Jump to"
-        leading={<Button kind="plain" icon="close" aria-label="Close the index" onPress={onClose} />}
-      >
-        <ItemGrid
-          items={deck.items}
-          current={useCurrentItem()}
-          onOpen={(item) => {
-            show(item);
-            onClose();
-          }}
-        />
-      </Screen>
-    </Modal>
-  );
+interface Props extends Deck {
+  current: CourseItem;
+  onChoose: (item: CourseItem) => void;
 }
 
 /** The index button, and the grid that it opens. */
-export function ItemIndex(): ReactElement {
+export function ItemIndex({ title, items, current, onChoose }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
+  // A modal stays in front of whichever screen comes next.
+  if (!useIsFocused() && isOpen) setOpen(false);
+  const close = (): void => setOpen(false);
+  const choose = (item: CourseItem): void => {
+    onChoose(item);
+    close();
+  };
   return (
     <>
       <Button
@@ -40,7 +32,16 @@ export function ItemIndex(): ReactElement {
         aria-label="Index"
         onPress={() => setOpen(true)}
       />
-      {isOpen && <IndexGrid onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <Modal {...FULL_WINDOW_MODAL} aria-label={`${title} index`} onRequestClose={close}>
+          <Screen
+            title="Jump to"
+            leading={<Button kind="plain" icon="close" aria-label="Close the index" onPress={close} />}
+          >
+            <ItemGrid items={items} current={current} onOpen={choose} />
+          </Screen>
+        </Modal>
+      )}
     </>
   );
 }

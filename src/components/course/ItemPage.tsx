@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import type { CourseItem } from '../../utils/courseItem';
@@ -10,24 +10,27 @@ import { ItemLesson } from './ItemLesson';
 /** The header and the controls, with their margins, on a phone held sideways. */
 const LANDSCAPE_CHROME = 150;
 
-export const ItemPage = memo(function ItemPage({ item }: { item: CourseItem }): ReactElement {
-  const { width, height, frameWidth, restWidth, isTablet, isSidewaysPhone: isSplit } = useLayout();
+export function ItemPage({ item, isAside }: { item: CourseItem; isAside?: boolean }): ReactElement {
+  const { height, frameWidth, restWidth, isTablet, isSidewaysPhone: isSplit } = useLayout();
   return (
-    <View style={{ width }}>
-      <Body style={isSplit ? styles.split : undefined}>
-        <ItemForms
-          item={item}
-          width={frameWidth}
-          height={isSplit ? height - LANDSCAPE_CHROME : Math.max(210, height * (isTablet ? 0.38 : 0.3))}
-          arrangement={isTablet ? 'equal' : item.itemType === 'word' ? 'stacked' : 'beside'}
-        />
-        <View style={[styles.lesson, isSplit && styles.besideForms]}>
-          <ItemLesson item={item} width={restWidth} />
-        </View>
-      </Body>
-    </View>
+    <Body style={isSplit ? styles.split : undefined}>
+      <ItemForms
+        item={item}
+        isAside={isAside}
+        width={frameWidth}
+        height={
+          isSplit
+            ? height - LANDSCAPE_CHROME
+            : Math.max(item.itemType === 'word' ? 190 : 160, height * (isTablet ? 0.38 : 0.3))
+        }
+        arrangement={isTablet ? 'equal' : item.itemType === 'word' ? 'stacked' : 'beside'}
+      />
+      <View style={[styles.lesson, isSplit && styles.besideForms]}>
+        <ItemLesson item={item} width={restWidth} />
+      </View>
+    </Body>
   );
-});
+}
 
 const styles = StyleSheet.create({
   split: { flexDirection: 'row', alignItems: 'flex-start' },

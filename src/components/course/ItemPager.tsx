@@ -1,68 +1,60 @@
-import {
-  createContext,
-  memo,
-  useContext,
-  useEffect,
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import type { ReactElement, Ref } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { afterPaint } from '../../services/afterPaint';
 import type { CourseItem } from '../../utils/courseItem';
-import { useIsCurrent } from './currentItem';
+import { useLayout } from '../common/useLayout';
 import { ItemPage } from './ItemPage';
+import { useScrollIndex } from './useScrollIndex';
 
-/** Scroll offsets are rounded to device pixels. */
-const SETTLED_WITHIN = 2;
+/** Sizes are rounded to device pixels. */
+const ROUNDING = 2;
 
-export interface PagerHandle {
-  /** Shows a page at once. Returns false, and stays put, if the list has not drawn that page yet. */
-  showIfDrawn: (item: CourseItem) => boolean;
-}
-
-interface Props {
-  ref: Ref<PagerHandle>;
-  items: CourseItem[];
-  /** Read once, when the pager mounts. */
-  firstIndex: number;
+interface PageProps {
+  item: CourseItem;
+  isAside: boolean;
   width: number;
-  onSettle: (item: CourseItem) => void;
+  /** Returns what to call when the list drops the page again. */
+  onDrawn: (item: CourseItem) => () => void;
+  ending: ReactNode;
 }
 
-const DrawnPagesContext = createContext(new Set<CourseItem>());
-
-function PageCell({ item, style, children }: CellRendererProps<CourseItem>): ReactElement {
-  const drawn = useContext(DrawnPagesContext);
-  useLayoutEffect(() => {
-    drawn.add(item);
-    return () => void drawn.delete(item);
-  }, [drawn, item]);
+function Page({ item, isAside, width, onDrawn, ending }: PageProps): ReactElement {
+  useLayoutEffect(() => onDrawn(item), [item, onDrawn]);
 
   // Keeps the pages on either side from screen readers and the keyboard. It restyles the whole page, so it waits a frame.
-  const isAside = !useIsCurrent(item);
   const [isHidden, setHidden] = useState(isAside);
   useEffect(() => afterPaint(() => setHidden(isAside)), [isAside]);
-  return useMemo(
-    () => (
-      <View {...{ inert: isHidden }} aria-hidden={isHidden} style={[style, styles.cell]}>
-        {children}
-      </View>
-    ),
-    [children, isHidden, style],
+  return (
+    <View {...{ inert: isHidden }} aria-hidden={isHidden} collapsable={false} style={{ width }}>
+      <ItemPage item={item} isAside={isAside} />
+      {ending}
+    </View>
   );
 }
 
-const renderPage = ({ item }: { item: CourseItem }): ReactElement => <ItemPage item={item} />;
+interface Props {
+  items: CourseItem[];
+  current: CourseItem;
+  /** Called as soon as another page fills most of the screen. */
+  onTurn: (item: CourseItem) => void;
+  /** Shown at the foot of the last page. */
+  ending: ReactNode;
+}
 
-function Pager({ ref, items, firstIndex, width, onSettle }: Props): ReactElement {
+function Pages({
+  items,
+  current,
+  onTurn,
+  ending,
+  width,
+  onJump,
+}: Props & { width: number; onJump: () => void }): ReactElement {
   const list = useRef<FlatList<CourseItem>>(null);
-  const [initialIndex] = useState(firstIndex);
-  const [drawn] = useState(() => new Set<CourseItem>());
+  const drawn = useRef(new Set<CourseItem>());
+  const index = items.indexOf(current);
+  const [initialIndex] = useState(index);
 
   // The list's own first scroll comes a frame or two late on the web, which shows as a blink.
   useLayoutEffect(
@@ -70,51 +62,68 @@ function Pager({ ref, items, firstIndex, width, onSettle }: Props): ReactElement
     [initialIndex, width],
   );
 
-  useImperativeHandle(ref, () => ({
-    showIfDrawn: (item) => {
-      // Not animated, so that quick taps each count and each shows at once.
-      if (drawn.has(item)) list.current?.scrollToOffset({ offset: items.indexOf(item) * width, animated: false });
-      return drawn.has(item);
-    },
-  }));
+  const scrolledTo = useScrollIndex({
+    index,
+    // Not animated, so that quick taps each count and each shows at once.
+    show: (page) =>
+      drawn.current.has(current) ? list.current?.scrollToOffset({ offset: page * width, animated: false }) : onJump(),
+    onTurn: (page) => onTurn(items[page] ?? current),
+  });
 
-  // The web has no event for the end of a swipe, so the offset tells when a page has settled.
-  const onScroll = ({
-    nativeEvent: { contentOffset, layoutMeasurement },
-  }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-    const index = Math.round(contentOffset.x / width);
-    const item = items[index];
+  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    const page = Math.round(nativeEvent.contentOffset.x / width);
     // An event can outlive its list, or come from the middle of a rotation.
-    const isStale = !item || drawn.size === 0 || Math.abs(layoutMeasurement.width - width) > SETTLED_WITHIN;
-    if (!isStale && Math.abs(contentOffset.x - index * width) <= SETTLED_WITHIN) onSettle(item);
+    const isStale = drawn.current.size === 0 || Math.abs(nativeEvent.layoutMeasurement.width - width) > ROUNDING;
+    if (!isStale && items[page]) scrolledTo(page);
+  };
+
+  const onDrawn = (item: CourseItem): (() => void) => {
+    drawn.current.add(item);
+    return () => void drawn.current.delete(item);
   };
 
   return (
-    <DrawnPagesContext value={drawn}>
-      <FlatList
-        ref={list}
-        testID="item-pager"
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        data={items}
-        keyExtractor={({ itemId }) => itemId}
-        renderItem={renderPage}
-        CellRendererComponent={PageCell}
-        getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
-        initialScrollIndex={initialIndex}
-        initialNumToRender={1}
-        maxToRenderPerBatch={1}
-        windowSize={5}
-        onScroll={onScroll}
-        scrollEventThrottle={16}
-        style={styles.pager}
-      />
-    </DrawnPagesContext>
+    <FlatList
+      ref={list}
+      testID="item-pager"
+      horizontal
+      pagingEnabled
+      showsHorizontalScrollIndicator={false}
+      data={items}
+      keyExtractor={({ itemId }) => itemId}
+      renderItem={({ item }) => (
+        <Page
+          item={item}
+          isAside={item !== current}
+          width={width}
+          onDrawn={onDrawn}
+          ending={item === items.at(-1) && ending}
+        />
+      )}
+      CellRendererComponent={Cell}
+      getItemLayout={(_, page) => ({ index: page, length: width, offset: width * page })}
+      initialScrollIndex={initialIndex}
+      initialNumToRender={1}
+      maxToRenderPerBatch={1}
+      windowSize={5}
+      onScroll={onScroll}
+      scrollEventThrottle={16}
+      style={styles.pager}
+    />
   );
 }
 
-export const ItemPager = memo(Pager, (before, after) => before.items === after.items && before.width === after.width);
+function Cell({ style, children }: CellRendererProps<CourseItem>): ReactElement {
+  return <View style={[style, styles.cell]}>{children}</View>;
+}
+
+/** Turns through `items`, and shows whichever is `current`. */
+export function ItemPager(props: Props): ReactElement {
+  const { width } = useLayout();
+  const [jumps, setJumps] = useState(0);
+  // The list starts afresh on the current page when it has not drawn that page, and when a new width loses its place.
+  return <Pages {...props} key={`${width} ${jumps}`} width={width} onJump={() => setJumps((count) => count + 1)} />;
+}
 
 const styles = StyleSheet.create({
   pager: { flex: 1 },

@@ -1,85 +1,100 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { findItem, deckOf } from '../../services/catalogue';
+import { useClipsOnShow } from '../../providers/FeedbackProvider';
+import { deckOf, findItem } from '../../services/catalogue';
+import { itemCard } from '../../services/itemCard';
 import type { CourseItem } from '../../utils/courseItem';
 import { Button } from '../common/Button';
 import { NotFoundScreen } from '../common/NotFoundScreen';
 import { HeaderCount, Screen } from '../common/Screen';
-import { useLayout } from '../common/useLayout';
-import { useCurrentItem } from './currentItem';
+import { DeckEnd, MissesEnd } from './DeckEnd';
 import { ItemControls } from './ItemControls';
 import { ItemIndex } from './ItemIndex';
 import { ItemPager } from './ItemPager';
-import { PagingProvider, usePaging } from './PagingProvider';
+import { useViewedItem } from './useViewedItem';
 
 const ARROWS = {
   previous: { step: -1, icon: 'chevron-left', name: 'Previous' },
   next: { step: 1, icon: 'chevron-right', name: 'Next' },
 } as const;
 
-function Arrow({ to }: { to: keyof typeof ARROWS }): ReactElement {
-  const { deck, show } = usePaging();
+interface ArrowProps {
+  to: keyof typeof ARROWS;
+  disabled: boolean;
+  onStep: (step: number) => void;
+}
+
+function Arrow({ to, disabled, onStep }: ArrowProps): ReactElement {
   const { step, icon, name } = ARROWS[to];
-  const target = deck.items[deck.items.indexOf(useCurrentItem()) + step];
   return (
     <Button
       testID={`item-${to}`}
       icon={icon}
       aria-label={name}
-      disabled={!target}
-      onPress={() => target && show(target)}
+      disabled={disabled}
+      onPress={() => onStep(step)}
       style={styles.arrow}
     />
   );
 }
 
-function Position(): ReactElement {
-  const { items } = usePaging().deck;
+interface BrowserProps {
+  firstItem: CourseItem;
+  /** Turned through in place of the item's own deck. */
+  misses?: CourseItem[];
+}
+
+/** The one owner of the current item. The pager, the buttons, the address and Continue all follow it. */
+function ItemBrowser({ firstItem, misses }: BrowserProps): ReactElement {
+  const { title, items } = misses ? { title: 'Missed', items: misses } : deckOf(firstItem);
+  const [item, setItem] = useState(firstItem);
+  useViewedItem(item, misses ? 'misses' : 'deck');
+  useClipsOnShow([item.record, ...itemCard(item).samples].map(({ audioAsset }) => audioAsset));
+
+  const step = (by: number): void => setItem((from) => items[items.indexOf(from) + by] ?? from);
   return (
-    <HeaderCount testID="item-position">{`${items.indexOf(useCurrentItem()) + 1} of ${items.length}`}</HeaderCount>
+    <Screen
+      title={title}
+      trailing={
+        <>
+          <HeaderCount testID="item-position">{`${items.indexOf(item) + 1} of ${items.length}`}</HeaderCount>
+          <ItemIndex title={title} items={items} current={item} onChoose={setItem} />
+        </>
+      }
+    >
+      <ItemPager
+        items={items}
+        current={item}
+        onTurn={setItem}
+        ending={misses ? <MissesEnd /> : <DeckEnd item={firstItem} />}
+      />
+      <ItemControls
+        item={item}
+        before={<Arrow to="previous" disabled={item === items[0]} onStep={step} />}
+        after={<Arrow to="next" disabled={item === items.at(-1)} onStep={step} />}
+      />
+    </Screen>
   );
 }
 
-function Pages(): ReactElement {
-  const { deck, pager, jumps, settleOn } = usePaging();
-  const { width } = useLayout();
-  const index = deck.items.indexOf(useCurrentItem());
-  // The list starts afresh on the current page after a jump, and when a change of width loses its place.
-  return (
-    <ItemPager
-      key={`${width} ${jumps}`}
-      ref={pager}
-      items={deck.items}
-      firstIndex={index}
-      width={width}
-      onSettle={settleOn}
-    />
-  );
+interface Props {
+  itemType: string;
+  itemId: string;
+  /** Item ids, with commas between them. */
+  missedIds?: string;
 }
 
-const ItemBrowser = memo(function ItemBrowser({ firstItem }: { firstItem: CourseItem }): ReactElement {
-  return (
-    <PagingProvider firstItem={firstItem}>
-      <Screen
-        title={deckOf(firstItem).title}
-        trailing={
-          <>
-            <Position />
-            <ItemIndex />
-          </>
-        }
-      >
-        <Pages />
-        <ItemControls before={<Arrow to="previous" />} after={<Arrow to="next" />} />
-      </Screen>
-    </PagingProvider>
-  );
-});
+function readAddress({ itemType, itemId, missedIds }: Props): BrowserProps | undefined {
+  const firstItem = findItem(itemId);
+  if (firstItem?.itemType !== itemType) return undefined;
+  const misses = [...new Set(missedIds?.split(','))].flatMap((id) => findItem(id) ?? []);
+  return { firstItem, misses: misses.includes(firstItem) ? misses : undefined };
+}
 
-export function ItemScreen({ itemType, itemId }: { itemType: string; itemId: string }): ReactElement {
+export function ItemScreen(props: Props): ReactElement {
   // From here on the address follows the page, not the other way round.
-  const [item] = useState(() => findItem(itemId));
-  return item?.itemType === itemType ? <ItemBrowser firstItem={item} /> : <NotFoundScreen />;
+  const [start] = useState(() => readAddress(props));
+  return start ? <ItemBrowser {...start} /> : <NotFoundScreen />;
 }
 
 const styles = StyleSheet.create({ arrow: { width: 56 } });

@@ -4,11 +4,10 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { favoriteSet, learnedSet } from '../../services/store/events';
 import { selectIsFavorite, selectIsLearned } from '../../services/store/selectors';
+import type { CourseItem } from '../../utils/courseItem';
 import { Button } from '../common/Button';
-import { useCurrentItem } from './currentItem';
 
-export function StarToggle(): ReactElement {
-  const item = useCurrentItem();
+export function StarToggle({ item }: { item: CourseItem }): ReactElement {
   const dispatch = useAppDispatch();
   const { tap } = useFeedback();
   const starred = useAppSelector((state) => selectIsFavorite(state, item));
@@ -28,8 +27,7 @@ export function StarToggle(): ReactElement {
   );
 }
 
-export function LearnedToggle({ maxScale }: { maxScale?: number }): ReactElement {
-  const item = useCurrentItem();
+export function LearnedToggle({ item }: { item: CourseItem }): ReactElement {
   const dispatch = useAppDispatch();
   const { tap } = useFeedback();
   const learned = useAppSelector((state) => selectIsLearned(state, item));
@@ -41,7 +39,6 @@ export function LearnedToggle({ maxScale }: { maxScale?: number }): ReactElement
       kind={learned ? 'done' : 'outlined'}
       icon={learned ? 'check-circle' : 'check-circle-outline'}
       label={learned ? 'Learned' : 'Mark as learned'}
-      maxScale={maxScale}
       style={styles.learned}
       onPress={() => {
         dispatch(learnedSet(item, !learned));

@@ -1,12 +1,14 @@
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
+import { Fragment, useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList, Text, View } from 'react-native';
+import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useReducedMotion } from '../../providers/ThemeProvider';
+import { FONT } from '../../services/fonts';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';
 import { Tappable } from '../common/Tappable';
+import { useScrollIndex } from './useScrollIndex';
 
 const WHEEL_ROW = 52;
 /** The web has no event for the end of a scroll, so a pause this long counts as one. */
@@ -16,6 +18,8 @@ export interface WheelEntry {
   id: string;
   hebrew: string;
   label: string;
+  /** The names of all its letter's sounds. Where there are two, both show, with its own in bold. */
+  family?: string[];
 }
 
 interface Props {
@@ -24,22 +28,32 @@ interface Props {
   selectedId: string;
   /** Rows shown on each side of the selected one. */
   reach: number;
-  onSelect: (id: string) => void;
+  /** Called for each row that passes the window, and again for the one that the wheel lands on. */
+  onTurn: (id: string, hasLanded: boolean) => void;
 }
 
-const WheelRow = memo(function WheelRow({
+interface Motion {
+  offset: number;
+  isHeld: boolean;
+  /** The row in the window, until the wheel lands. */
+  passingId?: string;
+}
+
+function WheelRow({
   id,
   hebrew,
   label,
+  family = [],
   isSelected,
   onSelect,
-}: WheelEntry & Pick<Props, 'onSelect'> & { isSelected: boolean }): ReactElement {
+}: WheelEntry & { isSelected: boolean; onSelect: (id: string) => void }): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'ink' : 'fadedInk';
   return (
     <Tappable
       testID={`wheel-row-${id}`}
       role="radio"
+      aria-label={family.length > 1 ? `${hebrew} ${label}, of ${family.join(' / ')}` : undefined}
       aria-checked={isSelected}
       onPress={() => onSelect(id)}
       style={styles.row}
@@ -50,51 +64,78 @@ const WheelRow = memo(function WheelRow({
         </HebrewText>
       </View>
       <AppText variant="caption" color={color} maxScale={1.25}>
-        {label}
+        {family.length > 1
+          ? family.map((name, index) => (
+              <Fragment key={name}>
+                {index > 0 && ' / '}
+                <Text style={name === label && styles.ownName}>{name}</Text>
+              </Fragment>
+            ))
+          : label}
       </AppText>
     </Tappable>
   );
-});
+}
 
-export function Wheel({ title, entries, selectedId, reach, onSelect }: Props): ReactElement {
+export function Wheel({ title, entries, selectedId, reach, onTurn }: Props): ReactElement {
   const styles = useStyles();
   const reducedMotion = useReducedMotion();
+  const { tap } = useFeedback();
   const list = useRef<FlatList<WheelEntry>>(null);
   const index = entries.findIndex(({ id }) => id === selectedId);
   const [initialIndex] = useState(index);
-  const scroll = useRef({ offset: index * WHEEL_ROW, isHeld: false });
+  const motion = useRef<Motion>({ offset: index * WHEEL_ROW, isHeld: false });
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const select = useLatestCallback(onSelect);
-
-  const centre = (): void => {
-    const distance = Math.abs(scroll.current.offset - index * WHEEL_ROW);
-    // Only the last nudge glides: a long glide would pass other rows, and could settle on one.
-    if (distance >= 1)
-      list.current?.scrollToOffset({ offset: index * WHEEL_ROW, animated: !reducedMotion && distance < WHEEL_ROW / 2 });
-  };
-
-  const settle = useLatestCallback(() => {
-    const entry = entries[Math.round(scroll.current.offset / WHEEL_ROW)];
-    if (entry && entry.id !== selectedId) onSelect(entry.id);
-    else centre();
-  });
-  useEffect(centre, [index, reducedMotion]);
   useEffect(() => () => clearTimeout(timer.current), []);
 
-  const track = (change: Partial<typeof scroll.current>): void => {
-    Object.assign(scroll.current, change);
+  const rowAt = (offset: number): number => Math.max(0, Math.min(entries.length - 1, Math.round(offset / WHEEL_ROW)));
+  const turn = (id: string, hasLanded: boolean): void => {
+    motion.current.passingId = hasLanded ? undefined : id;
+    onTurn(id, hasLanded);
+  };
+  const select = (id: string): void => {
+    turn(id, true);
+    tap();
+  };
+
+  const scrolledTo = useScrollIndex({
+    index,
+    // Not animated: a glide would pass other rows, and select them.
+    show: (row) => {
+      motion.current.offset = row * WHEEL_ROW;
+      list.current?.scrollToOffset({ offset: row * WHEEL_ROW, animated: false });
+    },
+    onTurn: (row) => {
+      turn(entries[row]?.id ?? selectedId, false);
+      tap();
+    },
+  });
+
+  const settle = (): void => {
+    const { offset, passingId } = motion.current;
+    const centre = rowAt(offset) * WHEEL_ROW;
+    if (Math.abs(offset - centre) >= 1) list.current?.scrollToOffset({ offset: centre, animated: !reducedMotion });
+    if (passingId !== undefined) turn(passingId, true);
+  };
+
+  const track = (change: Partial<Motion>): void => {
+    Object.assign(motion.current, change);
     clearTimeout(timer.current);
-    if (!scroll.current.isHeld) timer.current = setTimeout(settle, SETTLE_MS);
+    if (!motion.current.isHeld) timer.current = setTimeout(settle, SETTLE_MS);
   };
 
   return (
-    <View role="radiogroup" aria-label={title} style={[styles.wheel, { height: (2 * reach + 1) * WHEEL_ROW + 2 }]}>
+    <View
+      role="radiogroup"
+      aria-label={title}
+      collapsable={false}
+      style={[styles.wheel, { height: (2 * reach + 1) * WHEEL_ROW + 2 }]}
+    >
       <View style={[styles.window, { top: reach * WHEEL_ROW }]} />
       <FlatList
         ref={list}
         testID={`wheel-${title.toLowerCase()}`}
         data={entries}
-        extraData={selectedId}
         keyExtractor={({ id }) => id}
         getItemLayout={(_, row) => ({ index: row, length: WHEEL_ROW, offset: WHEEL_ROW * row })}
         initialScrollIndex={initialIndex}
@@ -104,7 +145,12 @@ export function Wheel({ title, entries, selectedId, reach, onSelect }: Props): R
         nestedScrollEnabled
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => track({ offset: nativeEvent.contentOffset.y })}
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+          // A browser reports the top for a list on a covered screen.
+          if (layoutMeasurement.height === 0) return;
+          scrolledTo(rowAt(contentOffset.y));
+          track({ offset: contentOffset.y });
+        }}
         onScrollBeginDrag={() => track({ isHeld: true })}
         onScrollEndDrag={() => track({ isHeld: false })}
         renderItem={({ item }) => <WheelRow {...item} isSelected={item.id === selectedId} onSelect={select} />}
@@ -126,5 +172,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
   },
   row: { height: WHEEL_ROW, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.s },
+  ownName: { fontFamily: FONT.printBold },
   glyph: { width: 48, alignItems: 'center' },
 }));

@@ -1,10 +1,10 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Animated, PanResponder, Platform, View, type GestureResponderHandlers } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
-import { useAppDispatch } from '../../providers/storeHooks';
+import { useAppStore } from '../../providers/storeHooks';
 import { CORNER, MOTION_MS, SPACE } from '../../providers/theme';
 import { themedStyles, useColors, useReducedMotion } from '../../providers/ThemeProvider';
-import { favoriteSet } from '../../services/store/events';
+import { favoriteRestored, favoriteSet } from '../../services/store/events';
 import type { CourseItem } from '../../utils/courseItem';
 import { NATIVE_DRIVER } from '../common/Appear';
 import { Button } from '../common/Button';
@@ -42,15 +42,23 @@ function createSwipe(onRemove: () => void, duration: number): Swipe {
 }
 
 /** Removed by a swipe either way, or by its button. */
-export const FavoriteRow = memo(function FavoriteRow({ item }: { item: CourseItem }): ReactElement {
+export function FavoriteRow({ item }: { item: CourseItem }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const dispatch = useAppDispatch();
-  const { tap } = useFeedback();
+  const store = useAppStore();
+  const { tap, tell } = useFeedback();
   const reducedMotion = useReducedMotion();
   const remove = (): void => {
-    dispatch(favoriteSet(item, false));
+    const { favorites } = store.getState();
+    const index = favorites.findIndex(({ itemId }) => itemId === item.itemId);
+    const favorite = favorites[index];
+    if (!favorite) return;
+    store.dispatch(favoriteSet(item, false));
     tap();
+    tell(`Removed ${item.label} from favorites`, {
+      label: 'Undo',
+      onPress: () => store.dispatch(favoriteRestored({ favorite, index })),
+    });
   };
   const [swipe] = useState(() => createSwipe(remove, reducedMotion ? 0 : MOTION_MS));
   return (
@@ -70,7 +78,7 @@ export const FavoriteRow = memo(function FavoriteRow({ item }: { item: CourseIte
       </Animated.View>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   track: { overflow: 'hidden', borderRadius: CORNER },

@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { selectFavoriteItems } from '../../services/store/selectors';
 import type { ItemType } from '../../utils/course';
+import type { CourseItem } from '../../utils/courseItem';
 import { Chips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
+import { List } from '../common/List';
 import { column, KEYBOARD_SCROLLS, Screen } from '../common/Screen';
+import { useLayout } from '../common/useLayout';
 import { FavoriteRow } from './FavoriteRow';
 
 const FILTERS = { letters: 'Letters', syllables: 'Syllables', words: 'Words' };
@@ -20,27 +23,33 @@ const FILTER_OF: Record<ItemType, Filter> = {
   word: 'words',
 };
 
+/** The least that a row and the gap below it take. */
+const ROW_HEIGHT = 76;
+
 export function FavoritesScreen(): ReactElement {
   const newestFirst = [...useAppSelector(selectFavoriteItems)].reverse();
+  const { height } = useLayout();
+  const under = (name: Filter): CourseItem[] => newestFirst.filter(({ itemType }) => FILTER_OF[itemType] === name);
+  const counts = {
+    letters: under('letters').length,
+    syllables: under('syllables').length,
+    words: under('words').length,
+  };
   const [chosenFilter, setFilter] = useState<Filter>();
   // Until the learner chooses, it shows the first filter that has anything.
-  const filter =
-    chosenFilter ??
-    (Object.keys(FILTERS) as Filter[]).find((name) =>
-      newestFirst.some(({ itemType }) => FILTER_OF[itemType] === name),
-    ) ??
-    'letters';
+  const filter = chosenFilter ?? (Object.keys(FILTERS) as Filter[]).find((name) => counts[name] > 0) ?? 'letters';
   return (
     <Screen title="Favorites" isTab>
       <View style={styles.filters}>
-        <Chips name="favorites-filter" labels={FILTERS} value={filter} onChange={setFilter} />
+        <Chips name="favorites-filter" labels={FILTERS} counts={counts} value={filter} onChange={setFilter} />
       </View>
-      <FlatList
+      <List
         {...KEYBOARD_SCROLLS}
         key={filter}
-        data={newestFirst.filter(({ itemType }) => FILTER_OF[itemType] === filter)}
+        data={under(filter)}
         keyExtractor={({ itemId }) => itemId}
         renderItem={({ item }) => <FavoriteRow item={item} />}
+        initialNumToRender={Math.ceil(height / ROW_HEIGHT) - 1}
         windowSize={5}
         contentContainerStyle={styles.list}
         ListEmptyComponent={

@@ -1,0 +1,28 @@
+import type { ReactElement, Ref } from 'react';
+import { FlatList, View, type FlatListProps } from 'react-native';
+import { MoreBelow, useMoreBelow } from './MoreBelow';
+import { SCROLL_AREA } from './Screen';
+
+type Props<Item> = Omit<FlatListProps<Item>, 'onLayout'> & { ref?: Ref<FlatList<Item>> };
+
+/** A screen's body that is too long to draw at once. */
+export function List<Item>({ onScroll, onContentSizeChange, ...rest }: Props<Item>): ReactElement {
+  const [hasMore, watcher] = useMoreBelow();
+  return (
+    <View style={SCROLL_AREA}>
+      <FlatList
+        {...rest}
+        {...watcher}
+        onScroll={(event) => {
+          watcher.onScroll(event);
+          onScroll?.(event);
+        }}
+        onContentSizeChange={(width, height) => {
+          watcher.onContentSizeChange(width, height);
+          onContentSizeChange?.(width, height);
+        }}
+      />
+      {hasMore && <MoreBelow />}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { SPACE } from '../../providers/theme';
+import { themedStyles } from '../../providers/ThemeProvider';
+import { itemsByType } from '../../services/catalogue';
+import { boxStyle } from '../common/boxStyle';
+import { HebrewText } from '../common/HebrewText';
+import { column } from '../common/Screen';
+import { Tappable } from '../common/Tappable';
+
+/** The whole alphabet at a glance. */
+export function LetterPicker({ onPick }: { onPick: (letterId: string) => void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView style={styles.picker} contentContainerStyle={styles.letters}>
+      {itemsByType.letter.map(({ itemId, hebrew, label }) => (
+        <Tappable
+          key={itemId}
+          testID={`letter-${itemId}`}
+          aria-label={`${hebrew}, ${label}`}
+          onPress={() => onPick(itemId)}
+          style={styles.letter}
+        >
+          <HebrewText size={28} color="accent">
+            {hebrew}
+          </HebrewText>
+        </Tappable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  picker: { flexGrow: 0, backgroundColor: colors.selected, marginBottom: SPACE.s },
+  letters: {
+    ...column,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.s,
+  },
+  letter: { ...boxStyle(colors), alignItems: 'center', justifyContent: 'center' },
+}));
