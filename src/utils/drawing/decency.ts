@@ -7,12 +7,13 @@ const RUDE_LETTERS = new Set([
   'כושי', 'נאצי', 'דפוק', 'מפגר', 'סקס', 'זבל', 'כלבה', 'ישבן', 'אנס', 'אונס', 'שתן', 'נוד',
 ]);
 
-/** By sound, since any spelling of these is rude aloud. The last row is rude to an English speaker. */
+/** By sound, since any spelling of these is rude aloud. The last rows are rude to an English speaker. */
 // prettier-ignore
 const RUDE_SOUNDS = new Set([
   'zayin', 'zain', 'zona', 'zonot', 'ziyun', 'khara', 'takhat', 'kus', 'kusit', 'pot', 'tsitsi', 'pipi', 'kaki', 'kaka',
   'bulbul', 'homo', 'kushi', 'natsi', 'dafuk', 'mefager', 'seks', 'zevel', 'kalba', 'manyak', 'shmok', 'tusik',
   'shit', 'fak', 'fuk', 'dik', 'kok', 'pis', 'tit', 'tits', 'fag', 'kum', 'nig', 'niga', 'niger', 'pusi', 'kant',
+  'yid',
 ]);
 
 export const lettersOf = (hebrew: string): string => hebrew.replace(/\u05BE/g, ' ').replace(/[^\u05D0-\u05EA ]/g, '');

@@ -72,5 +72,7 @@ const SWAPS = { onset: withOnset, vowel: withVowel, coda: withCoda };
 /** The syllable with another sign in one slot. Undefined if it could sound the same, or Hebrew would not spell it so. */
 export function swap(parts: Parts, slot: Slot, sign: Sign, position: Position): Parts | undefined {
   const old = parts[slot];
+  // Only in its own word is a kamatz read "o".
+  if (slot !== 'vowel' && parts.vowelSound !== parts.vowel.sound) return undefined;
   return old && !soundAlike(old, sign) ? SWAPS[slot](parts, sign, position) : undefined;
 }
