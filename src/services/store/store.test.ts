@@ -1,0 +1,168 @@
+import sample from '../../../tests/fixtures/stored-v1.json';
+import { MemoryStorage } from '../../../tests/support/MemoryStorage';
+import { attempt, learned, ref, right, wrong } from '../../../tests/support/records';
+import { findItem } from '../catalogue';
+import { course } from '../course';
+import { describeSkill } from '../describeSkill';
+import { answerRecorded, favoriteSet, itemViewed, learnedSet, lessonFinished, lessonStepReached, quizFinished, studied } from './events';
+import { selectContinue, selectFinishedLessonCount, selectNextLesson } from './lessonSelectors';
+import { answerQuestion, advanceQuiz, startQuiz } from './quizThunks';
+import { selectIsReviewDue, selectNextDue, selectReviewNeeds } from './reviewSelectors';
+import { openStore } from './store';
+
+const NOW = new Date(2027, 0, 5, 12);
+const [first, second, third] = course.lessons;
+const place = { seed: 7, stepId: 'meet:l_bet', missedStepIds: [], isTried: false };
+const signsOf = (...lessons) => lessons.flatMap(({ teaches }) => teaches.filter(findItem));
+const dueIn = (state) => selectReviewNeeds(state, NOW).dueSkills;
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
+
+/** The state at the next launch. */
+async function after(events, tables = {}) {
+  const storage = new MemoryStorage(tables);
+  const { store, saver } = await openStore(storage);
+  events.forEach((event) => store.dispatch(event));
+  await saver.sync();
+  return (await openStore(storage)).store.getState();
+}
+
+test.each([
+  ['viewing', () => itemViewed(ref('l_bet'))],
+  ['hearing', studied],
+  ['marking', () => learnedSet(ref('l_bet'), true)],
+  ['starring', () => favoriteSet(ref('l_bet'), true)],
+  ['answering', () => answerRecorded(wrong('c_bet'))],
+  ['a lesson’s step', () => lessonStepReached({ lessonId: first.id, ...place })],
+])('%s counts as a study day', async (_, event) => {
+  expect((await after([event()])).studyDays).toEqual(['2027-01-05']);
+});
+
+describe('answers', () => {
+  const biForBa = { ...wrong('v_kamatz', 'v_hirik'), passed: ['c_bet'], item: ref('s_bet_kamatz') };
+  const streaks = ({ progress }) =>
+    Object.fromEntries(Object.values(progress).map(({ itemId, correctStreak }) => [itemId, correctStreak]));
+
+  test('"bi" for בָּ makes kamatz weak, and not bet', async () => {
+    const state = await after([answerRecorded(biForBa)]);
+    expect(selectReviewNeeds(state, NOW)).toMatchObject({
+      dueSkills: ['v_kamatz'],
+      knownSkills: ['c_bet', 'v_kamatz'],
+      mixUps: [{ skill: 'v_kamatz', takenFor: 'v_hirik' }],
+    });
+    expect(streaks(state)).toEqual({ s_bet_kamatz: 0, v_kamatz: 0, l_bet: 1 });
+  });
+
+  test('count once for a letter, and a slip on one of its sounds outweighs a pass on the other', async () => {
+    const both = { ...right('c_bet', 'c_vet'), item: ref('l_bet') };
+    expect(streaks(await after([answerRecorded(both)]))).toEqual({ l_bet: 1 });
+    expect(streaks(await after([answerRecorded({ ...wrong('c_vet'), passed: ['c_bet'] })]))).toEqual({ l_bet: 0 });
+  });
+
+  test('in a finished quiz feed the schedule, and only the streak of the item asked', async () => {
+    const finishedAt = NOW.toISOString();
+    const state = await after([quizFinished({ attempt: { ...attempt('syllables', 0), finishedAt }, outcomes: [biForBa] })]);
+    expect([dueIn(state), state.mixUps.length, streaks(state)]).toEqual([['v_kamatz'], 1, { s_bet_kamatz: 0 }]);
+  });
+
+  test('in an abandoned quiz change nothing but the study day', async () => {
+    const { store } = await openStore(new MemoryStorage());
+    store.dispatch(startQuiz('letters', 'all'));
+    for (let index = 0; index < 9; index += 1) {
+      const { questions } = store.getState().activeQuiz;
+      expect(store.dispatch(answerQuestion(index, questions[index].options[0].id))).toBeTruthy();
+      store.dispatch(advanceQuiz());
+    }
+    const { schedule, mixUps, progress, studyDays } = store.getState();
+    expect([schedule, mixUps, progress, studyDays]).toEqual([{}, [], {}, ['2027-01-05']]);
+  });
+});
+
+describe('the schedule', () => {
+  test('starts empty, with nothing due', async () => {
+    const state = await after([]);
+    expect([selectIsReviewDue(state, NOW), selectNextDue(state, NOW)]).toEqual([false, undefined]);
+  });
+
+  test('takes all of a marked letter, which unmarking makes due', async () => {
+    const marked = await after([learnedSet(ref('l_bet'), true)]);
+    expect([Object.keys(marked.schedule), dueIn(marked)]).toEqual([['c_bet', 'c_vet', 'h_l_bet'], []]);
+    const unmarked = await after([learnedSet(ref('l_bet'), true), learnedSet(ref('l_bet'), false)]);
+    expect(dueIn(unmarked)).toEqual(['c_bet', 'c_vet', 'h_l_bet']);
+  });
+
+  test('takes the learned and missed items of 0.1.0', async () => {
+    const state = await after([], sample);
+    const { dueSkills, knownSkills } = selectReviewNeeds(state, new Date(2027, 0, 3, 23));
+    expect([...dueSkills].sort()).toEqual(['c_dalet', 'f_pe']);
+    expect([...knownSkills].sort()).toEqual(
+      ['c_aleph', 'c_bet', 'c_dalet', 'f_mem', 'f_pe', 'h_f_mem', 'h_l_aleph', 'v_kamatz', 'w_shalom'],
+    );
+    expect(state).toMatchObject(sample);
+  });
+
+  test('is rebuilt from the learned marks if it is lost to damage', async () => {
+    const { schedule } = await after([], { progress: learned('w_toda'), schedule: '{"w_to' });
+    expect(Object.keys(schedule)).toEqual(['w_toda']);
+  });
+
+  test('keeps a skill that the course lacks, which is never due', async () => {
+    const state = await after([answerRecorded(wrong('c_later'))]);
+    expect([Object.keys(state.schedule), selectIsReviewDue(state, NOW)]).toEqual([['c_later'], false]);
+  });
+});
+
+describe('lessons', () => {
+  const finished = (...lessons) => lessons.map(({ id }) => lessonFinished(id));
+
+  test('a new learner starts at the first, and comes back to their step', async () => {
+    expect(selectContinue(await after([]))).toEqual({ kind: 'start', lesson: first });
+    const state = await after([lessonStepReached({ lessonId: second.id, ...place })]);
+    expect([selectContinue(state), state.lessons[second.id].place]).toEqual([{ kind: 'step', lesson: second }, place]);
+  });
+
+  test('finishing one offers the one after it, and the last one itself', async () => {
+    const state = await after(finished(second));
+    expect([selectContinue(state), selectNextLesson(state)]).toEqual([{ kind: 'next', lesson: third }, first]);
+    const atTheEnd = await after(finished(...course.lessons));
+    expect(selectContinue(atTheEnd)).toEqual({ kind: 'again', lesson: course.lessons.at(-1) });
+    expect(selectNextLesson(atTheEnd)).toBeUndefined();
+  });
+
+  test('repeating one keeps its first finish', async () => {
+    const lessons = { [first.id]: { lessonId: first.id, finishedAt: 'earlier', place: null } };
+    const state = await after([lessonStepReached({ lessonId: first.id, ...place }), ...finished(first)], { lessons });
+    expect(state.lessons).toEqual(lessons);
+  });
+
+  test('a learner from 0.1.0 is offered the first with a sign that they haven’t learned', async () => {
+    const progress = learned(...signsOf(first, second), ...signsOf(third).slice(1));
+    expect(selectNextLesson(await after([], { progress }))).toBe(third);
+  });
+
+  test('one that is begun stays next, even once its signs are learned', async () => {
+    const begun = lessonStepReached({ lessonId: first.id, ...place });
+    expect(selectNextLesson(await after([begun], { progress: learned(...signsOf(first)) }))).toBe(first);
+  });
+
+  test('one that the course no longer has is neither counted nor continued', async () => {
+    const state = await after([...finished(first), lessonFinished('gone')]);
+    expect([selectFinishedLessonCount(state), selectContinue(state)]).toEqual([1, { kind: 'next', lesson: second }]);
+  });
+
+  test('Continue leaves them for a card or the wheels', async () => {
+    const onCard = await after([...finished(first), itemViewed(ref('s_bet_kamatz'))]);
+    expect(selectContinue(onCard)).toEqual({ kind: 'card', item: findItem('s_bet_kamatz') });
+    expect(selectContinue(await after([itemViewed(ref('s_bet_kamatz'), 'syllablePractice')])).kind).toBe('wheels');
+  });
+});
+
+test.each([
+  ['c_vet', { hebrew: 'ב', name: 'Vet', clip: 's_va.m4a', href: '/item/letter/l_bet', isHandwritten: false }],
+  ['h_f_mem', { hebrew: 'ם', name: 'Handwritten Final Mem', href: '/item/finalForm/f_mem', isHandwritten: true }],
+  ['v_kamatz', { name: 'Kamatz', clip: 's_a.m4a', href: '/item/vowel/v_kamatz' }],
+  ['w_shalom', { clip: 'w_shalom.m4a', href: '/item/word/w_shalom' }],
+  ['r_silent_aleph', { name: 'Silent aleph', clip: expect.stringMatching(/m4a$/), href: '/rule/r_silent_aleph' }],
+])('%s is described', (skill, description) => {
+  expect(describeSkill(skill)).toMatchObject(description);
+});
