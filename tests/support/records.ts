@@ -1,5 +1,10 @@
 import { course } from '../../src/services/course';
+import { canTellApart } from '../../src/utils/askSkill';
+import { skillsTaughtBy } from '../../src/utils/lessonScope';
+import { MAX_MIX_UPS } from '../../src/utils/mixUps';
 import { QUIZ_TYPES } from '../../src/utils/quiz';
+import { consonantSkill } from '../../src/utils/skills';
+import { addDays } from '../../src/utils/studyDays';
 
 export const TIME = '2027-01-04T10:00:00.000Z';
 
@@ -42,14 +47,28 @@ export const wrong = (skill: string, takenFor?: string) => ({
   toldApart: [],
 });
 
-/** Everything learned, 10,000 attempts and 3,650 days up to `today`. */
+/** Everything learned and scheduled, some of it due, a full list of mix-ups, 10,000 attempts and 3,650 days. */
 export function tenYears(today: string) {
-  const { letters, finalForms, vowels, syllables, words } = course;
+  const { letters, finalForms, vowels, syllables, words, lessons } = course;
+  const skills = new Set([
+    ...lessons.flatMap((lesson) => skillsTaughtBy(course, lesson)),
+    ...words.map(({ id }) => id),
+  ]);
+  const consonants = letters.flatMap(({ sounds }) => sounds.map(({ id }) => consonantSkill(id)));
   return {
     progress: learned(...[letters, finalForms, vowels, syllables, words].flat().map(({ id }) => id)),
-    quizAttempts: attempts(10_000),
-    studyDays: Array.from({ length: 3650 }, (_, index) =>
-      new Date(Date.parse(today) - (3649 - index) * 86_400_000).toISOString().slice(0, 10),
+    lessons: Object.fromEntries(lessons.map(({ id }) => [id, { lessonId: id, finishedAt: TIME, place: null }])),
+    schedule: Object.fromEntries(
+      [...skills].map((skill, index) => {
+        const practisedOn = addDays(today, -1 - (index % 100));
+        return [skill, { stability: 90.125 + index, difficulty: 5.125, practisedOn, dueOn: addDays(practisedOn, 90) }];
+      }),
     ),
+    mixUps: consonants
+      .map((skill, index) => ({ skill, takenFor: consonants.at(index - 3) ?? skill, slips: 1, timesToldApart: 0 }))
+      .filter(({ skill, takenFor }) => canTellApart(course, skill, takenFor))
+      .slice(0, MAX_MIX_UPS),
+    quizAttempts: attempts(10_000),
+    studyDays: Array.from({ length: 3650 }, (_, index) => addDays(today, index - 3649)),
   };
 }

@@ -1,10 +1,22 @@
 import sample from '../../../tests/fixtures/stored-v1.json';
 import { MemoryStorage } from '../../../tests/support/MemoryStorage';
 import { attempt, learned, ref, right, wrong } from '../../../tests/support/records';
+import { grade } from '../../utils/exercise';
+import { planReview } from '../../utils/planReview';
+import { seededRandom } from '../../utils/random';
 import { findItem } from '../catalogue';
 import { course } from '../course';
 import { describeSkill } from '../describeSkill';
-import { answerRecorded, favoriteSet, itemViewed, learnedSet, lessonFinished, lessonStepReached, quizFinished, studied } from './events';
+import {
+  answerRecorded,
+  favoriteSet,
+  itemViewed,
+  learnedSet,
+  lessonFinished,
+  lessonStepReached,
+  quizFinished,
+  studied,
+} from './events';
 import { selectContinue, selectFinishedLessonCount, selectNextLesson } from './lessonSelectors';
 import { answerQuestion, advanceQuiz, startQuiz } from './quizThunks';
 import { selectIsReviewDue, selectNextDue, selectReviewNeeds } from './reviewSelectors';
@@ -53,6 +65,20 @@ describe('answers', () => {
     expect(streaks(state)).toEqual({ s_bet_kamatz: 0, v_kamatz: 0, l_bet: 1 });
   });
 
+  test('ר chosen for ד twice puts the pair first in the next review, then each against the other', async () => {
+    const slip = () => answerRecorded(wrong('c_dalet', 'c_resh'));
+    const state = await after([lessonFinished(first.id), slip(), slip()]);
+    const [pair, ...questions] = planReview(course, selectReviewNeeds(state, NOW), seededRandom(1));
+    expect(pair).toMatchObject({ kind: 'pair', skills: ['c_dalet', 'c_resh'] });
+    const answers = questions.map(({ draw }) => draw(seededRandom(1))).map((each) => grade(each, [each.rightId]));
+    expect((await after([slip(), slip(), ...answers.map((answer) => answerRecorded(answer))])).mixUps).toEqual([]);
+  });
+
+  test('make no mix-up of two letters that sound the same', async () => {
+    const state = await after([answerRecorded(wrong('c_tet', 'c_tav'))]);
+    expect([state.mixUps, dueIn(state)]).toEqual([[], ['c_tet']]);
+  });
+
   test('count once for a letter, and a slip on one of its sounds outweighs a pass on the other', async () => {
     const both = { ...right('c_bet', 'c_vet'), item: ref('l_bet') };
     expect(streaks(await after([answerRecorded(both)]))).toEqual({ l_bet: 1 });
@@ -61,7 +87,9 @@ describe('answers', () => {
 
   test('in a finished quiz feed the schedule, and only the streak of the item asked', async () => {
     const finishedAt = NOW.toISOString();
-    const state = await after([quizFinished({ attempt: { ...attempt('syllables', 0), finishedAt }, outcomes: [biForBa] })]);
+    const state = await after([
+      quizFinished({ attempt: { ...attempt('syllables', 0), finishedAt }, outcomes: [biForBa] }),
+    ]);
     expect([dueIn(state), state.mixUps.length, streaks(state)]).toEqual([['v_kamatz'], 1, { s_bet_kamatz: 0 }]);
   });
 
@@ -73,6 +101,7 @@ describe('answers', () => {
       expect(store.dispatch(answerQuestion(index, questions[index].options[0].id))).toBeTruthy();
       store.dispatch(advanceQuiz());
     }
+    await jest.advanceTimersByTimeAsync(100);
     const { schedule, mixUps, progress, studyDays } = store.getState();
     expect([schedule, mixUps, progress, studyDays]).toEqual([{}, [], {}, ['2027-01-05']]);
   });
@@ -91,13 +120,37 @@ describe('the schedule', () => {
     expect(dueIn(unmarked)).toEqual(['c_bet', 'c_vet', 'h_l_bet']);
   });
 
+  test('takes what a finished lesson taught, and leaves a miss in it due', async () => {
+    const state = await after([answerRecorded(wrong('c_vet')), lessonFinished(first.id)]);
+    expect(Object.keys(state.schedule)).toEqual(expect.arrayContaining(['c_bet', 'h_l_aleph', ...first.wordIds]));
+    expect(dueIn(state)).toEqual(['c_vet']);
+  });
+
+  test('after a year away gives one review of 12, weakest first', async () => {
+    const state = await after([
+      answerRecorded(wrong('c_lamed')),
+      ...course.lessons.map(({ id }) => lessonFinished(id)),
+    ]);
+    const steps = planReview(course, selectReviewNeeds(state, new Date(2028, 0, 5)), seededRandom(1));
+    expect(steps).toHaveLength(12);
+    expect(steps[0].draw(seededRandom(1)).skills).toContain('c_lamed');
+  });
+
   test('takes the learned and missed items of 0.1.0', async () => {
     const state = await after([], sample);
     const { dueSkills, knownSkills } = selectReviewNeeds(state, new Date(2027, 0, 3, 23));
     expect([...dueSkills].sort()).toEqual(['c_dalet', 'f_pe']);
-    expect([...knownSkills].sort()).toEqual(
-      ['c_aleph', 'c_bet', 'c_dalet', 'f_mem', 'f_pe', 'h_f_mem', 'h_l_aleph', 'v_kamatz', 'w_shalom'],
-    );
+    expect([...knownSkills].sort()).toEqual([
+      'c_aleph',
+      'c_bet',
+      'c_dalet',
+      'f_mem',
+      'f_pe',
+      'h_f_mem',
+      'h_l_aleph',
+      'v_kamatz',
+      'w_shalom',
+    ]);
     expect(state).toMatchObject(sample);
   });
 

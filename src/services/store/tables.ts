@@ -1,15 +1,18 @@
 import { combineReducers, type Reducer, type UnknownAction } from '@reduxjs/toolkit';
+import { canTellApart } from '../../utils/askSkill';
 import { itemKey, itemRef } from '../../utils/courseItem';
 import type { Outcome } from '../../utils/exercise';
 import { foldAttempts } from '../../utils/foldAttempts';
 import { newProgress, withAnswers, withLearned, type ItemAnswer } from '../../utils/learning';
+import { skillsTaughtBy } from '../../utils/lessonScope';
 import { withMixUps } from '../../utils/mixUps';
-import { withMark, withOutcome } from '../../utils/schedule';
+import { withMark, withOutcome, withSkillsMet } from '../../utils/schedule';
 import { withAttempt } from '../../utils/scoring';
 import type { SkillId } from '../../utils/skills';
 import { studyDay, withStudyDay } from '../../utils/studyDays';
-import type { ContinuePointer, TableKey, Tables } from '../../utils/userData';
-import { findItem } from '../catalogue';
+import type { ContinuePointer, MixUp, TableKey, Tables } from '../../utils/userData';
+import { findItem, findLesson } from '../catalogue';
+import { course } from '../course';
 import { signOfSkill, skillsOf } from '../skillItems';
 import {
   answerRecorded,
@@ -36,6 +39,12 @@ function itemAndSignAnswers(outcome: Outcome): ItemAnswer[] {
   const slipped = outcome.slips.map(({ skill }) => skill);
   const answers = [...signs(outcome.passed, true), ...signs(slipped, false), ...itemAnswer(outcome)];
   return [...new Map(answers.map((answer) => [answer.itemId, answer])).values()];
+}
+
+/** A pair that no exercise can tell apart, such as ט and ת, would never clear. */
+function withAskableMixUps(mixUps: MixUp[], outcome: Outcome): MixUp[] {
+  const slips = outcome.slips.filter(({ skill, takenFor }) => takenFor && canTellApart(course, skill, takenFor));
+  return withMixUps(mixUps, { ...outcome, slips });
 }
 
 function lessonPointer(_: unknown, { lessonId, time }: { lessonId: string; time: string }): ContinuePointer {
@@ -73,6 +82,10 @@ export const tableReducers: { [Key in TableKey]: Reducer<Tables[Key]> } = {
       return withMark(schedule, item ? skillsOf(item) : [], learned, day);
     }),
     on(answerRecorded, (schedule, { outcome, day }) => withOutcome(schedule, outcome, day)),
+    on(lessonFinished, (schedule, { lessonId, day }) => {
+      const lesson = findLesson(lessonId);
+      return withSkillsMet(schedule, lesson ? skillsTaughtBy(course, lesson) : [], day);
+    }),
     on(quizFinished, (schedule, { outcomes, attempt }) => {
       const day = studyDay(new Date(attempt.finishedAt));
       return outcomes.reduce((next, outcome) => withOutcome(next, outcome, day), schedule);
@@ -80,8 +93,8 @@ export const tableReducers: { [Key in TableKey]: Reducer<Tables[Key]> } = {
   ]),
 
   mixUps: table('mixUps', (on) => [
-    on(answerRecorded, (mixUps, { outcome }) => withMixUps(mixUps, outcome)),
-    on(quizFinished, (mixUps, { outcomes }) => outcomes.reduce(withMixUps, mixUps)),
+    on(answerRecorded, (mixUps, { outcome }) => withAskableMixUps(mixUps, outcome)),
+    on(quizFinished, (mixUps, { outcomes }) => outcomes.reduce(withAskableMixUps, mixUps)),
   ]),
 
   favorites: table('favorites', (on) => [
