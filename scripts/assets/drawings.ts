@@ -17,7 +17,8 @@ export function carrier([x, y]: Point, radius: number): Drawing {
 const PEN = 86;
 
 /** Lamed, final pe and final tsadi all start with this loop on the line, and rise from it. */
-const FOOT_LOOP = 'M 215,390 C 320,385 395,300 395,195 C 395,90 330,28 240,28 C 150,28 95,90 105,180 C 115,280 225,380 280,520';
+const FOOT_LOOP =
+  'M 215,390 C 320,385 395,300 395,195 C 395,90 330,28 240,28 C 150,28 95,90 105,180 C 115,280 225,380 280,520';
 const HEAD_LOOP = `${FOOT_LOOP} C 325,640 335,900 480,900 C 560,900 600,840 590,770 C 578,680 470,625 340,625`;
 
 /** Playpen Sans draws these four in a style of its own. Here they have the shapes that schools teach. */

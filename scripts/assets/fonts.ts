@@ -19,14 +19,19 @@ const characterRange = (first: number, last: number): string =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, offset) => first + offset));
 
 async function writeIcons(): Promise<void> {
-  const all: Record<string, number> = JSON.parse(readFileSync(require.resolve(`${ICON_SET}/glyphmaps/MaterialCommunityIcons.json`), 'utf8'));
+  const all: Record<string, number> = JSON.parse(
+    readFileSync(require.resolve(`${ICON_SET}/glyphmaps/MaterialCommunityIcons.json`), 'utf8'),
+  );
   const used = [...INTERFACE_ICONS, ...categories.map(({ icon }) => icon)].sort().map((name) => {
     const codePoint = all[name];
     if (codePoint === undefined) throw new Error(`Material Design Icons has no "${name}".`);
     return [name, codePoint] as const;
   });
   const font = readFileSync(require.resolve(`${ICON_SET}/Fonts/MaterialCommunityIcons.ttf`));
-  writeFileSync('assets/fonts/icons.ttf', await subsetFont(font, String.fromCodePoint(...used.map(([, codePoint]) => codePoint))));
+  writeFileSync(
+    'assets/fonts/icons.ttf',
+    await subsetFont(font, String.fromCodePoint(...used.map(([, codePoint]) => codePoint))),
+  );
   writeFileSync('assets/fonts/icons.json', `${JSON.stringify(Object.fromEntries(used), null, 2)}\n`);
 }
 

@@ -1,7 +1,8 @@
 import { crc32, deflateSync } from 'node:zlib';
 
 const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
-const PALETTE_SIZE = 256;
+/** Enough for a flat drawing's colours and a few shades along each edge. */
+const PALETTE_SIZE = 48;
 
 type Color = [red: number, green: number, blue: number, alpha: number];
 
@@ -19,7 +20,7 @@ function nearest(palette: Color[], color: Color): number {
   return distances.indexOf(Math.min(...distances));
 }
 
-/** A square PNG in the image's commonest colours, from premultiplied RGBA. For flat art it is half the size, and looks the same. */
+/** A square PNG in the image's commonest colours, from premultiplied RGBA. */
 export function indexedPng(rgba: Buffer, side: number): Buffer {
   const pixels = Array.from({ length: side * side }, (_, index) => rgba.readUInt32LE(4 * index));
   const counts = new Map<number, number>();

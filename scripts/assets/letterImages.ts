@@ -11,7 +11,10 @@ const PARCHMENT = '#FFFBF1';
 /** Pictures are drawn on a 1000 x 1000 grid. */
 function writePng(path: string, width: number, body: string): void {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1000 1000">${body}</svg>`;
-  writeFileSync(path, new Resvg(svg, { fitTo: { mode: 'width', value: width }, font: { loadSystemFonts: false } }).render().asPng());
+  writeFileSync(
+    path,
+    new Resvg(svg, { fitTo: { mode: 'width', value: width }, font: { loadSystemFonts: false } }).render().asPng(),
+  );
 }
 
 /** Centres a letter on the baseline, scaled so that the font's samekh is `bodyHeight` tall. */
@@ -30,7 +33,11 @@ export function writeHandwriting(): void {
   const guides = `<g stroke="#000" stroke-width="7" opacity="0.4">
     <path d="M40 ${baseline}H960"/><path d="M40 ${baseline - bodyHeight}H960" stroke-dasharray="24 24"/></g>`;
   for (const { glyph, handwrittenAsset } of [...course.letters, ...course.finalForms]) {
-    writePng(`assets/handwriting/${handwrittenAsset}`, 540, guides + letterPath(FONT_FILES.cursive, glyph, baseline, bodyHeight, '#000'));
+    writePng(
+      `assets/handwriting/${handwrittenAsset}`,
+      540,
+      guides + letterPath(FONT_FILES.cursive, glyph, baseline, bodyHeight, '#000'),
+    );
   }
 }
 
@@ -42,7 +49,11 @@ export function writeAppIcons(): void {
   writePng('assets/images/icon.png', 1024, ground + emblem);
   // Android crops both of these to a circle.
   writePng('assets/images/icon-foreground.png', 1024, `<g transform="translate(200 200) scale(0.6)">${emblem}</g>`);
-  writePng('assets/images/splash.png', 512, `<rect x="90" y="90" width="820" height="820" rx="16" fill="${OXBLOOD}"/>${emblem}`);
+  writePng(
+    'assets/images/splash.png',
+    512,
+    `<rect x="90" y="90" width="820" height="820" rx="16" fill="${OXBLOOD}"/>${emblem}`,
+  );
   for (const size of [192, 512]) writePng(`public/icon-${size}.png`, size, ground + emblem);
   // A launcher may crop this one to a circle of 80% of its width.
   writePng('public/icon-maskable.png', 512, `${ground}<g transform="translate(120 120) scale(0.76)">${emblem}</g>`);

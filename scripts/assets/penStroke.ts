@@ -4,7 +4,10 @@ const STEPS = 10;
 
 function onCurve([start, first, second, end]: [Point, Point, Point, Point], t: number): Point {
   const mix = (axis: 0 | 1): number =>
-    (1 - t) ** 3 * start[axis] + 3 * (1 - t) ** 2 * t * first[axis] + 3 * (1 - t) * t ** 2 * second[axis] + t ** 3 * end[axis];
+    (1 - t) ** 3 * start[axis] +
+    3 * (1 - t) ** 2 * t * first[axis] +
+    3 * (1 - t) * t ** 2 * second[axis] +
+    t ** 3 * end[axis];
   return [mix(0), mix(1)];
 }
 

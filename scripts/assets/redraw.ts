@@ -48,7 +48,9 @@ function encodeGlyph(outline: Point[]): Buffer {
 }
 
 function covered({ glyphs, rangeRecords = [] }: Coverage): number[] {
-  return glyphs ?? rangeRecords.flatMap(({ start, end }) => Array.from({ length: end - start + 1 }, (_, n) => start + n));
+  return (
+    glyphs ?? rangeRecords.flatMap(({ start, end }) => Array.from({ length: end - start + 1 }, (_, n) => start + n))
+  );
 }
 
 function markTables({ GPOS }: Tables): MarkToBase[] {
@@ -83,7 +85,9 @@ export function redraw(source: Buffer, drawings: Drawings): Promise<Buffer> {
   const { glyf, head, hmtx, maxp } = font.directory.tables;
   const idOf = (character: string): number => font.glyphForCodePoint(character.charCodeAt(0)).id;
   const { offsets } = font.loca;
-  const glyphs = offsets.slice(1).map((end, id) => source.subarray(glyf.offset + (offsets[id] ?? 0), glyf.offset + end));
+  const glyphs = offsets
+    .slice(1)
+    .map((end, id) => source.subarray(glyf.offset + (offsets[id] ?? 0), glyf.offset + end));
   const file = Buffer.from(source);
 
   for (const [character, { outline, advance, anchors = {} }] of Object.entries(drawings)) {
