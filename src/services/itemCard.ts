@@ -63,12 +63,14 @@ export function itemCard(item: CourseItem): ItemCard {
         samples: [sampleOf(getItem(item.record.exampleWordId))],
         link: { item: getItem(item.record.baseLetterId), detail: 'Its shape everywhere else' },
       };
-    case 'vowel':
+    case 'vowel': {
+      const { soundLabel, explanation, exampleSyllableIds, exampleWordId = [] } = item.record;
       return {
-        subtitle: item.record.soundLabel,
-        paragraphs: [item.record.explanation],
-        samples: item.record.exampleSyllableIds.map(getItem).map(sampleOf),
+        subtitle: soundLabel,
+        paragraphs: [explanation],
+        samples: exampleSyllableIds.concat(exampleWordId).map(getItem).map(sampleOf),
       };
+    }
     case 'syllable':
       return syllableCard(item);
     case 'word':

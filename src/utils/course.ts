@@ -73,6 +73,8 @@ export interface Vowel extends Spoken {
   intro: string;
   explanation: string;
   exampleSyllableIds: string[];
+  /** A word that shows what a lone syllable can't, such as a silent shva. */
+  exampleWordId?: string;
   /** A rarer reading, which a quiz must not offer as a wrong answer. */
   alsoReads?: string;
 }

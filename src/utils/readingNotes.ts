@@ -15,7 +15,7 @@ const NOTES: Record<ReadingRule, ((unit: ReadUnit) => string) | undefined> = {
   r_ending_av: () => 'In the ending יו, the י is silent: say “av”.',
   r_ending_kha: ({ text }) => `The ending ${text} says “kha”.`,
   r_silent_shva: ({ text }) => `The two dots of ${text} are silent: say just the letter.`,
-  r_first_shva: ({ text }) => `The two dots of ${text} are silent in everyday speech. Careful readers say a quick “e”.`,
+  r_first_shva: ({ text }) => `The two dots of ${text} are silent in everyday speech.`,
   r_spoken_shva: ({ text }) => `The two dots of ${text} are a quick “e”.`,
   r_first_shuruk: ({ text }) => `At the start of a word, ${text} says “u”.`,
   r_vav_vo: ({ text, ipa }) => `Here ${text} says “${ipa}”.`,
