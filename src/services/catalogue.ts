@@ -1,4 +1,4 @@
-import type { Lesson, Line, Rule } from '../utils/course';
+import type { Lesson, Line, Rule, Word } from '../utils/course';
 import { normaliseCourse, type CourseItem, type ItemsByType } from '../utils/courseItem';
 import { SECTION_OF } from '../utils/sections';
 import { course } from './course';
@@ -36,6 +36,11 @@ function required<Found>(found: Found | undefined, id: string): Found {
 
 export function getItem(itemId: string): CourseItem {
   return required(findItem(itemId), itemId);
+}
+
+export function getWord(wordId: string): Word {
+  const item = findItem(wordId);
+  return required(item?.itemType === 'word' ? item.record : undefined, wordId);
 }
 
 export function findLesson(lessonId: string): Lesson | undefined {

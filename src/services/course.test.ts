@@ -69,7 +69,7 @@ describe('the catalogue', () => {
   });
 
   test('a letter with two sounds is headed by both forms and both names', () => {
-    expect(fullForm(findItem('l_bet'))).toEqual({ hebrew: 'בּ ב', label: 'Bet / Vet' });
+    expect(fullForm(findItem('l_bet'))).toEqual({ hebrew: ['ב', 'בּ'].join(' '), label: 'Bet / Vet' });
     expect(fullForm(findItem('l_dalet'))).toEqual({ hebrew: 'ד', label: 'Dalet' });
     expect(itemCard(findItem('l_bet')).samples.map(({ reading }) => reading)).toEqual(['ba (Bet)', 'va (Vet)']);
   });
@@ -184,6 +184,7 @@ describe('pointed text, transliteration and ipa agree', () => {
       QAMATS_QATAN: 'o',
       HATAF_QAMATS: 'o',
       HOLAM: 'o',
+      HOLAM_HASER: 'o',
       QUBUTS: 'u',
       SHUREQ: 'u',
       HIRIQ: 'i',

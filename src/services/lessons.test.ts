@@ -1,6 +1,6 @@
 import { needsOf } from '../utils/needs';
 import { unitsOf } from '../utils/spelling';
-import { findRule, getItem, getLine, getRule } from './catalogue';
+import { findRule, getLine, getRule, getWord } from './catalogue';
 import { course } from './course';
 
 const { letters, finalForms, vowels, words, lessons, rules, lines } = course;
@@ -9,7 +9,7 @@ const taught = lessons.flatMap(({ teaches }) => teaches);
 
 const upTo = (id) => taught.slice(0, taught.indexOf(id) + 1);
 const byEndOf = (index) => lessons.slice(0, index + 1).flatMap(({ teaches }) => teaches);
-const wordsOf = ({ wordIds }) => wordIds.map((id) => getItem(id).record);
+const wordsOf = ({ wordIds }) => wordIds.map(getWord);
 const signsOf = ({ teaches }) => teaches.filter((id) => !findRule(id));
 const tooEarly = (text, met) =>
   needsOf(text)

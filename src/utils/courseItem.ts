@@ -47,7 +47,9 @@ export function normaliseCourse(course: Course): ItemsByType {
 export function fullForm(item: CourseItem): Pick<CourseItem, 'hebrew' | 'label'> {
   if (item.itemType !== 'letter') return item;
   const { sounds } = item.record;
-  return { hebrew: sounds.map(({ glyph }) => glyph).join(' '), label: sounds.map(({ name }) => name).join(' / ') };
+  // Hebrew runs the other way, so the forms are reversed to stand over their own names.
+  const glyphs = sounds.map(({ glyph }) => glyph).reverse();
+  return { hebrew: glyphs.join(' '), label: sounds.map(({ name }) => name).join(' / ') };
 }
 
 export function itemKey({ itemType, itemId }: ItemRef): string {
