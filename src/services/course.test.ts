@@ -10,7 +10,7 @@ import { readAs } from '../utils/readingRules';
 import { printedWords, spellsTheName, unitsOf, withoutExtras } from '../utils/spelling';
 import { tilesOf } from '../utils/splitWord';
 import { fullForm } from '../utils/courseItem';
-import { transliterate } from '../utils/transliteration';
+import { syllableSounds, transliterate } from '../utils/transliteration';
 import { nearestSyllable } from '../utils/wheels';
 import { findItem, itemsByType } from './catalogue';
 import { course } from './course';
@@ -172,7 +172,7 @@ describe('pointed text, transliteration and ipa agree', () => {
     for (const word of words) {
       const parts = tilesOf(word);
       expect(parts.map(({ hebrew }) => hebrew).join('')).toBe(word.hebrew);
-      expect(parts.map(({ ipa }) => ipa).join('')).toBe(word.ipa.replace(/[ˈʔ ]/g, ''));
+      expect(parts.map(({ ipa }) => ipa)).toEqual(syllableSounds(word.ipa));
       expect(
         parts.filter(({ ipa, audioAsset }) => !/^[^aeiou]*[aeiou][^aeiou]*$/.test(ipa) || !clipped.has(audioAsset)),
       ).toEqual([]);

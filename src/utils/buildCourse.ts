@@ -2,8 +2,7 @@ import type { Category, Consonant, Course, FinalForm, Lesson, Letter, Spoken, Sy
 import { buildLine, buildRule, glossaryOf, type FormSource, type LineSource, type RuleSource } from './buildLines';
 import { pointConsonant } from './hebrewText';
 import { once } from './once';
-import { tilesOf } from './splitWord';
-import { clipName, transliterate } from './transliteration';
+import { clipName, syllableSounds, transliterate } from './transliteration';
 
 type LetterSource = Omit<Letter, 'order' | 'transliteration' | 'sounds' | 'finalFormId'> & {
   consonants: Pick<Consonant, 'id' | 'name' | 'glyph' | 'phoneme'>[];
@@ -68,7 +67,7 @@ function buildSyllables(letter: Letter, consonant: Consonant, vowels: Vowel[], p
 }
 
 function buildTiles(syllables: Syllable[], { words, extraTiles }: CourseSource): Spoken[] {
-  const sounds = [...syllables, ...words.flatMap(tilesOf)].map(({ ipa }) => ipa);
+  const sounds = [...syllables.map(({ ipa }) => ipa), ...words.flatMap(({ ipa }) => syllableSounds(ipa))];
   return [...new Set([...sounds, ...extraTiles])].map((ipa) => ({ ipa, audioAsset: clipName(ipa) }));
 }
 
