@@ -25,6 +25,8 @@ module.exports = ({ config }) => {
   const blocked = process.env.APP_VARIANT === 'development' ? UNUSED_PERMISSIONS : [...UNUSED_PERMISSIONS, 'INTERNET'];
   return withLeftToRight({
     ...config,
+    // Set by scripts/web/build.ts, from its --base-path.
+    experiments: { ...config.experiments, baseUrl: process.env.WEB_BASE_PATH },
     android: { ...config.android, blockedPermissions: blocked.map((name) => `android.permission.${name}`) },
   });
 };

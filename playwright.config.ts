@@ -17,6 +17,8 @@ export default defineConfig({
     launchOptions: CHROMIUM,
     viewport: { width: 390, height: 800 },
     hasTouch: true,
+    // A service worker would answer the requests that tests intercept. offline.spec.ts lets it run.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
   },
   webServer: { command: 'npm run -s serve', port: PORT, env: { PORT: String(PORT) } },

@@ -2,6 +2,7 @@ import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Provider } from 'react-redux';
 import { loadFonts } from '../services/fonts';
+import { keepOnDevice } from '../services/installation';
 import { keepInSync, openDeviceStore } from '../services/storage/deviceStore';
 import type { OpenStore } from '../services/store/store';
 
@@ -27,7 +28,9 @@ export function LoadGate({ children }: PropsWithChildren): ReactElement | null {
 
   // An effect runs once the first screen is in place; sooner, the splash would give way to an empty window.
   useEffect(() => {
-    if (opened) SplashScreen.hide();
+    if (!opened) return;
+    SplashScreen.hide();
+    return keepOnDevice();
   }, [opened]);
 
   return opened ? <Provider store={opened.store}>{children}</Provider> : null;

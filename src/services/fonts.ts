@@ -1,4 +1,4 @@
-import { loadAsync } from 'expo-font';
+import { loadFont } from './fontLoader';
 
 export const FONT = {
   print: 'NotoSerifHebrew',
@@ -7,11 +7,11 @@ export const FONT = {
   icons: 'AppIcons',
 } as const;
 
-export function loadFonts(): Promise<void> {
-  return loadAsync({
-    [FONT.print]: require('../../assets/fonts/print.ttf'),
-    [FONT.printBold]: require('../../assets/fonts/print-bold.ttf'),
-    [FONT.cursive]: require('../../assets/fonts/cursive.ttf'),
-    [FONT.icons]: require('../../assets/fonts/icons.ttf'),
-  });
+export function loadFonts(): Promise<unknown> {
+  return Promise.all([
+    loadFont(FONT.print, require('../../assets/fonts/print.ttf')),
+    loadFont(FONT.printBold, require('../../assets/fonts/print-bold.ttf')),
+    loadFont(FONT.cursive, require('../../assets/fonts/cursive.ttf')),
+    loadFont(FONT.icons, require('../../assets/fonts/icons.ttf')),
+  ]);
 }

@@ -1,0 +1,36 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { writeServiceWorker } from './offline';
+
+const { values } = parseArgs({
+  options: { 'base-path': { type: 'string', default: '' }, 'output-dir': { type: 'string', default: 'dist' } },
+});
+const folder = values['output-dir'];
+/** Empty, or as "/hebrew", whichever slashes it was given with. */
+const basePath = `/${values['base-path']}/`.replace(/\/+/g, '/').slice(0, -1);
+
+/** Expo's page template can't name these, because it doesn't know the base path or the fonts' hashed names. */
+function addLinksToPage(): void {
+  const fonts = readdirSync(`${folder}/assets/assets/fonts`).map((name) => `assets/assets/fonts/${name}`);
+  const links = [
+    `<link rel="manifest" href="${basePath}/manifest.json">`,
+    `<link rel="apple-touch-icon" href="${basePath}/icon-192.png">`,
+    // The first screen waits for the fonts, so they load beside the script instead of after it.
+    ...fonts.map((path) => `<link rel="preload" as="font" crossorigin href="${basePath}/${path}">`),
+  ];
+  const page = readFileSync(`${folder}/index.html`, 'utf8').replace('</head>', `${links.join('\n')}\n</head>`);
+  // Static hosts that have no rewrites answer an unknown path with 404.html.
+  for (const name of ['index.html', '404.html']) writeFileSync(`${folder}/${name}`, page);
+}
+
+execFileSync(
+  process.execPath,
+  [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
+  {
+    stdio: 'inherit',
+    env: { ...process.env, WEB_BASE_PATH: basePath },
+  },
+);
+addLinksToPage();
+void writeServiceWorker(folder);
