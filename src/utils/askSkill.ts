@@ -72,6 +72,8 @@ export interface Wishes {
   rival?: Skill;
   /** Other skills that are due, weakest first. */
   wanted: SkillId[];
+  /** Its last answer was wrong. */
+  isMissed: boolean;
 }
 
 function askClosed(known: Known, sign: Sign, rival: Sign | undefined): Asking {
@@ -114,11 +116,12 @@ function askSyllable(known: Known, sign: Sign, rival: Sign | undefined, wanted: 
   };
 }
 
-/** Hear most often, since it tests two signs as well. */
-const WORD_EXERCISES: WordExercise[] = ['hear', 'hear', 'build', 'read'];
-
-function askWord(known: Known, word: Word, wanted: SkillId[], random: Random): Asking {
-  const form = pick(WORD_EXERCISES, random);
+/**
+ * Sounding out alone passes Hear and Build, so only Read shows that a word is remembered. A word just missed is asked
+ * by sound, so that a child who can't read its meaning is not stuck on it.
+ */
+function askWord(known: Known, word: Word, { wanted, isMissed }: Wishes, random: Random): Asking {
+  const form = isMissed ? pick<WordExercise>(['hear', 'build'], random) : 'read';
   return { alsoTests: [], draw: (drawRandom) => drawWord(known, word, form, { wanted }, drawRandom) };
 }
 
@@ -132,7 +135,8 @@ function askHandwriting(known: Known, written: Written, rival: Written | undefin
   };
 }
 
-export function askSkill(known: Known, skill: Skill, { rival, wanted }: Wishes, random: Random): Asking {
+export function askSkill(known: Known, skill: Skill, wishes: Wishes, random: Random): Asking {
+  const { rival, wanted } = wishes;
   switch (skill.kind) {
     case 'sign': {
       const other = rival?.kind === 'sign' ? rival.sign : undefined;
@@ -143,7 +147,7 @@ export function askSkill(known: Known, skill: Skill, { rival, wanted }: Wishes, 
     case 'handwriting':
       return askHandwriting(known, skill.written, rival?.kind === 'handwriting' ? rival.written : undefined);
     case 'word':
-      return askWord(known, skill.word, wanted, random);
+      return askWord(known, skill.word, wishes, random);
     case 'rule':
       return { alsoTests: [], draw: (drawRandom) => drawRule(known, skill.rule, skill.rule.examples, drawRandom) };
   }

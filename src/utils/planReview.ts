@@ -7,6 +7,8 @@ import type { Step } from './step';
 export interface ReviewNeeds {
   /** Weakest first. */
   dueSkills: SkillId[];
+  /** Those that are due because their last answer was wrong. */
+  missedSkills?: SkillId[];
   knownSkills: SkillId[];
   /** Worst first. */
   mixUps: { skill: SkillId; takenFor: SkillId; slips: number }[];
@@ -18,7 +20,8 @@ const SLIPS_TO_SHOW_A_PAIR = 2;
 const MOST_PAIRS = 2;
 
 /** Pairs that keep being mixed up, and then what is due, weakest first. One question can serve two skills. */
-export function planReview(course: Course, { dueSkills, knownSkills, mixUps }: ReviewNeeds, random: Random): Step[] {
+export function planReview(course: Course, needs: ReviewNeeds, random: Random): Step[] {
+  const { dueSkills, missedSkills = [], knownSkills, mixUps } = needs;
   const known = { course, ids: new Set([...knownSkills, ...dueSkills].map((id) => itemIdOf(course, id))) };
   const askable = mixUps.filter(({ skill, takenFor }) => canTellApart(course, skill, takenFor));
   const steps: Step[] = [];
@@ -35,12 +38,8 @@ export function planReview(course: Course, { dueSkills, knownSkills, mixUps }: R
     if (!skill) return;
     const rival = rivalId ? findSkill(course, rivalId) : undefined;
     // A skill with a mix-up of its own needs its own question, with that option on offer.
-    const { alsoTests, draw } = askSkill(
-      known,
-      skill,
-      { rival, wanted: wanted.filter((other) => !rivalOf(other)) },
-      random,
-    );
+    const wishes = { rival, wanted: wanted.filter((other) => !rivalOf(other)), isMissed: missedSkills.includes(id) };
+    const { alsoTests, draw } = askSkill(known, skill, wishes, random);
     wanted = wanted.filter((other) => !alsoTests.includes(other) || rivalOf(other));
     steps.push({ id: rivalId ? `ask:${id}:${rivalId}` : `ask:${id}`, kind: 'exercise', draw });
     questionCount += 1;

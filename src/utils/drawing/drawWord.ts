@@ -13,15 +13,15 @@ import { wordSubject, type Subject } from './options';
 
 export type WordExercise = 'hear' | 'read' | 'build';
 
-/** `word` in the form that is asked for, or failing that in another. A child can't do Read without pictures. */
+/** `word` in the form that is asked for, or failing that by sound. */
 export function drawWord(known: Known, word: Word, form: WordExercise, aim: Aim, random: Random): Exercise {
   return borrowing(known, needsIn(word), (wider) => {
     const draws = {
       hear: () => drawHear(wider, wordSubject(word), aim, random),
       build: () => drawBuild(wider, word, aim, random),
-      read: () => (word.picture ? drawRead(wider, word, random) : undefined),
+      read: () => drawRead(wider, word, random),
     };
-    return draws[form]() ?? draws.hear() ?? draws.read() ?? drawAmongWords(wider, wordSubject(word), random);
+    return draws[form]() ?? draws.hear() ?? drawAmongWords(wider, wordSubject(word), random);
   });
 }
 
