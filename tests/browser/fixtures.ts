@@ -52,17 +52,33 @@ export async function tap(target: Locator) {
   await target.tap();
 }
 
+export async function middleOf(target: Locator) {
+  const { x, y, width, height } = await target.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** A real finger. Its touches can carry their own times, so that a busy machine does not slow a double tap. */
+export async function finger(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, touchPoints, time?: number) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: time && time / 1000 });
+  return {
+    down: (spot, time?: number) => send('touchStart', [spot], time),
+    move: (spot, time?: number) => send('touchMove', [spot], time),
+    up: (time?: number) => send('touchEnd', [], time),
+    tap: (spot, time = Date.now()) => Promise.all([send('touchStart', [spot], time), send('touchEnd', [], time + 40)]),
+  };
+}
+
 /** A real touch drag through the middle of `target`, held still at the end so that it does not fling. */
 export async function swipe(target: Locator, dx: number, dy = 0) {
-  const { x, y, width, height } = await target.boundingBox();
-  const at = (part: number) => [{ x: x + width / 2 + dx * (part - 0.5), y: y + height / 2 + dy * (part - 0.5) }];
-  const touch = await target.page().context().newCDPSession(target.page());
-  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
-  for (let step = 1; step <= 8; step += 1)
-    await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(step / 8) });
+  const { x, y } = await middleOf(target);
+  const at = (part: number) => ({ x: x + dx * (part - 0.5), y: y + dy * (part - 0.5) });
+  const touch = await finger(target.page());
+  await touch.down(at(0));
+  for (let step = 1; step <= 8; step += 1) await touch.move(at(step / 8));
   await target.page().waitForTimeout(100);
-  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await touch.detach();
+  await touch.up();
 }
 
 export async function startQuiz(page: Page, type: string) {

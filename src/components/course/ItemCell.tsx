@@ -48,7 +48,7 @@ export function ItemCell({ item, size: { width, minHeight, glyphSize }, isCurren
 }
 
 const useStyles = themedStyles((colors) => ({
-  cell: { ...boxStyle(colors), alignItems: 'center', justifyContent: 'center', paddingBottom: SPACE.xs },
+  cell: { ...boxStyle(colors), alignItems: 'center', justifyContent: 'flex-end', paddingBottom: SPACE.s },
   learned: { borderColor: colors.right },
   current: { borderColor: colors.accent, backgroundColor: colors.selected },
   tick: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },

@@ -64,7 +64,7 @@ export function ItemForms({
   const isStacked = arrangement === 'stacked';
   const [innerWidth, innerHeight] = [width - 2 * FRAME_INSET, height - 2 * FRAME_INSET];
   return (
-    <Frame style={[!isStacked && styles.row, { width }]}>
+    <Frame testID="item-forms" style={[!isStacked && styles.row, { width }]}>
       {(handwrittenFirst ? [...FORMS].reverse() : FORMS).map(({ caption, Form }, index) => {
         const share = index === 0 ? FIRST_SHARE[arrangement] : 1 - FIRST_SHARE[arrangement];
         const isStrip = isStacked && index === 1;

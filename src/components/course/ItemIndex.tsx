@@ -5,6 +5,7 @@ import type { Deck } from '../../services/catalogue';
 import type { CourseItem } from '../../utils/courseItem';
 import { Button } from '../common/Button';
 import { FULL_WINDOW_MODAL } from '../common/ConfirmDialog';
+import { MaxScaleContext } from '../common/maxScale';
 import { Screen } from '../common/Screen';
 import { ItemGrid } from './ItemGrid';
 
@@ -34,12 +35,15 @@ export function ItemIndex({ title, items, current, onChoose }: Props): ReactElem
       />
       {isOpen && (
         <Modal {...FULL_WINDOW_MODAL} aria-label={`${title} index`} onRequestClose={close}>
-          <Screen
-            title="Jump to"
-            leading={<Button kind="plain" icon="close" aria-label="Close the index" onPress={close} />}
-          >
-            <ItemGrid items={items} current={current} onOpen={choose} />
-          </Screen>
+          {/* The header's cap on text size ends here. */}
+          <MaxScaleContext value={undefined}>
+            <Screen
+              title="Jump to"
+              leading={<Button kind="plain" icon="close" aria-label="Close the index" onPress={close} />}
+            >
+              <ItemGrid items={items} current={current} onOpen={choose} />
+            </Screen>
+          </MaxScaleContext>
         </Modal>
       )}
     </>

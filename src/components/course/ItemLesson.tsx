@@ -19,7 +19,7 @@ export function ItemLesson({ item, width }: { item: CourseItem; width: number })
           {fullForm(item).label}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="lesson" color="accent" centered>
+          <AppText color="accent" centered fitWidth={width}>
             {subtitle}
           </AppText>
         )}
@@ -27,7 +27,7 @@ export function ItemLesson({ item, width }: { item: CourseItem; width: number })
       {link && <ItemRow testID="item-link" {...link} onPress={() => follow(link.item)} />}
       {samples.length > 0 && <SoundSamples samples={samples} />}
       {paragraphs.map((paragraph) => (
-        <AppText key={paragraph} variant="lesson">
+        <AppText key={paragraph} variant="lesson" fitWidth={width}>
           {paragraph}
         </AppText>
       ))}

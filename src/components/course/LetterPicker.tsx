@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { SPACE } from '../../providers/theme';
+import { SPACE, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { itemsByType } from '../../services/catalogue';
 import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';
 import { column } from '../common/Screen';
 import { Tappable } from '../common/Tappable';
+import { columnsFor, useLayout } from '../common/useLayout';
 
 /** The whole alphabet at a glance. */
 export function LetterPicker({ onPick }: { onPick: (letterId: string) => void }): ReactElement {
   const styles = useStyles();
+  // Hebrew does not grow with the system's text.
+  const { width } = columnsFor({ ...useLayout(), fontScale: 1 }, TARGET);
   return (
     <ScrollView style={styles.picker} contentContainerStyle={styles.letters}>
       {itemsByType.letter.map(({ itemId, hebrew, label }) => (
@@ -19,7 +22,7 @@ export function LetterPicker({ onPick }: { onPick: (letterId: string) => void })
           testID={`letter-${itemId}`}
           aria-label={`${hebrew}, ${label}`}
           onPress={() => onPick(itemId)}
-          style={styles.letter}
+          style={[styles.letter, { width }]}
         >
           <HebrewText size={28} color="accent">
             {hebrew}
@@ -36,8 +39,7 @@ const useStyles = themedStyles((colors) => ({
     ...column,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: SPACE.xs,
+    gap: SPACE.s,
     paddingVertical: SPACE.s,
   },
   letter: { ...boxStyle(colors), alignItems: 'center', justifyContent: 'center' },
