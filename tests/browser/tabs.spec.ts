@@ -25,6 +25,15 @@ function markInTime(page: Page, start: number) {
 }
 
 async function markInTwoTabs(context: BrowserContext, origin: string) {
+  // As on a slow device, so that the two tabs' saves overlap on every run.
+  await context.addInitScript(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, text) {
+      const end = Date.now() + 10;
+      while (Date.now() < end);
+      setItem.call(this, key, text);
+    };
+  });
   const tabs = [await context.newPage(), await context.newPage()];
   await tabs[0].goto(`${origin}/item/letter/l_aleph`);
   await tabs[1].goto(`${origin}/item/syllable/${course.syllables[0].id}`);
