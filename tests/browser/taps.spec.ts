@@ -99,28 +99,37 @@ test('a double tap on a favorite’s star removes one, with Undo', async ({ page
   await expect.poll(() => stored(page, 'favorites')).toEqual(before);
 });
 
-test('at 200% text, a double tap on Reset’s Continue leaves the second step waiting', async ({ page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
-  await seed(page, { progress: learned('l_bet') });
-  await reportTextScale(page, 2);
-  await page.goto('/settings');
-  const button = (name) => page.getByRole('dialog').getByRole('button', { name, exact: true });
-  const boxOf = async (name) => {
-    await button(name).waitFor();
-    await page.evaluate(scaleText, 2);
-    await button(name).scrollIntoViewIfNeeded();
-    return button(name).boundingBox();
-  };
-  const open = () => tap(page.getByRole('button', { name: 'Reset progress' }));
-  await open();
-  await tap(button('Continue'));
-  const reset = await boxOf('Reset');
-  await tap(button('Cancel'));
-  await open();
-  await doubleTap(page, overlap(await boxOf('Continue'), reset), () => boxOf('Reset'));
-  await expect(page.getByText('Are you sure?')).toBeVisible();
-  expect(await stored(page, 'progress')).toEqual(learned('l_bet'));
-});
+// Sideways, both steps fill the screen, and Reset takes Continue's very place.
+for (const [width, height] of [
+  [360, 740],
+  [568, 320],
+]) {
+  test(`at 200% text on ${width} x ${height}, a double tap on Reset’s Continue leaves the second step waiting`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await seed(page, { progress: learned('l_bet') });
+    await reportTextScale(page, 2);
+    await page.goto('/settings');
+    const button = (name) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+    const boxOf = async (name) => {
+      await button(name).waitFor();
+      await page.evaluate(scaleText, 2);
+      await button(name).scrollIntoViewIfNeeded();
+      return button(name).boundingBox();
+    };
+    const open = () => tap(page.getByRole('button', { name: 'Reset progress' }));
+    await open();
+    await tap(button('Continue'));
+    const reset = await boxOf('Reset');
+    await tap(button('Cancel'));
+    await open();
+    const first = await boxOf('Continue');
+    await doubleTap(page, overlap(first, width > height ? reset : first), () => boxOf('Reset'));
+    await expect(page.getByText('Are you sure?')).toBeVisible();
+    expect(await stored(page, 'progress')).toEqual(learned('l_bet'));
+  });
+}
 
 test('a double tap that opens a dialog leaves it open, and the browser’s Back closes it', async ({ page }) => {
   await page.goto('/');
