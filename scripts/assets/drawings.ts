@@ -11,28 +11,27 @@ export function carrier([x, y]: Point, radius: number): Drawing {
   const path = `M ${x},${top}
     C ${x + pull},${top} ${right},${y + pull} ${right},${y} C ${right},${y - pull} ${x + pull},${bottom} ${x},${bottom}
     C ${x - pull},${bottom} ${left},${y - pull} ${left},${y} C ${left},${y + pull} ${x - pull},${top} ${x},${top}`;
-  return { outline: penStroke(path, 18) };
+  return { outline: penStroke(path, 18), anchors: { [MARK.kamatz]: [x, 0] } };
 }
 
 const PEN = 86;
 
-/** Lamed, final pe and final tsadi all start with this loop on the line, and rise from it. */
-const FOOT_LOOP =
-  'M 215,390 C 320,385 395,300 395,195 C 395,90 330,28 240,28 C 150,28 95,90 105,180 C 115,280 225,380 280,520';
-const HEAD_LOOP = `${FOOT_LOOP} C 325,640 335,900 480,900 C 560,900 600,840 590,770 C 578,680 470,625 340,625`;
+/** Lamed, final pe and final tsadi all start with this loop on the line, and rise from its right side. */
+const FOOT_LOOP = 'M 350,345 C 215,400 75,330 75,180 C 75,85 130,28 200,28 C 310,28 345,200 365,450';
+const HEAD_LOOP = `${FOOT_LOOP} C 380,640 385,900 540,900 C 620,900 660,840 650,770 C 638,680 530,625 400,625`;
 
 /** Playpen Sans draws these four in a style of its own. Here they have the shapes that schools teach. */
 export const SCHOOL_LETTERS: Record<string, Drawing> = {
   ל: {
-    outline: penStroke(`${FOOT_LOOP} C 320,625 335,850 450,850 C 485,850 510,830 525,800`, PEN),
-    advance: 540,
-    anchors: { [MARK.kamatz]: [245, 0], [MARK.dagesh]: [250, 190] },
+    outline: penStroke(`${FOOT_LOOP} C 380,640 385,850 495,850 C 530,850 555,830 570,800`, PEN),
+    advance: 560,
+    anchors: { [MARK.kamatz]: [215, 0], [MARK.dagesh]: [207, 195] },
   },
   נ: {
     outline: penStroke('M 305,546 C 312,440 318,330 312,220 C 305,80 230,28 75,28', PEN),
     advance: 425,
     anchors: { [MARK.kamatz]: [205, 0], [MARK.dagesh]: [150, 290], [MARK.holam]: [150, 590] },
   },
-  ף: { outline: penStroke(`${HEAD_LOOP} C 220,625 110,610 40,540`, PEN), advance: 640 },
-  ץ: { outline: penStroke(`${HEAD_LOOP} C 190,625 90,720 90,880`, PEN), advance: 640 },
+  ף: { outline: penStroke(`${HEAD_LOOP} C 270,625 160,625 85,555`, PEN), advance: 700 },
+  ץ: { outline: penStroke(`${HEAD_LOOP} C 250,625 140,720 140,880`, PEN), advance: 700 },
 };
