@@ -59,28 +59,26 @@ for (const testID of ['item-glyph', 'item-handwriting']) {
 test('Hebrew in an English sentence keeps its place', async ({ page }) => {
   for (const [id, parts] of [
     ['l_bet', ['ב', '(', '2nd', '.']],
-    ['l_dalet', ['First', 'ד', 'ר', 'later']],
+    ['l_gimel', ['only', 'ב', 'כ', 'and', 'פ', 'so']],
   ]) {
     await page.goto(`/item/letter/${id}`);
     await page.setViewportSize({ width: 700, height: 1000 });
-    const places = await page
-      .getByText(new RegExp(parts[0] === 'First' ? 'First' : '2nd letter'))
-      .evaluate((sentence, wanted) => {
-        const walker = document.createTreeWalker(sentence, NodeFilter.SHOW_TEXT);
-        walker.nextNode();
-        return wanted.map((part) => {
-          while (!walker.currentNode.textContent.includes(part)) walker.nextNode();
-          const range = new Range();
-          const start = walker.currentNode.textContent.indexOf(part);
-          range.setStart(walker.currentNode, start);
-          range.setEnd(walker.currentNode, start + 1);
-          const { x, y, height } = range.getBoundingClientRect();
-          const line = Math.floor(
-            (y + height / 2 - sentence.getBoundingClientRect().y) / parseFloat(getComputedStyle(sentence).lineHeight),
-          );
-          return line * 10_000 + x;
-        });
-      }, parts);
+    const places = await page.getByText(id === 'l_bet' ? /2nd letter/ : /Gimel says/).evaluate((sentence, wanted) => {
+      const walker = document.createTreeWalker(sentence, NodeFilter.SHOW_TEXT);
+      walker.nextNode();
+      return wanted.map((part) => {
+        while (!walker.currentNode.textContent.includes(part)) walker.nextNode();
+        const range = new Range();
+        const start = walker.currentNode.textContent.indexOf(part);
+        range.setStart(walker.currentNode, start);
+        range.setEnd(walker.currentNode, start + 1);
+        const { x, y, height } = range.getBoundingClientRect();
+        const line = Math.floor(
+          (y + height / 2 - sentence.getBoundingClientRect().y) / parseFloat(getComputedStyle(sentence).lineHeight),
+        );
+        return line * 10_000 + x;
+      });
+    }, parts);
     expect(places).toEqual([...new Set(places)].sort((a, b) => a - b));
   }
 });

@@ -14,7 +14,7 @@ test('a letter whose image fails is set in the cursive font, and the next letter
   fail();
   expect(screen.getByText('ל')).toHaveStyle({ fontFamily: FONT.cursive });
   screen.rerender(<Handwriting hebrew="ף" size={100} />);
-  expect(screen.getByLabelText('A handwritten letter').props.source).toContain('f_pe');
+  expect(screen.getByLabelText('A handwritten letter').props.source.uri).toContain('f_pe');
 });
 
 test('a picture that fails says so, and leaves an icon in its place', () => {
