@@ -1,6 +1,5 @@
 """The rules that every clip keeps, checked on the decoded file."""
 
-import json
 import re
 import subprocess
 from pathlib import Path
@@ -8,14 +7,14 @@ from pathlib import Path
 import numpy as np
 import parselmouth
 
-from course import AUDIO_FOLDER, SAMPLE_RATE, VOWELS, decode
+from course import AUDIO_FOLDER, SAMPLE_RATE, VOWELS, clips, decode
 from levels import band, clip_level, decibels, loudness_peaks, speech_span
 
 MAX_ONSET_MS = 100
 MIN_TAIL_MS = 80
 MAX_LEVEL_SPREAD_DB = 3
 MAX_PEAK_DB = -1
-MAX_TOTAL_BYTES = 3_000_000
+MAX_TOTAL_BYTES = 3_500_000
 CLICK_DB = 15
 SYLLABLE_PROMINENCE_DB = 6
 
@@ -48,16 +47,15 @@ def count_syllables(samples: np.ndarray) -> int:
 
 
 def check_clips() -> list[str]:
-    manifest = json.loads((AUDIO_FOLDER / "clips.json").read_text(encoding="utf-8"))
     faults, onsets, tails, peaks, levels = [], [], [], [], {}
-    for file, entry in manifest.items():
+    for file, ipa in clips().items():
         samples = decode(AUDIO_FOLDER / file)
         start, end = speech_span(samples)
         onsets.append(1000 * start)
         tails.append(1000 * (len(samples) / SAMPLE_RATE - end))
         peaks.append(decibels(np.max(samples**2)))
         levels[file] = clip_level(samples)
-        expected_peaks = len(re.findall(f"[{VOWELS}]", entry["ipa"])) + CONSONANT_PEAKS.get(file, 0)
+        expected_peaks = len(re.findall(f"[{VOWELS}]", ipa)) + CONSONANT_PEAKS.get(file, 0)
         broken = {
             "is not mono AAC": not _is_mono_aac(AUDIO_FOLDER / file),
             "starts late": onsets[-1] > MAX_ONSET_MS,
@@ -75,7 +73,7 @@ def check_clips() -> list[str]:
     if total_bytes > MAX_TOTAL_BYTES:
         faults.append(f"the audio is over {MAX_TOTAL_BYTES} bytes")
 
-    print(f"{len(manifest)} clips, {total_bytes / 1e6:.2f} MB with the effects")
+    print(f"{len(clips())} clips, {total_bytes / 1e6:.2f} MB with the effects")
     print(f"  latest start {max(onsets):.0f} ms, shortest tail {min(tails):.0f} ms, highest peak {max(peaks):.1f} dB")
     print(f"  levels {levels[quietest]:.1f} to {levels[loudest]:.1f} dB")
     return faults

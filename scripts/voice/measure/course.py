@@ -1,8 +1,8 @@
 """The course's items and the audio files that say them."""
 
 import functools
-import hashlib
 import json
+import re
 import subprocess
 from dataclasses import dataclass
 from pathlib import Path
@@ -36,10 +36,31 @@ def letter_names() -> list[Item]:
     return _items(_catalogue()["letters"] + _catalogue()["finalForms"], "hebrewName")
 
 
-def words() -> list[Item]:
-    """In an order that is fixed but owes nothing to their sound or topic."""
-    records = sorted(_catalogue()["words"], key=lambda word: hashlib.sha256(word["id"].encode()).hexdigest())
-    return _items(records, "hebrew")
+def words() -> dict[str, Item]:
+    """The vocabulary, by id."""
+    records = _catalogue()["words"]
+    return dict(zip((record["id"] for record in records), _items(records, "hebrew")))
+
+
+def line_words() -> list[Item]:
+    """The words of lines and of rules' examples, once each, less those that are in the vocabulary."""
+    records = [word for line in _catalogue()["lines"] for word in line["words"]]
+    records += [example for rule in _catalogue()["rules"] for example in rule["examples"]]
+    known = {word.ipa for word in words().values()}
+    return list({item.ipa: item for item in _items(records, "hebrew") if item.ipa not in known}.values())
+
+
+@functools.cache
+def clips() -> dict[str, str]:
+    """What each file says."""
+    manifest = json.loads((AUDIO_FOLDER / "clips.json").read_text(encoding="utf-8"))
+    return {file: entry["ipa"] for file, entry in manifest.items()}
+
+
+def closed_syllables() -> dict[str, Path]:
+    """Every clip of one syllable that ends in a consonant, by its sound."""
+    shape = re.compile(f"[^{VOWELS}]*[{VOWELS}][^{VOWELS}]+")
+    return {ipa: AUDIO_FOLDER / file for file, ipa in clips().items() if shape.fullmatch(ipa)}
 
 
 def syllables() -> list[Item]:
@@ -47,6 +68,7 @@ def syllables() -> list[Item]:
     return list({item.ipa: item for item in _items(_catalogue()["syllables"], "text")}.values())
 
 
+@functools.cache
 def decode(path: Path, sample_rate: int = SAMPLE_RATE) -> np.ndarray:
     command = ["ffmpeg", "-v", "error", "-i", str(path), "-ac", "1", "-ar", str(sample_rate), "-f", "f32le", "-"]
     return np.frombuffer(subprocess.check_output(command), np.float32)

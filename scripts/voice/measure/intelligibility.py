@@ -10,24 +10,28 @@ from klettres import human_items
 from recogniser import FULL_WINDOW_SECONDS, Recogniser
 from spelling import count_errors, error_rate
 from voices import say_with_espeak, say_with_kokoro
+from word_sets import HELD_OUT_IDS, TUNING_IDS
 
-YARDSTICK, NAMES, TUNING, HELD_OUT = "klettres", "letter names", "tuning words", "held-out words"
+SET_NAMES = YARDSTICK, NAMES, TUNING, HELD_OUT, LATER, LINES = "klettres", "names", "tuning", "held-out", "later", "lines"
 
 
 def item_sets() -> dict[str, list[Item]]:
-    words, names, yardstick = course.words(), course.letter_names(), human_items()
-    # A word that is also a letter's name or a klettres item has been tuned on.
-    seen = {item.ipa for item in names + yardstick}
-    held_out = [word for word in words[len(words) // 2 :] if word.ipa not in seen]
-    tuning = [word for word in words if word not in held_out]
-    return {YARDSTICK: yardstick, NAMES: names, TUNING: tuning, HELD_OUT: held_out}
+    words = course.words()
+    return {
+        YARDSTICK: human_items(),
+        NAMES: course.letter_names(),
+        TUNING: [words[word_id] for word_id in TUNING_IDS],
+        HELD_OUT: [words[word_id] for word_id in HELD_OUT_IDS],
+        LATER: [word for word_id, word in words.items() if word_id not in TUNING_IDS + HELD_OUT_IDS],
+        LINES: course.line_words(),
+    }
 
 
 def spoken_by(voice: str, sets: dict[str, list[Item]], folder: Path) -> dict[str, list[Item]]:
     if voice == "human":
-        return {YARDSTICK: sets[YARDSTICK]}
+        return {name: items for name, items in sets.items() if name == YARDSTICK}
     if voice == "shipped":
-        return {**sets, YARDSTICK: say_with_kokoro(sets[YARDSTICK], folder)}
+        return {name: say_with_kokoro(items, folder) if name == YARDSTICK else items for name, items in sets.items()}
     items = [item for members in sets.values() for item in members]
     spoken = iter(say_with_espeak(items, folder) if voice == "espeak" else say_with_kokoro(items, folder, voice))
     return {name: [next(spoken) for _ in members] for name, members in sets.items()}
@@ -35,8 +39,8 @@ def spoken_by(voice: str, sets: dict[str, list[Item]], folder: Path) -> dict[str
 
 def report(voice: str, sets: dict[str, list[Item]], recogniser: Recogniser, show_misses: bool) -> None:
     pairs = {name: [(item.hebrew, recogniser.transcribe(item.path)) for item in items] for name, items in sets.items()}
-    if HELD_OUT in pairs:
-        pairs["all words and names"] = pairs[NAMES] + pairs[TUNING] + pairs[HELD_OUT]
+    if {NAMES, TUNING, HELD_OUT, LATER} <= pairs.keys():
+        pairs["all words and names"] = pairs[NAMES] + pairs[TUNING] + pairs[HELD_OUT] + pairs[LATER]
     print(voice)
     for name, results in pairs.items():
         misses = [index for index, pair in enumerate(results) if count_errors(*pair)[0]]
@@ -56,13 +60,13 @@ def main() -> None:
         help='human, espeak, shipped, or Kokoro voices such as "if_sara" and "pf_dora+ff_siwis"',
     )
     parser.add_argument("--screen", action="store_true", help="a faster 8 s window, on klettres and the tuning words")
+    parser.add_argument("--sets", nargs="+", choices=SET_NAMES, default=SET_NAMES)
     parser.add_argument("--misses", action="store_true", help="list what was misheard")
     parser.add_argument("--threads", type=int, default=2)
     options = parser.parse_args()
 
-    sets = item_sets()
-    if options.screen:
-        sets = {name: sets[name] for name in (YARDSTICK, TUNING)}
+    chosen = (YARDSTICK, TUNING) if options.screen else options.sets
+    sets = {name: items for name, items in item_sets().items() if name in chosen}
     recogniser = Recogniser(8 if options.screen else FULL_WINDOW_SECONDS, options.threads)
     for voice in options.voices:
         with tempfile.TemporaryDirectory() as folder:

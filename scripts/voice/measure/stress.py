@@ -6,19 +6,28 @@ from dataclasses import dataclass
 import numpy as np
 import parselmouth
 
-import course
-from course import SAMPLE_RATE, VOWELS, decode
-from levels import loudness_peaks
+from course import AUDIO_FOLDER, SAMPLE_RATE, VOWELS, clips, decode
+from levels import BLOCK_SECONDS, band, block_levels, loudness_peaks
 
 # Adjacent vowels, as in taˈpuaχ, make one peak of loudness. F1 at the accent tells them apart.
 NUCLEUS = re.compile(f"[{VOWELS}]+")
 SHOWN = ["ˈjeled", "ˈsefeʁ", "taˈpuaχ", "ʃaˈlom", "toˈda"]
+# Voicing weaker than this is a closure or a fricative, where the tracker can read an octave too high.
+PITCH_RANGE_DB = 12
 
 
 @dataclass(frozen=True)
 class Accent:
     syllable: int
     first_formant: float
+
+
+def pitch_peak(samples: np.ndarray) -> float:
+    """When, in seconds, the pitch of the voice is highest."""
+    pitch = parselmouth.Sound(samples.astype(float), SAMPLE_RATE).to_pitch(pitch_floor=100, pitch_ceiling=400)
+    levels = block_levels(band(samples, 120, 400))[(pitch.xs() / BLOCK_SECONDS).astype(int)]
+    hertz = pitch.selected_array["frequency"] * (levels > levels.max() - PITCH_RANGE_DB)
+    return pitch.xs()[np.convolve(hertz, np.ones(5), "same").argmax()]
 
 
 def find_accent(samples: np.ndarray, syllable_count: int) -> Accent | None:
@@ -29,12 +38,12 @@ def find_accent(samples: np.ndarray, syllable_count: int) -> Accent | None:
     if len(voiced_peaks) < syllable_count:
         return None
     nuclei = np.sort(voiced_peaks[:syllable_count])
-    highest = pitch.xs()[np.convolve(pitch.selected_array["frequency"], np.ones(5), "same").argmax()]
+    highest = pitch_peak(samples)
     return Accent(int(np.abs(nuclei - highest).argmin()), sound.to_formant_burg().get_value_at_time(1, highest))
 
 
 def check_stress() -> list[str]:
-    paths = {item.ipa: item.path for item in course.letter_names() + course.words() if " " not in item.ipa}
+    paths = {ipa: AUDIO_FOLDER / file for file, ipa in clips().items() if " " not in ipa}
     counts = {ipa: len(NUCLEUS.findall(ipa)) for ipa in paths}
     accents = {ipa: find_accent(decode(paths[ipa]), count) for ipa, count in counts.items() if count > 1}
     found = {ipa: accent for ipa, accent in accents.items() if accent}

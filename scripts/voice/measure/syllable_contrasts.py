@@ -1,5 +1,6 @@
 """Whether the lone syllables' vowels and easily confused consonants differ as they should."""
 
+import re
 from collections.abc import Callable
 
 import numpy as np
@@ -65,12 +66,13 @@ def formants(samples: np.ndarray) -> list[float]:
     return [np.nanmedian([tracks.get_value_at_time(number, time) for time in times]) for number in (1, 2)]
 
 
-def _check_vowels(clips: dict[str, np.ndarray]) -> list[str]:
-    points = {ipa: np.array(formants(samples)) for ipa, samples in clips.items()}
-    centres = {vowel: np.median([at for ipa, at in points.items() if ipa[-1] == vowel], axis=0) for vowel in VOWELS}
+def check_vowels(points: dict[str, np.ndarray], kind: str) -> list[str]:
+    """`points` holds each syllable's F1 and F2."""
+    own = {ipa: re.findall(f"[{VOWELS}]", ipa)[0] for ipa in points}
+    centres = {vowel: np.median([at for ipa, at in points.items() if own[ipa] == vowel], axis=0) for vowel in VOWELS}
     nearest = {ipa: min(VOWELS, key=lambda v: np.linalg.norm(np.log(at / centres[v]))) for ipa, at in points.items()}
-    strays = [ipa for ipa in points if nearest[ipa] != ipa[-1]]
-    print(f"Vowels: {len(points) - len(strays)} of {len(points)} syllables lie nearest their own vowel's median")
+    strays = [ipa for ipa in points if nearest[ipa] != own[ipa]]
+    print(f"Vowels: {len(points) - len(strays)} of {len(points)} {kind} lie nearest their own vowel's median")
     print("  F1/F2 in Hz: " + ", ".join(f"{vowel} {f1:.0f}/{f2:.0f}" for vowel, (f1, f2) in centres.items()))
     return [f"{ipa} has the formants of {nearest[ipa]}: {points[ipa].round()}" for ipa in strays]
 
@@ -90,4 +92,5 @@ def _check_consonants(clips: dict[str, np.ndarray]) -> list[str]:
 
 def check_syllables() -> list[str]:
     clips = {item.ipa: decode(item.path) for item in course.syllables()}
-    return _check_vowels(clips) + _check_consonants(clips)
+    points = {ipa: np.array(formants(samples)) for ipa, samples in clips.items()}
+    return check_vowels(points, "open syllables") + _check_consonants(clips)
