@@ -14,6 +14,7 @@ function listen() {
     clip: (index) => events.push(`clip ${index}`),
     failure: (index) => events.push(`failure ${index}`),
     end: () => events.push('end'),
+    cancel: () => events.push('cancel'),
   };
   return { events, on };
 }
@@ -70,7 +71,7 @@ test('a handler can start another sequence', async () => {
   expect(device.heard).toEqual([GA, DA]);
 });
 
-test('whatever came before, it stays quiet and the last sequence plays whole', async () => {
+test('every sequence ends or is cancelled once, and the last plays whole', async () => {
   const clips = fc.array(fc.constantFrom(BA, GA, DA, CHIMES.right), { maxLength: 3 });
   const turn = fc.tuple(clips, fc.nat(1200), fc.constantFrom('cancel', 'suspend', undefined));
   await fc.assert(
@@ -85,8 +86,9 @@ test('whatever came before, it stays quiet and the last sequence plays whole', a
         if (interruption) player[interruption]();
       }
       const last = listen();
-      earlier.events.length = device.heard.length = 0;
+      device.heard.length = 0;
       player.play(lastClips, last.on);
+      expect(earlier.events.splice(0).filter((event) => /end|cancel/.test(event))).toHaveLength(turns.length);
       await wait(2 * CLIP_LIMIT_MS);
       player.release();
       expect(earlier.events).toEqual([]);

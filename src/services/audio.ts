@@ -17,9 +17,11 @@ export interface SequenceHandlers {
   failure?: (index: number) => void;
   /** Nothing more will play, for any reason but being cancelled. */
   end?: () => void;
+  /** Comes in place of `end`, as another sequence or a cancellation takes over. */
+  cancel?: () => void;
 }
 
-/** Plays clips in turn. A new sequence cancels the last, whose handlers then stay quiet. */
+/** Plays clips in turn. A new sequence cancels the last, which hears nothing after that. */
 export class ClipPlayer {
   private sequence?: { clips: string[]; on: SequenceHandlers };
   private timer?: Timer;
@@ -43,10 +45,7 @@ export class ClipPlayer {
   }
 
   cancel(): void {
-    if (!this.sequence) return;
-    clearTimeout(this.timer);
-    this.sequence = undefined;
-    this.speaker.stop();
+    this.stop()?.cancel?.();
   }
 
   /** Goes quiet while the app is idle or out of sight. The sequence ends, so that no screen is left waiting for it. */
@@ -90,8 +89,16 @@ export class ClipPlayer {
   }
 
   private finish(): void {
-    const on = this.sequence?.on;
-    this.cancel();
-    on?.end?.();
+    this.stop()?.end?.();
+  }
+
+  /** Returns the handlers of the sequence that was playing. */
+  private stop(): SequenceHandlers | undefined {
+    const { sequence } = this;
+    if (!sequence) return undefined;
+    clearTimeout(this.timer);
+    this.sequence = undefined;
+    this.speaker.stop();
+    return sequence.on;
   }
 }

@@ -40,6 +40,7 @@ export function createFeedback(
         on.failure?.(index - chimes.length);
       },
       end: on.end,
+      cancel: on.cancel,
     });
 
   return {

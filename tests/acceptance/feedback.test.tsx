@@ -68,12 +68,13 @@ test('a failed word is shown and spoken, and a failed chime is not', async () =>
   expect(device.announced).toEqual([UNAVAILABLE]);
 });
 
-test('hush stops the clip, and its handlers stay quiet', async () => {
+test('hush stops the clip, and cancels the sequence', async () => {
   const { speak, hush } = await open();
-  const end = jest.fn();
-  speak([BA, GA], { end });
+  const [end, cancel] = [jest.fn(), jest.fn()];
+  speak([BA, GA], { end, cancel });
   await wait(100);
   hush();
+  expect(cancel).toHaveBeenCalledTimes(1);
   await wait(FRAME_MS);
   expect(device.playing).toBeUndefined();
   await wait(10_000);
