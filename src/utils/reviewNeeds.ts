@@ -1,17 +1,18 @@
 import type { Slip } from './exercise';
 import { worstFirst } from './mixUps';
-import { dueDate, weakestFirst } from './schedule';
-import type { SkillId } from './skills';
+import type { ReviewNeeds } from './planReview';
+import { dueDate, isMissed, weakestFirst } from './schedule';
 import { daysBetween } from './studyDays';
 import type { MixUp, Schedule } from './userData';
 
-export function reviewNeeds(
-  schedule: Schedule,
-  mixUps: MixUp[],
-  today: string,
-): { dueSkills: SkillId[]; knownSkills: SkillId[]; mixUps: MixUp[] } {
+export function reviewNeeds(schedule: Schedule, mixUps: MixUp[], today: string): Required<ReviewNeeds> {
   const due = Object.entries(schedule).filter(([, record]) => dueDate(record, today) === today);
-  return { dueSkills: weakestFirst(due, today), knownSkills: Object.keys(schedule), mixUps: worstFirst(mixUps) };
+  return {
+    dueSkills: weakestFirst(due, today),
+    missedSkills: due.filter(([, record]) => isMissed(record)).map(([skill]) => skill),
+    knownSkills: Object.keys(schedule),
+    mixUps: worstFirst(mixUps),
+  };
 }
 
 /** Zero if something is due now, and undefined if nothing is scheduled. */

@@ -45,6 +45,7 @@ test('after a year away all is due, misses first and then the least practised', 
   const { schedule, today } = rightWhenDue(3);
   const left = after([right('c_mem'), wrong('c_he')], today, schedule);
   expect(due(left, addDays(today, 365))).toEqual(['c_he', 'c_mem', 'c_bet']);
+  expect(reviewNeeds(left, [], addDays(today, 365)).missedSkills).toEqual(['c_he']);
 });
 
 describe('a clock that jumps', () => {

@@ -5,6 +5,7 @@ import { AppText } from '../common/AppText';
 import { Chips } from '../common/Chips';
 import { Panel } from '../common/Panel';
 import { Body, Screen } from '../common/Screen';
+import { InstallHint } from './InstallHint';
 import { ResetProgress } from './ResetProgress';
 import { SavingStatus } from './SavingStatus';
 import { SettingSwitch } from './SettingSwitch';
@@ -37,6 +38,7 @@ export function SettingsScreen(): ReactElement {
           <SavingStatus />
           <ResetProgress />
         </Panel>
+        <InstallHint />
       </Body>
     </Screen>
   );
