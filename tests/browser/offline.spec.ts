@@ -9,7 +9,7 @@ const filesOf = (folder: string) =>
 
 /** Gives a test servers of its own, which it can stop. */
 const test = base.extend({
-  host: async ({}, run) => {
+  host: async ({ context: _ }, run) => {
     const stops = [];
     await run(async (folder: string, basePath?: string) => {
       const { url, server } = await serve(folder, 0, basePath);
