@@ -71,6 +71,16 @@ export function rightOptions(exercise: Exercise): Option[] {
   return optionsOf(exercise, exercise.kind === 'build' ? exercise.rightIds : [exercise.rightId]);
 }
 
+/** What the chosen option says, or the chosen tiles in their order. */
+export function saidBy(exercise: Exercise, chosenIds: string[]): Utterance {
+  const parts = optionsOf(exercise, chosenIds).map(({ said }) => said);
+  return {
+    hebrew: parts.map(({ hebrew }) => hebrew).join(''),
+    reading: parts.map(({ reading }) => reading).join('-'),
+    clips: parts.flatMap(({ clips }) => clips),
+  };
+}
+
 /** Twin tiles, as in דָּ דָּ, can stand in each other's place. */
 const face = (options: Option[]): string => JSON.stringify(options.map(({ shows }) => shows));
 

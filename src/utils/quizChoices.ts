@@ -1,5 +1,5 @@
 import type { Consonant } from './course';
-import type { CourseItem, ItemsByType } from './courseItem';
+import { fullForm, type CourseItem, type ItemsByType } from './courseItem';
 import type { Option, Utterance } from './exercise';
 import { MARK } from './hebrewText';
 import type { QuizType } from './quiz';
@@ -54,7 +54,8 @@ function namedChoice(item: CourseItem, type: QuizType, items: ItemsByType): Choi
     id: itemId,
     item,
     said: utterance(hebrew, item.record),
-    shows: { label },
+    // Both names, whichever form is asked. Both forms in the prompt would point at the option with two names.
+    shows: { label: fullForm(item).label },
     parts: whole(itemId),
     answers: [label],
   };
@@ -64,7 +65,7 @@ function namedChoice(item: CourseItem, type: QuizType, items: ItemsByType): Choi
     case 'finalForm': {
       const base = items.letter.find((letter) => letter.itemId === item.record.baseLetterId);
       return type === 'finals' && base
-        ? { ...choice, shows: { hebrew: base.record.glyph, label: base.label } }
+        ? { ...choice, shows: { hebrew: base.record.glyph, label: fullForm(base).label } }
         : choice;
     }
     case 'vowel':

@@ -23,3 +23,7 @@ export function seededRandom(seed: number): Random {
     return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
   };
 }
+
+export function newSeed(random: Random): number {
+  return Math.floor(random() * 2 ** 30);
+}

@@ -4,9 +4,12 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { itemsByType } from '../../services/catalogue';
 import { SECTIONS } from '../../utils/sections';
+import { Button } from '../common/Button';
+import { Heading } from '../common/Heading';
 import { HebrewText } from '../common/HebrewText';
 import { Row } from '../common/Row';
 import { Body, Screen } from '../common/Screen';
+import { Path } from '../lesson/Path';
 import { LearnedProgress } from './LearnedProgress';
 import { PracticeLink } from './PracticeLink';
 
@@ -14,10 +17,12 @@ export function LearnScreen(): ReactElement {
   return (
     <Screen title="Learn" isTab>
       <Body style={styles.list}>
-        {SECTIONS.map(({ id, itemType, title, summary, emblem }, index) => (
+        <Path />
+        <Heading>Look up and practice</Heading>
+        {SECTIONS.map(({ id, itemType, title, summary, emblem }) => (
           <Row
             key={id}
-            title={`${index + 1}. ${title}`}
+            title={title}
             detail={summary}
             leading={
               <HebrewText size={42} color="accent">
@@ -30,6 +35,7 @@ export function LearnScreen(): ReactElement {
           </Row>
         ))}
         <PracticeLink />
+        <Button icon="lightbulb-on-outline" label="Reading rules" onPress={() => router.navigate('/rules')} />
       </Body>
     </Screen>
   );

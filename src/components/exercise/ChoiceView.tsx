@@ -6,7 +6,7 @@ import type { Box } from './fitText';
 import { OptionButton } from './OptionButton';
 import { optionGrid } from './optionGrid';
 import { Prompt } from './Prompt';
-import { StageView } from './StageView';
+import { StageFrame, StageView } from './StageView';
 import { splitFrame, Status, type StatusLine } from './Status';
 import { frameBox, type Stage } from './useStage';
 import type { Verdict } from './verdict';
@@ -35,10 +35,10 @@ export function ChoiceView({ exercise, stage, status, chosenId, showsReading, re
     <StageView
       stage={stage}
       framed={
-        <>
+        <StageFrame stage={stage}>
           {reveal?.(boxes.prompt) ?? <Prompt exercise={exercise} box={boxes.prompt} showsReading={showsReading} />}
           <Status line={status} box={boxes.status} fontScale={stage.fontScale} />
-        </>
+        </StageFrame>
       }
     >
       <View style={styles.options}>

@@ -7,25 +7,31 @@ import type { Stage } from './useStage';
 
 interface Props extends PropsWithChildren {
   stage: Stage;
-  /** The one thing to study. */
+  /** The one thing to study, in its frame. */
   framed: ReactNode;
 }
 
-/** A frame that takes the spare room, and what goes below or beside it. */
-export function StageView({ stage: { isSplit, frameWidth, height }, framed, children }: Props): ReactElement {
+/** A frame, and what goes below or beside it. */
+export function StageView({ stage: { isSplit, height }, framed, children }: Props): ReactElement {
   return (
     <Body style={styles.body}>
       <View style={[styles.stage, isSplit && styles.split, { minHeight: height }]}>
-        <Frame style={[styles.frame, isSplit ? { width: frameWidth, height } : styles.above]}>{framed}</Frame>
+        {framed}
         <View style={[styles.rest, isSplit && styles.beside]}>{children}</View>
       </View>
     </Body>
   );
 }
 
+/** Takes the stage's spare room. */
+export function StageFrame({ stage, children }: PropsWithChildren<{ stage: Stage }>): ReactElement {
+  const { isSplit, frameWidth: width, height } = stage;
+  return <Frame style={[styles.frame, isSplit ? { width, height } : styles.above]}>{children}</Frame>;
+}
+
 const styles = StyleSheet.create({
   body: { justifyContent: 'center' },
-  stage: { gap: SPACE.l },
+  stage: { gap: SPACE.l, justifyContent: 'center' },
   split: { flexDirection: 'row' },
   frame: { paddingVertical: SPACE.s },
   above: { flexGrow: 1 },

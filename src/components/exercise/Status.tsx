@@ -39,4 +39,6 @@ export function Status({ line, box, fontScale }: { line: StatusLine; box: Box; f
   );
 }
 
-const styles = StyleSheet.create({ status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s } });
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignSelf: 'center', alignItems: 'center', gap: SPACE.s },
+});

@@ -1,101 +1,52 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
-import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { itemsByType } from '../../services/catalogue';
-import { selectFavoriteItems, selectQuizTotals } from '../../services/store/selectors';
-import type { RootState } from '../../services/store/store';
-import { SECTIONS } from '../../utils/sections';
-import { AppText } from '../common/AppText';
-import { boxStyle } from '../common/boxStyle';
-import { HebrewText } from '../common/HebrewText';
-import Icon, { type IconName } from '../common/Icon';
+import { useColors } from '../../providers/ThemeProvider';
+import { useNow } from '../../providers/useNow';
+import { selectContinue, selectNextLesson } from '../../services/store/lessonSelectors';
+import { selectIsReviewDue } from '../../services/store/reviewSelectors';
+import { Heading } from '../common/Heading';
+import Icon from '../common/Icon';
+import { Row } from '../common/Row';
 import { Body, Screen } from '../common/Screen';
-import { Tappable } from '../common/Tappable';
-import { columnsFor, useLayout } from '../common/useLayout';
-import { LearnedProgress } from '../course/LearnedProgress';
+import { LessonRow } from '../lesson/LessonRow';
 import { ContinueCard } from './ContinueCard';
+import { HomeTiles } from './HomeTiles';
 
-type Describe = (state: RootState) => string;
-
-const SHORTCUTS: { title: string; href: string; icon: IconName; describe: Describe }[] = [
-  {
-    title: 'Quizzes',
-    href: '/quiz',
-    icon: 'help-box-outline',
-    describe: (state) => `${selectQuizTotals(state).quizzes} taken`,
-  },
-  {
-    title: 'Favorites',
-    href: '/favorites',
-    icon: 'star-outline',
-    describe: (state) => `${selectFavoriteItems(state).size} saved`,
-  },
-  {
-    title: 'Statistics',
-    href: '/statistics',
-    icon: 'chart-box-outline',
-    describe: (state) => `${selectQuizTotals(state).total} answers`,
-  },
-];
-
-function Count({ describe }: { describe: Describe }): ReactElement {
+function ReviewRow(): ReactElement | null {
+  const colors = useColors();
+  const now = useNow();
+  const isDue = useAppSelector((state) => selectIsReviewDue(state, now));
+  if (!isDue) return null;
   return (
-    <AppText variant="caption" color="fadedInk">
-      {useAppSelector(describe)}
-    </AppText>
+    <Row
+      testID="review-start"
+      title="Review"
+      detail="Keep what you have learned"
+      leading={<Icon name="history" color={colors.accent} size={36} />}
+      onPress={() => router.navigate('/review')}
+    />
   );
 }
 
 export function HomeScreen(): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
-  const layout = useLayout();
-  // Two or four columns, so that the eight tiles fill their rows.
-  const { width } = columnsFor(layout, Math.max(136, layout.contentWidth / (layout.isLandscape ? 4 : 2) - SPACE.s));
-  const emblemSize = layout.isTablet ? 76 : 36;
-
-  const tile = (title: string, href: string, emblem: ReactNode, count: ReactNode): ReactElement => (
-    <Tappable key={href} onPress={() => router.navigate(href)} style={[styles.tile, { width }]}>
-      <View style={[styles.emblem, { height: emblemSize * 1.4 }]}>{emblem}</View>
-      <AppText variant="heading">{title}</AppText>
-      {count}
-    </Tappable>
-  );
-
+  const target = useAppSelector(selectContinue, shallowEqual);
+  const next = useAppSelector(selectNextLesson);
+  const showsNext = next && !('lesson' in target && target.lesson === next);
   return (
     <Screen title="Hebrew Reading" isTab>
-      <Body>
-        <ContinueCard />
-        <View style={styles.tiles}>
-          {SECTIONS.map(({ id, itemType, title, emblem }) =>
-            tile(
-              title,
-              `/section/${id}`,
-              <HebrewText size={emblemSize} color="accent">
-                {emblem}
-              </HebrewText>,
-              <LearnedProgress items={itemsByType[itemType]} />,
-            ),
-          )}
-          {SHORTCUTS.map(({ title, href, icon, describe }) =>
-            tile(
-              title,
-              href,
-              <Icon name={icon} color={colors.rule} size={emblemSize * 0.85} />,
-              <Count describe={describe} />,
-            ),
-          )}
-        </View>
+      <Body style={styles.body}>
+        <ContinueCard target={target} />
+        {showsNext && <LessonRow lesson={next} />}
+        <ReviewRow />
+        <Heading>Look up and practice</Heading>
+        <HomeTiles />
       </Body>
     </Screen>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  tile: { ...boxStyle(colors), paddingHorizontal: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.m },
-  emblem: { alignItems: 'flex-start', justifyContent: 'center' },
-}));
+const styles = StyleSheet.create({ body: { gap: SPACE.s } });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { getItem } from '../../services/catalogue';
+import { fullForm } from '../../utils/courseItem';
 import { optionsOf } from '../../utils/exercise';
 import type { Question } from '../../utils/quiz';
 import { Button } from '../common/Button';
@@ -20,7 +21,7 @@ interface Props {
 export function MissRow({ question, chosenIds, onOpen }: Props): ReactElement {
   const { speak } = useFeedback();
   const { kind, said, item } = question;
-  const { label } = getItem(item.itemId);
+  const { label } = fullForm(getItem(item.itemId));
   const size = fittedSize(said.hebrew, 124, 34);
   const asked =
     kind === 'match' ? (
@@ -33,7 +34,7 @@ export function MissRow({ question, chosenIds, onOpen }: Props): ReactElement {
       <Row
         testID={`miss-${item.itemId}`}
         leading={asked}
-        title={kind === 'hear' ? `${label}: “${said.reading}”` : label}
+        title={kind === 'hear' ? `The sound “${said.reading}”` : label}
         detail={`You chose ${optionsOf(question, chosenIds).map(optionName).join()}`}
         onPress={onOpen}
         style={styles.row}

@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFeedback } from '../../providers/FeedbackProvider';
+import { CORNER, SPACE, TARGET } from '../../providers/theme';
+import { themedStyles } from '../../providers/ThemeProvider';
+import { optionsOf, type BuildExercise } from '../../utils/exercise';
+import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
+import type { Box } from '../exercise/fitText';
+import { Prompt } from '../exercise/Prompt';
+import { StageFrame, StageView } from '../exercise/StageView';
+import { splitFrame, Status, type StatusLine } from '../exercise/Status';
+import { frameBox, type Stage } from '../exercise/useStage';
+import type { Verdict } from '../exercise/verdict';
+import { TILE_INSET, TileButton, TileRow } from './TileButton';
+
+const MAX_TILE = 112;
+
+interface Props {
+  exercise: BuildExercise;
+  stage: Stage;
+  status: StatusLine;
+  placedIds: string[];
+  /** Set once the word has been checked. */
+  verdict?: Verdict;
+  showsReading: boolean;
+  reveal?: (box: Box) => ReactNode;
+  onPlace: (ids: string[]) => void;
+}
+
+/** Slots to fill from the right, and the tiles to fill them with. A tap places a tile, and a tap on it takes it back. */
+export function BuildView(props: Props): ReactElement {
+  const { exercise, stage, status, placedIds, verdict, showsReading, reveal, onPlace } = props;
+  const { options, rightIds } = exercise;
+  const styles = useStyles();
+  const { tap } = useFeedback();
+  const { restWidth, isSplit, fontScale } = stage;
+
+  const columns = Math.max(rightIds.length, options.length <= 4 ? options.length : Math.ceil(options.length / 2));
+  const rows = 1 + Math.ceil(options.length / columns);
+  const width = Math.min(MAX_TILE, Math.floor((restWidth + SPACE.s) / columns) - SPACE.s);
+  const height = Math.max(TARGET, Math.min(width, (stage.height * (isSplit ? 1 : 0.45)) / rows - SPACE.m));
+  const limit = (height - 2 * TILE_INSET) / HEBREW_LINE_HEIGHT + SPACE.xs;
+  const size = Math.min(...options.map(({ said }) => fittedSize(said.hebrew, width - 2 * TILE_INSET, limit)));
+  const boxes = splitFrame(frameBox(stage, rows * (height + SPACE.s)), fontScale);
+
+  const place = (ids: string[]): void => {
+    if (verdict || ids.length > rightIds.length) return;
+    onPlace(ids);
+    tap();
+  };
+  const placed = optionsOf(exercise, placedIds);
+  return (
+    <StageView
+      stage={stage}
+      framed={
+        <StageFrame stage={stage}>
+          {reveal?.(boxes.prompt) ?? <Prompt exercise={exercise} box={boxes.prompt} showsReading={showsReading} />}
+          <Status line={status} box={boxes.status} fontScale={fontScale} />
+        </StageFrame>
+      }
+    >
+      <TileRow style={styles.slots}>
+        {rightIds.map((_, index) => {
+          const tile = placed[index];
+          if (!tile)
+            return (
+              <View key={index} style={[styles.slot, index === placed.length && styles.nextSlot, { width, height }]} />
+            );
+          return (
+            <TileButton
+              key={`placed ${tile.id}`}
+              testID="lesson-placed"
+              aria-label={`Take back ${tile.said.hebrew}`}
+              hebrew={tile.said.hebrew}
+              size={size}
+              look={verdict ?? 'lit'}
+              onPress={() => place(placedIds.filter((id) => id !== tile.id))}
+              style={{ width, height }}
+            />
+          );
+        })}
+      </TileRow>
+      <TileRow>
+        {options.map(({ id, said }) => (
+          <TileButton
+            key={id}
+            testID="lesson-tile"
+            hebrew={said.hebrew}
+            size={size}
+            disabled={placedIds.includes(id)}
+            onPress={() => place([...placedIds, id])}
+            style={{ width, height }}
+          />
+        ))}
+      </TileRow>
+    </StageView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  slots: { marginBottom: SPACE.s },
+  slot: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.rule, borderRadius: CORNER },
+  nextSlot: { borderColor: colors.accent, backgroundColor: colors.selected },
+}));

@@ -1,0 +1,89 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Animated, Easing, View } from 'react-native';
+import { useFeedback } from '../../providers/FeedbackProvider';
+import { SPACE } from '../../providers/theme';
+import { themedStyles, useColors, useReducedMotion } from '../../providers/ThemeProvider';
+import { announce } from '../../services/screenReader';
+import { NATIVE_DRIVER } from '../common/Appear';
+import { AppText } from '../common/AppText';
+import { Frame, FRAME_INSET } from '../common/Frame';
+import { fittedSize, HebrewText } from '../common/HebrewText';
+import Icon from '../common/Icon';
+import { useLayout } from '../common/useLayout';
+import { useOnArrival } from '../exercise/useOnArrival';
+
+const BURST_MS = 700;
+const STARS = 12;
+const STAR_SIZE = 20;
+
+interface Props {
+  /** The Hebrew in the middle of the seal. */
+  emblem: string;
+  title: string;
+  message: string;
+}
+
+/** A gilded seal, with stars that spring out into a ring around it. */
+export function Celebration({ emblem, title, message }: Props): ReactElement {
+  const styles = useStyles();
+  const { gilt } = useColors();
+  const { judge } = useFeedback();
+  const { contentWidth, height, isSidewaysPhone } = useLayout();
+  const reducedMotion = useReducedMotion();
+  const [burst] = useState(() => new Animated.Value(Number(reducedMotion)));
+  useOnArrival(() => {
+    judge(true);
+    announce(`${title} ${message}`);
+  });
+  useEffect(() => {
+    const easing = Easing.out(Easing.back(2));
+    const animation = Animated.timing(burst, {
+      toValue: 1,
+      duration: BURST_MS,
+      easing,
+      useNativeDriver: NATIVE_DRIVER,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [burst]);
+
+  const side = Math.min(220, Math.max(130, height * 0.23));
+  const radius = (side - STAR_SIZE) / 2;
+  const rotate = burst.interpolate({ inputRange: [0, 1], outputRange: ['-60deg', '0deg'] });
+  const width = contentWidth - 2 * FRAME_INSET - (isSidewaysPhone ? side + SPACE.xl : 0);
+  return (
+    <Frame style={[styles.cover, isSidewaysPhone && styles.sideways]}>
+      <View style={[styles.seal, { width: side, height: side }]}>
+        <Animated.View style={[styles.ring, { transform: [{ scale: burst }, { rotate }] }]}>
+          {Array.from({ length: STARS }, (_, index) => {
+            const angle = (2 * Math.PI * index) / STARS;
+            const size = index % 2 ? STAR_SIZE * 0.6 : STAR_SIZE;
+            const [left, top] = [Math.sin(angle), Math.cos(angle)].map((unit) => (side - size) / 2 + unit * radius);
+            return (
+              <Icon key={index} name="star" color={gilt} size={size} placement={{ position: 'absolute', left, top }} />
+            );
+          })}
+        </Animated.View>
+        <HebrewText size={fittedSize(emblem, side * 0.68, side * 0.4)} color="gilt">
+          {emblem}
+        </HebrewText>
+      </View>
+      <View style={styles.words}>
+        <AppText role="heading" variant="title" color="onCover" centered fitWidth={width}>
+          {title}
+        </AppText>
+        <AppText color="gilt" centered fitWidth={width}>
+          {message}
+        </AppText>
+      </View>
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cover: { flexGrow: 1, gap: SPACE.m, paddingVertical: SPACE.xl, backgroundColor: colors.cover },
+  sideways: { flexDirection: 'row', gap: SPACE.xl, paddingVertical: SPACE.m },
+  seal: { alignItems: 'center', justifyContent: 'center' },
+  ring: { position: 'absolute', inset: 0 },
+  words: { flexShrink: 1, maxWidth: '100%', gap: SPACE.xs },
+}));

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
+import { announce } from '../../services/screenReader';
+import { grade, saidBy, type Exercise, type Outcome } from '../../utils/exercise';
+import { seededRandom, type Random } from '../../utils/random';
+import { ChoiceView } from '../exercise/ChoiceView';
+import type { Box } from '../exercise/fitText';
+import { useOnArrival } from '../exercise/useOnArrival';
+import { TASK_ICONS, verdictLine } from '../exercise/verdict';
+import { AnswerReveal } from './AnswerReveal';
+import { BuildView } from './BuildView';
+import { StepFooter, StepHelper, type StepProps } from './StepFooter';
+
+const INSTRUCTIONS: Record<Exercise['kind'], string> = {
+  hear: 'Tap what you hear.',
+  read: 'Read it. What does it mean?',
+  match: 'Find this letter in print.',
+  build: 'Build what you hear, from the right.',
+};
+
+interface Props extends StepProps {
+  draw: (random: Random) => Exercise;
+  seed: number;
+  showsReading: boolean;
+  onShowsReading: (shows: boolean) => void;
+  onAnswer: (outcome: Outcome) => void;
+}
+
+/** Every answer is followed by the Hebrew, spoken, and then waits for the learner. */
+export function ExerciseStep({
+  draw,
+  seed,
+  stage,
+  showsReading,
+  onShowsReading,
+  onAnswer,
+  onNext,
+}: Props): ReactElement {
+  const { judge } = useFeedback();
+  const [exercise] = useState(() => draw(seededRandom(seed)));
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const [outcome, setOutcome] = useState<Outcome>();
+  const { kind, said } = exercise;
+  useClipsOnShow(said.clips);
+  useOnArrival(() => announce(INSTRUCTIONS[kind]));
+
+  const answer = (ids: string[]): void => {
+    if (outcome) return;
+    const graded = grade(exercise, ids);
+    setChosenIds(ids);
+    setOutcome(graded);
+    judge(graded.correct, said.clips);
+    announce(verdictLine(exercise, graded.correct).text);
+    onAnswer(graded);
+  };
+
+  const shared = {
+    stage,
+    showsReading,
+    status: outcome ? verdictLine(exercise, outcome.correct) : { text: INSTRUCTIONS[kind], icon: TASK_ICONS[kind] },
+    reveal: outcome
+      ? (box: Box) => (
+          <AnswerReveal
+            right={said}
+            wrong={outcome.correct ? undefined : saidBy(exercise, chosenIds)}
+            isHandwritten={kind === 'match'}
+            box={box}
+          />
+        )
+      : undefined,
+  };
+  const action =
+    exercise.kind === 'build' && !outcome
+      ? ({
+          label: 'Check',
+          icon: 'check',
+          disabled: chosenIds.length < exercise.rightIds.length,
+          onPress: () => answer(chosenIds),
+        } as const)
+      : { disabled: !outcome, onPress: onNext };
+  return (
+    <>
+      {exercise.kind === 'build' ? (
+        <BuildView
+          {...shared}
+          exercise={exercise}
+          placedIds={chosenIds}
+          verdict={outcome && (outcome.correct ? 'right' : 'wrong')}
+          onPlace={setChosenIds}
+        />
+      ) : (
+        <ChoiceView {...shared} exercise={exercise} chosenId={chosenIds[0]} onChoose={({ id }) => answer([id])} />
+      )}
+      <StepFooter {...action}>
+        {(kind === 'hear' || kind === 'build') && (
+          <StepHelper
+            icon="ear-hearing-off"
+            name="I can’t listen now: show the reading"
+            isOn={showsReading}
+            onPress={() => onShowsReading(!showsReading)}
+          />
+        )}
+      </StepFooter>
+    </>
+  );
+}

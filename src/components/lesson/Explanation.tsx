@@ -1,0 +1,25 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { AppText } from '../common/AppText';
+
+/** In characters. A paragraph is easier to read from a straight edge. */
+const LONGEST_CENTERED = 100;
+
+interface Props extends PropsWithChildren {
+  title: string;
+  text: string;
+  width: number;
+}
+
+export function Explanation({ title, text, width, children }: Props): ReactElement {
+  return (
+    <>
+      <AppText role="heading" variant="title" centered fitWidth={width}>
+        {title}
+      </AppText>
+      <AppText variant="lesson" centered={text.length <= LONGEST_CENTERED} fitWidth={width}>
+        {text}
+      </AppText>
+      {children}
+    </>
+  );
+}

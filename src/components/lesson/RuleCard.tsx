@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import type { Rule } from '../../utils/course';
+import { Appear } from '../common/Appear';
+import { FRAME_INSET } from '../common/Frame';
+import { fittedSize, HebrewText } from '../common/HebrewText';
+import { SoundSamples } from '../course/SoundSamples';
+import { StageFrame, StageView } from '../exercise/StageView';
+import type { Stage } from '../exercise/useStage';
+import { Explanation } from './Explanation';
+
+export function RuleCard({ rule, stage }: { rule: Rule; stage: Stage }): ReactElement {
+  const { emblem, title, explanation, examples } = rule;
+  const size = fittedSize(emblem, stage.frameWidth - 2 * FRAME_INSET, stage.height * (stage.isSplit ? 0.4 : 0.16));
+  const samples = examples.map(({ hebrew, transliteration, meaning, audioAsset }) => ({
+    hebrew,
+    reading: `${transliteration} (${meaning})`,
+    audioAsset,
+  }));
+  return (
+    <StageView
+      stage={stage}
+      framed={
+        <StageFrame stage={stage}>
+          <Appear>
+            <HebrewText testID="rule-emblem" size={size}>
+              {emblem}
+            </HebrewText>
+          </Appear>
+        </StageFrame>
+      }
+    >
+      <Explanation title={title} text={explanation} width={stage.restWidth}>
+        <SoundSamples samples={samples} />
+      </Explanation>
+    </StageView>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFeedback } from '../../providers/FeedbackProvider';
+import { SPACE } from '../../providers/theme';
+import { themedStyles } from '../../providers/ThemeProvider';
+import { AppText } from '../common/AppText';
+import { boxStyle } from '../common/boxStyle';
+import { Handwriting } from '../common/Handwriting';
+import { fittedSize, HebrewText } from '../common/HebrewText';
+import { Picture } from '../common/Picture';
+import { Tappable } from '../common/Tappable';
+import { columnsFor, useLayout } from '../common/useLayout';
+
+const MIN_WIDTH = 104;
+const PICTURE_SIZE = 44;
+
+export interface ShelfEntry {
+  hebrew: string;
+  name: string;
+  clip: string | undefined;
+  picture?: string;
+  isHandwritten?: boolean;
+}
+
+/** What a lesson or a review has won. Each one speaks when tapped. */
+export function WordShelf({ entries }: { entries: ShelfEntry[] }): ReactElement {
+  const styles = useStyles();
+  const { speak } = useFeedback();
+  const { width } = columnsFor(useLayout(), MIN_WIDTH);
+  return (
+    <View style={styles.shelf}>
+      {entries.map(({ hebrew, name, clip, picture, isHandwritten }) => {
+        const size = fittedSize(hebrew, width - SPACE.m, 34);
+        return (
+          <Tappable
+            key={hebrew + name}
+            aria-label={`Play ${hebrew}, ${name}`}
+            onPress={() => speak(clip ?? [])}
+            style={[styles.entry, { width }]}
+          >
+            {picture && <Picture name={picture} size={PICTURE_SIZE} />}
+            {isHandwritten ? (
+              <Handwriting hebrew={hebrew} size={size} />
+            ) : (
+              <HebrewText size={size}>{hebrew}</HebrewText>
+            )}
+            <AppText variant="caption" color="fadedInk" centered fitWidth={width - SPACE.m}>
+              {name}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  shelf: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  entry: {
+    ...boxStyle(colors),
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACE.s,
+    paddingHorizontal: SPACE.xs,
+  },
+}));

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../providers/storeHooks';
+import { useNow } from '../../providers/useNow';
+import { describeSkill } from '../../services/describeSkill';
+import { selectNextDue, selectStrongerSkills } from '../../services/store/reviewSelectors';
+import type { Schedule } from '../../utils/userData';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Heading } from '../common/Heading';
+import { goHome } from '../common/navigation';
+import { Body, Screen } from '../common/Screen';
+import { Celebration } from '../lesson/Celebration';
+import { StepFooter } from '../lesson/StepFooter';
+import { WordShelf } from '../lesson/WordShelf';
+
+/** "Again". */
+const EMBLEM = 'שׁוּב';
+
+function useWhenToComeBack(): string {
+  const now = useNow();
+  const days = useAppSelector((state) => selectNextDue(state, now));
+  if (days === undefined) return 'Take a lesson, and what you learn will come back here.';
+  if (days === 0) return 'Come back tomorrow, or sooner if you like: there is more to practice.';
+  return days === 1 ? 'Come back tomorrow.' : `Come back in ${days} days.`;
+}
+
+export function ReviewFinish({ scheduleBefore }: { scheduleBefore: Schedule }): ReactElement {
+  const stronger = useAppSelector((state) => selectStrongerSkills(state, scheduleBefore));
+  return (
+    <Screen title="Review">
+      <View testID="lesson-done" style={styles.finish}>
+        <Body>
+          <Celebration emblem={EMBLEM} title="Review finished!" message={useWhenToComeBack()} />
+          <Heading>{stronger.length > 0 ? 'Stronger now' : 'Nothing is stronger yet. Each try helps.'}</Heading>
+          <WordShelf entries={stronger.flatMap((skill) => describeSkill(skill) ?? [])} />
+        </Body>
+        <StepFooter label="Home" icon="home" onPress={goHome} />
+      </View>
+    </Screen>
+  );
+}
+
+export function NothingDue(): ReactElement {
+  return (
+    <Screen title="Review">
+      <Body>
+        <EmptyState icon="check-circle-outline" message={`Nothing needs review now. ${useWhenToComeBack()}`}>
+          <Button kind="filled" icon="home" label="Go home" onPress={goHome} />
+        </EmptyState>
+      </Body>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ finish: { flex: 1 } });

@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useAppDispatch, useAppStore } from '../../providers/storeHooks';
+import { afterPaint } from '../../services/afterPaint';
+import { course } from '../../services/course';
+import { answerRecorded } from '../../services/store/events';
+import { selectReviewNeeds } from '../../services/store/reviewSelectors';
+import { turnsOf } from '../../utils/lessonRun';
+import { planReview } from '../../utils/planReview';
+import { newSeed } from '../../utils/random';
+import { StepPlayer } from '../lesson/StepPlayer';
+import { NothingDue, ReviewFinish } from './ReviewFinish';
+
+/** A miss does not come back within a review, which stays short: the schedule makes it due again at once. */
+export function ReviewScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const [{ turns, scheduleBefore }] = useState(() => {
+    const state = store.getState();
+    const plan = planReview(course, selectReviewNeeds(state, new Date()), Math.random);
+    return { turns: turnsOf(plan, { seed: newSeed(Math.random), missedStepIds: [] }), scheduleBefore: state.schedule };
+  });
+  const [index, setIndex] = useState(0);
+  if (turns.length === 0) return <NothingDue />;
+  if (index === turns.length) return <ReviewFinish scheduleBefore={scheduleBefore} />;
+  return (
+    <StepPlayer
+      title="Review"
+      turns={turns}
+      index={index}
+      onAnswer={(outcome) => afterPaint(() => dispatch(answerRecorded(outcome)))}
+      onNext={() => setIndex(index + 1)}
+    />
+  );
+}
