@@ -38,7 +38,7 @@ function useNotice(): Notice | undefined {
     };
   return {
     text: 'Anything that still can’t be read will be erased. The rest is kept, with all that you have done since.',
-    actions: [goTo('Cancel', 'open'), { label: 'Keep the rest', onPress: () => dispatch(saveAgain()) }],
+    actions: [goTo('Cancel', 'open'), { label: 'Erase it and save', onPress: () => dispatch(saveAgain()) }],
   };
 }
 

@@ -1,6 +1,10 @@
 import { act, screen } from 'expo-router/testing-library';
+import { describeSkill } from '../../src/services/describeSkill';
+import { selectContinue } from '../../src/services/store/lessonSelectors';
+import { openStore } from '../../src/services/store/store';
 import sample from '../fixtures/stored-v1.json';
-import { launch, openTab, press, relaunch, tap, tapButton, text, wait } from '../support/app';
+import sampleV2 from '../fixtures/stored-v2.json';
+import { launch, openTab, press, relaunch, tap, tapButton, text, textOf, wait } from '../support/app';
 import { device } from '../support/device';
 import { favorites, learned } from '../support/records';
 
@@ -21,6 +25,22 @@ test('what version 0.1.0 stored opens whole, and gains only a schedule', async (
   expect(screen.getByText('3 saved')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
   expect(Object.fromEntries(device.storage.values)).toEqual({ ...asTexts(sample), schedule: expect.any(String) });
+});
+
+test('what version 0.2.0 stored opens whole and unchanged', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-06T20:00:00Z') });
+  await launch('/statistics', sampleV2);
+  expect(['stat-lessons-finished', 'stat-quizzes-taken', 'stat-days-in-a-row'].map(text)).toEqual(['1', '252', '4']);
+  const [mixUp, miss] = screen.getAllByTestId('stat-needs-practice').map(textOf);
+  expect([mixUp, miss]).toEqual([expect.stringMatching(/Dalet.*Resh/), expect.stringContaining('Final Pe')]);
+  expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+  await relaunch('/settings');
+  expect(Object.fromEntries(device.storage.values)).toEqual(asTexts(sampleV2));
+
+  const state = (await openStore(device.storage)).store.getState();
+  expect(state).toMatchObject(sampleV2);
+  expect(selectContinue(state)).toMatchObject({ kind: 'step', lesson: { id: 'mem_he' } });
+  expect(Object.keys(sampleV2.schedule).filter((skill) => !describeSkill(skill))).toEqual([]);
 });
 
 test('damage is told once', async () => {
@@ -88,7 +108,7 @@ test('a value that can never be read is given up only on request, and the rest i
   await tapButton('Cancel');
   expect(device.storage.values).toEqual(before);
   await tapButton('Save again');
-  await tapButton('Keep the rest');
+  await tapButton('Erase it and save');
   expect(screen.queryByText(/can’t/)).toBeNull();
   await relaunch('/item/letter/l_aleph');
   expect(screen.queryByText(/can’t/)).toBeNull();
