@@ -16,14 +16,18 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Panel } from '../common/Panel';
 import { Body, Screen } from '../common/Screen';
+import { columnsFor, useLayout } from '../common/useLayout';
 import { LearnedProgress } from '../course/LearnedProgress';
 import { NeedsPractice } from './NeedsPractice';
 import { QuizScores } from './QuizScores';
 
 function Figure({ value, label, testID }: { value: number; label: string; testID: string }): ReactElement {
   const styles = useStyles();
+  const layout = useLayout();
+  // Two or four columns, so that the four figures fill their rows.
+  const { width } = columnsFor(layout, Math.max(136, layout.contentWidth / (layout.isLandscape ? 4 : 2) - SPACE.s));
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={[styles.figure, { width }]}>
       <AppText testID={testID} variant="title" color="accent">
         {value}
       </AppText>
@@ -77,8 +81,6 @@ const useStyles = themedStyles((colors) => ({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   figure: {
     ...boxStyle(colors),
-    flexGrow: 1,
-    minWidth: '40%',
     alignItems: 'center',
     paddingVertical: SPACE.m,
     paddingHorizontal: SPACE.xs,
