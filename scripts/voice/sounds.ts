@@ -46,7 +46,8 @@ export const VOWEL_SOUNDS: Record<'stressed' | 'unstressed', Omit<Sound, 'blend'
 };
 
 const RELEASED_STOP: Shape = [1, -3, -4, 2, 4, 3, 1, -2];
-const RELEASED_VOICED_STOP: Shape = [5, 4, 4, 6, 5, 3];
+/** A longer release turns into a vowel of its own. */
+const RELEASED_VOICED_STOP: Shape = [5, 4, 4, 6, 4];
 
 // prettier-ignore
 export const CONSONANT_SOUNDS: Record<Consonant, Sound> = {
