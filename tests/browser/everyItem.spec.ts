@@ -1,8 +1,9 @@
 import { itemsByType, deckOf } from '../../src/services/catalogue';
+import { fullForm } from '../../src/utils/courseItem';
 import { QUIZ_LENGTH } from '../../src/utils/quiz';
 import { favorites, TIME } from '../support/records';
 import { expect, seed, startQuiz, test } from './fixtures';
-import { layoutFaults, reportTextScale, scaleText } from './layout';
+import { hiddenChoices, layoutFaults, reportTextScale, scaleText } from './layout';
 
 const SMALLEST_SCREENS = [
   { width: 320, height: 568, scale: 1 },
@@ -44,13 +45,13 @@ for (const { width, height, scale } of SMALLEST_SCREENS) {
         await page.goto(`/item/${items[0].itemType}/${items[0].itemId}`);
         for (const item of items) {
           if (item !== items[0]) await page.getByTestId('item-next').dispatchEvent('click');
-          await expect(page.getByTestId('item-glyph')).toHaveText(item.hebrew);
+          await expect(page.getByTestId('item-glyph')).toHaveText(fullForm(item).hebrew);
           // The pages trade places, for screen readers and for this check, a frame after the turn.
           await expect(page.locator('[inert]').getByTestId('item-glyph')).toHaveCount(0);
           await expect(page.getByRole('heading')).toHaveCount(2);
           await checkLayout(page, item.itemId);
         }
-        await page.getByTestId('item-index').tap();
+        await page.getByTestId('item-index').dispatchEvent('click');
         await checkRows(page, items.toReversed(), 'cell');
       }
     });
@@ -85,7 +86,7 @@ for (const { width, height, scale } of SMALLEST_SCREENS) {
         for (let question = 1; question <= items.length; question += 1) {
           await expect(page.getByTestId('quiz-progress')).toHaveText(`${question} / ${items.length}`);
           const prompt = await page.getByTestId('quiz-prompt').textContent();
-          const { label } = items.find(({ hebrew }) => hebrew === prompt);
+          const { label } = fullForm(items.find(({ hebrew }) => hebrew === prompt));
           const options = page.getByTestId('quiz-option');
           await options
             .filter({ hasNot: page.getByText(label, { exact: true }) })
@@ -93,6 +94,7 @@ for (const { width, height, scale } of SMALLEST_SCREENS) {
             .dispatchEvent('click');
           await expect(page.getByText(`The answer is ${label}.`)).toBeVisible();
           await checkLayout(page, label);
+          expect.soft(await page.evaluate(hiddenChoices), label).toEqual([]);
           await page.clock.fastForward(800);
         }
         await page.clock.resume();

@@ -71,3 +71,12 @@ export function layoutFaults() {
   }
   return faults;
 }
+
+/** Options and tiles that can't all be seen without scrolling. */
+export function hiddenChoices() {
+  const footer = [...document.querySelectorAll('[data-testid=footer]')].find((element) => element.checkVisibility());
+  const floor = footer?.getBoundingClientRect().top ?? innerHeight;
+  return [...document.querySelectorAll('[data-testid=quiz-option], [data-testid=lesson-tile]')]
+    .filter((choice) => choice.getBoundingClientRect().bottom > floor + 1)
+    .map((choice) => `out of view: ${choice.textContent}`);
+}

@@ -1,16 +1,63 @@
+import { stoppedAt, wholePath } from '../support/lessons';
 import { attempts, favorites, learned } from '../support/records';
-import { finishQuiz, startQuiz } from './fixtures';
+import { finishQuiz, seed, startQuiz } from './fixtures';
+import { answerStep, click } from './playLesson';
 
-export const SOME_PROGRESS = {
+const SOME_PROGRESS = {
   progress: learned('l_aleph', 'l_bet', 'l_gimel', 'v_kamatz', 'w_toda'),
   favorites: favorites('l_bet', 'v_hataf_kamatz', 'f_pe', 'w_lehitraot'),
   quizAttempts: attempts(9),
 };
 
-/** Every screen and dialog: its address, and what to do there to reach it. */
+const PATH = wholePath();
+const clickNext = (page) => click(page.getByTestId('lesson-next'));
+
+/** The last step of the path that `isWanted`, and what to do there. */
+function step(isWanted, act?) {
+  const turn = PATH.findLast(isWanted);
+  return [`/lesson/${turn.lesson.id}`, act && ((page) => act(page, turn)), stoppedAt(turn)];
+}
+const ofKind = (wanted) => (turn) => turn.kind === wanted;
+const miss = (page, turn) => answerStep(page, turn, false);
+
+const due = (...skills) => ({
+  schedule: Object.fromEntries(
+    skills.map((skill) => [skill, { stability: 1, difficulty: 5, practisedOn: '2020-01-01', dueOn: '2020-01-02' }]),
+  ),
+});
+const MIXED_UP = {
+  ...due('c_dalet', 'c_resh', 'v_kamatz'),
+  mixUps: [{ skill: 'c_dalet', takenFor: 'c_resh', slips: 2, timesToldApart: 0 }],
+};
+
+async function finishReview(page) {
+  while (!(await page.getByTestId('lesson-done').isVisible())) {
+    await click(page.getByTestId('quiz-option').getByText('ב', { exact: true }));
+    await clickNext(page);
+  }
+}
+
+/** Every screen and dialog: its address, what to do there to reach it, and any tables that it needs. */
 export const SCREENS = {
   home: ['/'],
+  newHome: ['/', undefined, {}],
   learn: ['/learn'],
+  meet: step(({ id }) => id === 'meet:l_shin'),
+  meetVowel: step(({ id }) => id === 'meet:v_kamatz'),
+  ruleStep: step(ofKind('rule')),
+  soundOut: step(({ id }) => id === 'word:w_aba'),
+  soundedOut: step(({ id }) => id === 'word:w_aba', clickNext),
+  hear: step(ofKind('hear')),
+  misheard: step(ofKind('hear'), miss),
+  read: step(({ exercise }) => exercise?.options[0].shows.picture),
+  match: step(ofKind('match')),
+  build: step(ofKind('build')),
+  misbuilt: step(ofKind('build'), miss),
+  line: step(ofKind('line'), (page) => click(page.getByRole('button', { name: 'Show the translation' }))),
+  lessonDone: step(({ kind, lesson }) => kind === 'line' && lesson.teaches.includes('l_resh'), clickNext),
+  pair: ['/review', undefined, MIXED_UP],
+  reviewDone: ['/review', finishReview, due('h_l_bet')],
+  rules: ['/rules'],
   alphabet: ['/section/alphabet'],
   vowels: ['/section/vowels'],
   syllables: ['/section/syllables'],
@@ -40,7 +87,11 @@ export const SCREENS = {
 };
 
 export async function openScreen(page, name) {
-  const [url, reach] = SCREENS[name];
+  const [url, reach, tables = SOME_PROGRESS] = SCREENS[name];
+  // An earlier visit has moved on from these tables.
+  await seed(page, {});
+  await page.evaluate(() => localStorage.clear());
+  await seed(page, tables);
   await page.goto(url);
   await page.getByRole('heading').first().waitFor();
   await reach?.(page);

@@ -7,7 +7,7 @@ export function rightLabel(prompt: string, quizType?: string) {
     ({ id, glyph }) => glyph === prompt || (quizType === 'finals' && id === form?.baseLetterId),
   );
   return (
-    letter?.name ??
+    letter?.sounds.map(({ name }) => name).join(' / ') ??
     form?.name ??
     course.vowels.find(({ mark }) => `◌${mark}` === prompt)?.name ??
     course.words.find(({ hebrew }) => hebrew === prompt)?.meaning ??

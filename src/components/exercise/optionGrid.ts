@@ -8,7 +8,7 @@ import type { Stage } from './useStage';
 export const OPTION_INSET = 2 + SPACE.xs;
 
 /** The most of the stage's height that the options take. */
-const SHARE = { words: 0.3, hebrew: 0.42, pictures: 0.58, rows: 0.56 };
+const SHARE = { words: 0.3, hebrew: 0.42, pictures: 0.53, rows: 0.56 };
 const MAX_PICTURE = 112;
 const MAX_HEBREW = 84;
 const GLYPH_BESIDE_LABEL = 40;

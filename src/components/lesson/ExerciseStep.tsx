@@ -15,7 +15,7 @@ const INSTRUCTIONS: Record<Exercise['kind'], string> = {
   hear: 'Tap what you hear.',
   read: 'Read it. What does it mean?',
   match: 'Find this letter in print.',
-  build: 'Build what you hear, from the right.',
+  build: 'Build what you hear.',
 };
 
 interface Props extends StepProps {

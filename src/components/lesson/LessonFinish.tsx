@@ -23,7 +23,9 @@ export function LessonFinish({ lesson }: { lesson: Lesson }): ReactElement {
             emblem={lessonEmblem(lesson)}
             title={next ? 'Well done!' : 'You can read Hebrew!'}
             message={
-              next ? `${lessonName(lesson)} is finished. Next: ${next.title}.` : 'You have finished the whole path.'
+              next
+                ? `${lessonName(lesson)} is finished. Next comes “${next.title}”.`
+                : 'You have finished the whole path.'
             }
           />
           <Heading>Now you can read</Heading>

@@ -38,7 +38,7 @@ export function LineStep({ lineId, stage, onNext }: StepProps & { lineId: string
   // A line needs the width, so on a sideways phone too its help stands below it.
   const column = { ...stage, isSplit: false };
   const width = stage.width - 2 * FRAME_INSET;
-  const limit = Math.max(MIN_SIZE, Math.min(MAX_SIZE, stage.height * 0.11, width / 6));
+  const limit = Math.max(MIN_SIZE, Math.min(MAX_SIZE, stage.height * 0.11, width / 5));
   const size = Math.min(...words.map(({ hebrew }) => fittedSize(hebrew, width, limit)));
   const help = { width: stage.width, height: Math.max(48, stage.height * 0.2) };
   return (

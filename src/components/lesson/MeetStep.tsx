@@ -9,7 +9,10 @@ import { Explanation } from './Explanation';
 import { StepFooter, StepHelper, type StepProps } from './StepFooter';
 import { useIntroduction } from './useIntroduction';
 
+const MIN_FRAME = 180;
 const FRAME_SHARE = 0.58;
+/** The title, three lines and a row of samples. */
+const WORDS_HEIGHT = 220;
 
 /** A new sign, in print and by hand. A letter says its name, and then each of its sounds. */
 export function MeetStep({ itemId, stage, onNext }: StepProps & { itemId: string }): ReactElement {
@@ -30,7 +33,7 @@ export function MeetStep({ itemId, stage, onNext }: StepProps & { itemId: string
             <ItemForms
               item={item}
               width={frameWidth}
-              height={isSplit ? height : height * FRAME_SHARE}
+              height={isSplit ? height : Math.max(MIN_FRAME, Math.min(height * FRAME_SHARE, height - WORDS_HEIGHT))}
               arrangement="beside"
             />
           </Appear>
