@@ -9,9 +9,9 @@ const meaningsOf = ({ meaning, alsoMeans = [] }: Word): string[] => [...meaning.
 
 /** Blurs whatever can be heard in two ways: kamatz and "o", "e" and "ey", a shva, and a dropped "h". */
 const roughSound = ({ transliteration }: Text): string =>
-  transliteration.replace(/(?<![ks])h|'|ey?/g, '').replaceAll('o', 'a');
+  transliteration.replace(/([ks]h)|h|'|ey?/g, '$1').replaceAll('o', 'a');
 
-export function areDistinct(first: Word, second: Word): boolean {
+function areDistinct(first: Word, second: Word): boolean {
   return (
     first.hebrew !== second.hebrew &&
     roughSound(first) !== roughSound(second) &&

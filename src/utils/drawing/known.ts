@@ -1,6 +1,8 @@
 import type { Course, Spoken } from '../course';
+import { MARK } from '../hebrewText';
 import { needsOf } from '../needs';
 import { perRecord } from '../perRecord';
+import { HOLAM_MALE } from '../spelling';
 import { signsOf, type Sign } from './signs';
 
 /** What a learner has met by one step: the ids of letters, finals, vowels and rules. */
@@ -30,13 +32,24 @@ export const knownOfRole = (known: Known, role: Sign['role']): Sign[] =>
 
 export const needsIn = perRecord((text: Spelling) => needsOf(text));
 
-/** Vav, holam and dagesh are left out, as each has more than one use. */
-const unmetCharacters = perRecord(({ course, ids }: Known): string[] =>
-  signsOf(course).flatMap(({ itemId, text }) => (ids.has(itemId) || /^[ו\u05B9]/.test(text) ? [] : [text.charAt(0)])),
-);
+/** Text that surely holds the sign. Vav and holam each have more than one use. */
+function patternOf({ role, text }: Sign, knowsVav: boolean): string | undefined {
+  if (text === 'ו') return `ו(?![${MARK.holam}${MARK.dagesh}])`;
+  if (text === MARK.holam) return `[^ו]${text}`;
+  if (text === HOLAM_MALE && knowsVav) return undefined;
+  return role === 'vowel' ? text : text.charAt(0);
+}
 
-/** The first test only saves time: it turns most words down without reading them. */
+const unmetSigns = perRecord(({ course, ids }: Known): RegExp | undefined => {
+  const patterns = signsOf(course).flatMap((sign) =>
+    ids.has(sign.itemId) ? [] : (patternOf(sign, ids.has('l_vav')) ?? []),
+  );
+  return patterns.length > 0 ? new RegExp(patterns.join('|')) : undefined;
+});
+
+/** A quick look, which turns most unreadable words down, and no readable one. */
+export const mayRead = (known: Known, { hebrew }: Spelling): boolean => !unmetSigns(known)?.test(hebrew);
+
 export function canRead(known: Known, text: Spelling): boolean {
-  if (unmetCharacters(known).some((character) => text.hebrew.includes(character))) return false;
-  return needsIn(text).every((id) => known.ids.has(id));
+  return mayRead(known, text) && needsIn(text).every((id) => known.ids.has(id));
 }

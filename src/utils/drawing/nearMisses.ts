@@ -59,7 +59,11 @@ function changedTile(course: Course, tiles: WordTile[], index: number, changes: 
   const tile = tiles[index];
   const own = changes.filter(({ place }) => place.tile === index);
   if (!tile || own.length === 0) return tile;
-  const position = { isFirst: tiles[index - 1]?.after !== '', isLast: tile.after !== '' || index === tiles.length - 1 };
+  const position = {
+    isFirst: tiles[index - 1]?.after !== '',
+    isLast: tile.after !== '' || index === tiles.length - 1,
+    isBeforeDagesh: /^.[\u05B0-\u05BB]?\u05BC/.test(tiles[index + 1]?.hebrew ?? ''),
+  };
   const parts = own.reduce((sofar, { place, to }) => sofar && swap(sofar, place.slot, to, position), tile.parts);
   if (!parts || !syllableOf(course, parts.onset, parts.vowel)) return undefined;
   const ipa = soundOf(parts);

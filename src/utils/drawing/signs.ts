@@ -45,10 +45,6 @@ export const signsOf = perRecord(({ letters, finalForms, vowels }: Course): Sign
   }),
 ]);
 
-export function findSign(course: Course, skill: SkillId | undefined): Sign | undefined {
-  return signsOf(course).find((sign) => sign.skill === skill);
-}
-
 /** Empty for a rule. */
 export function signsOfItem(course: Course, itemId: string): Sign[] {
   return signsOf(course).filter((sign) => sign.itemId === itemId);

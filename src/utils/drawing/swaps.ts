@@ -9,6 +9,8 @@ export type Slot = (typeof SLOTS)[number];
 export interface Position {
   isFirst: boolean;
   isLast: boolean;
+  /** The next letter has a dagesh, which closes this syllable too. */
+  isBeforeDagesh: boolean;
 }
 
 const FINAL_FORMS_OF = 'כמנפצ';
@@ -16,11 +18,12 @@ const TAKE_NO_DAGESH = 'אהוחער';
 const SOFT = ['ב', 'כ', 'פ'];
 /** Before another consonant, speech turns each of a pair into the other: סָבְתָא is said "safta". */
 const VOICING_PAIRS = ['vf', 'ɡk', 'dt', 'zs'];
+const SEGOL = '\u05B6';
 /** Shva and the hatafs. */
 const SHORT_VOWEL = /[\u05B0-\u05B3]/;
 
 /** The silent letters that follow each vowel that a word can end in, after an original that ends in aleph or not. */
-const ENDINGS: Record<string, string> = { [MARK.kamatz]: 'ה', '\u05B6': 'ה', [MARK.hirik]: 'י', וֹ: '', וּ: '' };
+const ENDINGS: Record<string, string> = { [MARK.kamatz]: 'ה', [SEGOL]: 'ה', [MARK.hirik]: 'י', וֹ: '', וּ: '' };
 const ALEPH_ENDINGS: Record<string, string> = {
   [MARK.kamatz]: 'א',
   [MARK.tsere]: 'א',
@@ -44,7 +47,7 @@ function withOnset(parts: Parts, onset: Sign, { isFirst }: Position): Parts | un
   return { ...parts, onset, hasPlainDagesh: isFirst && !parts.lead ? takesDageshFirst(onset) : keepsDagesh };
 }
 
-function withVowel(parts: Parts, vowel: Sign, { isLast }: Position): Parts | undefined {
+function withVowel(parts: Parts, vowel: Sign, { isLast, isBeforeDagesh }: Position): Parts | undefined {
   if (vowel.role !== 'vowel' || SHORT_VOWEL.test(vowel.text) || !/^(?:ה|י?א?)$/.test(parts.rest)) return undefined;
   if (parts.restSound) return undefined;
   const swapped = { ...parts, vowel, vowelSound: vowel.sound };
@@ -53,7 +56,7 @@ function withVowel(parts: Parts, vowel: Sign, { isLast }: Position): Parts | und
     return rest === undefined ? undefined : { ...swapped, rest };
   }
   // Inside a word, a closed syllable has a short vowel, and its kamatz would be read "o".
-  if (parts.coda && !isLast && (vowel.text === MARK.kamatz || hasVav(vowel))) return undefined;
+  if ((parts.coda || isBeforeDagesh) && !isLast && (vowel.text === MARK.kamatz || hasVav(vowel))) return undefined;
   return { ...swapped, rest: parts.rest.replace('י', '') };
 }
 
