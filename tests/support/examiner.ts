@@ -6,9 +6,10 @@ import { needsOf } from '../../src/utils/needs';
 const [SHVA, HOLAM, DAGESH] = ['\u05B0', '\u05B9', '\u05BC'];
 // prettier-ignore
 const CONSONANTS = {
+  '': [''], ש: ['S', 's'],
   א: [''], ב: ['v'], בּ: ['b'], ג: ['g'], ד: ['d'], ה: ['h', ''], ו: ['v'], ז: ['z'], ח: ['x'], ט: ['t'], י: ['y', ''],
   כ: ['x'], כּ: ['k'], ך: ['x'], ל: ['l'], מ: ['m'], ם: ['m'], נ: ['n'], ן: ['n'], ס: ['s'], ע: [''], פ: ['f'], פּ: ['p'],
-  ף: ['f'], צ: ['ts'], ץ: ['ts'], ק: ['k'], ר: ['r'], שׁ: ['S'], שׂ: ['s'], ת: ['t'],
+  ף: ['f'], צ: ['ts'], ץ: ['ts'], ק: ['k'], ר: ['r'], שׁ: ['S'], שׂ: ['s'], ת: ['t'], 'ג׳': ['J'], 'ז׳': ['Z'], 'צ׳': ['C'],
 };
 // prettier-ignore
 const VOWELS = {
@@ -21,12 +22,12 @@ const VOWELS = {
 export function signsIn(hebrew) {
   const signs = [];
   for (const word of hebrew.replace(/[\u0591-\u05AF\u05BD]/g, '').split(/[ ־]/)) {
-    for (const [index, cluster] of (word.match(/[א-ת][\u05B0-\u05BC\u05C1\u05C2]*/g) ?? []).entries()) {
+    for (const [index, cluster] of (word.match(/[א-ת][\u05B0-\u05BC\u05C1\u05C2׳]*/g) ?? []).entries()) {
       const isVowel = cluster === `ו${HOLAM}` || cluster === `ו${DAGESH}`;
       if (isVowel && index > 0 && signs.at(-1).vowel === '') signs.at(-1).vowel = cluster;
       else if (index === 0 && cluster === `ו${DAGESH}`) signs.push({ consonant: '', vowel: cluster });
       else {
-        const dot = /^[בכפ]/.test(cluster) ? /\u05BC/.exec(cluster) : /[\u05C1\u05C2]/.exec(cluster);
+        const dot = /^[בכפ]/.test(cluster) ? /\u05BC/.exec(cluster) : /[\u05C1\u05C2׳]/.exec(cluster);
         signs.push({ consonant: cluster[0] + (dot?.[0] ?? ''), vowel: /[\u05B0-\u05BB]/.exec(cluster)?.[0] ?? '' });
       }
     }
@@ -35,18 +36,17 @@ export function signsIn(hebrew) {
 }
 
 /** Every way that it could come out in speech, however careless. */
-export function soundsOf(hebrew) {
+function soundsOf(hebrew) {
   return signsIn(hebrew).reduce(
     (sofar, { consonant, vowel }, index) => {
-      const heard =
-        consonant === 'י' && index === 0 ? ['y'] : (CONSONANTS[consonant] ?? (consonant ? ['S', 's'] : ['']));
+      const heard = consonant === 'י' && index === 0 ? ['y'] : CONSONANTS[consonant];
       return sofar.flatMap((start) => heard.flatMap((sound) => VOWELS[vowel].map((end) => start + sound + end)));
     },
     [''],
   );
 }
 
-export const canSoundAlike = (first, second) => soundsOf(first).some((sound) => soundsOf(second).includes(sound));
+const canSoundAlike = (first, second) => soundsOf(first).some((sound) => soundsOf(second).includes(sound));
 
 const written = [...course.letters, ...course.finalForms];
 const cardOfLetter = (consonant) => written.find(({ glyph }) => glyph === consonant[0])?.id;
@@ -70,7 +70,7 @@ export function cardOfSkill(skill) {
   return consonants.find(({ id }) => `c_${id}` === skill)?.letter.id ?? skill.replace(/^h_/, '');
 }
 
-export const isWholeText = (exercise) => exercise.kind === 'read' || exercise.item?.itemType !== 'syllable';
+const isWholeText = (exercise) => exercise.kind === 'read' || exercise.item?.itemType !== 'syllable';
 
 /** The signs and rules that an exercise shows, in its prompt or in any option, and that `met` lacks. */
 export function unmetIn(exercise, met) {

@@ -23,11 +23,12 @@ export function mayBeBuilt({ ipa }: Word): boolean {
   return syllables >= FEWEST_TILES && syllables <= MOST_TILES && !ipa.includes(' ');
 }
 
-/** Blurs kamatz with "o" and "h" with silence, so that no tile can pass for another. */
-const roughSound = ({ ipa }: WordTile): string => ipa.replace(/[hʔ]/g, '').replace('o', 'a').replace('ej', 'e');
+/** Blurs kamatz with "o", and "h" and "y" with silence, so that no tile can pass for another. */
+const roughSound = ({ ipa }: WordTile): string => ipa.replace(/[hjʔ]/g, '').replace('o', 'a');
 
-/** Tiles can go in any order, so a spare brings no letter of the Name. */
-const bringsSacredLetter = (spare: WordTile, replaced: WordTile): boolean =>
+/** Tiles can go in any order, so a spare starts with no yod and brings no other letter of the Name. */
+const risksTheName = (spare: WordTile, replaced: WordTile): boolean =>
+  spare.hebrew.startsWith('י') ||
   [...'יהו'].some((letter) => spare.hebrew.includes(letter) && !replaced.hebrew.includes(letter));
 
 function tileOption(id: string, { hebrew, ipa, audioAsset }: WordTile, slips: Slip[]): Option {
@@ -47,7 +48,7 @@ export function drawBuild(known: Known, word: Word, aim: Aim, random: Random): B
   const spareAt = (place: Place, earlier?: Spare): Spare | undefined =>
     firstOf(changes.at(place), (changed) => {
       const [tile, replaced] = [changed.miss.tiles[place.tile], tiles[place.tile]];
-      if (!tile || !replaced || bringsSacredLetter(tile, replaced)) return undefined;
+      if (!tile || !replaced || risksTheName(tile, replaced)) return undefined;
       const others = [...tiles.filter((other) => other !== replaced), ...(earlier ? [earlier.tile] : [])];
       const fits =
         others.every((other) => roughSound(other) !== roughSound(tile)) &&

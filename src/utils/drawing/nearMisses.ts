@@ -58,7 +58,8 @@ export function layoutOf(course: Course, text: Text): Layout {
 function changedTile(course: Course, tiles: WordTile[], index: number, changes: Change[]): WordTile | undefined {
   const tile = tiles[index];
   const own = changes.filter(({ place }) => place.tile === index);
-  if (!tile || own.length === 0) return tile;
+  // A rule's example is no course word, so even its own syllables can lack a clip.
+  if (!tile || own.length === 0) return tile && clipsBySound(course).has(tile.ipa) ? tile : undefined;
   const position = {
     isFirst: tiles[index - 1]?.after !== '',
     isLast: tile.after !== '' || index === tiles.length - 1,
