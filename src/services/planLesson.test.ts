@@ -87,10 +87,11 @@ describe('the order of a lesson', () => {
   it('is the same for one seed, and asks a missed step about the same thing again', () => {
     for (const lesson of course.lessons) {
       const subjects = (optionSeed) =>
-        planLesson(course, lesson, seededRandom(7)).map(({ id, draw }) =>
-          // A rule and a final are asked through any text that has them.
-          draw && !/:[rf]_/.test(id) ? [id, draw(seededRandom(optionSeed)).item] : id,
-        );
+        planLesson(course, lesson, seededRandom(7)).map(({ id, draw }) => {
+          // A rule and a final are asked through any text that has them, and a sign with no word in any syllable.
+          const item = /:[rf]_/.test(id) ? undefined : draw?.(seededRandom(optionSeed)).item;
+          return [id, item?.itemType === 'syllable' && !id.includes('syllable') ? undefined : item];
+        });
       expect(subjects(1)).toEqual(subjects(2));
     }
   });
@@ -188,10 +189,7 @@ describe('options', () => {
     const sounded = (text) =>
       signsIn(text)
         .filter(({ consonant, vowel }) => vowel !== '' || !'אהי'.includes(consonant))
-        .flatMap(({ consonant, vowel }, index, all) => [
-          consonant,
-          index === all.length - 1 && index > 0 ? vowel.replace('\u05B0', '') : vowel,
-        ]);
+        .flatMap(({ consonant, vowel }) => [consonant, consonant === 'ך' && vowel === '\u05B0' ? '' : vowel]);
     const nearMisses = ofKind('hear').filter(({ options }) => options.some(({ slips }) => slips[0]?.takenFor));
     expect(nearMisses.length / ofKind('hear').length).toBeGreaterThan(0.95);
     for (const exercise of nearMisses) {

@@ -8,7 +8,7 @@ export interface ReviewNeeds {
   /** Weakest first. */
   dueSkills: SkillId[];
   /** Those that are due because their last answer was wrong. */
-  missedSkills?: SkillId[];
+  missedSkills: SkillId[];
   knownSkills: SkillId[];
   /** Worst first. */
   mixUps: { skill: SkillId; takenFor: SkillId; slips: number }[];
@@ -21,7 +21,7 @@ const MOST_PAIRS = 2;
 
 /** Pairs that keep being mixed up, and then what is due, weakest first. One question can serve two skills. */
 export function planReview(course: Course, needs: ReviewNeeds, random: Random): Step[] {
-  const { dueSkills, missedSkills = [], knownSkills, mixUps } = needs;
+  const { dueSkills, missedSkills, knownSkills, mixUps } = needs;
   const known = { course, ids: new Set([...knownSkills, ...dueSkills].map((id) => itemIdOf(course, id))) };
   const askable = mixUps.filter(({ skill, takenFor }) => canTellApart(course, skill, takenFor));
   const steps: Step[] = [];

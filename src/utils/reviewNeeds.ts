@@ -5,7 +5,7 @@ import { dueDate, isMissed, weakestFirst } from './schedule';
 import { daysBetween } from './studyDays';
 import type { MixUp, Schedule } from './userData';
 
-export function reviewNeeds(schedule: Schedule, mixUps: MixUp[], today: string): Required<ReviewNeeds> {
+export function reviewNeeds(schedule: Schedule, mixUps: MixUp[], today: string): ReviewNeeds {
   const due = Object.entries(schedule).filter(([, record]) => dueDate(record, today) === today);
   return {
     dueSkills: weakestFirst(due, today),

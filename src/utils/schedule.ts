@@ -7,7 +7,7 @@ import type { Schedule, SkillRecord } from './userData';
 // Days are local calendar dates, as `studyDay` gives them.
 
 /** A skill comes due when the chance of recalling it has fallen to this. */
-const RETENTION = 0.9;
+const RETENTION = 0.95;
 export const MAX_GAP_DAYS = 180;
 
 let algorithm: FSRSAlgorithm | undefined;

@@ -5,7 +5,7 @@ import { transliterate } from '../transliteration';
 import type { Aim } from './aim';
 import { changesTo, type Changed } from './changes';
 import { firstOf, preferring, shuffled } from './choosing';
-import { isDecent } from './decency';
+import { isDecent, lettersOf } from './decency';
 import type { Known } from './known';
 import { layoutOf, nearMiss, type Place, type WordTile } from './nearMisses';
 import { skillsAgainst, utteranceOf, wordItem } from './options';
@@ -23,8 +23,12 @@ export function mayBeBuilt({ ipa }: Word): boolean {
   return syllables >= FEWEST_TILES && syllables <= MOST_TILES && !ipa.includes(' ');
 }
 
-/** Blurs kamatz with "o", and "h" and "y" with silence, so that no tile can pass for another. */
+/** Blurs kamatz with "o", and "h" and "y" with silence. */
 const roughSound = ({ ipa }: WordTile): string => ipa.replace(/[hjʔ]/g, '').replace('o', 'a');
+
+/** By its letters too, since חָ is not to be told from the חַ that is read "akh". */
+const canPassFor = (spare: WordTile, tile: WordTile): boolean =>
+  roughSound(spare) === roughSound(tile) || lettersOf(spare.hebrew) === lettersOf(tile.hebrew);
 
 /** Tiles can go in any order, so a spare starts with no yod and brings no other letter of the Name. */
 const risksTheName = (spare: WordTile, replaced: WordTile): boolean =>
@@ -51,7 +55,7 @@ export function drawBuild(known: Known, word: Word, aim: Aim, random: Random): B
       if (!tile || !replaced || risksTheName(tile, replaced)) return undefined;
       const others = [...tiles.filter((other) => other !== replaced), ...(earlier ? [earlier.tile] : [])];
       const fits =
-        others.every((other) => roughSound(other) !== roughSound(tile)) &&
+        others.every((other) => !canPassFor(tile, other)) &&
         isDecent(tile.hebrew, transliterate(tile.ipa)) &&
         (!earlier || nearMiss(known, layout, [earlier.change, changed.change]));
       return fits ? { ...changed, tile } : undefined;
