@@ -34,9 +34,10 @@ function planTeaching(before: Known, lesson: Lesson, listed: Word[], questions: 
     const [sign] = signsOfItem(now.course, id);
     if (sign) {
       steps.push({ id: `meet:${id}`, kind: 'meet', itemId: id });
-      const use = (): Question | undefined => questions.syllable(now, sign, lesson.teaches) ?? questions.match(now, id);
-      if (isHurried()) putOff = use;
-      else ask(use());
+      const firstUse = (): Question | undefined =>
+        questions.syllable(now, sign, lesson.teaches) ?? questions.match(now, id);
+      if (isHurried()) putOff = firstUse;
+      else ask(firstUse());
       steps.push(...words);
     } else {
       steps.push({ id: `rule:${id}`, kind: 'rule', ruleId: id }, ...words);
