@@ -2,7 +2,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import { itemKey, type CourseItem, type ItemRef } from '../../utils/courseItem';
 import { QUIZ_ITEM_TYPES, type QuizScope, type QuizType } from '../../utils/quiz';
 import { sumAttempts } from '../../utils/scoring';
-import { findSection } from '../../utils/sections';
 import { findItem, itemsByType } from '../catalogue';
 import type { RootState } from './store';
 
@@ -45,11 +44,4 @@ export function selectQuizPool(state: RootState, type: QuizType, scope: QuizScop
 /** The option chosen for the current question, once there is one. */
 export function selectChosenId({ activeQuiz: quiz }: RootState): string | undefined {
   return quiz.status === 'running' ? quiz.chosenIds[quiz.index] : undefined;
-}
-
-/** Undefined until the learner has opened something. */
-export function selectContinueItem(state: RootState): CourseItem | undefined {
-  if (!state.continue) return undefined;
-  const items: CourseItem[] = itemsByType[findSection(state.continue.section)?.itemType ?? 'letter'];
-  return findItem(state.continue.itemId) ?? items.find((item) => !selectIsLearned(state, item)) ?? items[0];
 }
