@@ -2,46 +2,42 @@ import { Asset } from 'expo-asset';
 import { afterPaint } from './afterPaint';
 import { sourceOf, type ClipEnding, type Speaker } from './clips';
 
+/** A browser allows a page only so many players. */
+const MAX_PREPARED = 10;
 /** Far below hearing, but not zero: Chromium closes the output after 30 seconds of zeros. */
 const AWAKE_LEVEL = 1e-6;
 
-function addressOf(clip: string | undefined): string | undefined {
-  const source = clip === undefined ? undefined : sourceOf(clip);
+function addressOf(clip: string): string | undefined {
+  const source = sourceOf(clip);
   return source === undefined ? undefined : Asset.fromModule(source).uri;
 }
 
-/**
- * Plays every clip on one element, as Safari allows sound element by element. expo-audio's web player makes a new one
- * for each clip, and drops the promise of play(), so that a refusal is an error that nobody can catch.
- */
+/** expo-audio's web player drops the promise of play(), so that a refusal is an error that nobody can catch. */
 export class DeviceSpeaker implements Speaker {
-  private element?: HTMLAudioElement;
+  private readonly prepared = new Map<string, HTMLAudioElement>();
+  /** Plays whatever is not loaded yet. It is kept, as Safari allows sound element by element. */
+  private spare?: HTMLAudioElement;
+  private playing?: HTMLAudioElement;
+  private onEnd?: (ending: ClipEnding) => void;
   private silence?: AudioContext;
   private staysAwake = false;
-  private onEnd?: (ending: ClipEnding) => void;
-  private nextAddress?: string;
-  private readonly fetched = new Set<string>();
 
-  /** The first clip waits in the element, and the others in the browser's cache. */
   prepare(clips: string[]): void {
-    this.nextAddress = addressOf(clips[0]);
-    this.cueNext();
-    for (const address of clips.slice(1).map(addressOf)) {
-      if (address === undefined || this.fetched.has(address)) continue;
-      this.fetched.add(address);
-      // A failure is reported if the clip is ever played.
-      fetch(address)
-        .then((response) => response.blob())
-        .catch(() => undefined);
+    const addresses = [...new Set(clips.flatMap((clip) => addressOf(clip) ?? []))].slice(0, MAX_PREPARED);
+    for (const [address, element] of this.prepared) {
+      if (addresses.includes(address) || element === this.playing) continue;
+      element.removeAttribute('src');
+      element.load();
+      this.prepared.delete(address);
     }
+    for (const address of addresses) if (!this.prepared.has(address)) this.prepared.set(address, new Audio(address));
   }
 
   keepAwake(): void {
     this.staysAwake = true;
     afterPaint(() => {
-      if (!this.staysAwake) return;
       // It stays suspended until the page has been touched.
-      void (this.silence ??= createSilence()).resume();
+      if (this.staysAwake) void (this.silence ??= createSilence()).resume();
     });
   }
 
@@ -49,22 +45,22 @@ export class DeviceSpeaker implements Speaker {
     this.stop();
     const address = addressOf(clip);
     if (address === undefined) return onEnd('failed');
-    this.onEnd = onEnd;
     const end = (ending: ClipEnding): void => {
       if (this.onEnd !== onEnd) return;
-      this.onEnd = undefined;
-      afterPaint(() => this.cueNext());
+      this.onEnd = this.playing = undefined;
       onEnd(ending);
     };
-    const element = this.load(address);
+    const element = this.elementFor(address);
+    this.playing = element;
+    this.onEnd = onEnd;
     element.onended = () => end('finished');
     element.onerror = () => end('failed');
     element.play().catch(({ name }: DOMException) => end(name === 'NotAllowedError' ? 'refused' : 'failed'));
   }
 
   stop(): void {
-    this.onEnd = undefined;
-    this.element?.pause();
+    this.playing?.pause();
+    this.onEnd = this.playing = undefined;
   }
 
   release(): void {
@@ -73,17 +69,15 @@ export class DeviceSpeaker implements Speaker {
     void this.silence?.suspend();
   }
 
-  private cueNext(): void {
-    if (this.onEnd || this.nextAddress === undefined) return;
-    this.load(this.nextAddress);
-    this.nextAddress = undefined;
-  }
-
-  private load(address: string): HTMLAudioElement {
-    const element = (this.element ??= new Audio());
-    if (element.getAttribute('src') !== address || element.error) element.src = address;
-    else if (element.currentTime > 0) element.currentTime = 0;
-    return element;
+  private elementFor(address: string): HTMLAudioElement {
+    const element = this.prepared.get(address);
+    if (element && element.readyState >= element.HAVE_CURRENT_DATA && !element.error) {
+      if (element.currentTime > 0) element.currentTime = 0;
+      return element;
+    }
+    this.spare ??= new Audio();
+    this.spare.src = address;
+    return this.spare;
   }
 }
 

@@ -6,7 +6,7 @@ const UNAVAILABLE = 'Sound unavailable for this item';
 test.beforeEach(({ page }) =>
   page.addInitScript(() => {
     const { play } = HTMLMediaElement.prototype;
-    window.sound = { elements: new Set(), ended: [], isRefused: false, refusals: 0 };
+    window.sound = { elements: new Set(), mostAtOnce: 0, ended: [], isRefused: false, refusals: 0 };
     HTMLMediaElement.prototype.play = function () {
       const { sound } = window;
       if (sound.isRefused) {
@@ -16,14 +16,16 @@ test.beforeEach(({ page }) =>
       if (!sound.elements.has(this))
         this.addEventListener('ended', () => sound.ended.push(this.src.match(/(\w+)\.\w+\.m4a/)[1]));
       sound.elements.add(this);
-      return play.call(this);
+      const result = play.call(this);
+      sound.mostAtOnce = Math.max(sound.mostAtOnce, [...sound.elements].filter(({ paused }) => !paused).length);
+      return result;
     };
   }),
 );
 
 const ended = (page) => page.evaluate(() => window.sound.ended);
 
-test('100 quick syllables play on one element, and the last plays to its end', async ({ page }) => {
+test('100 quick syllables play one at a time, and the last plays to its end', async ({ page }) => {
   await page.goto(`/item/syllable/${course.syllables[0].id}`);
   for (let count = 1; count <= 100; count += 1) {
     await page.getByTestId('item-next').tap();
@@ -31,11 +33,12 @@ test('100 quick syllables play on one element, and the last plays to its end', a
   }
   await expect(page.getByTestId('item-glyph')).toHaveText(course.syllables[100].text);
   await expect.poll(async () => `${(await ended(page)).at(-1)}.m4a`).toBe(course.syllables[100].audioAsset);
-  expect(await page.evaluate(() => window.sound.elements.size)).toBe(1);
+  expect(await page.evaluate(() => window.sound.mostAtOnce)).toBe(1);
+  expect(await page.evaluate(() => [...window.sound.elements].filter(({ src }) => src).length)).toBeLessThan(5);
 });
 
-test("a card's clip is loaded before the tap, and can be heard again", async ({ page }) => {
-  const loaded = page.waitForResponse(/l_bet\..*m4a/);
+test("a card's clips are loaded before the tap, and can be heard again", async ({ page }) => {
+  const loaded = Promise.all([/l_bet\..*m4a/, /s_va\..*m4a/].map((clip) => page.waitForResponse(clip)));
   await page.goto('/item/letter/l_bet');
   await loaded;
   for (const heard of [['l_bet'], ['l_bet', 'l_bet']]) {
