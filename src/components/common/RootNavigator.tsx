@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { withScreenStore } from '../../providers/ScreenStore';
 import { useReducedMotion } from '../../providers/ThemeProvider';
 import { watchTouches } from '../../services/tapGuard';
 
@@ -9,7 +10,10 @@ export function RootNavigator(): ReactElement {
   return (
     <View {...watchTouches()} style={styles.app}>
       {/* iOS 26 otherwise takes a swipe anywhere for Back, which would fight the item pager. */}
-      <Stack screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }} />
+      <Stack
+        screenLayout={withScreenStore}
+        screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
+      />
     </View>
   );
 }

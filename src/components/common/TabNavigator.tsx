@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
+import { withScreenStore } from '../../providers/ScreenStore';
 import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
@@ -24,33 +25,43 @@ const TABS: { route: string; label: string; icon: IconName; selectedIcon: IconNa
   { route: 'settings', label: 'Settings', icon: 'cog-outline', selectedIcon: 'cog' },
 ];
 
-function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+interface TabProps {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+  onOpen: (route: string) => void;
+}
+
+function Tab({ tab: { route, label, icon, selectedIcon }, isSelected, onOpen }: TabProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const color = isSelected ? 'accent' : 'fadedInk';
+  return (
+    <Tappable
+      testID={`tab-${label.toLowerCase()}`}
+      role={TAB_ROLE}
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onOpen(route)}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Icon name={isSelected ? selectedIcon : icon} color={colors[color]} />
+      <AppText color={color} variant="caption" numberOfLines={1} maxScale={1.2} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
+  const open = (route: string): void => navigation.navigate(route);
   return (
     <View style={[styles.bar, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
       <View {...TAB_LIST} collapsable={false} style={styles.tabs}>
-        {TABS.map(({ route, label, icon, selectedIcon }) => {
-          const selected = state.routes[state.index]?.name === route;
-          const color = selected ? 'accent' : 'fadedInk';
-          return (
-            <Tappable
-              key={route}
-              testID={`tab-${label.toLowerCase()}`}
-              role={TAB_ROLE}
-              aria-label={label}
-              aria-selected={selected}
-              onPress={() => navigation.navigate(route)}
-              style={[styles.tab, selected && styles.selectedTab]}
-            >
-              <Icon name={selected ? selectedIcon : icon} color={colors[color]} />
-              <AppText color={color} variant="caption" numberOfLines={1} maxScale={1.2} style={styles.label}>
-                {label}
-              </AppText>
-            </Tappable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab key={tab.route} tab={tab} isSelected={state.routes[state.index]?.name === tab.route} onOpen={open} />
+        ))}
       </View>
     </View>
   );
@@ -58,7 +69,11 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenLayout={withScreenStore}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}

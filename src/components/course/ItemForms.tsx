@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { themedStyles } from '../../providers/ThemeProvider';
@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
+import { IsAsideContext } from './asideContext';
 
 const CAPTION_HEIGHT = 20;
 const CAPTION_WIDTH = 102;
@@ -18,16 +19,15 @@ interface FormProps {
   item: CourseItem;
   width: number;
   height: number;
-  /** On a page beside the one that fills the screen. */
-  isAside?: boolean;
 }
 
 const sizeFor = ({ item, width, height }: FormProps): number =>
   fittedSize(fullForm(item).hebrew, width, height / HEBREW_LINE_HEIGHT);
 
 function Printed(props: FormProps): ReactElement {
+  const isAside = useContext(IsAsideContext);
   return (
-    <HebrewText testID={props.isAside ? undefined : 'item-glyph'} size={sizeFor(props)}>
+    <HebrewText testID={isAside ? undefined : 'item-glyph'} size={sizeFor(props)}>
       {fullForm(props.item).hebrew}
     </HebrewText>
   );
@@ -56,7 +56,6 @@ export function ItemForms({
   item,
   width,
   height,
-  isAside,
   arrangement,
 }: FormProps & { arrangement: keyof typeof FIRST_SHARE }): ReactElement {
   const styles = useStyles();
@@ -77,7 +76,7 @@ export function ItemForms({
         return (
           <View key={caption} style={[styles.form, index === 1 && (isStrip ? styles.strip : styles.divided)]}>
             <View style={[styles.form, box]}>
-              <Form item={item} isAside={isAside} {...box} />
+              <Form item={item} {...box} />
             </View>
             {(isStrip || !isStacked) && (
               <AppText variant="caption" color="fadedInk" maxScale={1.15}>

@@ -10,13 +10,12 @@ import { ItemLesson } from './ItemLesson';
 /** The header and the controls, with their margins, on a phone held sideways. */
 const LANDSCAPE_CHROME = 150;
 
-export function ItemPage({ item, isAside }: { item: CourseItem; isAside?: boolean }): ReactElement {
+export function ItemPage({ item }: { item: CourseItem }): ReactElement {
   const { height, frameWidth, restWidth, isTablet, isSidewaysPhone: isSplit } = useLayout();
   return (
     <Body style={isSplit ? styles.split : undefined}>
       <ItemForms
         item={item}
-        isAside={isAside}
         width={frameWidth}
         height={
           isSplit

@@ -1,26 +1,30 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { afterPaint } from '../../services/afterPaint';
 import type { CourseItem } from '../../utils/courseItem';
 import { useLayout } from '../common/useLayout';
+import { IsAsideContext } from './asideContext';
 import { ItemPage } from './ItemPage';
 import { useScrollIndex } from './useScrollIndex';
 
 /** Sizes are rounded to device pixels. */
 const ROUNDING = 2;
 
+/** Carries the current item past the list, so that a turn redraws two pages' edges and not the list. */
+const CurrentContext = createContext<CourseItem | undefined>(undefined);
+
 interface PageProps {
   item: CourseItem;
-  isAside: boolean;
   width: number;
   /** Returns what to call when the list drops the page again. */
   onDrawn: (item: CourseItem) => () => void;
   ending: ReactNode;
 }
 
-function Page({ item, isAside, width, onDrawn, ending }: PageProps): ReactElement {
+function Page({ item, width, onDrawn, ending }: PageProps): ReactElement {
+  const isAside = useContext(CurrentContext) !== item;
   useLayoutEffect(() => onDrawn(item), [item, onDrawn]);
 
   // Keeps the pages on either side from screen readers and the keyboard. It restyles the whole page, so it waits a frame.
@@ -28,7 +32,9 @@ function Page({ item, isAside, width, onDrawn, ending }: PageProps): ReactElemen
   useEffect(() => afterPaint(() => setHidden(isAside)), [isAside]);
   return (
     <View {...{ inert: isHidden }} aria-hidden={isHidden} collapsable={false} style={{ width }}>
-      <ItemPage item={item} isAside={isAside} />
+      <IsAsideContext value={isAside}>
+        <ItemPage item={item} />
+      </IsAsideContext>
       {ending}
     </View>
   );
@@ -55,6 +61,9 @@ function Pages({
   const drawn = useRef(new Set<CourseItem>());
   const index = items.indexOf(current);
   const [initialIndex] = useState(index);
+  // The first frame draws only the page that was asked for.
+  const [hasPainted, setPainted] = useState(false);
+  useEffect(() => afterPaint(() => setPainted(true)), []);
 
   // The list's own first scroll comes a frame or two late on the web, which shows as a blink.
   useLayoutEffect(
@@ -67,7 +76,7 @@ function Pages({
     // Not animated, so that quick taps each count and each shows at once.
     show: (page) =>
       drawn.current.has(current) ? list.current?.scrollToOffset({ offset: page * width, animated: false }) : onJump(),
-    onTurn: (page) => onTurn(items[page] ?? current),
+    onTurn: (page) => items[page] && onTurn(items[page]),
   });
 
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
@@ -83,33 +92,29 @@ function Pages({
   };
 
   return (
-    <FlatList
-      ref={list}
-      testID="item-pager"
-      horizontal
-      pagingEnabled
-      showsHorizontalScrollIndicator={false}
-      data={items}
-      keyExtractor={({ itemId }) => itemId}
-      renderItem={({ item }) => (
-        <Page
-          item={item}
-          isAside={item !== current}
-          width={width}
-          onDrawn={onDrawn}
-          ending={item === items.at(-1) && ending}
-        />
-      )}
-      CellRendererComponent={Cell}
-      getItemLayout={(_, page) => ({ index: page, length: width, offset: width * page })}
-      initialScrollIndex={initialIndex}
-      initialNumToRender={1}
-      maxToRenderPerBatch={1}
-      windowSize={5}
-      onScroll={onScroll}
-      scrollEventThrottle={16}
-      style={styles.pager}
-    />
+    <CurrentContext value={current}>
+      <FlatList
+        ref={list}
+        testID="item-pager"
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={items}
+        keyExtractor={({ itemId }) => itemId}
+        renderItem={({ item }) => (
+          <Page item={item} width={width} onDrawn={onDrawn} ending={item === items.at(-1) && ending} />
+        )}
+        CellRendererComponent={Cell}
+        getItemLayout={(_, page) => ({ index: page, length: width, offset: width * page })}
+        initialScrollIndex={initialIndex}
+        initialNumToRender={1}
+        maxToRenderPerBatch={1}
+        windowSize={hasPainted ? 5 : 1}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        style={styles.pager}
+      />
+    </CurrentContext>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClipsOnShow } from '../../providers/FeedbackProvider';
-import { deckOf, findItem } from '../../services/catalogue';
+import { deckOf, findItem, type Deck } from '../../services/catalogue';
 import { itemCard } from '../../services/itemCard';
 import type { CourseItem } from '../../utils/courseItem';
+import { tilesOf } from '../../utils/splitWord';
 import { Button } from '../common/Button';
 import { NotFoundScreen } from '../common/NotFoundScreen';
 import { HeaderCount, Screen } from '../common/Screen';
@@ -38,18 +39,22 @@ function Arrow({ to, disabled, onStep }: ArrowProps): ReactElement {
   );
 }
 
-interface BrowserProps {
+function clipsOf(item: CourseItem): string[] {
+  const parts = item.itemType === 'word' ? tilesOf(item.record) : itemCard(item).samples;
+  return [item.record, ...parts].map(({ audioAsset }) => audioAsset);
+}
+
+interface BrowserProps extends Deck {
   firstItem: CourseItem;
-  /** Turned through in place of the item's own deck. */
-  misses?: CourseItem[];
+  /** The deck is a quiz's misses, and not the item's own. */
+  isMisses: boolean;
 }
 
 /** The one owner of the current item. The pager, the buttons, the address and Continue all follow it. */
-function ItemBrowser({ firstItem, misses }: BrowserProps): ReactElement {
-  const { title, items } = misses ? { title: 'Missed', items: misses } : deckOf(firstItem);
+function ItemBrowser({ title, items, firstItem, isMisses }: BrowserProps): ReactElement {
   const [item, setItem] = useState(firstItem);
-  useViewedItem(item, misses ? 'misses' : 'deck');
-  useClipsOnShow([item.record, ...itemCard(item).samples].map(({ audioAsset }) => audioAsset));
+  useViewedItem(item, isMisses ? 'misses' : 'deck');
+  useClipsOnShow(clipsOf(item));
 
   const step = (by: number): void => setItem((from) => items[items.indexOf(from) + by] ?? from);
   return (
@@ -66,7 +71,7 @@ function ItemBrowser({ firstItem, misses }: BrowserProps): ReactElement {
         items={items}
         current={item}
         onTurn={setItem}
-        ending={misses ? <MissesEnd /> : <DeckEnd item={firstItem} />}
+        ending={isMisses ? <MissesEnd /> : <DeckEnd item={firstItem} />}
       />
       <ItemControls
         item={item}
@@ -88,7 +93,8 @@ function readAddress({ itemType, itemId, missedIds }: Props): BrowserProps | und
   const firstItem = findItem(itemId);
   if (firstItem?.itemType !== itemType) return undefined;
   const misses = [...new Set(missedIds?.split(','))].flatMap((id) => findItem(id) ?? []);
-  return { firstItem, misses: misses.includes(firstItem) ? misses : undefined };
+  const isMisses = misses.includes(firstItem);
+  return { ...(isMisses ? { title: 'Missed', items: misses } : deckOf(firstItem)), firstItem, isMisses };
 }
 
 export function ItemScreen(props: Props): ReactElement {

@@ -14,7 +14,7 @@ import { useLayout } from '../common/useLayout';
 import { ItemControls } from './ItemControls';
 import { SyllableFrame } from './SyllableFrame';
 import { useViewedItem } from './useViewedItem';
-import { Wheel, type WheelEntry } from './Wheel';
+import { Wheel, type WheelEntry, type WheelProps } from './Wheel';
 
 const FIRST_SYLLABLE = 's_bet_kamatz';
 
@@ -25,12 +25,21 @@ const CONSONANTS: WheelEntry[] = course.letters.flatMap(({ sounds }) =>
 const syllablesOf = (consonantId: string): Syllable[] =>
   course.syllables.filter((syllable) => syllable.consonantId === consonantId);
 
-/** Only the vowels that the consonant takes, so that their wheel has no gap to land on. */
 function vowelsOf(consonantId: string): WheelEntry[] {
   const syllables = syllablesOf(consonantId);
   return itemsByType.vowel
     .filter(({ itemId }) => syllables.some(({ vowelId }) => vowelId === itemId))
     .map(({ itemId, hebrew, label }) => ({ id: itemId, hebrew, label }));
+}
+
+/** Holds only the vowels that the consonant takes, so that it has no gap to land on. */
+function VowelWheel({
+  consonantId,
+  ...rest
+}: Omit<WheelProps, 'title' | 'entries'> & { consonantId: string }): ReactElement {
+  const key = vowelsOf(consonantId).map(({ id }) => id).join();
+  // Other rows make another wheel: the old one's offset would be taken for a turn.
+  return <Wheel {...rest} key={key} title="Vowel" entries={vowelsOf(consonantId)} />;
 }
 
 interface Choice {
@@ -56,7 +65,6 @@ function Practice({ first }: { first: Syllable }): ReactElement {
   useClipsOnShow([audioAsset]);
   useEffect(() => (choice.hasLanded ? afterPaint(() => speak(audioAsset)) : undefined), [choice, audioAsset, speak]);
 
-  const vowels = vowelsOf(choice.consonantId);
   const reach = height / fontScale > (isLandscape ? 480 : 760) ? 2 : 1;
   return (
     <Screen title="Syllable practice">
@@ -70,11 +78,8 @@ function Practice({ first }: { first: Syllable }): ReactElement {
             reach={reach}
             onTurn={(consonantId, hasLanded) => setChoice((last) => ({ ...last, consonantId, hasLanded }))}
           />
-          <Wheel
-            // Other rows make another wheel: the old one's offset would be taken for a turn.
-            key={vowels.map(({ id }) => id).join()}
-            title="Vowel"
-            entries={vowels}
+          <VowelWheel
+            consonantId={choice.consonantId}
             selectedId={syllable.vowelId}
             reach={reach}
             onTurn={(vowelId, hasLanded) => setChoice((last) => ({ ...last, vowelId, hasLanded }))}

@@ -1,4 +1,4 @@
-import { Fragment, useEffect, useRef, useState, type ReactElement } from 'react';
+import { createContext, Fragment, useContext, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, Text, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
@@ -22,7 +22,7 @@ export interface WheelEntry {
   family?: string[];
 }
 
-interface Props {
+export interface WheelProps {
   title: string;
   entries: WheelEntry[];
   selectedId: string;
@@ -39,15 +39,18 @@ interface Motion {
   passingId?: string;
 }
 
+/** Carries the selection past the list, so that a turn redraws two rows and not the list. */
+const SelectedContext = createContext('');
+
 function WheelRow({
   id,
   hebrew,
   label,
   family = [],
-  isSelected,
   onSelect,
-}: WheelEntry & { isSelected: boolean; onSelect: (id: string) => void }): ReactElement {
+}: WheelEntry & { onSelect: (id: string) => void }): ReactElement {
   const styles = useStyles();
+  const isSelected = useContext(SelectedContext) === id;
   const color = isSelected ? 'ink' : 'fadedInk';
   return (
     <Tappable
@@ -77,7 +80,7 @@ function WheelRow({
   );
 }
 
-export function Wheel({ title, entries, selectedId, reach, onTurn }: Props): ReactElement {
+export function Wheel({ title, entries, selectedId, reach, onTurn }: WheelProps): ReactElement {
   const styles = useStyles();
   const reducedMotion = useReducedMotion();
   const { tap } = useFeedback();
@@ -106,7 +109,7 @@ export function Wheel({ title, entries, selectedId, reach, onTurn }: Props): Rea
       list.current?.scrollToOffset({ offset: row * WHEEL_ROW, animated: false });
     },
     onTurn: (row) => {
-      turn(entries[row]?.id ?? selectedId, false);
+      if (entries[row]) turn(entries[row].id, false);
       tap();
     },
   });
@@ -132,29 +135,32 @@ export function Wheel({ title, entries, selectedId, reach, onTurn }: Props): Rea
       style={[styles.wheel, { height: (2 * reach + 1) * WHEEL_ROW + 2 }]}
     >
       <View style={[styles.window, { top: reach * WHEEL_ROW }]} />
-      <FlatList
-        ref={list}
-        testID={`wheel-${title.toLowerCase()}`}
-        data={entries}
-        keyExtractor={({ id }) => id}
-        getItemLayout={(_, row) => ({ index: row, length: WHEEL_ROW, offset: WHEEL_ROW * row })}
-        initialScrollIndex={initialIndex}
-        contentContainerStyle={{ paddingVertical: reach * WHEEL_ROW }}
-        snapToInterval={WHEEL_ROW}
-        decelerationRate="fast"
-        nestedScrollEnabled
-        showsVerticalScrollIndicator={false}
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-          // A browser reports the top for a list on a covered screen.
-          if (layoutMeasurement.height === 0) return;
-          scrolledTo(rowAt(contentOffset.y));
-          track({ offset: contentOffset.y });
-        }}
-        onScrollBeginDrag={() => track({ isHeld: true })}
-        onScrollEndDrag={() => track({ isHeld: false })}
-        renderItem={({ item }) => <WheelRow {...item} isSelected={item.id === selectedId} onSelect={select} />}
-      />
+      <SelectedContext value={selectedId}>
+        <FlatList
+          ref={list}
+          testID={`wheel-${title.toLowerCase()}`}
+          data={entries}
+          keyExtractor={({ id }) => id}
+          getItemLayout={(_, row) => ({ index: row, length: WHEEL_ROW, offset: WHEEL_ROW * row })}
+          initialNumToRender={2 * reach + 1}
+          initialScrollIndex={initialIndex}
+          contentContainerStyle={{ paddingVertical: reach * WHEEL_ROW }}
+          snapToInterval={WHEEL_ROW}
+          decelerationRate="fast"
+          nestedScrollEnabled
+          showsVerticalScrollIndicator={false}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+            // A browser reports the top for a list on a covered screen.
+            if (layoutMeasurement.height === 0) return;
+            scrolledTo(rowAt(contentOffset.y));
+            track({ offset: contentOffset.y });
+          }}
+          onScrollBeginDrag={() => track({ isHeld: true })}
+          onScrollEndDrag={() => track({ isHeld: false })}
+          renderItem={({ item }) => <WheelRow {...item} onSelect={select} />}
+        />
+      </SelectedContext>
     </View>
   );
 }

@@ -22,7 +22,7 @@ interface Swipe {
   isMoving: () => boolean;
 }
 
-function createSwipe(onRemove: () => void, duration: number): Swipe {
+function createSwipe(onStart: () => void, onRemove: () => void, duration: number): Swipe {
   const offset = new Animated.Value(0);
   let isMoving = false;
   const slideBack = (): void =>
@@ -32,7 +32,10 @@ function createSwipe(onRemove: () => void, duration: number): Swipe {
   const { panHandlers } = PanResponder.create({
     onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
       Math.abs(dx) > SWIPE_STARTS_AT && Math.abs(dx) > 2 * Math.abs(dy),
-    onPanResponderGrant: () => (isMoving = true),
+    onPanResponderGrant: () => {
+isMoving = true;
+onStart();
+},
     onPanResponderMove: (_, { dx }) => offset.setValue(dx),
     onPanResponderTerminationRequest: () => false,
     onPanResponderRelease: (_, { dx }) => (Math.abs(dx) >= SWIPE_REMOVES_AT ? onRemove() : slideBack()),
@@ -60,14 +63,15 @@ export function FavoriteRow({ item }: { item: CourseItem }): ReactElement {
       onPress: () => store.dispatch(favoriteRestored({ favorite, index })),
     });
   };
-  const [swipe] = useState(() => createSwipe(remove, reducedMotion ? 0 : MOTION_MS));
+  const [wasSwiped, setSwiped] = useState(false);
+  const [swipe] = useState(() => createSwipe(() => setSwiped(true), remove, reducedMotion ? 0 : MOTION_MS));
   return (
     <View style={styles.track}>
-      <View style={styles.behind}>
+{wasSwiped && <View style={styles.behind}>
         <Icon name="trash-can-outline" color={colors.wrong} />
         <Icon name="trash-can-outline" color={colors.wrong} />
-      </View>
-      <Animated.View {...swipe.handlers} style={[styles.row, { transform: [{ translateX: swipe.offset }] }]}>
+</View>}
+<Animated.View {...swipe.handlers} style={[styles.row, { transform: [{ translateX: swipe.offset }] }]}>
         <ItemRow
           testID={`favorite-${item.itemId}`}
           item={item}

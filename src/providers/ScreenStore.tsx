@@ -1,0 +1,24 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Provider } from 'react-redux';
+import { afterPaint } from '../services/afterPaint';
+import { useAppStore } from './storeHooks';
+
+interface Props extends PropsWithChildren {
+  navigation: { isFocused: () => boolean };
+}
+
+/** The store, as one screen hears it. A covered screen catches up after the next frame, so that it slows no tap. */
+function ScreenStore({ navigation, children }: Props): ReactElement {
+  const store = useAppStore();
+  const [heard] = useState(() => ({
+    ...store,
+    subscribe: (listener: () => void) =>
+      store.subscribe(() => (navigation.isFocused() ? listener() : afterPaint(listener))),
+  }));
+  return <Provider store={heard}>{children}</Provider>;
+}
+
+/** A navigator's `screenLayout`. */
+export function withScreenStore({ navigation, children }: Props): ReactElement {
+  return <ScreenStore navigation={navigation}>{children}</ScreenStore>;
+}
