@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Dimensions, StyleSheet } from 'react-native';
 import { openMisses } from '../../src/components/common/navigation';
 import { deckOf, itemsByType } from '../../src/services/catalogue';
-import { FRAME_MS, launch, relaunch, tap, tapButton, text, wait } from '../support/app';
+import { FRAME_MS, launch, press, relaunch, tap, tapButton, text, textOf, wait } from '../support/app';
 import { device } from '../support/device';
 import { TIME } from '../support/records';
 
@@ -163,6 +163,24 @@ test('each deck’s last card leads to the next deck, and the last of all to the
   }
   expect(visited.sort()).toEqual([...decks.keys()].sort());
   expect(screen).toHavePathname('/quiz');
+});
+
+test('a word’s card has its picture, and syllables that speak', async () => {
+  await launch('/item/word/w_kelev');
+  expect(screen.getByTestId('item-picture')).toBeOnTheScreen();
+  for (const tile of screen.getAllByTestId('syllable-tile')) await press(tile);
+  expect(device.heard).toEqual(['s_ke.m4a', 's_lev.m4a']);
+});
+
+test('a covered screen catches up after the frame that a tap waits for', async () => {
+  await launch('/section/alphabet');
+  await tap('cell-l_he');
+  const count = () => textOf(screen.getByText(/ \/ 22 learned/, { includeHiddenElements: true }));
+  fireEvent.press(screen.getByTestId('item-learned'));
+  expect(screen.getByTestId('item-learned')).toBeChecked();
+  expect(count()).toBe('0 / 22 learned');
+  await wait(FRAME_MS);
+  expect(count()).toBe('1 / 22 learned');
 });
 
 test('a card points down until its end is in view', async () => {

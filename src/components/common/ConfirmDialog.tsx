@@ -6,6 +6,8 @@ import { CORNER, SPACE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { MaxScaleContext } from './maxScale';
+import { MoreBelow, useMoreBelow } from './MoreBelow';
 import { KEYBOARD_SCROLLS } from './Screen';
 
 /** Without `supportedOrientations`, iOS turns a modal to portrait. */
@@ -16,6 +18,9 @@ export const FULL_WINDOW_MODAL: ModalProps = {
   supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'],
 };
 
+/** Any larger, and a word of its title would not fit across a small phone's dialog. */
+const DIALOG_SCALE = 2;
+
 interface Props extends PropsWithChildren {
   title: string;
   message: string;
@@ -25,19 +30,31 @@ interface Props extends PropsWithChildren {
   onConfirm: () => void;
 }
 
+function Step({ title, message, cancelLabel, confirmLabel, onCancel, onConfirm, children }: Props): ReactElement {
+  const [hasMore, watcher] = useMoreBelow();
+  return (
+    <View style={styles.step}>
+      <ScrollView {...KEYBOARD_SCROLLS} {...watcher} contentContainerStyle={styles.content}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText>{message}</AppText>
+        {children}
+        <View style={styles.actions}>
+          <Button label={cancelLabel} onPress={onCancel} style={styles.action} />
+          <Button kind="filled" label={confirmLabel} onPress={onConfirm} style={styles.action} />
+        </View>
+      </ScrollView>
+      {hasMore && <MoreBelow />}
+    </View>
+  );
+}
+
 /**
  * Shown while mounted, with new controls for each title.
  * The Modal around Paper's dialog holds the focus of keyboards and screen readers.
  */
-export function ConfirmDialog({
-  title,
-  message,
-  cancelLabel,
-  confirmLabel,
-  onCancel,
-  onConfirm,
-  children,
-}: Props): ReactElement {
+export function ConfirmDialog({ title, onCancel, ...step }: Props): ReactElement {
   const { rule } = useColors();
   // A modal stays in front of whichever screen comes next.
   const isFocused = useIsFocused();
@@ -48,17 +65,9 @@ export function ConfirmDialog({
     <Modal {...FULL_WINDOW_MODAL} aria-label={title} onRequestClose={onCancel}>
       {/* The backdrop is no control, or the second of two taps on a button would close the dialog that it opened. */}
       <Dialog visible dismissable={false} onDismiss={onCancel} style={[styles.dialog, { borderColor: rule }]}>
-        <ScrollView key={title} {...KEYBOARD_SCROLLS} contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          <AppText>{message}</AppText>
-          {children}
-          <View style={styles.actions}>
-            <Button label={cancelLabel} onPress={onCancel} style={styles.action} />
-            <Button kind="filled" label={confirmLabel} onPress={onConfirm} style={styles.action} />
-          </View>
-        </ScrollView>
+        <MaxScaleContext value={DIALOG_SCALE}>
+          <Step {...step} key={title} title={title} onCancel={onCancel} />
+        </MaxScaleContext>
       </Dialog>
     </Modal>
   );
@@ -75,7 +84,8 @@ const styles = StyleSheet.create({
     borderRadius: CORNER,
     borderWidth: 1,
   },
-  content: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl, gap: SPACE.m },
+  step: { flexShrink: 1, overflow: 'hidden' },
+  content: { padding: SPACE.xl, gap: SPACE.m },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, marginTop: SPACE.s },
   action: { flexGrow: 1 },
 });

@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../providers/theme';
 import { deckOf, itemsByType } from '../../services/catalogue';
 import { course } from '../../services/course';
 import type { CourseItem } from '../../utils/courseItem';
@@ -9,17 +7,12 @@ import { SECTIONS } from '../../utils/sections';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { goBack, itemHref } from '../common/navigation';
-import { column } from '../common/Screen';
 
 /** It stays put between the card and its controls, so large text must leave the card some room. */
 const LABEL_SCALE = 1.3;
 
 function Onward(props: { label: string; icon: IconName; onPress: () => void }): ReactElement {
-  return (
-    <View style={styles.onward}>
-      <Button {...props} testID="deck-end" maxScale={LABEL_SCALE} />
-    </View>
-  );
+  return <Button {...props} testID="deck-end" maxScale={LABEL_SCALE} />;
 }
 
 /** The first card of the section or category that comes after `item`'s. */
@@ -44,5 +37,3 @@ export function DeckEnd({ item }: { item: CourseItem }): ReactElement {
 export function MissesEnd(): ReactElement {
   return <Onward label="Done" icon="check" onPress={goBack} />;
 }
-
-const styles = StyleSheet.create({ onward: { ...column, paddingVertical: SPACE.s } });

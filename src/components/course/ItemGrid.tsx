@@ -24,6 +24,8 @@ const CELLS: Record<ItemType, { minWidth: number; glyphSize: number }> = {
   word: { minWidth: 136, glyphSize: 42 },
 };
 const TABLET_SCALE = 1.45;
+/** Any larger, and one cell would be taller than a small phone's list. */
+const maxCellScale = ({ isSidewaysPhone }: Layout): number => (isSidewaysPhone ? 1.3 : 2);
 const HEADING_HEIGHT = 44;
 /** The progress above the grid stays put, and its headings have a set height. */
 const BAR_SCALE = 1.3;
@@ -34,9 +36,10 @@ const ABOVE_GRID = 96;
 function measureCells(layout: Layout, items: CourseItem[]): CellSize & { columns: number } {
   const cell = CELLS[ITEM_TYPES.findLast((type) => items.some(({ itemType }) => itemType === type)) ?? 'letter'];
   const scale = layout.isTablet ? TABLET_SCALE : 1;
-  const { count, width } = columnsFor(layout, cell.minWidth * scale);
-  const glyphSize = Math.round(cell.glyphSize * scale * Math.max(1, layout.fontScale));
-  const minHeight = Math.ceil(glyphSize * HEBREW_LINE_HEIGHT + TYPE.caption.lineHeight * layout.fontScale) + SPACE.m;
+  const fontScale = Math.min(layout.fontScale, maxCellScale(layout));
+  const { count, width } = columnsFor({ ...layout, fontScale }, cell.minWidth * scale);
+  const glyphSize = Math.round(cell.glyphSize * scale * Math.max(1, fontScale));
+  const minHeight = Math.ceil(glyphSize * HEBREW_LINE_HEIGHT + TYPE.caption.lineHeight * fontScale) + SPACE.m;
   return { columns: count, width, minHeight, glyphSize };
 }
 
@@ -114,34 +117,36 @@ export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
           }}
         />
       )}
-      <List
-        ref={list}
-        testID="item-grid"
-        data={rows}
-        initialNumToRender={visibleRows}
-        maxToRenderPerBatch={3}
-        windowSize={3}
-        // While this is set, the web's list draws no more rows at the very top.
-        initialScrollIndex={hasScrolled || mayFit ? 0 : firstRow}
-        onContentSizeChange={mayFit && firstRow > 0 ? () => scrollToRow(firstRow) : undefined}
-        onScroll={firstRow > 0 ? () => setScrolled(true) : undefined}
-        getItemLayout={(_, index) => ({
-          index,
-          length: offsetOf(index + 1) - offsetOf(index),
-          offset: offsetOf(index),
-        })}
-        contentContainerStyle={styles.grid}
-        renderItem={({ item: row }) => (
-          <>
-            {row.headingId !== undefined && <Heading letterId={row.headingId} />}
-            <View style={styles.row}>
-              {row.items.map((item) => (
-                <ItemCell key={item.itemId} item={item} size={size} isCurrent={item === current} onOpen={onOpen} />
-              ))}
-            </View>
-          </>
-        )}
-      />
+      <MaxScaleContext value={maxCellScale(layout)}>
+        <List
+          ref={list}
+          testID="item-grid"
+          data={rows}
+          initialNumToRender={visibleRows}
+          maxToRenderPerBatch={3}
+          windowSize={3}
+          // While this is set, the web's list draws no more rows at the very top.
+          initialScrollIndex={hasScrolled || mayFit ? 0 : firstRow}
+          onContentSizeChange={mayFit && firstRow > 0 ? () => scrollToRow(firstRow) : undefined}
+          onScroll={firstRow > 0 ? () => setScrolled(true) : undefined}
+          getItemLayout={(_, index) => ({
+            index,
+            length: offsetOf(index + 1) - offsetOf(index),
+            offset: offsetOf(index),
+          })}
+          contentContainerStyle={styles.grid}
+          renderItem={({ item: row }) => (
+            <>
+              {row.headingId !== undefined && <Heading letterId={row.headingId} />}
+              <View style={styles.row}>
+                {row.items.map((item) => (
+                  <ItemCell key={item.itemId} item={item} size={size} isCurrent={item === current} onOpen={onOpen} />
+                ))}
+              </View>
+            </>
+          )}
+        />
+      </MaxScaleContext>
     </>
   );
 }

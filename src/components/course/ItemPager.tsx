@@ -27,15 +27,18 @@ function Page({ item, width, onDrawn, ending }: PageProps): ReactElement {
   const isAside = useContext(CurrentContext) !== item;
   useLayoutEffect(() => onDrawn(item), [item, onDrawn]);
 
+  // The list adds a neighbour in the very frame that a tap waits for, so it is filled after that frame.
+  const [isFilled, setFilled] = useState(!isAside);
+  useEffect(() => afterPaint(() => setFilled(true)), []);
+
   // Keeps the pages on either side from screen readers and the keyboard. It restyles the whole page, so it waits a frame.
   const [isHidden, setHidden] = useState(isAside);
   useEffect(() => afterPaint(() => setHidden(isAside)), [isAside]);
   return (
     <View {...{ inert: isHidden }} aria-hidden={isHidden} collapsable={false} style={{ width }}>
       <IsAsideContext value={isAside}>
-        <ItemPage item={item} />
+        {(isFilled || !isAside) && <ItemPage item={item} ending={ending} />}
       </IsAsideContext>
-      {ending}
     </View>
   );
 }
@@ -45,7 +48,7 @@ interface Props {
   current: CourseItem;
   /** Called as soon as another page fills most of the screen. */
   onTurn: (item: CourseItem) => void;
-  /** Shown at the foot of the last page. */
+  /** Shown on the last page. */
   ending: ReactNode;
 }
 
@@ -61,9 +64,6 @@ function Pages({
   const drawn = useRef(new Set<CourseItem>());
   const index = items.indexOf(current);
   const [initialIndex] = useState(index);
-  // The first frame draws only the page that was asked for.
-  const [hasPainted, setPainted] = useState(false);
-  useEffect(() => afterPaint(() => setPainted(true)), []);
 
   // The list's own first scroll comes a frame or two late on the web, which shows as a blink.
   useLayoutEffect(
@@ -109,7 +109,7 @@ function Pages({
         initialScrollIndex={initialIndex}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
-        windowSize={hasPainted ? 5 : 1}
+        windowSize={5}
         onScroll={onScroll}
         scrollEventThrottle={16}
         style={styles.pager}

@@ -37,7 +37,9 @@ function VowelWheel({
   consonantId,
   ...rest
 }: Omit<WheelProps, 'title' | 'entries'> & { consonantId: string }): ReactElement {
-  const key = vowelsOf(consonantId).map(({ id }) => id).join();
+  const key = vowelsOf(consonantId)
+    .map(({ id }) => id)
+    .join();
   // Other rows make another wheel: the old one's offset would be taken for a turn.
   return <Wheel {...rest} key={key} title="Vowel" entries={vowelsOf(consonantId)} />;
 }

@@ -7,7 +7,7 @@ import { Picture } from '../common/Picture';
 import { useLayout } from '../common/useLayout';
 import { Reading } from './Reading';
 
-const PICTURE_SIZE = { phone: 80, tablet: 128 };
+const PICTURE_SIZE = { phone: 104, tablet: 144 };
 
 /** A word's picture, beside its reading and meaning. */
 export function WordSummary({ word, width }: { word: Word; width: number }): ReactElement {

@@ -33,9 +33,9 @@ function createSwipe(onStart: () => void, onRemove: () => void, duration: number
     onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
       Math.abs(dx) > SWIPE_STARTS_AT && Math.abs(dx) > 2 * Math.abs(dy),
     onPanResponderGrant: () => {
-isMoving = true;
-onStart();
-},
+      isMoving = true;
+      onStart();
+    },
     onPanResponderMove: (_, { dx }) => offset.setValue(dx),
     onPanResponderTerminationRequest: () => false,
     onPanResponderRelease: (_, { dx }) => (Math.abs(dx) >= SWIPE_REMOVES_AT ? onRemove() : slideBack()),
@@ -67,11 +67,13 @@ export function FavoriteRow({ item }: { item: CourseItem }): ReactElement {
   const [swipe] = useState(() => createSwipe(() => setSwiped(true), remove, reducedMotion ? 0 : MOTION_MS));
   return (
     <View style={styles.track}>
-{wasSwiped && <View style={styles.behind}>
-        <Icon name="trash-can-outline" color={colors.wrong} />
-        <Icon name="trash-can-outline" color={colors.wrong} />
-</View>}
-<Animated.View {...swipe.handlers} style={[styles.row, { transform: [{ translateX: swipe.offset }] }]}>
+      {wasSwiped && (
+        <View style={styles.behind}>
+          <Icon name="trash-can-outline" color={colors.wrong} />
+          <Icon name="trash-can-outline" color={colors.wrong} />
+        </View>
+      )}
+      <Animated.View {...swipe.handlers} style={[styles.row, { transform: [{ translateX: swipe.offset }] }]}>
         <ItemRow
           testID={`favorite-${item.itemId}`}
           item={item}
