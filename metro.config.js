@@ -16,6 +16,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
 
 config.resolver.blockList = [config.resolver.blockList, /scripts[\\/]voice[\\/]node_modules/].flat();
 
+config.transformer.babelTransformerPath = require.resolve('./scripts/trim-valibot.js');
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

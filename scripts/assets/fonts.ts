@@ -36,9 +36,12 @@ async function writeIcons(): Promise<void> {
 }
 
 async function writeTextFonts(): Promise<void> {
-  const printCarrier = { '◌': carrier([297, 295], 250) };
-  writeFileSync(FONT_FILES.print, await redraw(readFileSync(FONT_SOURCES.print), printCarrier));
-  writeFileSync(FONT_FILES.printBold, await redraw(readFileSync(FONT_SOURCES.printBold), printCarrier));
+  // Latin-1, punctuation and all of Hebrew.
+  const printed = `◌${characterRange(0x20, 0xff)}${characterRange(0x2000, 0x206f)}${characterRange(0x591, 0x5f4)}`;
+  for (const weight of ['print', 'printBold'] as const) {
+    const whole = await redraw(readFileSync(FONT_SOURCES[weight]), { '◌': carrier([297, 295], 250) });
+    writeFileSync(FONT_FILES[weight], await subsetFont(whole, printed, { preserveNameIds: LICENCE_NAMES }));
+  }
   // Without "calt", Playpen keeps to one shape for each letter. Its "kern" is for the shapes that are replaced.
   const hebrew = characterRange(0x5b0, 0x5f4);
   const cursive = await subsetFont(readFileSync(FONT_SOURCES.cursive), ` ,.!?◌${hebrew}`, {

@@ -1,3 +1,4 @@
+import type { RenderedImage } from '@resvg/resvg-js';
 import { crc32, deflateSync } from 'node:zlib';
 
 const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
@@ -21,7 +22,7 @@ function nearest(palette: Color[], color: Color): number {
 }
 
 /** A square PNG in the image's commonest colours, from premultiplied RGBA. */
-export function indexedPng(rgba: Buffer, side: number): Buffer {
+export function indexedPng({ pixels: rgba, width: side }: RenderedImage): Buffer {
   const pixels = Array.from({ length: side * side }, (_, index) => rgba.readUInt32LE(4 * index));
   const counts = new Map<number, number>();
   for (const pixel of pixels) counts.set(pixel, (counts.get(pixel) ?? 0) + 1);

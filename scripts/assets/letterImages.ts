@@ -1,8 +1,9 @@
-import { Resvg } from '@resvg/resvg-js';
 import { create, type Font } from 'fontkit';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { course } from '../../src/services/course';
 import { FONT_FILES } from './fontSources';
+import { indexedPng } from './indexedPng';
+import { render } from './render';
 
 const OXBLOOD = '#7A1E24';
 const GOLD = '#E9C27A';
@@ -10,11 +11,7 @@ const PARCHMENT = '#FFFBF1';
 
 /** Pictures are drawn on a 1000 x 1000 grid. */
 function writePng(path: string, width: number, body: string): void {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1000 1000">${body}</svg>`;
-  writeFileSync(
-    path,
-    new Resvg(svg, { fitTo: { mode: 'width', value: width }, font: { loadSystemFonts: false } }).render().asPng(),
-  );
+  writeFileSync(path, render(body, 1000, width).asPng());
 }
 
 /** Centres a letter on the baseline, scaled so that the font's samekh is `bodyHeight` tall. */
@@ -33,11 +30,8 @@ export function writeHandwriting(): void {
   const guides = `<g stroke="#000" stroke-width="7" opacity="0.4">
     <path d="M40 ${baseline}H960"/><path d="M40 ${baseline - bodyHeight}H960" stroke-dasharray="24 24"/></g>`;
   for (const { glyph, handwrittenAsset } of [...course.letters, ...course.finalForms]) {
-    writePng(
-      `assets/handwriting/${handwrittenAsset}`,
-      540,
-      guides + letterPath(FONT_FILES.cursive, glyph, baseline, bodyHeight, '#000'),
-    );
+    const image = render(guides + letterPath(FONT_FILES.cursive, glyph, baseline, bodyHeight, '#000'), 1000, 540);
+    writeFileSync(`assets/handwriting/${handwrittenAsset}`, indexedPng(image));
   }
 }
 

@@ -1,8 +1,8 @@
 import { icons } from '@iconify-json/fluent-emoji-flat';
-import { Resvg } from '@resvg/resvg-js';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { course } from '../../src/services/course';
 import { indexedPng } from './indexedPng';
+import { render } from './render';
 
 const FOLDER = 'assets/pictures';
 
@@ -22,11 +22,7 @@ export function writeWordPictures(): void {
   for (const name of new Set(course.words.flatMap(({ picture }) => picture ?? []))) {
     const body = icons.icons[name]?.body;
     if (body === undefined) throw new Error(`Fluent Emoji Flat has no "${name}".`);
-    const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32">${RIM}<g filter="url(#rim)">${body}</g>${body}</svg>`;
-    const { pixels } = new Resvg(svg, {
-      fitTo: { mode: 'width', value: SIDE },
-      font: { loadSystemFonts: false },
-    }).render();
-    writeFileSync(`${FOLDER}/${name}.png`, indexedPng(pixels, SIDE));
+    const image = render(`${RIM}<g filter="url(#rim)">${body}</g>${body}`, 32, SIDE);
+    writeFileSync(`${FOLDER}/${name}.png`, indexedPng(image));
   }
 }
