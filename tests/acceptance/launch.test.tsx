@@ -8,6 +8,26 @@ jest.mock('expo-router/build/utils/splash', () => ({
   hide: jest.fn(),
 }));
 
+// metro.config.js leaves this out of the bundle.
+jest.mock(
+  require.resolve('@expo/ui/jetpack-compose', { paths: [require.resolve('expo-router')] }),
+  () =>
+    new Proxy(
+      {},
+      {
+        get: (_, name) => {
+          throw new Error(`The toolbar's ${String(name)} is in use.`);
+        },
+      },
+    ),
+);
+
+test("the router needs nothing of Android's toolbar library", async () => {
+  await launch('/section/alphabet');
+  await tap('cell-l_bet');
+  expect(screen.getByTestId('item-glyph')).toBeTruthy();
+});
+
 test('the splash stays until the first screen is there', async () => {
   const hadHome = [];
   jest.mocked(SplashScreen.hide).mockImplementation(() => hadHome.push(screen.queryByTestId('continue-card') !== null));
