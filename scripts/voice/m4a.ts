@@ -7,7 +7,7 @@ export const SAMPLE_RATE = 24_000;
 export function writeM4a(path: string, samples: Float32Array): void {
   const partPath = `${path}.part`;
   const source = ['-f', 'f32le', '-ar', String(SAMPLE_RATE), '-ac', '1', '-i', '-'];
-  const codec = ['-c:a', 'aac', '-b:a', '64k', '-bitexact', '-movflags', '+faststart', '-f', 'ipod'];
+  const codec = ['-c:a', 'aac', '-b:a', '56k', '-bitexact', '-movflags', '+faststart', '-f', 'ipod'];
   const { error, status, stderr } = spawnSync('ffmpeg', ['-v', 'error', '-y', ...source, ...codec, partPath], {
     input: samples,
   });
