@@ -59,13 +59,17 @@ function markTables({ GPOS }: Tables): MarkToBase[] {
 }
 
 function moveAnchor(file: Buffer, tables: MarkToBase[], letterId: number, markId: number, place: Point): void {
-  const everyAnchor = tables.flatMap(({ baseArray }) => baseArray.flat());
+  const othersAnchors = tables.flatMap(({ baseArray, baseCoverage }) =>
+    baseArray.filter((_, index) => covered(baseCoverage)[index] !== letterId).flat(),
+  );
   for (const { markCoverage, baseCoverage, markArray, baseArray } of tables) {
     const mark = markArray[covered(markCoverage).indexOf(markId)];
     const anchor = mark && baseArray[covered(baseCoverage).indexOf(letterId)]?.[mark.class];
     if (!anchor) continue;
-    if (everyAnchor.filter((other) => other?._startOffset === anchor._startOffset).length > 1)
-      throw new Error(`Glyph ${letterId} shares an anchor, so moving it would move another letter's mark.`);
+    if (othersAnchors.some((other) => other?._startOffset === anchor._startOffset))
+      throw new Error(
+        `Glyph ${letterId} shares its anchor for mark ${markId}, so moving it would move another letter's mark.`,
+      );
     int16s(place).copy(file, anchor._startOffset + 2);
   }
 }

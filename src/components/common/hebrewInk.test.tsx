@@ -6,6 +6,7 @@ import { course } from '../../services/course';
 import { itemsByType } from '../../services/catalogue';
 import { FONT } from '../../services/fonts';
 import { isolatedRuns } from '../../utils/hebrewText';
+import { tilesOf } from '../../utils/splitWord';
 import { AppText } from './AppText';
 import { HebrewText } from './HebrewText';
 
@@ -21,7 +22,10 @@ const hasLetter = (text: string) => /[א-ת◌]/.test(text);
 
 const items = Object.values(itemsByType).flatMap((all) => all.map(({ hebrew }) => hebrew));
 const courseText = [...new Set(stringsIn(course))].filter(hasLetter);
-const printed = [...new Set([...items, ...courseText.filter((text) => !isEnglish(text))])];
+const tiles = course.words.flatMap((word) => tilesOf(word)).map(({ hebrew }) => hebrew);
+const printed = [...new Set([...items, ...tiles, ...courseText.filter((text) => !isEnglish(text))])];
+// Only print has a Bible's chanting marks, meteg and sof pasuk, which no item has.
+const handwritten = [...items, ...printed.filter((text) => !/[\u0591-\u05AF\u05BD\u05C3]/.test(text))];
 
 /** What Android would cut off, or a font would lack, when `text` is centred in a box. Sizes are in dp. */
 function faultsOf(text: string, { fontFamily, fontSize, lineHeight, minWidth = 0 }) {
@@ -42,7 +46,7 @@ function faultsOf(text: string, { fontFamily, fontSize, lineHeight, minWidth = 0
 
 test.each([
   ['print', false, printed],
-  ['handwriting', true, items],
+  ['handwriting', true, handwritten],
 ])('in %s, all the ink of everything in the course lies inside its content box', (_, cursive, texts) => {
   render(
     <>
