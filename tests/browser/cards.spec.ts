@@ -29,6 +29,24 @@ test('the buttons act on the card that fills most of the screen, before it settl
   await expect.poll(async () => Object.keys((await stored(page, 'progress')) ?? {})).toEqual(['letter:l_dalet']);
 });
 
+test('Next, tapped while a page still slides, is not undone by the slide', async ({ page }) => {
+  await page.goto('/item/letter/l_gimel');
+  await expect(page.getByText('He', { exact: true })).toBeAttached();
+  const next = await middleOf(page.getByTestId('item-next'));
+  const touch = await finger(page);
+  await drag(touch, { x: 350, y: 200 }, -250);
+  await expect(page.getByTestId('item-position')).toHaveText('4 of 22');
+  await touch.move({ x: 80, y: 200 });
+  await touch.move({ x: 60, y: 200 });
+  await touch.up();
+  // Chromium makes no click of a touch that comes any sooner.
+  await page.waitForTimeout(80);
+  await touch.tap(next);
+  await page.waitForTimeout(1000);
+  await expect(page.getByTestId('item-glyph')).toHaveText('ה');
+  await expect(page.getByTestId('item-glyph')).toBeInViewport({ ratio: 1 });
+});
+
 test('Next goes on from five quick flicks', async ({ page }) => {
   await page.goto('/item/letter/l_aleph');
   const next = await middleOf(page.getByTestId('item-next'));

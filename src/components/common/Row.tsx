@@ -37,7 +37,7 @@ export function Row({ leading, title, detail, children, style, ...rest }: Props)
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="caption" color="fadedInk">
+          <AppText variant="caption" color="fadedInk" fitWidth={contentWidth - AROUND_TEXT}>
             {detail}
           </AppText>
         )}

@@ -11,6 +11,8 @@ import { useScrollIndex } from './useScrollIndex';
 
 /** Sizes are rounded to device pixels. */
 const ROUNDING = 2;
+/** How long a fling may take over its last pixels. */
+const FLING_TAIL_MS = 250;
 
 /** Carries the current item past the list, so that a turn redraws two pages' edges and not the list. */
 const CurrentContext = createContext<CourseItem | undefined>(undefined);
@@ -62,6 +64,7 @@ function Pages({
 }: Props & { width: number; onJump: () => void }): ReactElement {
   const list = useRef<FlatList<CourseItem>>(null);
   const drawn = useRef(new Set<CourseItem>());
+  const movesUntil = useRef(0);
   const index = items.indexOf(current);
   const [initialIndex] = useState(index);
 
@@ -73,9 +76,12 @@ function Pages({
 
   const scrolledTo = useScrollIndex({
     index,
-    // Not animated, so that quick taps each count and each shows at once.
-    show: (page) =>
-      drawn.current.has(current) ? list.current?.scrollToOffset({ offset: page * width, animated: false }) : onJump(),
+    show: (page) => {
+      // Chromium's fling would take the list back to the page that it was heading for.
+      if (!drawn.current.has(current) || Date.now() < movesUntil.current) onJump();
+      // Not animated, so that quick taps each count and each shows at once.
+      else list.current?.scrollToOffset({ offset: page * width, animated: false });
+    },
     onTurn: (page) => items[page] && onTurn(items[page]),
   });
 
@@ -83,7 +89,10 @@ function Pages({
     const page = Math.round(nativeEvent.contentOffset.x / width);
     // An event can outlive its list, or come from the middle of a rotation.
     const isStale = drawn.current.size === 0 || Math.abs(nativeEvent.layoutMeasurement.width - width) > ROUNDING;
-    if (!isStale && items[page]) scrolledTo(page);
+    if (isStale || !items[page]) return;
+    const isBetweenPages = Math.abs(nativeEvent.contentOffset.x - page * width) > ROUNDING;
+    movesUntil.current = isBetweenPages ? Infinity : Math.min(movesUntil.current, Date.now() + FLING_TAIL_MS);
+    scrolledTo(page);
   };
 
   const onDrawn = (item: CourseItem): (() => void) => {
@@ -126,7 +135,7 @@ function Cell({ style, children }: CellRendererProps<CourseItem>): ReactElement 
 export function ItemPager(props: Props): ReactElement {
   const { width } = useLayout();
   const [jumps, setJumps] = useState(0);
-  // The list starts afresh on the current page when it has not drawn that page, and when a new width loses its place.
+  // The list starts afresh on the current page when it can't scroll there, and when a new width loses its place.
   return <Pages {...props} key={`${width} ${jumps}`} width={width} onJump={() => setJumps((count) => count + 1)} />;
 }
 
