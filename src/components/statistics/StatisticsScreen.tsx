@@ -11,6 +11,7 @@ import { selectQuizTotals } from '../../services/store/selectors';
 import { SECTIONS } from '../../utils/sections';
 import { daysInARow } from '../../utils/studyDays';
 import { AppText } from '../common/AppText';
+import { BelowTheFold } from '../common/BelowTheFold';
 import { boxStyle } from '../common/boxStyle';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -57,21 +58,25 @@ export function StatisticsScreen(): ReactElement {
         <NeedsPractice now={now} />
         <Panel title="Quizzes">
           {hasScores ? (
-            <QuizScores />
+            <BelowTheFold>
+              <QuizScores />
+            </BelowTheFold>
           ) : (
             <EmptyState icon="chart-box-outline" message="Take a quiz to see your statistics.">
               <Button kind="filled" label="Choose a quiz" onPress={() => router.dismissTo('/quiz')} />
             </EmptyState>
           )}
         </Panel>
-        <Panel title="Course">
-          {SECTIONS.map(({ id, title, itemType }) => (
-            <View key={id} accessible>
-              <AppText>{title}</AppText>
-              <LearnedProgress items={itemsByType[itemType]} />
-            </View>
-          ))}
-        </Panel>
+        <BelowTheFold>
+          <Panel title="Course">
+            {SECTIONS.map(({ id, title, itemType }) => (
+              <View key={id} accessible>
+                <AppText>{title}</AppText>
+                <LearnedProgress items={itemsByType[itemType]} />
+              </View>
+            ))}
+          </Panel>
+        </BelowTheFold>
       </Body>
     </Screen>
   );
