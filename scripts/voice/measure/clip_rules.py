@@ -23,6 +23,8 @@ CONSONANT_PEAKS = {
     "s_zi.m4a": 1,  # the voicing of z, 23 dB below the vowel
     "w_brakha.m4a": 1,  # 30 ms between the release of b and the roll of r
 }
+# What counts as a click here is the second tap of a rolled r, 26 dB below the vowel.
+ROLLED_TAPS = {"s_fer.m4a"}
 
 
 def _is_mono_aac(path: Path) -> bool:
@@ -61,7 +63,7 @@ def check_clips() -> list[str]:
             "starts late": onsets[-1] > MAX_ONSET_MS,
             "ends in too little silence": tails[-1] < MIN_TAIL_MS,
             "is near clipping": peaks[-1] > MAX_PEAK_DB,
-            "has a click": has_click(samples),
+            "has a click": has_click(samples) and file not in ROLLED_TAPS,
             "has an added syllable": count_syllables(samples) > expected_peaks,
         }
         faults += [f"{file} {rule}" for rule, is_broken in broken.items() if is_broken]

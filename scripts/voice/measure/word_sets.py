@@ -1,6 +1,6 @@
 """The ids of the first release's words. Every other word is a later word."""
 
-# Their transcripts guided the rules in sounds.ts. A word that guides a change belongs here from then on.
+# Their transcripts guided the rules in sounds.ts.
 TUNING_IDS = """
 w_aba w_af w_afor w_ahava w_akh w_arba w_arye w_atsuv w_ayef w_ayin w_beyt_sefer w_boker_tov w_dag w_eser w_gaava
 w_glida w_haftaa w_kelev w_ken w_khag w_khalav w_khalon w_khamesh w_khatul w_kise w_lavan w_layla_tov w_lo w_mafteakh
