@@ -5,18 +5,27 @@ import { grade, saidBy, type Exercise, type Outcome } from '../../utils/exercise
 import { seededRandom, type Random } from '../../utils/random';
 import { ChoiceView } from '../exercise/ChoiceView';
 import type { Box } from '../exercise/fitText';
+import type { StatusLine } from '../exercise/Status';
 import { useOnArrival } from '../exercise/useOnArrival';
 import { TASK_ICONS, verdictLine } from '../exercise/verdict';
 import { AnswerReveal } from './AnswerReveal';
 import { BuildView } from './BuildView';
 import { StepFooter, StepHelper, type StepProps } from './StepFooter';
 
+const COMPARE: StatusLine = { text: 'Not quite. Tap each to hear it.', icon: 'lightbulb-on-outline', color: 'ink' };
 const INSTRUCTIONS: Record<Exercise['kind'], string> = {
   hear: 'Tap what you hear.',
   read: 'Read it. What does it mean?',
   match: 'Find this letter in print.',
   build: 'Build what you hear.',
 };
+
+function statusOf(exercise: Exercise, outcome: Outcome | undefined): StatusLine {
+  const { kind } = exercise;
+  if (!outcome) return { text: INSTRUCTIONS[kind], icon: TASK_ICONS[kind] };
+  // The right Hebrew stands just above, so only a meaning needs saying.
+  return outcome.correct || kind === 'read' ? verdictLine(exercise, outcome.correct) : COMPARE;
+}
 
 interface Props extends StepProps {
   draw: (random: Random) => Exercise;
@@ -57,7 +66,7 @@ export function ExerciseStep({
   const shared = {
     stage,
     showsReading,
-    status: outcome ? verdictLine(exercise, outcome.correct) : { text: INSTRUCTIONS[kind], icon: TASK_ICONS[kind] },
+    status: statusOf(exercise, outcome),
     reveal: outcome
       ? (box: Box) => (
           <AnswerReveal

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useClipsOnShow } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { getLine } from '../../services/catalogue';
@@ -23,6 +24,7 @@ export function LineStep({ lineId, stage, onNext }: StepProps & { lineId: string
   const styles = useStyles();
   const { words, meaning, transliteration } = getLine(lineId);
   const { lit, say } = useReadAlong(words);
+  useClipsOnShow(words.map(({ audioAsset }) => audioAsset));
   const [status, setStatus] = useState(INSTRUCTION);
   useOnArrival(() => announce(INSTRUCTION.text));
 

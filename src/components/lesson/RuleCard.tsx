@@ -3,18 +3,20 @@ import type { Rule } from '../../utils/course';
 import { Appear } from '../common/Appear';
 import { FRAME_INSET } from '../common/Frame';
 import { fittedSize, HebrewText } from '../common/HebrewText';
-import { SoundSamples } from '../course/SoundSamples';
 import { StageFrame, StageView } from '../exercise/StageView';
 import type { Stage } from '../exercise/useStage';
 import { Explanation } from './Explanation';
+import { WordShelf } from './WordShelf';
+
+const EXAMPLE_WIDTH = 136;
 
 export function RuleCard({ rule, stage }: { rule: Rule; stage: Stage }): ReactElement {
   const { emblem, title, explanation, examples } = rule;
   const size = fittedSize(emblem, stage.frameWidth - 2 * FRAME_INSET, stage.height * (stage.isSplit ? 0.4 : 0.16));
-  const samples = examples.map(({ hebrew, transliteration, meaning, audioAsset }) => ({
+  const entries = examples.map(({ hebrew, transliteration, meaning, audioAsset }) => ({
     hebrew,
-    reading: `${transliteration} (${meaning})`,
-    audioAsset,
+    name: `${transliteration} (${meaning})`,
+    clip: audioAsset,
   }));
   return (
     <StageView
@@ -30,7 +32,7 @@ export function RuleCard({ rule, stage }: { rule: Rule; stage: Stage }): ReactEl
       }
     >
       <Explanation title={title} text={explanation} width={stage.restWidth}>
-        <SoundSamples samples={samples} />
+        <WordShelf entries={entries} room={stage.restWidth} minWidth={EXAMPLE_WIDTH} />
       </Explanation>
     </StageView>
   );

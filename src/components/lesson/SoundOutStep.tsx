@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useClipsOnShow } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { getWord } from '../../services/catalogue';
 import { announce } from '../../services/screenReader';
@@ -26,6 +27,7 @@ export function SoundOutStep({ wordId, stage, onNext }: StepProps & { wordId: st
   const tiles = tilesOf(word);
   const wholeWord = tiles.length;
   const { lit, say } = useReadAlong([...tiles, word]);
+  useClipsOnShow([...tiles, word].map(({ audioAsset }) => audioAsset));
   const [heard, setHeard] = useState<number[]>([]);
   const isRevealed = heard.includes(wholeWord);
   useOnArrival(() => announce(INSTRUCTION.text));

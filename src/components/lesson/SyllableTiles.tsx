@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { TARGET } from '../../providers/theme';
 import type { Tile, Word } from '../../utils/course';
 import { tilesOf } from '../../utils/splitWord';
 import { useLayout } from '../common/useLayout';
@@ -26,7 +27,7 @@ export function Tiles({ tiles, size, lit, onPress }: Props): ReactElement {
           size={size}
           look={index === lit ? 'lit' : 'plain'}
           onPress={() => onPress(index)}
-          style={{ minWidth: size * 1.5 }}
+          style={{ minWidth: Math.max(TARGET, size * 1.5) }}
         />
       ))}
     </TileRow>

@@ -22,11 +22,19 @@ export interface ShelfEntry {
   isHandwritten?: boolean;
 }
 
-/** What a lesson or a review has won. Each one speaks when tapped. */
-export function WordShelf({ entries }: { entries: ShelfEntry[] }): ReactElement {
+interface Props {
+  entries: ShelfEntry[];
+  /** The width that it has, if that is less than the screen's. */
+  room?: number;
+  minWidth?: number;
+}
+
+/** Words or signs that speak when tapped. */
+export function WordShelf({ entries, room, minWidth = MIN_WIDTH }: Props): ReactElement {
   const styles = useStyles();
   const { speak } = useFeedback();
-  const { width } = columnsFor(useLayout(), MIN_WIDTH);
+  const layout = useLayout();
+  const { width } = columnsFor({ ...layout, contentWidth: room ?? layout.contentWidth }, minWidth);
   return (
     <View style={styles.shelf}>
       {entries.map(({ hebrew, name, clip, picture, isHandwritten }) => {
@@ -55,7 +63,7 @@ export function WordShelf({ entries }: { entries: ShelfEntry[] }): ReactElement 
 }
 
 const useStyles = themedStyles((colors) => ({
-  shelf: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  shelf: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s },
   entry: {
     ...boxStyle(colors),
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
+import { useFeedback } from '../../providers/FeedbackProvider';
 import type { Spoken } from '../../utils/course';
 
 export interface ReadAlong {
@@ -12,7 +12,6 @@ export interface ReadAlong {
 export function useReadAlong(parts: Spoken[]): ReadAlong {
   const { speak } = useFeedback();
   const [lit, setLit] = useState<number>();
-  useClipsOnShow(parts.map(({ audioAsset }) => audioAsset));
   const unlight = (): void => setLit(undefined);
   return {
     lit,
