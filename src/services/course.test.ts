@@ -124,7 +124,11 @@ describe('assets', () => {
     const used = new Set(spoken.map(({ audioAsset }) => audioAsset));
     expect(used.size).toBe(new Set(spoken.map(({ ipa }) => ipa)).size);
     const files = readdirSync('assets/audio').filter((name) => name.endsWith('.m4a'));
-    expect(files.filter((name) => !used.has(name)).sort()).toEqual(['effect_right.m4a', 'effect_wrong.m4a']);
+    expect(files.filter((name) => !used.has(name)).sort()).toEqual([
+      'effect_right.m4a',
+      'effect_silence.m4a',
+      'effect_wrong.m4a',
+    ]);
   });
 
   test('every letter and final has its handwriting', () => {
