@@ -30,3 +30,15 @@ export function openingPlace(plan: Step[], seed: number, saved?: LessonPlace | n
   if (saved && turnsOf(plan, saved).some(({ id }) => id === saved.stepId)) return saved;
   return { seed, stepId: plan[0]?.id ?? '', missedStepIds: [], isTried: false };
 }
+
+export function placeOnceTried(place: LessonPlace, correct: boolean): LessonPlace {
+  const { stepId, missedStepIds } = place;
+  return { ...place, isTried: true, missedStepIds: correct ? missedStepIds : [...missedStepIds, stepId] };
+}
+
+/** Undefined after the last step. A miss that comes back has had its first try, the only one that counts. */
+export function placeAfter(plan: Step[], place: LessonPlace): LessonPlace | undefined {
+  const turns = turnsOf(plan, place);
+  const next = turns[turns.findIndex(({ id }) => id === place.stepId) + 1];
+  return next && { ...place, stepId: next.id, isTried: next.isRetry };
+}

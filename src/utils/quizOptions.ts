@@ -46,26 +46,26 @@ const inPairs: Preference = (fair, chosen, random) => {
 const startingAlike: Preference = (fair, chosen) =>
   fair.filter((other) => firstLetter(other) === firstLetter(chosen.at(-1)));
 
-const shares = (a: Choice, b: Choice, part: number): boolean => a.parts[part]?.value === b.parts[part]?.value;
-const [CONSONANT, VOWEL] = [0, 1];
+const consonantOf = ({ parts }: Choice): string => parts[0]?.value ?? '';
+const shareVowel = (a: Choice, b: Choice): boolean => a.parts[1]?.value === b.parts[1]?.value;
 
 /** Two consonants by two vowels (ba, va, bi, vi): both parts must be read, and no option is the most like the others. */
 const inSquare: Preference = (fair, [right, sameVowel, sameConsonant], random) => {
   if (!right) return fair;
-  const column = (top: Choice): Choice[] => fair.filter((other) => shares(other, top, CONSONANT));
-  const rightColumn = column(right);
-  const corners = (top: Choice): Choice[] => {
-    const below = column(top);
-    return rightColumn.filter((corner) => below.some((other) => shares(other, corner, VOWEL)));
-  };
+  const columns: Record<string, Choice[]> = {};
+  for (const other of fair) (columns[consonantOf(other)] ??= []).push(other);
+  const column = (top: Choice): Choice[] => columns[consonantOf(top)] ?? [];
+  const isCornerUnder = (top: Choice) => (corner: Choice) => column(top).some((other) => shareVowel(other, corner));
   if (!sameVowel) {
-    const row = fair.filter((other) => shares(other, right, VOWEL) && corners(other).length > 0);
+    const row = fair.filter((other) => shareVowel(other, right) && column(right).some(isCornerUnder(other)));
     const twins = row.filter((other) => areTwins(other, right));
     return firstFilled(twins, random() < CLOSEST_SHARE ? lookingLike(right, row, random) : [], row);
   }
   // A small pool may hold no square, and half of one would point at the answer.
-  if (!shares(right, sameVowel, VOWEL)) return [];
-  return sameConsonant ? column(sameVowel).filter((other) => shares(other, sameConsonant, VOWEL)) : corners(sameVowel);
+  if (!shareVowel(right, sameVowel)) return [];
+  return sameConsonant
+    ? column(sameVowel).filter((other) => shareVowel(other, sameConsonant))
+    : column(right).filter(isCornerUnder(sameVowel));
 };
 
 const PREFERENCES: Record<ItemType, Preference> = {

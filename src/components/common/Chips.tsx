@@ -12,15 +12,20 @@ const SELECTED_SUFFIX = Platform.OS === 'web' ? ', selected' : '';
 /** Chips often stay put above a list, which large text must not push off the screen. */
 const CHIP_SCALE = 2;
 
-interface ChoiceProps {
+interface ChoiceProps<Value> {
   testID: string;
   label: string;
   isSelected: boolean;
-  onPress: () => void;
+  value: Value;
+  onChoose: (value: Value) => void;
 }
 
-function Choice({ testID, label, isSelected, onPress }: ChoiceProps): ReactElement {
-  const guard = useTapGuard(onPress);
+function Choice<Value>({ testID, label, isSelected, value, onChoose }: ChoiceProps<Value>): ReactElement {
+  const { tap } = useFeedback();
+  const guard = useTapGuard(() => {
+    tap();
+    onChoose(value);
+  });
   return (
     <Chip
       {...guard}
@@ -50,7 +55,6 @@ interface Props<Value extends string> {
 
 /** One choice among a few. */
 export function Chips<Value extends string>({ name, labels, counts, value, onChange }: Props<Value>): ReactElement {
-  const { tap } = useFeedback();
   return (
     <View style={styles.chips}>
       {(Object.keys(labels) as Value[]).map((choice) => (
@@ -59,10 +63,8 @@ export function Chips<Value extends string>({ name, labels, counts, value, onCha
           testID={`${name}-${choice}`}
           label={counts ? `${labels[choice]} ${counts[choice]}` : labels[choice]}
           isSelected={choice === value}
-          onPress={() => {
-            tap();
-            onChange(choice);
-          }}
+          value={choice}
+          onChoose={onChange}
         />
       ))}
     </View>

@@ -4,6 +4,7 @@ import { handwritingFiles } from '../../../assets/handwritingFiles';
 import { useColors } from '../../providers/ThemeProvider';
 import { course } from '../../services/course';
 import { HEBREW_LINE_HEIGHT, HebrewText } from './HebrewText';
+import { useTestID } from './upcoming';
 
 interface Props {
   hebrew: string;
@@ -17,6 +18,7 @@ interface Props {
 /** A letter or final form as its image, on guide lines. Other text, and an image that fails, is set in the same hand. */
 export function Handwriting({ hebrew, size, label = 'A handwritten letter', testID }: Props): ReactElement {
   const colors = useColors();
+  const shownID = useTestID(testID);
   const [failedHebrew, setFailedHebrew] = useState<string>();
   const letter = [...course.letters, ...course.finalForms].find(({ glyph }) => glyph === hebrew);
   const file = letter && handwritingFiles[letter.handwrittenAsset];
@@ -30,7 +32,7 @@ export function Handwriting({ hebrew, size, label = 'A handwritten letter', test
   const side = size * HEBREW_LINE_HEIGHT;
   return (
     <Image
-      testID={testID}
+      testID={shownID}
       accessible
       aria-label={label}
       source={file()}

@@ -5,6 +5,7 @@ import { FONT } from '../../services/fonts';
 import { IN_HEBREW, useInks } from './AppText';
 import { NEVER_SCALED } from './scaleLimit';
 import { hebrewWidth } from './textWidth';
+import { useTestID } from './upcoming';
 
 /** Room for the marks above and below. */
 export const HEBREW_LINE_HEIGHT = 1.5;
@@ -25,6 +26,7 @@ interface Props {
 /** A letter, word or phrase that never wraps. It is sized to its frame, so the system's text size does not scale it. */
 export function HebrewText({ children, size, color = 'ink', cursive, testID }: Props): ReactElement {
   const inks = useInks();
+  const shownID = useTestID(testID);
   const metrics = {
     fontSize: size,
     lineHeight: Math.ceil(size * HEBREW_LINE_HEIGHT),
@@ -34,7 +36,7 @@ export function HebrewText({ children, size, color = 'ink', cursive, testID }: P
   return (
     <Text
       {...IN_HEBREW}
-      testID={testID}
+      testID={shownID}
       {...NEVER_SCALED}
       style={[styles.print, cursive && styles.cursive, inks[color], metrics]}
     >

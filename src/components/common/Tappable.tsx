@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TARGET } from '../../providers/theme';
 import { useTapGuard } from '../../providers/useTapGuard';
+import { useTestID } from './upcoming';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -15,13 +16,15 @@ function pressOnSpace(event: KeyboardEvent): void {
 }
 
 /** The base of every control: a role, a full-size target, a pressed look and the guard against stray taps. */
-export function Tappable({ style, role = 'button', disabled, onPress, ...rest }: TappableProps): ReactElement {
+export function Tappable({ style, role = 'button', disabled, onPress, testID, ...rest }: TappableProps): ReactElement {
   const guard = useTapGuard(onPress);
+  const shownID = useTestID(testID);
   return (
     <Pressable
       {...rest}
       {...guard}
       {...(Platform.OS === 'web' && role !== 'button' && ({ onKeyDown: pressOnSpace } as object))}
+      testID={shownID}
       role={role}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}

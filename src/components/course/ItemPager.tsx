@@ -1,9 +1,9 @@
-import { createContext, useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import { afterPaint } from '../../services/afterPaint';
 import type { CourseItem } from '../../utils/courseItem';
+import { useAfterPaint } from '../common/useAfterPaint';
 import { useLayout } from '../common/useLayout';
 import { IsAsideContext } from './asideContext';
 import { ItemPage } from './ItemPage';
@@ -30,12 +30,10 @@ function Page({ item, width, onDrawn, ending }: PageProps): ReactElement {
   useLayoutEffect(() => onDrawn(item), [item, onDrawn]);
 
   // The list adds a neighbour in the very frame that a tap waits for, so it is filled after that frame.
-  const [isFilled, setFilled] = useState(!isAside);
-  useEffect(() => afterPaint(() => setFilled(true)), []);
+  const isFilled = useAfterPaint(true, !isAside);
 
   // Keeps the pages on either side from screen readers and the keyboard. It restyles the whole page, so it waits a frame.
-  const [isHidden, setHidden] = useState(isAside);
-  useEffect(() => afterPaint(() => setHidden(isAside)), [isAside]);
+  const isHidden = useAfterPaint(isAside);
   return (
     <View {...{ inert: isHidden }} aria-hidden={isHidden} collapsable={false} style={{ width }}>
       <IsAsideContext value={isAside}>

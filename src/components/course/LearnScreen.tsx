@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { itemsByType } from '../../services/catalogue';
 import { SECTIONS } from '../../utils/sections';
+import { BelowTheFold } from '../common/BelowTheFold';
 import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
 import { HebrewText } from '../common/HebrewText';
@@ -19,23 +20,25 @@ export function LearnScreen(): ReactElement {
       <Body style={styles.list}>
         <Path />
         <Heading>Look up and practice</Heading>
-        {SECTIONS.map(({ id, itemType, title, summary, emblem }) => (
-          <Row
-            key={id}
-            title={title}
-            detail={summary}
-            leading={
-              <HebrewText size={42} color="accent">
-                {emblem}
-              </HebrewText>
-            }
-            onPress={() => router.navigate(`/section/${id}`)}
-          >
-            <LearnedProgress items={itemsByType[itemType]} />
-          </Row>
-        ))}
-        <PracticeLink />
-        <Button icon="lightbulb-on-outline" label="Reading rules" onPress={() => router.navigate('/rules')} />
+        <BelowTheFold>
+          {SECTIONS.map(({ id, itemType, title, summary, emblem }) => (
+            <Row
+              key={id}
+              title={title}
+              detail={summary}
+              leading={
+                <HebrewText size={42} color="accent">
+                  {emblem}
+                </HebrewText>
+              }
+              onPress={() => router.navigate(`/section/${id}`)}
+            >
+              <LearnedProgress items={itemsByType[itemType]} />
+            </Row>
+          ))}
+          <PracticeLink />
+          <Button icon="lightbulb-on-outline" label="Reading rules" onPress={() => router.navigate('/rules')} />
+        </BelowTheFold>
       </Body>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { Chips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
 import { List } from '../common/List';
 import { column, KEYBOARD_SCROLLS, Screen } from '../common/Screen';
+import { useAfterPaint } from '../common/useAfterPaint';
 import { useLayout } from '../common/useLayout';
 import { FavoriteRow } from './FavoriteRow';
 
@@ -38,6 +39,7 @@ export function FavoritesScreen(): ReactElement {
   const [chosenFilter, setFilter] = useState<Filter>();
   // Until the learner chooses, it shows the first filter that has anything.
   const filter = chosenFilter ?? (Object.keys(FILTERS) as Filter[]).find((name) => counts[name] > 0) ?? 'letters';
+  const listed = useAfterPaint(filter);
   return (
     <Screen title="Favorites" isTab>
       <View style={styles.filters}>
@@ -45,8 +47,8 @@ export function FavoritesScreen(): ReactElement {
       </View>
       <List
         {...KEYBOARD_SCROLLS}
-        key={filter}
-        data={under(filter)}
+        key={listed}
+        data={under(listed)}
         keyExtractor={({ itemId }) => itemId}
         renderItem={({ item }) => <FavoriteRow item={item} />}
         initialNumToRender={Math.ceil(height / ROW_HEIGHT) - 1}

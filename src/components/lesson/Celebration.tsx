@@ -9,6 +9,7 @@ import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
+import { useHushOnLeaving } from '../common/useHushOnLeaving';
 import { useLayout } from '../common/useLayout';
 import { useOnArrival } from '../exercise/useOnArrival';
 
@@ -31,6 +32,7 @@ export function Celebration({ emblem, title, message }: Props): ReactElement {
   const { contentWidth, height, isSidewaysPhone } = useLayout();
   const reducedMotion = useReducedMotion();
   const [burst] = useState(() => new Animated.Value(Number(reducedMotion)));
+  useHushOnLeaving();
   useOnArrival(() => {
     judge(true);
     announce(`${title} ${message}`);

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
+import { useFeedback } from '../../providers/FeedbackProvider';
+import { afterPaint } from '../../services/afterPaint';
 import { announce } from '../../services/screenReader';
 import { grade, saidBy, type Exercise, type Outcome } from '../../utils/exercise';
 import { seededRandom, type Random } from '../../utils/random';
+import { useAfterPaint } from '../common/useAfterPaint';
 import { ChoiceView } from '../exercise/ChoiceView';
 import type { Box } from '../exercise/fitText';
 import type { StatusLine } from '../exercise/Status';
-import { useOnArrival } from '../exercise/useOnArrival';
+import { useOnArrival, useStepClips } from '../exercise/useOnArrival';
 import { TASK_ICONS, verdictLine } from '../exercise/verdict';
 import { AnswerReveal } from './AnswerReveal';
 import { BuildView } from './BuildView';
@@ -49,8 +51,10 @@ export function ExerciseStep({
   const [exercise] = useState(() => draw(seededRandom(seed)));
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const [outcome, setOutcome] = useState<Outcome>();
+  // The marks on the options answer the tap, and the rest follows.
+  const told = useAfterPaint(outcome);
   const { kind, said } = exercise;
-  useClipsOnShow(said.clips);
+  useStepClips(said.clips);
   useOnArrival(() => announce(INSTRUCTIONS[kind]));
 
   const answer = (ids: string[]): void => {
@@ -58,20 +62,22 @@ export function ExerciseStep({
     const graded = grade(exercise, ids);
     setChosenIds(ids);
     setOutcome(graded);
-    judge(graded.correct, said.clips);
-    announce(verdictLine(exercise, graded.correct).text);
-    onAnswer(graded);
+    afterPaint(() => {
+      judge(graded.correct, said.clips);
+      announce(verdictLine(exercise, graded.correct).text);
+      onAnswer(graded);
+    });
   };
 
   const shared = {
     stage,
     showsReading,
-    status: statusOf(exercise, outcome),
-    reveal: outcome
+    status: statusOf(exercise, told),
+    reveal: told
       ? (box: Box) => (
           <AnswerReveal
             right={said}
-            wrong={outcome.correct ? undefined : saidBy(exercise, chosenIds)}
+            wrong={told.correct ? undefined : saidBy(exercise, chosenIds)}
             isHandwritten={kind === 'match'}
             box={box}
           />
@@ -79,14 +85,14 @@ export function ExerciseStep({
       : undefined,
   };
   const action =
-    exercise.kind === 'build' && !outcome
+    exercise.kind === 'build' && !told
       ? ({
           label: 'Check',
           icon: 'check',
           disabled: chosenIds.length < exercise.rightIds.length,
           onPress: () => answer(chosenIds),
         } as const)
-      : { disabled: !outcome, onPress: onNext };
+      : { disabled: !told, onPress: onNext };
   return (
     <>
       {exercise.kind === 'build' ? (

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useClipsOnShow } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { getLine } from '../../services/catalogue';
@@ -11,7 +10,7 @@ import { fittedSize, HebrewText } from '../common/HebrewText';
 import { Tappable } from '../common/Tappable';
 import { StageFrame, StageView } from '../exercise/StageView';
 import { Status, type StatusLine } from '../exercise/Status';
-import { useOnArrival } from '../exercise/useOnArrival';
+import { useOnArrival, useStepClips } from '../exercise/useOnArrival';
 import { StepFooter, StepHelper, type StepProps } from './StepFooter';
 import { useReadAlong } from './useReadAlong';
 
@@ -24,7 +23,7 @@ export function LineStep({ lineId, stage, onNext }: StepProps & { lineId: string
   const styles = useStyles();
   const { words, meaning, transliteration } = getLine(lineId);
   const { lit, say } = useReadAlong(words);
-  useClipsOnShow(words.map(({ audioAsset }) => audioAsset));
+  useStepClips(words.map(({ audioAsset }) => audioAsset));
   const [status, setStatus] = useState(INSTRUCTION);
   useOnArrival(() => announce(INSTRUCTION.text));
 
@@ -49,7 +48,7 @@ export function LineStep({ lineId, stage, onNext }: StepProps & { lineId: string
         stage={column}
         framed={
           <StageFrame stage={column}>
-            <Appear testID="lesson-line" style={styles.line}>
+            <Appear style={styles.line}>
               {words.map((word, index) => (
                 <Tappable
                   key={index}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { Footer } from '../common/Screen';
-import { useHushOnLeaving } from '../common/useHushOnLeaving';
 import type { Stage } from '../exercise/useStage';
 
 /** The footer is one row of fixed height, which the stage counts on. */
@@ -21,9 +20,8 @@ interface Props extends PropsWithChildren {
   onPress: () => void;
 }
 
-/** The one button that moves a step on, with any helpers beside it. The step's sound ends with it. */
+/** The one button that moves a step on, with any helpers beside it. */
 export function StepFooter({ label = 'Next', icon = 'arrow-right', children, ...rest }: Props): ReactElement {
-  useHushOnLeaving();
   return (
     <Footer style={styles.footer}>
       {children}

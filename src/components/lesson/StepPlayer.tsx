@@ -1,17 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { Outcome } from '../../utils/exercise';
 import type { Turn } from '../../utils/lessonRun';
 import { Button } from '../common/Button';
 import { goBack } from '../common/navigation';
+import { IsUpcomingContext } from '../common/upcoming';
+import { useAfterPaint } from '../common/useAfterPaint';
+import { useHushOnLeaving } from '../common/useHushOnLeaving';
 import { RunScreen } from '../exercise/RunScreen';
-import { useStage } from '../exercise/useStage';
-import { ExerciseStep } from './ExerciseStep';
-import { LineStep } from './LineStep';
-import { MeetStep } from './MeetStep';
-import { PairStep } from './PairStep';
-import { RuleStep } from './RuleStep';
-import { SoundOutStep } from './SoundOutStep';
+import { StepView } from './StepView';
 
 interface Props {
   title: string;
@@ -21,41 +18,52 @@ interface Props {
   onNext: () => void;
 }
 
-/** Shows one step of a lesson or a review. Leaving asks nothing, since every answer is saved as it is given. */
+const CLOSE = <Button testID="lesson-exit" kind="plain" icon="close" aria-label="Close" onPress={goBack} />;
+
+/**
+ * Shows one step of a lesson or a review, with the next drawn unseen behind it, so that Next has only to uncover it.
+ * Leaving asks nothing, since every answer is saved as it is given.
+ */
 export function StepPlayer({ title, turns, index, onAnswer, onNext }: Props): ReactElement {
-  const stage = useStage({ hasFooter: true });
   // It lasts from step to step, as the reason for it does.
   const [showsReading, setShowsReading] = useState(false);
-  const turn = turns[index];
-  const step = turn?.step;
-  const common = { stage, onNext };
+  const arrivedAt = useAfterPaint(index);
+  const drawsAheadOf = useAfterPaint(arrivedAt, -1);
+  useHushOnLeaving(index);
+  const drawn = turns.slice(index, index + (drawsAheadOf === index ? 2 : 1));
   return (
-    <RunScreen
-      name="lesson"
-      title={title}
-      index={index}
-      length={turns.length}
-      leading={<Button testID="lesson-exit" kind="plain" icon="close" aria-label="Close" onPress={goBack} />}
-    >
-      <View key={turn?.id} testID="lesson-step" style={styles.step}>
-        {step?.kind === 'meet' && <MeetStep itemId={step.itemId} {...common} />}
-        {step?.kind === 'rule' && <RuleStep ruleId={step.ruleId} {...common} />}
-        {step?.kind === 'soundOut' && <SoundOutStep wordId={step.wordId} {...common} />}
-        {step?.kind === 'line' && <LineStep lineId={step.lineId} {...common} />}
-        {step?.kind === 'pair' && <PairStep skills={step.skills} {...common} />}
-        {turn && step?.kind === 'exercise' && (
-          <ExerciseStep
-            draw={step.draw}
-            seed={turn.seed}
-            showsReading={showsReading}
-            onShowsReading={setShowsReading}
-            onAnswer={onAnswer}
-            {...common}
-          />
-        )}
+    <RunScreen name="lesson" title={title} index={index} length={turns.length} leading={CLOSE}>
+      <View style={styles.steps}>
+        {drawn.map(({ id, step, seed }, ahead) => {
+          const isUpcoming = index + ahead !== arrivedAt;
+          return (
+            <View
+              key={id}
+              testID={isUpcoming ? undefined : 'lesson-step'}
+              collapsable={false}
+              aria-hidden={ahead > 0}
+              style={[StyleSheet.absoluteFill, ahead > 0 && styles.unseen]}
+            >
+              <IsUpcomingContext value={isUpcoming}>
+                <StepView
+                  step={step}
+                  seed={seed}
+                  showsReading={showsReading}
+                  onShowsReading={setShowsReading}
+                  onAnswer={onAnswer}
+                  onNext={onNext}
+                />
+              </IsUpcomingContext>
+            </View>
+          );
+        })}
       </View>
     </RunScreen>
   );
 }
 
-const styles = StyleSheet.create({ step: { flex: 1 } });
+const styles = StyleSheet.create({
+  steps: { flex: 1 },
+  // Only `visibility` takes it out of a keyboard's reach too, and only browsers have it.
+  unseen: Platform.select<object>({ web: { visibility: 'hidden' }, default: { opacity: 0, pointerEvents: 'none' } }),
+});

@@ -1,11 +1,11 @@
-import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
+import { useFeedback } from '../../providers/FeedbackProvider';
 import { announce } from '../../services/screenReader';
-import { useOnArrival } from '../exercise/useOnArrival';
+import { useOnArrival, useStepClips } from '../exercise/useOnArrival';
 
 /** Says `clips` when a step appears, and tells a screen reader what it is. Returns a function that says them again. */
 export function useIntroduction(title: string, clips: string[]): () => void {
   const { speak } = useFeedback();
-  useClipsOnShow(clips);
+  useStepClips(clips);
   useOnArrival(() => {
     announce(title);
     speak(clips);

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch } from '../../providers/storeHooks';
+import { afterPaint } from '../../services/afterPaint';
 import { announce } from '../../services/screenReader';
 import { answerQuestion } from '../../services/store/quizThunks';
 import { grade, type Option } from '../../utils/exercise';
 import type { Question, QuizType } from '../../utils/quiz';
+import { useAfterPaint } from '../common/useAfterPaint';
 import { ChoiceView } from '../exercise/ChoiceView';
 import type { Stage } from '../exercise/useStage';
 import { verdictLine } from '../exercise/verdict';
@@ -23,11 +25,16 @@ export function QuestionView({ type, index, question, chosenId, stage }: Props):
   const { judge } = useFeedback();
   useClipsOnShow(question.kind === 'hear' ? question.said.clips : []);
 
+  // The marks on the options answer the tap, and the words follow.
+  const toldId = useAfterPaint(chosenId);
+
   const choose = ({ id }: Option): void => {
     if (!dispatch(answerQuestion(index, id))) return;
     const { correct } = grade(question, [id]);
-    judge(correct);
-    announce(verdictLine(question, correct).text);
+    afterPaint(() => {
+      judge(correct);
+      announce(verdictLine(question, correct).text);
+    });
   };
 
   return (
@@ -36,9 +43,7 @@ export function QuestionView({ type, index, question, chosenId, stage }: Props):
       stage={stage}
       chosenId={chosenId}
       status={
-        chosenId === undefined
-          ? instruction(type, question)
-          : verdictLine(question, grade(question, [chosenId]).correct)
+        toldId === undefined ? instruction(type, question) : verdictLine(question, grade(question, [toldId]).correct)
       }
       onChoose={choose}
     />

@@ -56,9 +56,37 @@ function StartBar({ type, scope }: { type: QuizType; scope: QuizScope }): ReactE
   );
 }
 
-export function QuizSetupScreen(): ReactElement {
+interface TypeProps {
+  type: QuizType;
+  isChosen: boolean;
+  width: number;
+  onChoose: (type: QuizType) => void;
+}
+
+function TypeChoice({ type, isChosen, width, onChoose }: TypeProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  return (
+    <Tappable
+      testID={`quiz-type-${type}`}
+      role="radio"
+      aria-checked={isChosen}
+      onPress={() => onChoose(type)}
+      style={[styles.type, isChosen && styles.chosen, { width }]}
+    >
+      <Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} color={isChosen ? colors.accent : colors.rule} />
+      <View style={styles.typeText}>
+        <AppText variant="heading">{QUIZ_TEXT[type].title}</AppText>
+        <AppText variant="caption" color="fadedInk">
+          {QUIZ_TEXT[type].summary}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+export function QuizSetupScreen(): ReactElement {
+  const styles = useStyles();
   const { width } = columnsFor(useLayout(), 280);
   const [type, setType] = useState<QuizType>('letters');
   const [scope, setScope] = useState<QuizScope>('all');
@@ -68,25 +96,7 @@ export function QuizSetupScreen(): ReactElement {
         <Chips name="quiz-scope" labels={SCOPES} value={scope} onChange={setScope} />
         <View role="radiogroup" aria-label="Quiz type" style={styles.types}>
           {QUIZ_TYPES.map((choice) => (
-            <Tappable
-              key={choice}
-              testID={`quiz-type-${choice}`}
-              role="radio"
-              aria-checked={choice === type}
-              onPress={() => setType(choice)}
-              style={[styles.type, choice === type && styles.chosen, { width }]}
-            >
-              <Icon
-                name={choice === type ? 'radiobox-marked' : 'radiobox-blank'}
-                color={choice === type ? colors.accent : colors.rule}
-              />
-              <View style={styles.typeText}>
-                <AppText variant="heading">{QUIZ_TEXT[choice].title}</AppText>
-                <AppText variant="caption" color="fadedInk">
-                  {QUIZ_TEXT[choice].summary}
-                </AppText>
-              </View>
-            </Tappable>
+            <TypeChoice key={choice} type={choice} isChosen={choice === type} width={width} onChoose={setType} />
           ))}
         </View>
       </Body>

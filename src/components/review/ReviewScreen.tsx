@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useAppDispatch, useAppStore } from '../../providers/storeHooks';
-import { afterPaint } from '../../services/afterPaint';
 import { course } from '../../services/course';
 import { answerRecorded } from '../../services/store/events';
 import { selectReviewNeeds } from '../../services/store/reviewSelectors';
@@ -27,8 +26,8 @@ export function ReviewScreen(): ReactElement {
       title="Review"
       turns={turns}
       index={index}
-      onAnswer={(outcome) => afterPaint(() => dispatch(answerRecorded(outcome)))}
-      onNext={() => setIndex(index + 1)}
+      onAnswer={(outcome) => dispatch(answerRecorded(outcome))}
+      onNext={() => setIndex((last) => last + 1)}
     />
   );
 }
