@@ -12,7 +12,7 @@ const ICON_SET = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const INTERFACE_ICONS = `arrow-left book-open-page-variant book-open-page-variant-outline chart-box-outline
   check check-circle check-circle-outline checkbox-blank-outline checkbox-marked chevron-left chevron-right close close-circle cog
   cog-outline help-box help-box-outline home home-outline play radiobox-blank radiobox-marked star star-outline swap-vertical
-  alert-outline arrow-right book-open-variant chevron-down draw ear-hearing ear-hearing-off eye-outline history lightbulb-on-outline puzzle-outline refresh translate
+  arrow-right book-open-variant chevron-down draw ear-hearing ear-hearing-off eye-outline history lightbulb-on-outline puzzle-outline translate
   image-off-outline trash-can-outline trophy view-grid-outline volume-high`.split(/\s+/);
 
 const characterRange = (first: number, last: number): string =>

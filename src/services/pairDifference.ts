@@ -3,15 +3,16 @@ import type { SkillId } from '../utils/skills';
 import { describeSkill } from './describeSkill';
 import { itemOfSkill } from './skillItems';
 
-const BY_HAND = 'Follow each one with your finger, and see how far it reaches above and below the lines.';
+const BY_HAND = 'Follow each one with your finger, and say its name.';
 
 /** What sets two mixed-up signs apart: their shapes if they look alike, or else what each one says. */
 export function pairDifference(skills: [SkillId, SkillId]): string {
   const [first, second] = skills.map(describeSkill);
-  if (first?.isHandwritten) return BY_HAND;
+  const inShape = lookAlikeDifference(first?.hebrew ?? '', second?.hebrew ?? '', first?.isHandwritten);
+  if (first?.isHandwritten) return inShape ?? BY_HAND;
   const intros = skills.flatMap((skill) => {
     const record = itemOfSkill(skill)?.record;
     return record && 'intro' in record ? record.intro : [];
   });
-  return lookAlikeDifference(first?.hebrew ?? '', second?.hebrew ?? '') ?? [...new Set(intros)].join(' ');
+  return inShape ?? [...new Set(intros)].join(' ');
 }

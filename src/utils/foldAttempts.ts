@@ -2,7 +2,7 @@ import { percent, sumAttempts } from './scoring';
 import type { QuizAttempt } from './userData';
 
 export const MAX_ATTEMPTS = 500;
-export const KEPT_ATTEMPTS = 250;
+const KEPT_ATTEMPTS = 250;
 
 /** One record for all of a group, and beside it the best attempt, from which a best score can be rebuilt. */
 function foldGroup(group: QuizAttempt[]): QuizAttempt[] {

@@ -21,11 +21,6 @@ const OVERHANGING_END = /(?:[^\u05D5]\u05B9|\u05BA)[\u05BC\u05C1\u05C2]*(?= |$)/
 /** A word's first letter with a wide vowel under a stem on its right: tsere, segol or kubutz. */
 const OVERHANGING_START = /(^| )(?=[דוזר][\u05B5\u05B6\u05BB])/g;
 
-/** Splits a word into letters, each with its marks. */
-export function clusters(word: string): string[] {
-  return word.match(/[\u05D0-\u05EA][\u05B0-\u05C7]*/g) ?? [];
-}
-
 export function onDottedCircle(mark: string): string {
   return DOTTED_CIRCLE + mark;
 }

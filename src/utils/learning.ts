@@ -5,7 +5,7 @@ export interface ItemAnswer extends ItemRef {
   correct: boolean;
 }
 
-export const STREAK_TO_LEARN = 3;
+const STREAK_TO_LEARN = 3;
 
 export function newProgress(item: ItemRef): ItemProgress {
   return { ...itemRef(item), learned: false, learnedAt: null, correctStreak: 0, timesSeen: 0, timesCorrect: 0 };

@@ -22,10 +22,31 @@ const DIFFERENCES: Record<string, string> = {
   ףץ: 'ץ has two arms that reach up. ף has a curl.',
 };
 
+/** The same in handwriting. These name their letters, since Hebrew in a sentence is set in print. */
+const DIFFERENCES_BY_HAND: Record<string, string> = {
+  גז: 'They are mirror images. Gimel opens to the right, and zayin to the left.',
+  וי: 'Yod floats at the top. Vav reaches down to the line.',
+  ון: 'Final nun hangs below the line. Vav stops on it.',
+  ין: 'Yod floats at the top. Final nun hangs below the line.',
+  ונ: 'Nun has a foot. Vav is straight.',
+  דצ: 'Tsadi is a whole 3. Dalet ends in a short leg.',
+  הח: 'The left leg of he stands free. That of khet touches the roof.',
+  הק: 'The left leg of kuf hangs below the line. That of he stops on it.',
+  חת: 'Tav has a toe on its left leg. Khet has none.',
+  כר: 'Kaf curls back along the line. Resh goes straight down.',
+  כפ: 'Pe winds inward, like a snail. Kaf is empty.',
+  בכ: 'Bet has a peak at the bottom. Kaf is one smooth curve.',
+  סם: 'Final mem has a leg on its left. Samekh is a plain ring.',
+  לף: 'Final pe has a loop at the top too. Lamed has only a hook.',
+  לץ: 'Final tsadi has a loop at the top too. Lamed has only a hook.',
+  ףץ: 'At the top, the stroke of final tsadi turns up, and that of final pe turns down.',
+};
+
 /** Goes by the first letter of each, whatever its marks. */
-export function lookAlikeDifference(first: string, second: string): string | undefined {
+export function lookAlikeDifference(first: string, second: string, isHandwritten = false): string | undefined {
   const [a, b] = [first.charAt(0), second.charAt(0)];
-  return DIFFERENCES[a + b] ?? DIFFERENCES[b + a];
+  const differences = isHandwritten ? DIFFERENCES_BY_HAND : DIFFERENCES;
+  return differences[a + b] ?? differences[b + a];
 }
 
 export function looksAlike(first: string, second: string): boolean {

@@ -3,7 +3,7 @@ import type { MixUp } from './userData';
 
 export const MAX_MIX_UPS = 20;
 /** Once could be a guess. */
-export const TOLD_APART_TO_CLEAR = 2;
+const TOLD_APART_TO_CLEAR = 2;
 
 function isPair({ skill, takenFor }: MixUp, slip: Slip): boolean {
   return (skill === slip.skill && takenFor === slip.takenFor) || (skill === slip.takenFor && takenFor === slip.skill);

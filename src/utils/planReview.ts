@@ -14,7 +14,7 @@ export interface ReviewNeeds {
   mixUps: { skill: SkillId; takenFor: SkillId; slips: number }[];
 }
 
-export const MOST_REVIEW_QUESTIONS = 12;
+const MOST_REVIEW_QUESTIONS = 12;
 const SLIPS_TO_SHOW_A_PAIR = 2;
 /** Each takes two questions, and the rest of what is due must not starve. */
 const MOST_PAIRS = 2;

@@ -132,11 +132,6 @@ function wordReadings(word: string): ReadUnit[][] {
 
 const spell = (reading: ReadUnit[]): string => transliterate(reading.map(({ ipa }) => ipa).join(''));
 
-/** Every transliteration that one pointed word, real or made up, could have, the plainest first. */
-export function readingsOf(word: string): string[] {
-  return [...new Set(wordReadings(word).map(spell))];
-}
-
 /** How each word of a pointed text leads to its transliteration, or undefined if the two disagree. */
 export function readAs(hebrew: string, transliteration: string): ReadUnit[][] | undefined {
   const [words, spellings] = [printedWords(hebrew), transliteration.split(' ')];

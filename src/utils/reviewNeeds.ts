@@ -25,7 +25,7 @@ export function daysToNextReview(schedule: Schedule, today: string): number | un
   return first === undefined ? undefined : daysBetween(today, first);
 }
 
-export const WEAK_SPOT_COUNT = 5;
+const WEAK_SPOT_COUNT = 5;
 
 /** Mix-ups come first, and stand for both of their skills. */
 export function weakSpots(schedule: Schedule, mixUps: MixUp[], today: string): Slip[] {

@@ -20,7 +20,7 @@ function daysSince({ practisedOn }: SkillRecord, today: string): number {
 }
 
 /** A miss is due at once, and a right answer never again that day. */
-export function rated(record: SkillRecord | undefined, correct: boolean, today: string): SkillRecord {
+function rated(record: SkillRecord | undefined, correct: boolean, today: string): SkillRecord {
   algorithm ??= new FSRSAlgorithm({ request_retention: RETENTION, maximum_interval: MAX_GAP_DAYS });
   const elapsed = record ? daysSince(record, today) : 0;
   const { stability, difficulty } = algorithm.next_state(record ?? null, elapsed, correct ? Rating.Good : Rating.Again);

@@ -20,7 +20,7 @@ function syllablesOf(units: ReadUnit[]): Omit<Tile, 'audioAsset'>[] {
 }
 
 /** The syllables of pointed text that is read as `transliteration`. Joined, they give the text back. */
-export function tilesReadAs(hebrew: string, transliteration: string): Tile[] {
+function tilesReadAs(hebrew: string, transliteration: string): Tile[] {
   let end = 0;
   return mustReadAs(hebrew, transliteration)
     .flatMap(syllablesOf)

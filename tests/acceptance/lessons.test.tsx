@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { course } from '../../src/services/course';
+import { FONT } from '../../src/services/fonts';
 import { launch, openTab, press, relaunch, tap, tapButton, tapText, text, touch, wait } from '../support/app';
 import { device } from '../support/device';
 import { stoppedAt, wholePath } from '../support/lessons';
@@ -117,6 +118,24 @@ test('a lesson marks its signs as learned, is no quiz, and offers the next one',
   await relaunch();
   expect(screen.getByText('1 / 24 lessons')).toBeVisible();
   expect(screen.queryByTestId('next-lesson')).toBeNull();
+});
+
+test.each([
+  [0, 'Well done!'],
+  [course.lessons.length - 1, 'You can read Hebrew!'],
+])('after %i other lessons, the story ends with “%s”', async (count, title) => {
+  const { lessons } = stoppedAt(PATH.at(-1));
+  for (const { id } of course.lessons.slice(0, count)) lessons[id] = { lessonId: id, finishedAt: TIME, place: null };
+  await openStep((turn) => turn === PATH.at(-1), { lessons });
+  await nextStep();
+  expect(screen.getByText(title)).toBeVisible();
+});
+
+test('the rule on stress shows it in bold, and Settings names the pronunciation', async () => {
+  await launch('/rule/r_stress');
+  expect(screen.getByText('dam')).toHaveStyle({ fontFamily: FONT.printBold });
+  await relaunch('/settings');
+  expect(screen.getByText(/everyday Israeli pronunciation/)).toBeVisible();
 });
 
 test('a killed app reopens the same exercise, and does not count its answer twice', async () => {

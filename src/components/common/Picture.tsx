@@ -7,11 +7,10 @@ import Icon from './Icon';
 interface Props {
   name: string;
   size: number;
-  onFailure?: () => void;
 }
 
 /** A word's picture. It is decoration to a screen reader, which has the meaning beside it. */
-export function Picture({ name, size, onFailure }: Props): ReactElement {
+export function Picture({ name, size }: Props): ReactElement {
   const colors = useColors();
   const [failedName, setFailedName] = useState<string>();
   const file = picturesFiles[`${name}.png`];
@@ -22,10 +21,7 @@ export function Picture({ name, size, onFailure }: Props): ReactElement {
       source={file()}
       fadeDuration={0}
       style={{ width: size, height: size }}
-      onError={() => {
-        setFailedName(name);
-        onFailure?.();
-      }}
+      onError={() => setFailedName(name)}
     />
   );
 }

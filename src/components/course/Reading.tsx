@@ -5,9 +5,14 @@ import { readingParts } from '../../utils/transliteration';
 import { AppText } from '../common/AppText';
 
 /** A word's transliteration, with the stressed syllable in bold. */
-export function Reading({ ipa }: { ipa: string }): ReactElement {
+export function Reading({ ipa, isSmall }: { ipa: string; isSmall?: boolean }): ReactElement {
   return (
-    <AppText testID="item-reading" variant="reading" color="accent" centered>
+    <AppText
+      testID={isSmall ? undefined : 'item-reading'}
+      variant={isSmall ? 'body' : 'reading'}
+      color="accent"
+      centered
+    >
       {readingParts(ipa).map(({ text, stressed }, index) => (
         <Text key={index} style={stressed && styles.stressed}>
           {text}

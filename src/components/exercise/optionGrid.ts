@@ -5,7 +5,7 @@ import { fitsBox, fittingScale, type Box } from './fitText';
 import type { Stage } from './useStage';
 
 /** An option's border and padding, on each side. */
-export const OPTION_INSET = 2 + SPACE.xs;
+const OPTION_INSET = 2 + SPACE.xs;
 
 /** The most of the stage's height that the options take. */
 const SHARE = { words: 0.3, hebrew: 0.42, pictures: 0.53, rows: 0.56 };

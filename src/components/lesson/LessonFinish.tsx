@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../providers/storeHooks';
 import { course } from '../../services/course';
+import { selectNextLesson } from '../../services/store/lessonSelectors';
 import type { Lesson } from '../../utils/course';
 import { wordsGainedIn } from '../../utils/lessonScope';
 import { Heading } from '../common/Heading';
@@ -13,7 +15,9 @@ import { StepFooter, StepHelper } from './StepFooter';
 import { WordShelf } from './WordShelf';
 
 export function LessonFinish({ lesson }: { lesson: Lesson }): ReactElement {
-  const next = course.lessons[lessonNumber(lesson)];
+  // The last lesson can be played before the others.
+  const undone = useAppSelector(selectNextLesson);
+  const next = course.lessons[lessonNumber(lesson)] ?? (undone === lesson ? undefined : undone);
   const words = wordsGainedIn(course, lesson);
   return (
     <Screen title={lessonName(lesson)}>

@@ -4,7 +4,7 @@ import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { course } from '../../services/course';
-import { selectNextLesson } from '../../services/store/lessonSelectors';
+import { selectIsFinished, selectNextLesson } from '../../services/store/lessonSelectors';
 import type { Lesson } from '../../utils/course';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
@@ -19,7 +19,7 @@ import { PathProgress } from './PathProgress';
 function PathCell({ lesson, width, isNext }: { lesson: Lesson; width: number; isNext: boolean }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const isFinished = useAppSelector((state) => Boolean(state.lessons[lesson.id]?.finishedAt));
+  const isFinished = useAppSelector((state) => selectIsFinished(state, lesson));
   const emblem = lessonEmblem(lesson);
   return (
     <Tappable

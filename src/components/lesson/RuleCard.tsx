@@ -13,9 +13,10 @@ const EXAMPLE_WIDTH = 136;
 export function RuleCard({ rule, stage }: { rule: Rule; stage: Stage }): ReactElement {
   const { emblem, title, explanation, examples } = rule;
   const size = fittedSize(emblem, stage.frameWidth - 2 * FRAME_INSET, stage.height * (stage.isSplit ? 0.4 : 0.16));
-  const entries = examples.map(({ hebrew, transliteration, meaning, audioAsset }) => ({
+  const entries = examples.map(({ hebrew, ipa, meaning, audioAsset }) => ({
     hebrew,
-    name: `${transliteration} (${meaning})`,
+    ipa,
+    name: meaning,
     clip: audioAsset,
   }));
   return (

@@ -10,6 +10,7 @@ import { fittedSize, HebrewText } from '../common/HebrewText';
 import { Picture } from '../common/Picture';
 import { Tappable } from '../common/Tappable';
 import { columnsFor, useLayout } from '../common/useLayout';
+import { Reading } from '../course/Reading';
 
 const MIN_WIDTH = 104;
 const PICTURE_SIZE = 44;
@@ -18,6 +19,8 @@ export interface ShelfEntry {
   hebrew: string;
   name: string;
   clip: string | undefined;
+  /** Shows its reading, with the stress. */
+  ipa?: string;
   picture?: string;
   isHandwritten?: boolean;
 }
@@ -37,7 +40,7 @@ export function WordShelf({ entries, room, minWidth = MIN_WIDTH }: Props): React
   const { width } = columnsFor({ ...layout, contentWidth: room ?? layout.contentWidth }, minWidth);
   return (
     <View style={styles.shelf}>
-      {entries.map(({ hebrew, name, clip, picture, isHandwritten }) => {
+      {entries.map(({ hebrew, name, clip, ipa, picture, isHandwritten }) => {
         const size = fittedSize(hebrew, width - SPACE.m, 34);
         return (
           <Tappable
@@ -52,6 +55,7 @@ export function WordShelf({ entries, room, minWidth = MIN_WIDTH }: Props): React
             ) : (
               <HebrewText size={size}>{hebrew}</HebrewText>
             )}
+            {ipa !== undefined && <Reading ipa={ipa} isSmall />}
             <AppText variant="caption" color="fadedInk" centered fitWidth={width - SPACE.m}>
               {name}
             </AppText>

@@ -9,13 +9,13 @@ import type { RootState } from './store';
 
 type Learning = Pick<RootState, 'lessons' | 'progress'>;
 
-function isFinished({ lessons }: Pick<RootState, 'lessons'>, { id }: Lesson): boolean {
+export function selectIsFinished({ lessons }: Pick<RootState, 'lessons'>, { id }: Lesson): boolean {
   return Boolean(lessons[id]?.finishedAt);
 }
 
 /** A lesson whose signs were all learned from cards and quizzes is passed over, unless it has been begun. */
 function isToDo(state: Learning, lesson: Lesson): boolean {
-  if (state.lessons[lesson.id]) return !isFinished(state, lesson);
+  if (state.lessons[lesson.id]) return !selectIsFinished(state, lesson);
   const signs = lesson.teaches.flatMap((id) => findItem(id) ?? []);
   return signs.length === 0 || !signs.every((sign) => selectIsLearned(state, sign));
 }
@@ -26,7 +26,7 @@ export function selectNextLesson(state: Learning): Lesson | undefined {
 }
 
 export function selectFinishedLessonCount(state: RootState): number {
-  return course.lessons.filter((lesson) => isFinished(state, lesson)).length;
+  return course.lessons.filter((lesson) => selectIsFinished(state, lesson)).length;
 }
 
 /** "start" is for a new learner, and "again" for one with no lesson left. */

@@ -40,8 +40,3 @@ export function selectQuizPool(state: RootState, type: QuizType, scope: QuizScop
       : QUIZ_ITEM_TYPES[type].flatMap<CourseItem>((itemType) => itemsByType[itemType]);
   return scope === 'all' ? items : items.filter((item) => selectIsLearned(state, item));
 }
-
-/** The option chosen for the current question, once there is one. */
-export function selectChosenId({ activeQuiz: quiz }: RootState): string | undefined {
-  return quiz.status === 'running' ? quiz.chosenIds[quiz.index] : undefined;
-}

@@ -36,7 +36,7 @@ function letterOfRule(rule: Rule, { hebrew, transliteration }: Text): string | u
   return units?.find(({ rules }) => rules.some((id) => id === rule.id))?.text;
 }
 
-/** One of `texts`, which need the rule, among near misses that differ where the rule applies. */
+/** One of `texts`, which need the rule, among near misses. They differ in the rule's syllable where they can. */
 export function drawRule(known: Known, rule: Rule, texts: Text[], random: Random): Exercise {
   const unmet = (text: Text): string[] => needsIn(text).filter((id) => !known.ids.has(id));
   const [easiest] = [...texts].sort((a, b) => unmet(a).length - unmet(b).length);
