@@ -44,7 +44,9 @@ export function isolatedRuns(sentence: string): TextRun[] {
       // At the edge of a line Android would cut those dots off, unless a space is there to hold them.
       const spaced = piece
         .replace(OVERHANGING_END, `$&${NO_BREAK_SPACE}`)
-        .replace(OVERHANGING_START, `$1${NO_BREAK_SPACE}`);
+        .replace(OVERHANGING_START, `$1${NO_BREAK_SPACE}`)
+        // A phrase that broke across two English lines would be read in the wrong order.
+        .replaceAll(' ', NO_BREAK_SPACE);
       return { text: RIGHT_TO_LEFT_ISOLATE + spaced + END_ISOLATE, isHebrew: true };
     }
     // A sentence that starts in Hebrew would otherwise run right to left as a whole.

@@ -34,6 +34,8 @@ for (const name of Object.keys(SCREENS)) {
         await page.setViewportSize({ width, height });
         await page.waitForTimeout(300);
         await page.evaluate(scaleText, scale);
+        // Parts that fit themselves to their box have yet to hear that the text around them grew.
+        await page.waitForTimeout(100);
         expect.soft(await page.evaluate(layoutFaults), `at ${scale}x, ${width} x ${height}`).toEqual([]);
       }
     }

@@ -92,7 +92,8 @@ for (const { width, height, scale } of SMALLEST_SCREENS) {
             .filter({ hasNot: page.getByText(label, { exact: true }) })
             .first()
             .dispatchEvent('click');
-          await expect(page.getByText(`The answer is ${label}.`)).toBeVisible();
+          await page.clock.runFor(100);
+          await expect(page.getByText(`The answer is ${label}.`).first()).toBeVisible();
           await checkLayout(page, label);
           expect.soft(await page.evaluate(hiddenChoices), label).toEqual([]);
           await page.clock.fastForward(800);

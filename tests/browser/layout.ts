@@ -39,7 +39,9 @@ export function scaleText(setting: number) {
 export function layoutFaults() {
   const scope = document.querySelector('[role=dialog]') ?? document;
   const all = (selector) =>
-    [...scope.querySelectorAll(selector)].filter((element) => element.checkVisibility() && !element.closest('[inert]'));
+    [...scope.querySelectorAll(selector)].filter(
+      (element) => element.checkVisibility({ visibilityProperty: true }) && !element.closest('[inert]'),
+    );
   const scrolls = (element) =>
     element && (/auto|scroll/.test(getComputedStyle(element).overflowY) || scrolls(element.parentElement));
   const CONTROLS = 'button, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
@@ -74,7 +76,9 @@ export function layoutFaults() {
 
 /** Options and tiles that can't all be seen without scrolling. */
 export function hiddenChoices() {
-  const footer = [...document.querySelectorAll('[data-testid=footer]')].find((element) => element.checkVisibility());
+  const footer = [...document.querySelectorAll('[data-testid=footer]')].find((element) =>
+    element.checkVisibility({ visibilityProperty: true }),
+  );
   const floor = footer?.getBoundingClientRect().top ?? innerHeight;
   return [...document.querySelectorAll('[data-testid=quiz-option], [data-testid=lesson-tile]')]
     .filter((choice) => choice.getBoundingClientRect().bottom > floor + 1)

@@ -4,7 +4,7 @@ import { TYPE, type ColorName } from '../../providers/theme';
 import { themedStyles, useFontScale } from '../../providers/ThemeProvider';
 import { FONT } from '../../services/fonts';
 import { isolatedRuns } from '../../utils/hebrewText';
-import { MaxScaleContext } from './maxScale';
+import { MaxScaleContext, RoomContext } from './maxScale';
 import { NEVER_SCALED } from './scaleLimit';
 import { longestWordWidth } from './textWidth';
 
@@ -38,10 +38,12 @@ export function AppText({
   const inks = useInks();
   const fontScale = useFontScale();
   const sharedMaxScale = useContext(MaxScaleContext);
+  const room = useContext(RoomContext);
+  const width = fitWidth ?? room;
   const text = typeof children === 'string' ? children : '';
   const runs = isolatedRuns(text);
   const hasHebrew = runs.some(({ isHebrew }) => isHebrew);
-  const fittingScale = fitWidth === undefined ? Infinity : Math.max(1, fitWidth / longestWordWidth(text, variant));
+  const fittingScale = width === undefined ? Infinity : Math.max(1, width / longestWordWidth(text, variant));
   const limit = Math.min(maxScale ?? Infinity, sharedMaxScale ?? Infinity, fittingScale);
   // Text over its limit is scaled here: Android's own cap, maxFontSizeMultiplier, lets the line height grow on.
   const isCapped = fontScale > limit;

@@ -4,16 +4,21 @@ import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { boxStyle } from './boxStyle';
+import { RoomContext } from './maxScale';
+import { useRoom } from './useLayout';
 
 /** A titled group of rows. */
 export function Panel({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   const styles = useStyles();
+  const room = useRoom() - 2 * (1 + SPACE.l);
   return (
     <View style={styles.panel}>
-      <AppText role="heading" variant="heading" color="accent">
-        {title}
-      </AppText>
-      {children}
+      <RoomContext value={room}>
+        <AppText role="heading" variant="heading" color="accent">
+          {title}
+        </AppText>
+        {children}
+      </RoomContext>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { boxStyle } from './boxStyle';
 import { CHEVRON_WIDTH, RowContent } from './RowContent';
 import { Tappable, type TappableProps } from './Tappable';
 import { longestWordWidth } from './textWidth';
-import { useLayout } from './useLayout';
+import { useRoom } from './useLayout';
 
 const MIN_TEXT_WIDTH = 90;
 
@@ -25,7 +25,7 @@ interface Props extends TappableProps {
 export function Row({ leading, title, detail, children, style, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { contentWidth } = useLayout();
+  const room = useRoom();
   return (
     <Tappable {...rest} style={[styles.row, style]}>
       <RowContent
@@ -33,11 +33,11 @@ export function Row({ leading, title, detail, children, style, ...rest }: Props)
         minTextWidth={Math.max(MIN_TEXT_WIDTH, longestWordWidth(title, 'heading'))}
         chevronColor={colors.rule}
       >
-        <AppText variant="heading" fitWidth={contentWidth - AROUND_TEXT}>
+        <AppText variant="heading" fitWidth={room - AROUND_TEXT}>
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="caption" color="fadedInk" fitWidth={contentWidth - AROUND_TEXT}>
+          <AppText variant="caption" color="fadedInk" fitWidth={room - AROUND_TEXT}>
             {detail}
           </AppText>
         )}

@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
+import { RoomContext } from './maxScale';
 
 const TABLET_SIDE = 600;
 
@@ -39,6 +41,12 @@ export function useLayout(): Layout {
     frameWidth: isSidewaysPhone ? contentWidth / 2 : contentWidth,
     restWidth: isSidewaysPhone ? contentWidth / 2 - SPACE.l : contentWidth,
   };
+}
+
+/** The width that a part has: the screen's, or that of the panel or column that it stands in. */
+export function useRoom(): number {
+  const { contentWidth } = useLayout();
+  return useContext(RoomContext) ?? contentWidth;
 }
 
 /** As many equal columns as fit, where each needs `minWidth` at the normal text size. */

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { itemCard } from '../../services/itemCard';
 import { fullForm, type CourseItem } from '../../utils/courseItem';
 import { AppText } from '../common/AppText';
+import { RoomContext } from '../common/maxScale';
 import { SyllableTiles } from '../lesson/SyllableTiles';
 import { ItemRow } from './ItemRow';
 import { SoundSamples } from './SoundSamples';
@@ -13,7 +14,7 @@ export function ItemLesson({ item, width }: { item: CourseItem; width: number })
   const { subtitle, paragraphs, samples, link } = itemCard(item);
   const follow = useCardLink();
   return (
-    <>
+    <RoomContext value={width}>
       {item.itemType === 'word' ? (
         <>
           <SyllableTiles word={item.record} />
@@ -21,10 +22,10 @@ export function ItemLesson({ item, width }: { item: CourseItem; width: number })
         </>
       ) : (
         <View>
-          <AppText role="heading" variant="title" centered fitWidth={width}>
+          <AppText role="heading" variant="title" centered>
             {fullForm(item).label}
           </AppText>
-          <AppText color="accent" centered fitWidth={width}>
+          <AppText color="accent" centered>
             {subtitle}
           </AppText>
         </View>
@@ -32,10 +33,10 @@ export function ItemLesson({ item, width }: { item: CourseItem; width: number })
       {link && <ItemRow testID="item-link" {...link} onPress={() => follow(link.item)} />}
       {samples.length > 0 && <SoundSamples samples={samples} />}
       {paragraphs.map((paragraph) => (
-        <AppText key={paragraph} variant="lesson" fitWidth={width}>
+        <AppText key={paragraph} variant="lesson">
           {paragraph}
         </AppText>
       ))}
-    </>
+    </RoomContext>
   );
 }

@@ -9,12 +9,14 @@ import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
+import { useRoom } from '../common/useLayout';
 
 /** Examples that speak when tapped. */
 export function SoundSamples({ samples }: { samples: Sample[] }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { speak } = useFeedback();
+  const width = useRoom() / Math.min(2, samples.length) - SPACE.s;
   return (
     <View style={styles.samples}>
       {samples.map(({ hebrew, reading, audioAsset }) => (
@@ -25,7 +27,7 @@ export function SoundSamples({ samples }: { samples: Sample[] }): ReactElement {
           style={styles.sample}
         >
           <HebrewText size={34}>{hebrew}</HebrewText>
-          <AppText>{reading}</AppText>
+          <AppText fitWidth={width}>{reading}</AppText>
           <Icon name="volume-high" color={colors.accent} size={20} />
         </Tappable>
       ))}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { Frame } from '../common/Frame';
+import { RoomContext } from '../common/maxScale';
 import { Body } from '../common/Screen';
 import type { Stage } from './useStage';
 
@@ -12,12 +13,14 @@ interface Props extends PropsWithChildren {
 }
 
 /** A frame, and what goes below or beside it. */
-export function StageView({ stage: { isSplit, height }, framed, children }: Props): ReactElement {
+export function StageView({ stage: { isSplit, height, restWidth }, framed, children }: Props): ReactElement {
   return (
     <Body style={styles.body}>
       <View style={[styles.stage, isSplit && styles.split, { minHeight: height }]}>
         {framed}
-        <View style={[styles.rest, isSplit && styles.beside]}>{children}</View>
+        <View style={[styles.rest, isSplit && styles.beside]}>
+          <RoomContext value={restWidth}>{children}</RoomContext>
+        </View>
       </View>
     </Body>
   );

@@ -58,7 +58,9 @@ export function HomeTiles(): ReactElement {
   const tile = (title: string, href: string, emblem: ReactNode, count: ReactNode): ReactElement => (
     <Tappable key={href} onPress={() => router.navigate(href)} style={[styles.tile, { width }]}>
       <View style={[styles.emblem, { height: emblemSize * 1.4 }]}>{emblem}</View>
-      <AppText variant="heading">{title}</AppText>
+      <AppText variant="heading" fitWidth={width - 2 * SPACE.m}>
+        {title}
+      </AppText>
       {count}
     </Tappable>
   );

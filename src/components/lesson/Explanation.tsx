@@ -7,16 +7,15 @@ const LONGEST_CENTERED = 100;
 interface Props extends PropsWithChildren {
   title: string;
   text: string;
-  width: number;
 }
 
-export function Explanation({ title, text, width, children }: Props): ReactElement {
+export function Explanation({ title, text, children }: Props): ReactElement {
   return (
     <>
-      <AppText role="heading" variant="title" centered fitWidth={width}>
+      <AppText role="heading" variant="title" centered>
         {title}
       </AppText>
-      <AppText variant="lesson" centered={text.length <= LONGEST_CENTERED} fitWidth={width}>
+      <AppText variant="lesson" centered={text.length <= LONGEST_CENTERED}>
         {text}
       </AppText>
       {children}

@@ -23,7 +23,7 @@ export function MeetStep({ itemId, stage, onNext }: StepProps & { itemId: string
     item.label,
     [record, ...sounds].map(({ audioAsset }) => audioAsset),
   );
-  const { isSplit, frameWidth, restWidth, height } = stage;
+  const { isSplit, frameWidth, height } = stage;
   return (
     <>
       <StageView
@@ -39,7 +39,7 @@ export function MeetStep({ itemId, stage, onNext }: StepProps & { itemId: string
           </Appear>
         }
       >
-        <Explanation title={fullForm(item).label} text={'intro' in record ? record.intro : ''} width={restWidth}>
+        <Explanation title={fullForm(item).label} text={'intro' in record ? record.intro : ''}>
           {sounds.length > 1 && (
             <SoundSamples
               samples={sounds.map(({ glyph, name, audioAsset }) => ({ hebrew: glyph, reading: name, audioAsset }))}

@@ -55,7 +55,7 @@ export function PairStep({ skills, stage, onNext }: StepProps & { skills: [Skill
           </StageFrame>
         }
       >
-        <Explanation title={TITLE} text={pairDifference(skills)} width={stage.restWidth} />
+        <Explanation title={TITLE} text={pairDifference(skills)} />
       </StageView>
       <StepFooter onPress={onNext}>
         <StepHelper icon="volume-high" name="Listen" onPress={listen} />

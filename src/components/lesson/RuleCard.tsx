@@ -32,8 +32,8 @@ export function RuleCard({ rule, stage }: { rule: Rule; stage: Stage }): ReactEl
         </StageFrame>
       }
     >
-      <Explanation title={title} text={explanation} width={stage.restWidth}>
-        <WordShelf entries={entries} room={stage.restWidth} minWidth={EXAMPLE_WIDTH} />
+      <Explanation title={title} text={explanation}>
+        <WordShelf entries={entries} minWidth={EXAMPLE_WIDTH} />
       </Explanation>
     </StageView>
   );

@@ -9,7 +9,7 @@ import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import { Picture } from '../common/Picture';
 import { Tappable } from '../common/Tappable';
-import { columnsFor, useLayout } from '../common/useLayout';
+import { columnsFor, useLayout, useRoom } from '../common/useLayout';
 import { Reading } from '../course/Reading';
 
 const MIN_WIDTH = 104;
@@ -27,17 +27,15 @@ export interface ShelfEntry {
 
 interface Props {
   entries: ShelfEntry[];
-  /** The width that it has, if that is less than the screen's. */
-  room?: number;
   minWidth?: number;
 }
 
 /** Words or signs that speak when tapped. */
-export function WordShelf({ entries, room, minWidth = MIN_WIDTH }: Props): ReactElement {
+export function WordShelf({ entries, minWidth = MIN_WIDTH }: Props): ReactElement {
   const styles = useStyles();
   const { speak } = useFeedback();
   const layout = useLayout();
-  const { width } = columnsFor({ ...layout, contentWidth: room ?? layout.contentWidth }, minWidth);
+  const { width } = columnsFor({ ...layout, contentWidth: useRoom() }, minWidth);
   return (
     <View style={styles.shelf}>
       {entries.map(({ hebrew, name, clip, ipa, picture, isHandwritten }) => {

@@ -12,6 +12,7 @@ import { boxStyle } from '../common/boxStyle';
 import { Button } from '../common/Button';
 import { Chips } from '../common/Chips';
 import Icon from '../common/Icon';
+import { RoomContext } from '../common/maxScale';
 import { Body, Footer, Screen } from '../common/Screen';
 import { Tappable } from '../common/Tappable';
 import { columnsFor, useLayout } from '../common/useLayout';
@@ -56,6 +57,9 @@ function StartBar({ type, scope }: { type: QuizType; scope: QuizScope }): ReactE
   );
 }
 
+/** The padding, the radio button and its gap. */
+const AROUND_TEXT = 3 * SPACE.m + 24;
+
 interface TypeProps {
   type: QuizType;
   isChosen: boolean;
@@ -76,10 +80,12 @@ function TypeChoice({ type, isChosen, width, onChoose }: TypeProps): ReactElemen
     >
       <Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} color={isChosen ? colors.accent : colors.rule} />
       <View style={styles.typeText}>
-        <AppText variant="heading">{QUIZ_TEXT[type].title}</AppText>
-        <AppText variant="caption" color="fadedInk">
-          {QUIZ_TEXT[type].summary}
-        </AppText>
+        <RoomContext value={width - AROUND_TEXT}>
+          <AppText variant="heading">{QUIZ_TEXT[type].title}</AppText>
+          <AppText variant="caption" color="fadedInk">
+            {QUIZ_TEXT[type].summary}
+          </AppText>
+        </RoomContext>
       </View>
     </Tappable>
   );

@@ -8,6 +8,9 @@ import { useColors } from '../../providers/ThemeProvider';
 import { settingsChanged } from '../../services/store/events';
 import { AppText } from '../common/AppText';
 import { Tappable } from '../common/Tappable';
+import { useRoom } from '../common/useLayout';
+
+const SWITCH_WIDTH = 52;
 
 interface Props {
   setting: 'soundsOn' | 'hapticsOn' | 'handwrittenFirst';
@@ -21,6 +24,7 @@ export function SettingSwitch({ setting, label, detail }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { tap } = useFeedback();
   const isOn = useAppSelector((state) => state.settings[setting]);
+  const width = useRoom() - SWITCH_WIDTH - SPACE.m;
   const toggle = (): void => {
     dispatch(settingsChanged({ [setting]: !isOn }));
     tap();
@@ -28,9 +32,9 @@ export function SettingSwitch({ setting, label, detail }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.text} aria-hidden>
-        <AppText>{label}</AppText>
+        <AppText fitWidth={width}>{label}</AppText>
         {detail !== undefined && (
-          <AppText variant="caption" color="fadedInk">
+          <AppText variant="caption" color="fadedInk" fitWidth={width}>
             {detail}
           </AppText>
         )}
