@@ -8,7 +8,7 @@ import { LICENCE_NAMES, redraw } from './redraw';
 
 const ICON_SET = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
-/** The interface's icons. Paper's chip draws "check" and "close" itself. */
+/** The interface's icons. Icon.test.ts checks that they cover those that Paper asks for. */
 const INTERFACE_ICONS = `arrow-left book-open-page-variant book-open-page-variant-outline chart-box-outline
   check check-circle check-circle-outline checkbox-blank-outline checkbox-marked chevron-left chevron-right close close-circle cog
   cog-outline help-box help-box-outline home home-outline play radiobox-blank radiobox-marked star star-outline swap-vertical

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, useLayoutEffect, useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 import { isPressMeant, watchTouches } from '../services/tapGuard';
 
@@ -10,10 +10,15 @@ type OnPress = (event: GestureResponderEvent) => void;
  */
 export function useTapGuard(onPress: OnPress | null | undefined): ViewProps & { onPress: OnPress } {
   const control = useId();
+  // The props stay the same, so that a control whose handler alone has changed is not drawn again.
+  const handler = useRef(onPress);
+  useLayoutEffect(() => {
+    handler.current = onPress;
+  });
   return {
     ...watchTouches(control),
     onPress: (event) => {
-      if (isPressMeant(control, event)) onPress?.(event);
+      if (isPressMeant(control, event)) handler.current?.(event);
     },
   };
 }

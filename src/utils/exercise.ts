@@ -71,6 +71,12 @@ export function rightOptions(exercise: Exercise): Option[] {
   return optionsOf(exercise, exercise.kind === 'build' ? exercise.rightIds : [exercise.rightId]);
 }
 
+/** Takes a placed tile back, or places one that is not, while there is a slot for it. */
+export function withTileMoved(exercise: Exercise, placedIds: string[], id: string): string[] {
+  if (placedIds.includes(id)) return placedIds.filter((placed) => placed !== id);
+  return placedIds.length < rightOptions(exercise).length ? [...placedIds, id] : placedIds;
+}
+
 /** What the chosen option says, or the chosen tiles in their order. */
 export function saidBy(exercise: Exercise, chosenIds: string[]): Utterance {
   const parts = optionsOf(exercise, chosenIds).map(({ said }) => said);

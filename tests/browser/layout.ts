@@ -53,6 +53,8 @@ export function layoutFaults() {
     if (Math.min(width, height) < 47.5) faults.push(`small target: ${name}`);
     if (bottom > innerHeight + 1 && !scrolls(control)) faults.push(`out of reach: ${name}`);
   }
+  for (const { clientHeight, scrollHeight } of all('div').filter((box) => getComputedStyle(box).overflowY === 'auto'))
+    if (clientHeight < Math.min(scrollHeight, 64)) faults.push(`a list is only ${clientHeight} px tall`);
   for (const text of all('body [dir]')) {
     const box = text.getBoundingClientRect();
     const outer = (text.closest(CONTROLS) ?? text.parentElement).getBoundingClientRect();

@@ -1,45 +1,43 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { Chip } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
-import { useTapGuard } from '../../providers/useTapGuard';
-import { scaleLimit } from './scaleLimit';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { AppText } from './AppText';
+import { boxStyle } from './boxStyle';
+import Icon from './Icon';
+import { barScale } from './maxScale';
+import { Tappable } from './Tappable';
+import { useLayout } from './useLayout';
 
-// Paper gives a chip's state only as `accessibilityState`, which a browser does not get.
-const SELECTED_SUFFIX = Platform.OS === 'web' ? ', selected' : '';
-
-/** Chips often stay put above a list, which large text must not push off the screen. */
-const CHIP_SCALE = 2;
-
-interface ChoiceProps<Value> {
+interface ChipProps<Value> {
   testID: string;
   label: string;
-  isSelected: boolean;
+  isChosen: boolean;
   value: Value;
   onChoose: (value: Value) => void;
 }
 
-function Choice<Value>({ testID, label, isSelected, value, onChoose }: ChoiceProps<Value>): ReactElement {
+/** Paper's Chip takes twice as long to answer a tap, and tells a browser nothing of its state. */
+function Chip<Value>({ testID, label, isChosen, value, onChoose }: ChipProps<Value>): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
   const { tap } = useFeedback();
-  const guard = useTapGuard(() => {
-    tap();
-    onChoose(value);
-  });
+  const { height } = useLayout();
   return (
-    <Chip
-      {...guard}
+    <Tappable
       testID={testID}
-      mode={isSelected ? 'flat' : 'outlined'}
-      selected={isSelected}
-      accessibilityLabel={label + (isSelected ? SELECTED_SUFFIX : '')}
-      compact
-      {...scaleLimit(CHIP_SCALE)}
-      style={styles.chip}
-      textStyle={styles.label}
+      role="radio"
+      aria-checked={isChosen}
+      onPress={() => {
+        tap();
+        onChoose(value);
+      }}
+      style={[styles.chip, isChosen && styles.chosen]}
     >
-      {label}
-    </Chip>
+      {isChosen && <Icon name="check" size={18} color={colors.accent} />}
+      <AppText maxScale={barScale(height)}>{label}</AppText>
+    </Tappable>
   );
 }
 
@@ -56,13 +54,13 @@ interface Props<Value extends string> {
 /** One choice among a few. */
 export function Chips<Value extends string>({ name, labels, counts, value, onChange }: Props<Value>): ReactElement {
   return (
-    <View style={styles.chips}>
+    <View role="radiogroup" style={groupStyles.chips}>
       {(Object.keys(labels) as Value[]).map((choice) => (
-        <Choice
+        <Chip
           key={choice}
           testID={`${name}-${choice}`}
           label={counts ? `${labels[choice]} ${counts[choice]}` : labels[choice]}
-          isSelected={choice === value}
+          isChosen={choice === value}
           value={choice}
           onChoose={onChange}
         />
@@ -71,8 +69,16 @@ export function Chips<Value extends string>({ name, labels, counts, value, onCha
   );
 }
 
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  chip: { borderWidth: 1 },
-  label: { marginVertical: SPACE.m },
-});
+const groupStyles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s } });
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    ...boxStyle(colors),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.s,
+    borderColor: colors.rule,
+  },
+  chosen: { backgroundColor: colors.selected, borderColor: colors.accent },
+}));

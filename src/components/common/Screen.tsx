@@ -5,7 +5,7 @@ import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { MaxScaleContext } from './maxScale';
+import { barScale, MaxScaleContext } from './maxScale';
 import { MoreBelow, useMoreBelow } from './MoreBelow';
 import { goBack } from './navigation';
 import { useLayout } from './useLayout';
@@ -83,16 +83,12 @@ export function Body({ children, style }: PropsWithChildren<{ style?: ViewStyle 
   );
 }
 
-/** A footer's text may grow by one time its size for each of these in the window's height, up to double. */
-const HEIGHT_PER_SCALE = 320;
-const FOOTER_SCALE = { least: 1.3, most: 2 };
-
 /** Controls that stay in reach below the body. Their text grows only so far, and past half the screen they scroll. */
 export function Footer({ children, style }: PropsWithChildren<{ style?: ViewStyle }>): ReactElement {
   const styles = useStyles();
   const { height } = useLayout();
   return (
-    <MaxScaleContext value={Math.min(FOOTER_SCALE.most, Math.max(FOOTER_SCALE.least, height / HEIGHT_PER_SCALE))}>
+    <MaxScaleContext value={barScale(height)}>
       <ScrollView
         testID="footer"
         alwaysBounceVertical={false}

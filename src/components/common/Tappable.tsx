@@ -15,6 +15,9 @@ function pressOnSpace(event: KeyboardEvent): void {
   (event.target as HTMLElement).click();
 }
 
+/** As on a phone, a tap leaves the keyboard's focus alone. Moving it would redraw two more controls in the tap's frame. */
+const keepFocus = (event: MouseEvent): void => event.preventDefault();
+
 /** The base of every control: a role, a full-size target, a pressed look and the guard against stray taps. */
 export function Tappable({ style, role = 'button', disabled, onPress, testID, ...rest }: TappableProps): ReactElement {
   const guard = useTapGuard(onPress);
@@ -23,6 +26,7 @@ export function Tappable({ style, role = 'button', disabled, onPress, testID, ..
     <Pressable
       {...rest}
       {...guard}
+      {...(Platform.OS === 'web' && ({ onMouseDown: keepFocus } as object))}
       {...(Platform.OS === 'web' && role !== 'button' && ({ onKeyDown: pressOnSpace } as object))}
       testID={shownID}
       role={role}

@@ -7,8 +7,8 @@ import { OptionButton } from './OptionButton';
 import { optionGrid } from './optionGrid';
 import { Prompt } from './Prompt';
 import { StageFrame, StageView } from './StageView';
-import { splitFrame, Status, type StatusLine } from './Status';
-import { frameBox, type Stage } from './useStage';
+import { Status, useFrameParts, type StatusLine } from './Status';
+import type { Stage } from './useStage';
 import type { Verdict } from './verdict';
 
 interface Props {
@@ -26,7 +26,7 @@ interface Props {
 export function ChoiceView({ exercise, stage, status, chosenId, showsReading, reveal, onChoose }: Props): ReactElement {
   const { options, rightId } = exercise;
   const grid = optionGrid(options, stage);
-  const boxes = splitFrame(frameBox(stage, grid.height), stage.fontScale);
+  const boxes = useFrameParts(stage, grid.height);
   const verdictOf = ({ id }: Option): Verdict | undefined => {
     if (chosenId !== undefined && id === rightId) return 'right';
     return id === chosenId ? 'wrong' : undefined;

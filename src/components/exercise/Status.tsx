@@ -6,6 +6,7 @@ import { AppText } from '../common/AppText';
 import { FRAME_INSET } from '../common/Frame';
 import Icon, { type IconName } from '../common/Icon';
 import { fittingScale, type Box } from './fitText';
+import { frameBox, type Stage } from './useStage';
 
 const ICON_SIZE = 24;
 const MAX_SHARE = 0.3;
@@ -18,7 +19,11 @@ export interface StatusLine {
 }
 
 /** A frame's inside: room for the prompt, and below it for a status that can change without moving the prompt. */
-export function splitFrame(frame: Box, fontScale: number): { prompt: Box; status: Box } {
+export function useFrameParts(stage: Stage, restHeight: number): { prompt: Box; status: Box } {
+  // A hook, so that the compiler keeps its boxes, and the prompt with them, from one answer to the next.
+  'use memo';
+  const frame = frameBox(stage, restHeight);
+  const { fontScale } = stage;
   const [width, height] = [frame.width - 2 * FRAME_INSET, frame.height - 2 * (SPACE.s + 2)];
   const twoLines = 2 * TYPE.body.lineHeight;
   const statusHeight = Math.max(twoLines, Math.min(twoLines * fontScale, height * MAX_SHARE));

@@ -3,17 +3,46 @@ import { View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { CORNER, SPACE, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { optionsOf, type BuildExercise } from '../../utils/exercise';
+import { optionsOf, type BuildExercise, type Option } from '../../utils/exercise';
 import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
 import type { Box } from '../exercise/fitText';
 import { Prompt } from '../exercise/Prompt';
 import { StageFrame, StageView } from '../exercise/StageView';
-import { splitFrame, Status, type StatusLine } from '../exercise/Status';
-import { frameBox, type Stage } from '../exercise/useStage';
+import { Status, useFrameParts, type StatusLine } from '../exercise/Status';
+import type { Stage } from '../exercise/useStage';
 import type { Verdict } from '../exercise/verdict';
-import { TILE_INSET, TileButton, TileRow } from './TileButton';
+import { TILE_INSET, TileButton, TileRow, type TileLook } from './TileButton';
 
 const MAX_TILE = 112;
+
+interface PieceProps extends Box {
+  tile: Option;
+  /** Plain until it is placed. */
+  look: TileLook;
+  size: number;
+  isUsed?: boolean;
+  onMove: (id: string) => void;
+}
+
+function Piece({ tile: { id, said }, look, size, isUsed, width, height, onMove }: PieceProps): ReactElement {
+  const { tap } = useFeedback();
+  const isPlaced = look !== 'plain';
+  return (
+    <TileButton
+      testID={isPlaced ? 'lesson-placed' : 'lesson-tile'}
+      aria-label={isPlaced ? `Take back ${said.hebrew}` : undefined}
+      hebrew={said.hebrew}
+      size={size}
+      look={look}
+      disabled={isUsed}
+      onPress={() => {
+        onMove(id);
+        tap();
+      }}
+      style={{ width, height }}
+    />
+  );
+}
 
 interface Props {
   exercise: BuildExercise;
@@ -24,15 +53,14 @@ interface Props {
   verdict?: Verdict;
   showsReading: boolean;
   reveal?: (box: Box) => ReactNode;
-  onPlace: (ids: string[]) => void;
+  onMove: (id: string) => void;
 }
 
 /** Slots to fill from the right, and the tiles to fill them with. A tap places a tile, and a tap on it takes it back. */
 export function BuildView(props: Props): ReactElement {
-  const { exercise, stage, status, placedIds, verdict, showsReading, reveal, onPlace } = props;
+  const { exercise, stage, status, placedIds, verdict, showsReading, reveal, onMove } = props;
   const { options, rightIds } = exercise;
   const styles = useStyles();
-  const { tap } = useFeedback();
   const { restWidth, isSplit, fontScale } = stage;
 
   const columns = Math.max(rightIds.length, options.length <= 4 ? options.length : Math.ceil(options.length / 2));
@@ -41,13 +69,9 @@ export function BuildView(props: Props): ReactElement {
   const height = Math.max(TARGET, Math.min(width, (stage.height * (isSplit ? 1 : 0.45)) / rows - SPACE.m));
   const limit = (height - 2 * TILE_INSET) / HEBREW_LINE_HEIGHT + SPACE.xs;
   const size = Math.min(...options.map(({ said }) => fittedSize(said.hebrew, width - 2 * TILE_INSET, limit)));
-  const boxes = splitFrame(frameBox(stage, rows * (height + SPACE.s)), fontScale);
+  const boxes = useFrameParts(stage, rows * (height + SPACE.s));
 
-  const place = (ids: string[]): void => {
-    if (verdict || ids.length > rightIds.length) return;
-    onPlace(ids);
-    tap();
-  };
+  const shape = { width, height, size, onMove };
   const placed = optionsOf(exercise, placedIds);
   return (
     <StageView
@@ -66,31 +90,12 @@ export function BuildView(props: Props): ReactElement {
             return (
               <View key={index} style={[styles.slot, index === placed.length && styles.nextSlot, { width, height }]} />
             );
-          return (
-            <TileButton
-              key={`placed ${tile.id}`}
-              testID="lesson-placed"
-              aria-label={`Take back ${tile.said.hebrew}`}
-              hebrew={tile.said.hebrew}
-              size={size}
-              look={verdict ?? 'lit'}
-              onPress={() => place(placedIds.filter((id) => id !== tile.id))}
-              style={{ width, height }}
-            />
-          );
+          return <Piece key={`placed ${tile.id}`} tile={tile} look={verdict ?? 'lit'} {...shape} />;
         })}
       </TileRow>
       <TileRow>
-        {options.map(({ id, said }) => (
-          <TileButton
-            key={id}
-            testID="lesson-tile"
-            hebrew={said.hebrew}
-            size={size}
-            disabled={placedIds.includes(id)}
-            onPress={() => place([...placedIds, id])}
-            style={{ width, height }}
-          />
+        {options.map((tile) => (
+          <Piece key={tile.id} tile={tile} look="plain" isUsed={placedIds.includes(tile.id)} {...shape} />
         ))}
       </TileRow>
     </StageView>

@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
-import { afterPaint } from '../../services/afterPaint';
 import { announce } from '../../services/screenReader';
-import { grade, saidBy, type Exercise, type Outcome } from '../../utils/exercise';
+import { grade, saidBy, withTileMoved, type Exercise, type Option, type Outcome } from '../../utils/exercise';
 import { seededRandom, type Random } from '../../utils/random';
 import { useAfterPaint } from '../common/useAfterPaint';
 import { ChoiceView } from '../exercise/ChoiceView';
@@ -49,25 +48,29 @@ export function ExerciseStep({
 }: Props): ReactElement {
   const { judge } = useFeedback();
   const [exercise] = useState(() => draw(seededRandom(seed)));
-  const [chosenIds, setChosenIds] = useState<string[]>([]);
-  const [outcome, setOutcome] = useState<Outcome>();
+  const [{ chosenIds, isFinal }, setAnswer] = useState({ chosenIds: [] as string[], isFinal: false });
+  const outcome = isFinal ? grade(exercise, chosenIds) : undefined;
   // The marks on the options answer the tap, and the rest follows.
-  const told = useAfterPaint(outcome);
+  const isTold = useAfterPaint(isFinal);
+  const told = isTold ? outcome : undefined;
   const { kind, said } = exercise;
   useStepClips(said.clips);
   useOnArrival(() => announce(INSTRUCTIONS[kind]));
 
-  const answer = (ids: string[]): void => {
-    if (outcome) return;
-    const graded = grade(exercise, ids);
-    setChosenIds(ids);
-    setOutcome(graded);
-    afterPaint(() => {
-      judge(graded.correct, said.clips);
-      announce(verdictLine(exercise, graded.correct).text);
-      onAnswer(graded);
-    });
-  };
+  const tell = useEffectEvent(() => {
+    if (!outcome) return;
+    judge(outcome.correct, said.clips);
+    announce(verdictLine(exercise, outcome.correct).text);
+    onAnswer(outcome);
+  });
+  useEffect(() => {
+    if (isTold) tell();
+  }, [isTold]);
+
+  const choose = ({ id }: Option): void =>
+    setAnswer((last) => (last.isFinal ? last : { chosenIds: [id], isFinal: true }));
+  const moveTile = (id: string): void =>
+    setAnswer((last) => (last.isFinal ? last : { ...last, chosenIds: withTileMoved(exercise, last.chosenIds, id) }));
 
   const shared = {
     stage,
@@ -90,7 +93,7 @@ export function ExerciseStep({
           label: 'Check',
           icon: 'check',
           disabled: chosenIds.length < exercise.rightIds.length,
-          onPress: () => answer(chosenIds),
+          onPress: () => setAnswer({ chosenIds, isFinal: true }),
         } as const)
       : { disabled: !told, onPress: onNext };
   return (
@@ -101,10 +104,10 @@ export function ExerciseStep({
           exercise={exercise}
           placedIds={chosenIds}
           verdict={outcome && (outcome.correct ? 'right' : 'wrong')}
-          onPlace={setChosenIds}
+          onMove={moveTile}
         />
       ) : (
-        <ChoiceView {...shared} exercise={exercise} chosenId={chosenIds[0]} onChoose={({ id }) => answer([id])} />
+        <ChoiceView {...shared} exercise={exercise} chosenId={chosenIds[0]} onChoose={choose} />
       )}
       <StepFooter {...action}>
         {(kind === 'hear' || kind === 'build') && (
