@@ -16,7 +16,11 @@ const SOUND_ALIKE = [
   'v_kubutz v_shuruk',
   'v_holam v_holam_male v_hataf_kamatz v_kamatz',
 ].map((group) => group.split(' '));
-const MEAN_ALIKE = [['w_shalom', 'w_lehitraot']];
+const MEAN_ALIKE = [
+  ['w_shalom', 'w_lehitraot'],
+  ['w_varod', 'w_vered'],
+  ['w_aba', 'w_av'],
+];
 
 const poolOf = (type) => QUIZ_ITEM_TYPES[type].flatMap((itemType) => itemsByType[itemType]);
 

@@ -27,14 +27,37 @@ const FILTER_OF: Record<ItemType, Filter> = {
 /** The least that a row and the gap below it take. */
 const ROW_HEIGHT = 76;
 
-export function FavoritesScreen(): ReactElement {
-  const newestFirst = [...useAppSelector(selectFavoriteItems)].reverse();
+function FavoriteList({ items }: { items: CourseItem[] }): ReactElement {
   const { height } = useLayout();
+  return (
+    <List
+      {...KEYBOARD_SCROLLS}
+
+      data={items}
+      keyExtractor={({ itemId }) => itemId}
+      renderItem={({ item }) => <FavoriteRow item={item} />}
+      initialNumToRender={Math.ceil(height / ROW_HEIGHT) - 1}
+      windowSize={5}
+      contentContainerStyle={styles.list}
+      ListEmptyComponent={
+        <EmptyState icon="star-outline" message="Tap the star on any letter, syllable or word to save it here." />
+      }
+    />
+  );
+}
+
+function useFavoritesByFilter(): Record<Filter, CourseItem[]> {
+  const newestFirst = [...useAppSelector(selectFavoriteItems)].reverse();
   const under = (name: Filter): CourseItem[] => newestFirst.filter(({ itemType }) => FILTER_OF[itemType] === name);
+  return { letters: under('letters'), syllables: under('syllables'), words: under('words') };
+}
+
+export function FavoritesScreen(): ReactElement {
+  const favorites = useFavoritesByFilter();
   const counts = {
-    letters: under('letters').length,
-    syllables: under('syllables').length,
-    words: under('words').length,
+    letters: favorites.letters.length,
+    syllables: favorites.syllables.length,
+    words: favorites.words.length,
   };
   const [chosenFilter, setFilter] = useState<Filter>();
   // Until the learner chooses, it shows the first filter that has anything.
@@ -45,19 +68,7 @@ export function FavoritesScreen(): ReactElement {
       <View style={styles.filters}>
         <Chips name="favorites-filter" labels={FILTERS} counts={counts} value={filter} onChange={setFilter} />
       </View>
-      <List
-        {...KEYBOARD_SCROLLS}
-        key={listed}
-        data={under(listed)}
-        keyExtractor={({ itemId }) => itemId}
-        renderItem={({ item }) => <FavoriteRow item={item} />}
-        initialNumToRender={Math.ceil(height / ROW_HEIGHT) - 1}
-        windowSize={5}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyState icon="star-outline" message="Tap the star on any letter, syllable or word to save it here." />
-        }
-      />
+      <FavoriteList key={listed} items={favorites[listed]} />
     </Screen>
   );
 }
