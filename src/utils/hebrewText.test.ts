@@ -11,7 +11,7 @@ const drawn = (sentence: string) =>
 test.each([
   ['ב (bet) is the 2nd letter.', '^<ב> (bet) is the 2nd letter.'],
   ['First ד, ר', 'First <ד>, <ר>'],
-  ['Say בֹּקֶר טוֹב!', 'Say <בֹּקֶר טוֹב>!'],
+  ['Say בֹּקֶר טוֹב!', 'Say <בֹּקֶר\u00A0טוֹב>!'],
   ['and ◌וֹ says', 'and <◌וֹ> says'],
   ['ג׳ says j', '^<ג׳> says j'],
   ['In כָּל־הָאָֽרֶץ׃ and בְּרֵאשִׁ֖ית.', 'In <כָּל־הָאָֽרֶץ׃> and <בְּרֵאשִׁ֖ית>.'],
