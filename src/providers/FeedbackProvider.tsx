@@ -1,11 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import { createContext, useContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AppState, Platform, StyleSheet, View } from 'react-native';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import { ClipPlayer } from '../services/audio';
+import { View } from '../services/elements';
 import { createFeedback, type Feedback, type Message } from '../services/feedback';
 import { DeviceSpeaker } from '../services/speaker';
 import { MessageBar } from './MessageBar';
 import { useAppStore } from './storeHooks';
+import { IsUpcomingContext } from './upcoming';
 
 const FeedbackContext = createContext<Feedback | undefined>(undefined);
 
@@ -18,7 +20,7 @@ export function useFeedback(): Feedback {
 /** Names the clips that a tap on this screen can play, likeliest first, so that they start at once and whole. */
 export function useClipsOnShow(clips: string[]): void {
   const { prepare } = useFeedback();
-  const names = clips.join();
+  const names = useContext(IsUpcomingContext) ? '' : clips.join();
   useFocusEffect(() => {
     if (names) prepare(names.split(','));
   });

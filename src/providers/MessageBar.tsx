@@ -1,8 +1,9 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, Pressable, Text, View } from 'react-native';
+import { Platform } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pressable, Text, View } from '../services/elements';
 import type { Message } from '../services/feedback';
 import { announce } from '../services/screenReader';
 import { SPACE, TARGET, TYPE } from './theme';
@@ -75,7 +76,7 @@ function ActionBar({ text, action, onDismiss }: Required<Props>): ReactElement {
         <Text maxFontSizeMultiplier={TEXT_SCALE} style={styles.text}>
           {text}
         </Text>
-        <Pressable {...guard} role="button" style={({ pressed }) => [styles.action, pressed && styles.pressed]}>
+        <Pressable {...guard} role="button" style={styles.action}>
           <Text maxFontSizeMultiplier={TEXT_SCALE} style={styles.label}>
             {action.label}
           </Text>
@@ -93,6 +94,5 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { ...TYPE.body, flex: 1, marginLeft: SPACE.l, marginVertical: SPACE.xs, color: colors.page },
   action: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center', paddingHorizontal: SPACE.l },
-  pressed: { opacity: 0.6 },
   label: { ...TYPE.heading, color: colors.page, textDecorationLine: 'underline' },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pressable, Text, View } from '../services/elements';
+import { Scroller } from '../services/elements/Scroller';
 import { SPACE, TARGET, TYPE } from './theme';
 import { themedStyles } from './ThemeProvider';
 import { useTapGuard } from './useTapGuard';
@@ -19,7 +20,7 @@ function NoticeButton({ label, onPress }: Action): ReactElement {
   const styles = useStyles();
   const guard = useTapGuard(onPress);
   return (
-    <Pressable {...guard} role="button" style={({ pressed }) => [styles.button, pressed && styles.pressed]}>
+    <Pressable {...guard} role="button" style={styles.button}>
       <Text style={styles.buttonText}>{label}</Text>
     </Pressable>
   );
@@ -31,14 +32,14 @@ export function NoticeBar({ text, actions }: Notice): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View role="alert" style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <Scroller contentContainerStyle={styles.content}>
         <Text style={styles.text}>{text}</Text>
         <View style={styles.actions}>
           {actions.map((action) => (
             <NoticeButton key={text + action.label} {...action} />
           ))}
         </View>
-      </ScrollView>
+      </Scroller>
     </View>
   );
 }
@@ -49,6 +50,5 @@ const useStyles = themedStyles((colors) => ({
   text: { ...TYPE.caption, flexGrow: 1, flexShrink: 1, padding: SPACE.m, color: colors.ink },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, justifyContent: 'flex-end' },
   button: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', paddingHorizontal: SPACE.l },
-  pressed: { opacity: 0.6 },
   buttonText: { ...TYPE.heading, color: colors.wrong },
 }));

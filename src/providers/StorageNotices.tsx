@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from '../services/elements';
 import { announce } from '../services/screenReader';
 import { saveAgain } from '../services/store/saveAgain';
 import { damageReported } from '../services/store/storageStatus';

@@ -1,3 +1,4 @@
+import { itemAddress, type Address } from '../utils/address';
 import { consonantSkill, handwritingSkill, type SkillId } from '../utils/skills';
 import { findRule } from './catalogue';
 import { itemOfSkill } from './skillItems';
@@ -10,7 +11,7 @@ export interface SkillDescription {
   /** A rule's is its first example. */
   clip: string | undefined;
   /** The card or rule that teaches it. */
-  href: string;
+  address: Address;
 }
 
 /** Undefined for a skill that the course doesn't have. */
@@ -20,7 +21,13 @@ export function describeSkill(skill: SkillId): SkillDescription | undefined {
     const rule = findRule(skill);
     if (!rule) return undefined;
     const clip = rule.examples[0]?.audioAsset;
-    return { hebrew: rule.emblem, isHandwritten: false, name: rule.title, clip, href: `/rule/${rule.id}` };
+    return {
+      hebrew: rule.emblem,
+      isHandwritten: false,
+      name: rule.title,
+      clip,
+      address: ['rule/[ruleId]', { ruleId: rule.id }],
+    };
   }
   const isHandwritten = skill === handwritingSkill(item.itemId);
   const sound =
@@ -30,6 +37,6 @@ export function describeSkill(skill: SkillId): SkillDescription | undefined {
     isHandwritten,
     name: isHandwritten ? `Handwritten ${item.label}` : (sound?.name ?? item.label),
     clip: (sound ?? item.record).audioAsset,
-    href: `/item/${item.itemType}/${item.itemId}`,
+    address: itemAddress(item),
   };
 }

@@ -1,12 +1,13 @@
-import type { GestureResponderEvent, ViewProps } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 import { isMeant, withTouch, type TapRun } from '../utils/tapRun';
+import type { TouchProps } from './elements';
 import { liftTime, onTouch } from './touchEvents';
 
 let run: TapRun | undefined;
 let lastEvent: object | undefined;
 
 /** A control's props. With no control, the props of the view around the app, for touches that land between controls. */
-export function watchTouches(control?: string): ViewProps {
+export function watchTouches(control?: string): TouchProps {
   return onTouch((touch, event) => {
     // The innermost view hears first.
     if (event === lastEvent) return;

@@ -1,9 +1,10 @@
-import type { GestureResponderEvent, ViewProps } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 import type { Touch } from '../utils/tapRun';
+import type { TouchProps } from './elements';
 
 // As touchEvents.ts, for fingers, pens and mice alike.
 
-export function onTouch(listener: (touch: Touch, event: object) => void): ViewProps {
+export function onTouch(listener: (touch: Touch, event: object) => void): TouchProps {
   return {
     onPointerDown: ({ nativeEvent, timeStamp }) =>
       listener({ x: nativeEvent.clientX, y: nativeEvent.clientY, time: timeStamp }, nativeEvent),

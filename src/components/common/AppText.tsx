@@ -1,7 +1,8 @@
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { TYPE, type ColorName } from '../../providers/theme';
 import { themedStyles, useFontScale } from '../../providers/ThemeProvider';
+import { Span, Text, type TextProps } from '../../services/elements';
 import { FONT } from '../../services/fonts';
 import { isolatedRuns } from '../../utils/hebrewText';
 import { MaxScaleContext, RoomContext } from './maxScale';
@@ -19,7 +20,7 @@ interface Props extends TextProps {
 }
 
 // `lang` tells a browser's screen reader the language; React Native has its own prop for it.
-export const IN_HEBREW = { lang: 'he', accessibilityLanguage: 'he' };
+export const IN_HEBREW = { lang: 'he', accessibilityLanguage: 'he' } as const;
 
 /** Larger than the English around it, or its dots would be specks, and on a line that is tall enough to hold them. */
 const INLINE_HEBREW = { fontSize: 24, lineHeight: 34 };
@@ -63,9 +64,9 @@ export function AppText({
       {hasHebrew
         ? runs.map((run, index) =>
             run.isHebrew ? (
-              <Text key={index} {...IN_HEBREW} style={hebrewStyle}>
+              <Span key={index} {...IN_HEBREW} style={hebrewStyle}>
                 {run.text}
-              </Text>
+              </Span>
             ) : (
               run.text
             ),

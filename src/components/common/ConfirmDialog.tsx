@@ -1,9 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View, type ModalProps } from 'react-native';
+import { Modal, StyleSheet, type ModalProps } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { CORNER, SPACE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
+import { View } from '../../services/elements';
+import { Scroller } from '../../services/elements/Scroller';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { MaxScaleContext } from './maxScale';
@@ -31,10 +33,10 @@ interface Props extends PropsWithChildren {
 }
 
 function Step({ title, message, cancelLabel, confirmLabel, onCancel, onConfirm, children }: Props): ReactElement {
-  const [hasMore, watcher] = useMoreBelow();
+  const [hasMore, onMeasure] = useMoreBelow();
   return (
     <View style={styles.step}>
-      <ScrollView {...KEYBOARD_SCROLLS} {...watcher} contentContainerStyle={styles.content}>
+      <Scroller {...KEYBOARD_SCROLLS} onMeasure={onMeasure} contentContainerStyle={styles.content}>
         <AppText role="heading" variant="title">
           {title}
         </AppText>
@@ -44,7 +46,7 @@ function Step({ title, message, cancelLabel, confirmLabel, onCancel, onConfirm, 
           <Button label={cancelLabel} onPress={onCancel} style={styles.action} />
           <Button kind="filled" label={confirmLabel} onPress={onConfirm} style={styles.action} />
         </View>
-      </ScrollView>
+      </Scroller>
       {hasMore && <MoreBelow />}
     </View>
   );

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Image } from 'react-native';
 import { handwritingFiles } from '../../../assets/handwritingFiles';
 import { useColors } from '../../providers/ThemeProvider';
+import { useTestID } from '../../providers/upcoming';
 import { course } from '../../services/course';
+import { Image } from '../../services/elements';
 import { HEBREW_LINE_HEIGHT, HebrewText } from './HebrewText';
-import { useTestID } from './upcoming';
 
 interface Props {
   hebrew: string;
@@ -29,16 +29,13 @@ export function Handwriting({ hebrew, size, label = 'A handwritten letter', test
       </HebrewText>
     );
   }
-  const side = size * HEBREW_LINE_HEIGHT;
   return (
     <Image
       testID={shownID}
-      accessible
       aria-label={label}
       source={file()}
       tintColor={colors.ink}
-      fadeDuration={0}
-      style={{ width: side, height: side }}
+      size={size * HEBREW_LINE_HEIGHT}
       onError={() => setFailedHebrew(hebrew)}
     />
   );

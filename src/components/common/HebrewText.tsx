@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../providers/theme';
+import { useTestID } from '../../providers/upcoming';
+import { Text } from '../../services/elements';
 import { FONT } from '../../services/fonts';
 import { IN_HEBREW, useInks } from './AppText';
 import { NEVER_SCALED } from './scaleLimit';
 import { hebrewWidth } from './textWidth';
-import { useTestID } from './upcoming';
 
 /** Room for the marks above and below. */
 export const HEBREW_LINE_HEIGHT = 1.5;

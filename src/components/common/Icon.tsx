@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import codePoints from '../../../assets/fonts/icons.json';
+import { Text } from '../../services/elements';
 import { FONT } from '../../services/fonts';
 import { NEVER_SCALED } from './scaleLimit';
 

@@ -1,5 +1,7 @@
 import type { ReactElement, Ref } from 'react';
-import { FlatList, View, type FlatListProps } from 'react-native';
+import { FlatList, type FlatListProps } from 'react-native';
+import { View } from '../../services/elements';
+import { measuringProps } from '../../services/elements/scrollMeasures';
 import { MoreBelow, useMoreBelow } from './MoreBelow';
 import { SCROLL_AREA } from './Screen';
 
@@ -7,7 +9,8 @@ type Props<Item> = Omit<FlatListProps<Item>, 'onLayout'> & { ref?: Ref<FlatList<
 
 /** A screen's body that is too long to draw at once. */
 export function List<Item>({ onScroll, onContentSizeChange, ...rest }: Props<Item>): ReactElement {
-  const [hasMore, watcher] = useMoreBelow();
+  const [hasMore, onMeasure] = useMoreBelow();
+  const watcher = measuringProps(onMeasure);
   return (
     <View style={SCROLL_AREA}>
       <FlatList

@@ -1,31 +1,22 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { View, type ScrollViewProps } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { View } from '../../services/elements';
+import type { OnMeasure } from '../../services/elements/scrollMeasures';
 import Icon from './Icon';
 
 /** Less than this below the edge is only the content's margin. */
 const MARGIN = SPACE.l + SPACE.xs;
 
-type Watcher = Required<Pick<ScrollViewProps, 'onLayout' | 'onContentSizeChange' | 'onScroll' | 'scrollEventThrottle'>>;
-
-/** Whether a scrolling view has more below its edge, and the props that let it tell. */
-export function useMoreBelow(): [boolean, Watcher] {
+/** Whether a scrolling view has more below its edge, and what the view reports its measures to. */
+export function useMoreBelow(): [boolean, OnMeasure] {
   const [hasMore, setHasMore] = useState(false);
   const measures = useRef({ height: Infinity, contentHeight: 0, offset: 0 });
-  const measure = (change: Partial<typeof measures.current>): void => {
+  const onMeasure: OnMeasure = (change) => {
     const { height, contentHeight, offset } = Object.assign(measures.current, change);
     setHasMore(contentHeight - height - offset > MARGIN);
   };
-  return [
-    hasMore,
-    {
-      onLayout: ({ nativeEvent }) => measure({ height: nativeEvent.layout.height }),
-      onContentSizeChange: (_, contentHeight) => measure({ contentHeight }),
-      onScroll: ({ nativeEvent }) => measure({ offset: nativeEvent.contentOffset.y }),
-      scrollEventThrottle: 16,
-    },
-  ];
+  return [hasMore, onMeasure];
 }
 
 /** Fades the bottom edge of its parent and points down, since a phone shows no scroll bar at rest. */

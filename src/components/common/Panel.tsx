@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
+import { View } from '../../services/elements';
 import { AppText } from './AppText';
 import { boxStyle } from './boxStyle';
 import { RoomContext } from './maxScale';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { SPACE, TARGET } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { View } from '../../services/elements';
 import { AppText } from './AppText';
 import { boxStyle } from './boxStyle';
 import { CHEVRON_WIDTH, RowContent } from './RowContent';

@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
+import { View } from '../../services/elements';
+import { Scroller } from '../../services/elements/Scroller';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { barScale, MaxScaleContext } from './maxScale';
@@ -72,12 +74,12 @@ export const KEYBOARD_SCROLLS = Platform.OS === 'web' ? ({ tabIndex: 0 } as cons
 export const SCROLL_AREA = { flex: 1, overflow: 'hidden' } as const satisfies ViewStyle;
 
 export function Body({ children, style }: PropsWithChildren<{ style?: ViewStyle }>): ReactElement {
-  const [hasMore, watcher] = useMoreBelow();
+  const [hasMore, onMeasure] = useMoreBelow();
   return (
     <View style={SCROLL_AREA}>
-      <ScrollView {...KEYBOARD_SCROLLS} {...watcher} contentContainerStyle={[bodyStyles.content, style]}>
+      <Scroller {...KEYBOARD_SCROLLS} onMeasure={onMeasure} contentContainerStyle={[bodyStyles.content, style]}>
         {children}
-      </ScrollView>
+      </Scroller>
       {hasMore && <MoreBelow />}
     </View>
   );
@@ -89,14 +91,14 @@ export function Footer({ children, style }: PropsWithChildren<{ style?: ViewStyl
   const { height } = useLayout();
   return (
     <MaxScaleContext value={barScale(height)}>
-      <ScrollView
+      <Scroller
         testID="footer"
         alwaysBounceVertical={false}
         style={styles.footer}
         contentContainerStyle={[bodyStyles.controls, style]}
       >
         {children}
-      </ScrollView>
+      </Scroller>
     </MaxScaleContext>
   );
 }

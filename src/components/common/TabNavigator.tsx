@@ -1,17 +1,15 @@
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { Platform, View, type ViewProps } from 'react-native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
 import { withScreenStore } from '../../providers/ScreenStore';
 import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { View, type ViewProps } from '../../services/elements';
+import { Scenes } from '../../services/elements/Scenes';
 import { AppText } from './AppText';
 import Icon, { type IconName } from './Icon';
 import { Tappable } from './Tappable';
-
-// Off by default in a browser, where the other tabs would stay in reach of the keyboard behind the open one.
-if (Platform.OS === 'web') enableScreens();
 
 // iOS has no trait for a tab: it takes the buttons in a tab bar for tabs.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -52,7 +50,12 @@ function Tab({ tab: { route, label, icon, selectedIcon }, isSelected, onOpen }: 
   );
 }
 
-function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+interface BarProps {
+  state: { index: number; routes: { name: string }[] };
+  navigation: { navigate: (route: string) => void };
+}
+
+function TabBar({ state, navigation }: BarProps): ReactElement {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
   const open = (route: string): void => navigation.navigate(route);
@@ -70,6 +73,7 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 export function TabNavigator(): ReactElement {
   return (
     <Tabs
+      layout={(props) => <Scenes {...props} bar={<TabBar {...props} />} />}
       screenLayout={withScreenStore}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}

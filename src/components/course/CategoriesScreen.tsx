@@ -1,12 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
 import { findCategoryDeck, itemsByType } from '../../services/catalogue';
 import { course } from '../../services/course';
+import { View } from '../../services/elements';
 import { SECTION_OF } from '../../utils/sections';
 import Icon from '../common/Icon';
+import { openScreen } from '../common/navigation';
 import { Row } from '../common/Row';
 import { Body, Screen } from '../common/Screen';
 import { columnsFor, useLayout } from '../common/useLayout';
@@ -25,7 +26,7 @@ export function CategoriesScreen(): ReactElement {
               key={id}
               title={title}
               leading={<Icon name={icon} color={colors.accent} size={32} />}
-              onPress={() => router.navigate(`/category/${id}`)}
+              onPress={() => openScreen('category/[categoryId]', { categoryId: id })}
               style={{ width }}
             >
               <LearnedProgress items={findCategoryDeck(id)?.items ?? []} />

@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { deckOf, itemsByType } from '../../services/catalogue';
 import { course } from '../../services/course';
+import { itemAddress } from '../../utils/address';
 import type { CourseItem } from '../../utils/courseItem';
 import { SECTIONS } from '../../utils/sections';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
-import { goBack, itemHref } from '../common/navigation';
+import { goBack, replaceScreen } from '../common/navigation';
 
 /** It stays put between the card and its controls, so large text must leave the card some room. */
 const LABEL_SCALE = 1.3;
@@ -28,7 +29,11 @@ function startOfNextDeck(item: CourseItem): CourseItem | undefined {
 export function DeckEnd({ item }: { item: CourseItem }): ReactElement {
   const next = startOfNextDeck(item);
   return next ? (
-    <Onward label={`On to ${deckOf(next).title}`} icon="arrow-right" onPress={() => router.replace(itemHref(next))} />
+    <Onward
+      label={`On to ${deckOf(next).title}`}
+      icon="arrow-right"
+      onPress={() => replaceScreen(...itemAddress(next))}
+    />
   ) : (
     <Onward label="Take a quiz" icon="help-box-outline" onPress={() => router.dismissTo('/quiz')} />
   );

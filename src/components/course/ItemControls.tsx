@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
+import { View } from '../../services/elements';
 import type { CourseItem } from '../../utils/courseItem';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Screen';

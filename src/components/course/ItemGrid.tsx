@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type FlatList } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
 import { SPACE, TYPE } from '../../providers/theme';
 import { getItem, itemsByType } from '../../services/catalogue';
+import { View } from '../../services/elements';
 import { ITEM_TYPES, type ItemType } from '../../utils/course';
 import type { CourseItem } from '../../utils/courseItem';
 import { gridRows, type GridRow } from '../../utils/gridRows';

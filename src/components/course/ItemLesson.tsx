@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '../../services/elements';
 import { itemCard } from '../../services/itemCard';
 import { fullForm, type CourseItem } from '../../utils/courseItem';
 import { AppText } from '../common/AppText';

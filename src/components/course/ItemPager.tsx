@@ -1,7 +1,8 @@
 import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { View } from '../../services/elements';
 import type { CourseItem } from '../../utils/courseItem';
 import { useAfterPaint } from '../common/useAfterPaint';
 import { useLayout } from '../common/useLayout';
@@ -35,7 +36,7 @@ function Page({ item, width, onDrawn, ending }: PageProps): ReactElement {
   // Keeps the pages on either side from screen readers and the keyboard. It restyles the whole page, so it waits a frame.
   const isHidden = useAfterPaint(isAside);
   return (
-    <View {...{ inert: isHidden }} aria-hidden={isHidden} collapsable={false} style={{ width }}>
+    <View inert={isHidden} aria-hidden={isHidden} collapsable={false} style={{ width }}>
       <IsAsideContext value={isAside}>
         {(isFilled || !isAside) && <ItemPage item={item} ending={ending} />}
       </IsAsideContext>

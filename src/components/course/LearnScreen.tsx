@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
@@ -8,6 +7,7 @@ import { BelowTheFold } from '../common/BelowTheFold';
 import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
 import { HebrewText } from '../common/HebrewText';
+import { openScreen } from '../common/navigation';
 import { Row } from '../common/Row';
 import { Body, Screen } from '../common/Screen';
 import { Path } from '../lesson/Path';
@@ -31,13 +31,13 @@ export function LearnScreen(): ReactElement {
                   {emblem}
                 </HebrewText>
               }
-              onPress={() => router.navigate(`/section/${id}`)}
+              onPress={() => openScreen('section/[sectionId]', { sectionId: id })}
             >
               <LearnedProgress items={itemsByType[itemType]} />
             </Row>
           ))}
           <PracticeLink />
-          <Button icon="lightbulb-on-outline" label="Reading rules" onPress={() => router.navigate('/rules')} />
+          <Button icon="lightbulb-on-outline" label="Reading rules" onPress={() => openScreen('rules')} />
         </BelowTheFold>
       </Body>
     </Screen>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { SPACE, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { itemsByType } from '../../services/catalogue';
+import { Scroller } from '../../services/elements/Scroller';
 import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';
 import { column } from '../common/Screen';
@@ -15,7 +15,7 @@ export function LetterPicker({ onPick }: { onPick: (letterId: string) => void })
   // Hebrew does not grow with the system's text.
   const { width } = columnsFor({ ...useLayout(), fontScale: 1 }, TARGET);
   return (
-    <ScrollView style={styles.picker} contentContainerStyle={styles.letters}>
+    <Scroller style={styles.picker} contentContainerStyle={styles.letters}>
       {itemsByType.letter.map(({ itemId, hebrew, label }) => (
         <Tappable
           key={itemId}
@@ -29,7 +29,7 @@ export function LetterPicker({ onPick }: { onPick: (letterId: string) => void })
           </HebrewText>
         </Tappable>
       ))}
-    </ScrollView>
+    </Scroller>
   );
 }
 

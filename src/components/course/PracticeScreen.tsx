@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { useAppStore } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { afterPaint } from '../../services/afterPaint';
 import { findItem, getItem, itemsByType } from '../../services/catalogue';
 import { course } from '../../services/course';
+import { View } from '../../services/elements';
 import type { Syllable } from '../../utils/course';
 import { nearestSyllable } from '../../utils/wheels';
 import { NotFoundScreen } from '../common/NotFoundScreen';

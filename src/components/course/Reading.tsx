@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Span } from '../../services/elements';
 import { FONT } from '../../services/fonts';
 import { readingParts } from '../../utils/transliteration';
 import { AppText } from '../common/AppText';
@@ -14,9 +15,9 @@ export function Reading({ ipa, isSmall }: { ipa: string; isSmall?: boolean }): R
       centered
     >
       {readingParts(ipa).map(({ text, stressed }, index) => (
-        <Text key={index} style={stressed && styles.stressed}>
+        <Span key={index} style={stressed && styles.stressed}>
           {text}
-        </Text>
+        </Span>
       ))}
     </AppText>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View as MeasuredView } from 'react-native';
 import { SPACE, TYPE } from '../../providers/theme';
 import type { Syllable } from '../../utils/course';
 import { AppText } from '../common/AppText';
@@ -20,23 +20,24 @@ export function SyllableFrame({ syllable }: { syllable: Syllable }): ReactElemen
   const readingHeight = isStacked ? TYPE.title.lineHeight * Math.min(fontScale, READING_SCALE) : 0;
   const room = height - 2 * FRAME_INSET - readingHeight;
   return (
-    <Frame
-      testID="syllable-frame"
-      aria-live="polite"
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      style={[styles.frame, !isStacked && styles.low]}
-    >
-      <HebrewText
-        testID="item-glyph"
-        size={fittedSize(syllable.text, width - 2 * FRAME_INSET, room / HEBREW_LINE_HEIGHT)}
-      >
-        {syllable.text}
-      </HebrewText>
-      <AppText testID="item-reading" variant="title" color="accent" maxScale={READING_SCALE}>
-        {syllable.transliteration}
-      </AppText>
-    </Frame>
+    <MeasuredView onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={styles.room}>
+      <Frame testID="syllable-frame" aria-live="polite" style={[styles.frame, !isStacked && styles.low]}>
+        <HebrewText
+          testID="item-glyph"
+          size={fittedSize(syllable.text, width - 2 * FRAME_INSET, room / HEBREW_LINE_HEIGHT)}
+        >
+          {syllable.text}
+        </HebrewText>
+        <AppText testID="item-reading" variant="title" color="accent" maxScale={READING_SCALE}>
+          {syllable.transliteration}
+        </AppText>
+      </Frame>
+    </MeasuredView>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, padding: 0 }, low: { flexDirection: 'row', gap: SPACE.m } });
+const styles = StyleSheet.create({
+  room: { flex: 1 },
+  frame: { flex: 1, padding: 0 },
+  low: { flexDirection: 'row', gap: SPACE.m },
+});

@@ -1,8 +1,9 @@
 import { createContext, Fragment, useContext, useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, Text, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useReducedMotion } from '../../providers/ThemeProvider';
+import { Span, View } from '../../services/elements';
 import { FONT } from '../../services/fonts';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
@@ -71,7 +72,7 @@ function WheelRow({
           ? family.map((name, index) => (
               <Fragment key={name}>
                 {index > 0 && ' / '}
-                <Text style={name === label && styles.ownName}>{name}</Text>
+                <Span style={name === label && styles.ownName}>{name}</Span>
               </Fragment>
             ))
           : label}

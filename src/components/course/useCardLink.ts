@@ -1,6 +1,7 @@
 import { router, useNavigation } from 'expo-router';
+import { itemAddress } from '../../utils/address';
 import type { ItemRef } from '../../utils/courseItem';
-import { itemHref, openItem } from '../common/navigation';
+import { openItem, replaceScreen } from '../common/navigation';
 
 /** Follows a link from one card to another. Back returns to the first, and going to and fro piles up no screens. */
 export function useCardLink(): (target: ItemRef) => void {
@@ -9,6 +10,6 @@ export function useCardLink(): (target: ItemRef) => void {
     const beneath: Partial<ItemRef> | undefined = navigation.getState()?.routes.at(-2)?.params;
     if (!beneath?.itemType) openItem(target);
     else if (beneath.itemId === target.itemId) router.back();
-    else router.replace(itemHref(target));
+    else replaceScreen(...itemAddress(target));
   };
 }

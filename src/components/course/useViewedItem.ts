@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { useAppDispatch } from '../../providers/storeHooks';
+import { IsUpcomingContext } from '../../providers/upcoming';
 import { afterPaint } from '../../services/afterPaint';
 import { itemViewed, studied } from '../../services/store/events';
 import { itemRef, type CourseItem, type ItemRef } from '../../utils/courseItem';
@@ -21,12 +22,13 @@ export function useViewedItem(item: CourseItem, place: keyof typeof VIEWED): voi
   const dispatch = useAppDispatch();
   const navigation = useNavigation<{ setParams: (params: Partial<ItemRef>) => void }>();
   const isFocused = useIsFocused();
+  const isUpcoming = use(IsUpcomingContext);
   useHushOnLeaving(item);
   useEffect(() => {
-    if (!isFocused) return undefined;
+    if (!isFocused || isUpcoming) return undefined;
     afterPaint(() => dispatch(VIEWED[place](item)));
     const params = place === 'wheels' ? { itemId: item.itemId } : itemRef(item);
     const timer = setTimeout(() => navigation.setParams(params), ADDRESS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, isFocused, item, navigation, place]);
+  }, [dispatch, isFocused, isUpcoming, item, navigation, place]);
 }

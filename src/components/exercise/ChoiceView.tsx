@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
+import { View } from '../../services/elements';
 import type { ChoiceExercise, Option } from '../../utils/exercise';
 import type { Box } from './fitText';
 import { OptionButton } from './OptionButton';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '../../services/elements';
 import type { Exercise } from '../../utils/exercise';
 import { Appear } from '../common/Appear';
 import { Handwriting } from '../common/Handwriting';

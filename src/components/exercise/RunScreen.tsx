@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
+import { View } from '../../services/elements';
 import { ProgressBar } from '../common/ProgressBar';
 import { column, HeaderCount, Screen } from '../common/Screen';
 

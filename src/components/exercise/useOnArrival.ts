@@ -1,6 +1,5 @@
 import { use, useEffect, useEffectEvent } from 'react';
-import { useClipsOnShow } from '../../providers/FeedbackProvider';
-import { IsUpcomingContext } from '../common/upcoming';
+import { IsUpcomingContext } from '../../providers/upcoming';
 
 /** Runs once, when a question or a step comes into view. */
 export function useOnArrival(arrive: () => void): void {
@@ -9,9 +8,4 @@ export function useOnArrival(arrive: () => void): void {
   useEffect(() => {
     if (!isUpcoming) onArrival();
   }, [isUpcoming]);
-}
-
-/** Gets a step's clips ready once it is in view. */
-export function useStepClips(clips: string[]): void {
-  useClipsOnShow(use(IsUpcomingContext) ? [] : clips);
 }

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Animated, PanResponder, Platform, View, type GestureResponderHandlers } from 'react-native';
+import { Animated, PanResponder, Platform, type GestureResponderHandlers } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppStore } from '../../providers/storeHooks';
 import { CORNER, MOTION_MS, SPACE } from '../../providers/theme';
 import { themedStyles, useColors, useReducedMotion } from '../../providers/ThemeProvider';
+import { View } from '../../services/elements';
 import { favoriteRestored, favoriteSet } from '../../services/store/events';
 import type { CourseItem } from '../../utils/courseItem';
 import { NATIVE_DRIVER } from '../common/Appear';

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
+import { View } from '../../services/elements';
 import { selectFavoriteItems } from '../../services/store/selectors';
 import type { ItemType } from '../../utils/course';
 import type { CourseItem } from '../../utils/courseItem';

@@ -1,15 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { SPACE, CORNER, TARGET } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { deckOf, getItem } from '../../services/catalogue';
+import { View } from '../../services/elements';
 import type { ContinueTarget } from '../../services/store/lessonSelectors';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
-import { openItem } from '../common/navigation';
+import { openItem, openScreen } from '../common/navigation';
 import { Tappable } from '../common/Tappable';
 import { useLayout } from '../common/useLayout';
 import { LearnedProgress } from '../course/LearnedProgress';
@@ -42,7 +41,7 @@ function faceOf(target: ContinueTarget): Face {
     emblem: item.hebrew,
     title: 'Continue',
     detail: `${kind === 'wheels' ? 'Syllable practice' : deckOf(item).title} · ${item.label}`,
-    open: () => (kind === 'wheels' ? router.navigate(`/practice?itemId=${item.itemId}`) : openItem(item)),
+    open: () => (kind === 'wheels' ? openScreen('practice', { itemId: item.itemId }) : openItem(item)),
   };
 }
 

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { itemsByType } from '../../services/catalogue';
+import { View } from '../../services/elements';
 import { selectFavoriteItems, selectQuizTotals } from '../../services/store/selectors';
 import type { RootState } from '../../services/store/store';
 import { SECTIONS } from '../../utils/sections';
@@ -12,28 +12,29 @@ import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';
 import Icon, { type IconName } from '../common/Icon';
+import { openScreen } from '../common/navigation';
 import { Tappable } from '../common/Tappable';
 import { columnsFor, useLayout } from '../common/useLayout';
 import { LearnedProgress } from '../course/LearnedProgress';
 
 type Describe = (state: RootState) => string;
 
-const SHORTCUTS: { title: string; href: string; icon: IconName; describe: Describe }[] = [
+const SHORTCUTS: { title: string; open: () => void; icon: IconName; describe: Describe }[] = [
   {
     title: 'Quizzes',
-    href: '/quiz',
+    open: () => router.navigate('/quiz'),
     icon: 'help-box-outline',
     describe: (state) => `${selectQuizTotals(state).quizzes} taken`,
   },
   {
     title: 'Favorites',
-    href: '/favorites',
+    open: () => router.navigate('/favorites'),
     icon: 'star-outline',
     describe: (state) => `${selectFavoriteItems(state).size} saved`,
   },
   {
     title: 'Statistics',
-    href: '/statistics',
+    open: () => openScreen('statistics'),
     icon: 'chart-box-outline',
     describe: (state) => `${selectQuizTotals(state).total} answers`,
   },
@@ -55,8 +56,8 @@ export function HomeTiles(): ReactElement {
   const { width } = columnsFor(layout, Math.max(136, layout.contentWidth / (layout.isLandscape ? 4 : 2) - SPACE.s));
   const emblemSize = layout.isTablet ? 76 : 36;
 
-  const tile = (title: string, href: string, emblem: ReactNode, count: ReactNode): ReactElement => (
-    <Tappable key={href} onPress={() => router.navigate(href)} style={[styles.tile, { width }]}>
+  const tile = (title: string, open: () => void, emblem: ReactNode, count: ReactNode): ReactElement => (
+    <Tappable key={title} onPress={open} style={[styles.tile, { width }]}>
       <View style={[styles.emblem, { height: emblemSize * 1.4 }]}>{emblem}</View>
       <AppText variant="heading" fitWidth={width - 2 * SPACE.m}>
         {title}
@@ -70,17 +71,17 @@ export function HomeTiles(): ReactElement {
       {SECTIONS.map(({ id, itemType, title, emblem }) =>
         tile(
           title,
-          `/section/${id}`,
+          () => openScreen('section/[sectionId]', { sectionId: id }),
           <HebrewText size={emblemSize} color="accent">
             {emblem}
           </HebrewText>,
           <LearnedProgress items={itemsByType[itemType]} />,
         ),
       )}
-      {SHORTCUTS.map(({ title, href, icon, describe }) =>
+      {SHORTCUTS.map(({ title, open, icon, describe }) =>
         tile(
           title,
-          href,
+          open,
           <Icon name={icon} color={colors.rule} size={emblemSize * 0.85} />,
           <Count describe={describe} />,
         ),

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { CORNER, SPACE, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
+import { View } from '../../services/elements';
 import { optionsOf, type BuildExercise, type Option } from '../../utils/exercise';
 import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
 import type { Box } from '../exercise/fitText';

@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing, View } from 'react-native';
+import { Animated, Easing } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors, useReducedMotion } from '../../providers/ThemeProvider';
+import { View } from '../../services/elements';
 import { announce } from '../../services/screenReader';
 import { NATIVE_DRIVER } from '../common/Appear';
 import { AppText } from '../common/AppText';

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useFeedback } from '../../providers/FeedbackProvider';
+import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { announce } from '../../services/screenReader';
 import { grade, saidBy, withTileMoved, type Exercise, type Option, type Outcome } from '../../utils/exercise';
 import { seededRandom, type Random } from '../../utils/random';
@@ -7,7 +7,7 @@ import { useAfterPaint } from '../common/useAfterPaint';
 import { ChoiceView } from '../exercise/ChoiceView';
 import type { Box } from '../exercise/fitText';
 import type { StatusLine } from '../exercise/Status';
-import { useOnArrival, useStepClips } from '../exercise/useOnArrival';
+import { useOnArrival } from '../exercise/useOnArrival';
 import { TASK_ICONS, verdictLine } from '../exercise/verdict';
 import { AnswerReveal } from './AnswerReveal';
 import { BuildView } from './BuildView';
@@ -54,7 +54,7 @@ export function ExerciseStep({
   const isTold = useAfterPaint(isFinal);
   const told = isTold ? outcome : undefined;
   const { kind, said } = exercise;
-  useStepClips(said.clips);
+  useClipsOnShow(said.clips);
   useOnArrival(() => announce(INSTRUCTIONS[kind]));
 
   const tell = useEffectEvent(() => {

@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Lesson } from '../../utils/course';
 import { fittedSize, HebrewText } from '../common/HebrewText';
+import { openScreen } from '../common/navigation';
 import { Row } from '../common/Row';
 import { lessonEmblem, lessonName } from './lessonName';
 
 export function openLesson({ id }: Lesson): void {
-  router.navigate(`/lesson/${id}`);
+  openScreen('lesson/[lessonId]', { lessonId: id });
 }
 
 /** A link to the lesson that comes next. */

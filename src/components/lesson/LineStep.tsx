@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useClipsOnShow } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { getLine } from '../../services/catalogue';
@@ -10,7 +11,7 @@ import { fittedSize, HebrewText } from '../common/HebrewText';
 import { Tappable } from '../common/Tappable';
 import { StageFrame, StageView } from '../exercise/StageView';
 import { Status, type StatusLine } from '../exercise/Status';
-import { useOnArrival, useStepClips } from '../exercise/useOnArrival';
+import { useOnArrival } from '../exercise/useOnArrival';
 import { StepFooter, StepHelper, type StepProps } from './StepFooter';
 import { useReadAlong } from './useReadAlong';
 
@@ -23,7 +24,7 @@ export function LineStep({ lineId, stage, onNext }: StepProps & { lineId: string
   const styles = useStyles();
   const { words, meaning, transliteration } = getLine(lineId);
   const { lit, say } = useReadAlong(words);
-  useStepClips(words.map(({ audioAsset }) => audioAsset));
+  useClipsOnShow(words.map(({ audioAsset }) => audioAsset));
   const [status, setStatus] = useState(INSTRUCTION);
   useOnArrival(() => announce(INSTRUCTION.text));
 

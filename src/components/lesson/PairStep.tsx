@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { describeSkill } from '../../services/describeSkill';
+import { View } from '../../services/elements';
 import { pairDifference } from '../../services/pairDifference';
 import type { SkillId } from '../../utils/skills';
 import { AppText } from '../common/AppText';

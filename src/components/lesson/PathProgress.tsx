@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { course } from '../../services/course';
+import { View } from '../../services/elements';
 import { selectFinishedLessonCount } from '../../services/store/lessonSelectors';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { course } from '../../services/course';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import { List } from '../common/List';
+import { openScreen } from '../common/navigation';
 import { Row } from '../common/Row';
 import { column, Screen } from '../common/Screen';
 
@@ -18,7 +18,7 @@ export function RulesScreen(): ReactElement {
           <Row
             title={title}
             leading={<HebrewText size={fittedSize(emblem, 84, 34)}>{emblem}</HebrewText>}
-            onPress={() => router.navigate(`/rule/${id}`)}
+            onPress={() => openScreen('rule/[ruleId]', { ruleId: id })}
           />
         )}
       />

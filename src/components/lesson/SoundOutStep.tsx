@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useClipsOnShow } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { getWord } from '../../services/catalogue';
 import { announce } from '../../services/screenReader';
@@ -8,7 +9,7 @@ import { FRAME_INSET } from '../common/Frame';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
 import { StageFrame, StageView } from '../exercise/StageView';
 import { Status } from '../exercise/Status';
-import { useOnArrival, useStepClips } from '../exercise/useOnArrival';
+import { useOnArrival } from '../exercise/useOnArrival';
 import { frameBox } from '../exercise/useStage';
 import { StepFooter, StepHelper, type StepProps } from './StepFooter';
 import { Tiles } from './SyllableTiles';
@@ -26,7 +27,7 @@ export function SoundOutStep({ wordId, stage, onNext }: StepProps & { wordId: st
   const tiles = tilesOf(word);
   const wholeWord = tiles.length;
   const { lit, say } = useReadAlong([...tiles, word]);
-  useStepClips([...tiles, word].map(({ audioAsset }) => audioAsset));
+  useClipsOnShow([...tiles, word].map(({ audioAsset }) => audioAsset));
   const [heard, setHeard] = useState<number[]>([]);
   const isRevealed = heard.includes(wholeWord);
   useOnArrival(() => announce(INSTRUCTION.text));

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { use, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IsUpcomingContext, UNSEEN } from '../../providers/upcoming';
+import { View } from '../../services/elements';
 import type { Outcome } from '../../utils/exercise';
 import type { Turn } from '../../utils/lessonRun';
 import { Button } from '../common/Button';
 import { goBack } from '../common/navigation';
-import { IsUpcomingContext } from '../common/upcoming';
 import { useAfterPaint } from '../common/useAfterPaint';
 import { useHushOnLeaving } from '../common/useHushOnLeaving';
 import { RunScreen } from '../exercise/RunScreen';
@@ -27,6 +28,7 @@ const CLOSE = <Button testID="lesson-exit" kind="plain" icon="close" aria-label=
 export function StepPlayer({ title, turns, index, onAnswer, onNext }: Props): ReactElement {
   // It lasts from step to step, as the reason for it does.
   const [showsReading, setShowsReading] = useState(false);
+  const isRehearsed = use(IsUpcomingContext);
   const arrivedAt = useAfterPaint(index);
   const drawsAheadOf = useAfterPaint(arrivedAt, -1);
   useHushOnLeaving(index);
@@ -35,14 +37,14 @@ export function StepPlayer({ title, turns, index, onAnswer, onNext }: Props): Re
     <RunScreen name="lesson" title={title} index={index} length={turns.length} leading={CLOSE}>
       <View style={styles.steps}>
         {drawn.map(({ id, step, seed }, ahead) => {
-          const isUpcoming = index + ahead !== arrivedAt;
+          const isUpcoming = isRehearsed || index + ahead !== arrivedAt;
           return (
             <View
               key={id}
               testID={isUpcoming ? undefined : 'lesson-step'}
               collapsable={false}
               aria-hidden={ahead > 0}
-              style={[StyleSheet.absoluteFill, ahead > 0 && styles.unseen]}
+              style={[StyleSheet.absoluteFill, ahead > 0 && UNSEEN]}
             >
               <IsUpcomingContext value={isUpcoming}>
                 <StepView
@@ -62,8 +64,4 @@ export function StepPlayer({ title, turns, index, onAnswer, onNext }: Props): Re
   );
 }
 
-const styles = StyleSheet.create({
-  steps: { flex: 1 },
-  // Only `visibility` takes it out of a keyboard's reach too, and only browsers have it.
-  unseen: Platform.select<object>({ web: { visibility: 'hidden' }, default: { opacity: 0, pointerEvents: 'none' } }),
-});
+const styles = StyleSheet.create({ steps: { flex: 1 } });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
+import { View, type ViewProps } from '../../services/elements';
 import { boxStyle } from '../common/boxStyle';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import { Tappable, type TappableProps } from '../common/Tappable';

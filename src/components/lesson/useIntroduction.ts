@@ -1,11 +1,11 @@
-import { useFeedback } from '../../providers/FeedbackProvider';
+import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { announce } from '../../services/screenReader';
-import { useOnArrival, useStepClips } from '../exercise/useOnArrival';
+import { useOnArrival } from '../exercise/useOnArrival';
 
 /** Says `clips` when a step appears, and tells a screen reader what it is. Returns a function that says them again. */
 export function useIntroduction(title: string, clips: string[]): () => void {
   const { speak } = useFeedback();
-  useStepClips(clips);
+  useClipsOnShow(clips);
   useOnArrival(() => {
     announce(title);
     speak(clips);

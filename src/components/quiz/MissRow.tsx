@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { getItem } from '../../services/catalogue';
+import { View } from '../../services/elements';
 import { fullForm } from '../../utils/courseItem';
 import { optionsOf } from '../../utils/exercise';
 import type { Question } from '../../utils/quiz';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { useNow } from '../../providers/useNow';
 import { describeSkill } from '../../services/describeSkill';
+import { View } from '../../services/elements';
 import { selectNextDue, selectStrongerSkills } from '../../services/store/reviewSelectors';
 import type { Schedule } from '../../utils/userData';
 import { Button } from '../common/Button';

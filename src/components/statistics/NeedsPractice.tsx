@@ -1,14 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { describeSkill, type SkillDescription } from '../../services/describeSkill';
+import { View } from '../../services/elements';
 import { selectWeakSpots } from '../../services/store/reviewSelectors';
 import type { Slip } from '../../utils/exercise';
 import { AppText } from '../common/AppText';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HebrewText } from '../common/HebrewText';
+import { openScreen } from '../common/navigation';
 import { Row } from '../common/Row';
 
 function Glyph({ hebrew, isHandwritten }: SkillDescription): ReactElement {
@@ -31,7 +32,7 @@ function WeakSpot({ skill, takenFor }: Slip): ReactElement | null {
           {rival && <Glyph {...rival} />}
         </View>
       }
-      onPress={() => router.navigate(weak.href)}
+      onPress={() => openScreen(...weak.address)}
     />
   );
 }

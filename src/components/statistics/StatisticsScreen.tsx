@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { useNow } from '../../providers/useNow';
 import { itemsByType } from '../../services/catalogue';
+import { View } from '../../services/elements';
 import { selectFinishedLessonCount } from '../../services/store/lessonSelectors';
 import { selectQuizTotals } from '../../services/store/selectors';
 import { SECTIONS } from '../../utils/sections';
