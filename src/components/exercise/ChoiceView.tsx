@@ -1,53 +1,35 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { View } from '../../services/elements';
 import type { ChoiceExercise, Option } from '../../utils/exercise';
-import type { Box } from './fitText';
+import { ExerciseStage, type ExerciseStageProps } from './ExerciseStage';
 import { OptionButton } from './OptionButton';
 import { optionGrid } from './optionGrid';
-import { Prompt } from './Prompt';
-import { StageFrame, StageView } from './StageView';
-import { Status, useFrameParts, type StatusLine } from './Status';
-import type { Stage } from './useStage';
 import type { Verdict } from './verdict';
 
-interface Props {
+interface Props extends ExerciseStageProps {
   exercise: ChoiceExercise;
-  stage: Stage;
-  status: StatusLine;
   chosenId?: string;
-  showsReading?: boolean;
-  /** Takes the prompt's place. */
-  reveal?: (box: Box) => ReactNode;
   onChoose: (option: Option) => void;
 }
 
 /** A prompt and its options, in a quiz, a lesson or a review. */
-export function ChoiceView({ exercise, stage, status, chosenId, showsReading, reveal, onChoose }: Props): ReactElement {
-  const { options, rightId } = exercise;
-  const grid = optionGrid(options, stage);
-  const boxes = useFrameParts(stage, grid.height);
+export function ChoiceView({ chosenId, onChoose, ...framed }: Props): ReactElement {
+  const { options, rightId } = framed.exercise;
+  const grid = optionGrid(options, framed.stage);
   const verdictOf = ({ id }: Option): Verdict | undefined => {
     if (chosenId !== undefined && id === rightId) return 'right';
     return id === chosenId ? 'wrong' : undefined;
   };
   return (
-    <StageView
-      stage={stage}
-      framed={
-        <StageFrame stage={stage}>
-          {reveal?.(boxes.prompt) ?? <Prompt exercise={exercise} box={boxes.prompt} showsReading={showsReading} />}
-          <Status line={status} box={boxes.status} fontScale={stage.fontScale} />
-        </StageFrame>
-      }
-    >
+    <ExerciseStage {...framed} answersHeight={grid.height}>
       <View style={styles.options}>
         {options.map((option) => (
           <OptionButton key={option.id} option={option} grid={grid} verdict={verdictOf(option)} onChoose={onChoose} />
         ))}
       </View>
-    </StageView>
+    </ExerciseStage>
   );
 }
 

@@ -1,15 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { CORNER, SPACE, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { View } from '../../services/elements';
 import { optionsOf, type BuildExercise, type Option } from '../../utils/exercise';
 import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
+import { ExerciseStage, type ExerciseStageProps } from '../exercise/ExerciseStage';
 import type { Box } from '../exercise/fitText';
-import { Prompt } from '../exercise/Prompt';
-import { StageFrame, StageView } from '../exercise/StageView';
-import { Status, useFrameParts, type StatusLine } from '../exercise/Status';
-import type { Stage } from '../exercise/useStage';
 import type { Verdict } from '../exercise/verdict';
 import { TILE_INSET, TileButton, TileRow, type TileLook } from './TileButton';
 
@@ -44,24 +41,20 @@ function Piece({ tile: { id, said }, look, size, isUsed, width, height, onMove }
   );
 }
 
-interface Props {
+interface Props extends ExerciseStageProps {
   exercise: BuildExercise;
-  stage: Stage;
-  status: StatusLine;
   placedIds: string[];
   /** Set once the word has been checked. */
   verdict?: Verdict;
-  showsReading: boolean;
-  reveal?: (box: Box) => ReactNode;
   onMove: (id: string) => void;
 }
 
 /** Slots to fill from the right, and the tiles to fill them with. A tap places a tile, and a tap on it takes it back. */
-export function BuildView(props: Props): ReactElement {
-  const { exercise, stage, status, placedIds, verdict, showsReading, reveal, onMove } = props;
+export function BuildView({ placedIds, verdict, onMove, ...framed }: Props): ReactElement {
+  const { exercise, stage } = framed;
   const { options, rightIds } = exercise;
   const styles = useStyles();
-  const { restWidth, isSplit, fontScale } = stage;
+  const { restWidth, isSplit } = stage;
 
   const columns = Math.max(rightIds.length, options.length <= 4 ? options.length : Math.ceil(options.length / 2));
   const rows = 1 + Math.ceil(options.length / columns);
@@ -69,20 +62,11 @@ export function BuildView(props: Props): ReactElement {
   const height = Math.max(TARGET, Math.min(width, (stage.height * (isSplit ? 1 : 0.45)) / rows - SPACE.m));
   const limit = (height - 2 * TILE_INSET) / HEBREW_LINE_HEIGHT + SPACE.xs;
   const size = Math.min(...options.map(({ said }) => fittedSize(said.hebrew, width - 2 * TILE_INSET, limit)));
-  const boxes = useFrameParts(stage, rows * (height + SPACE.s));
 
   const shape = { width, height, size, onMove };
   const placed = optionsOf(exercise, placedIds);
   return (
-    <StageView
-      stage={stage}
-      framed={
-        <StageFrame stage={stage}>
-          {reveal?.(boxes.prompt) ?? <Prompt exercise={exercise} box={boxes.prompt} showsReading={showsReading} />}
-          <Status line={status} box={boxes.status} fontScale={fontScale} />
-        </StageFrame>
-      }
-    >
+    <ExerciseStage {...framed} answersHeight={rows * (height + SPACE.s)}>
       <TileRow style={styles.slots}>
         {rightIds.map((_, index) => {
           const tile = placed[index];
@@ -98,7 +82,7 @@ export function BuildView(props: Props): ReactElement {
           <Piece key={tile.id} tile={tile} look="plain" isUsed={placedIds.includes(tile.id)} {...shape} />
         ))}
       </TileRow>
-    </StageView>
+    </ExerciseStage>
   );
 }
 
