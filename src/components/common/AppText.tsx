@@ -2,6 +2,7 @@ import { useContext, type ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { TYPE, type ColorName } from '../../providers/theme';
 import { themedStyles, useFontScale } from '../../providers/ThemeProvider';
+import { useTestID } from '../../providers/upcoming';
 import { Span, Text, type TextProps } from '../../services/elements';
 import { FONT } from '../../services/fonts';
 import { isolatedRuns } from '../../utils/hebrewText';
@@ -33,10 +34,12 @@ export function AppText({
   maxScale,
   fitWidth,
   style,
+  testID,
   children,
   ...rest
 }: Props): ReactElement {
   const inks = useInks();
+  const shownID = useTestID(testID);
   const fontScale = useFontScale();
   const sharedMaxScale = useContext(MaxScaleContext);
   const room = useContext(RoomContext);
@@ -44,7 +47,8 @@ export function AppText({
   const text = typeof children === 'string' ? children : '';
   const runs = isolatedRuns(text);
   const hasHebrew = runs.some(({ isHebrew }) => isHebrew);
-  const fittingScale = width === undefined ? Infinity : Math.max(1, width / longestWordWidth(text, variant));
+  const fittingScale =
+    width === undefined || fontScale <= 1 ? Infinity : Math.max(1, width / longestWordWidth(text, variant));
   const limit = Math.min(maxScale ?? Infinity, sharedMaxScale ?? Infinity, fittingScale);
   // Text over its limit is scaled here: Android's own cap, maxFontSizeMultiplier, lets the line height grow on.
   const isCapped = fontScale > limit;
@@ -58,6 +62,7 @@ export function AppText({
   return (
     <Text
       {...rest}
+      testID={shownID}
       {...(isCapped && NEVER_SCALED)}
       style={[styles[variant], styles.english, inks[color], centered && styles.centered, style, metrics]}
     >

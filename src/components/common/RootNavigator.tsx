@@ -4,22 +4,18 @@ import { StyleSheet } from 'react-native';
 import { withScreenStore } from '../../providers/ScreenStore';
 import { useReducedMotion } from '../../providers/ThemeProvider';
 import { View } from '../../services/elements';
-import { Scenes, type ScenesProps } from '../../services/elements/Scenes';
+import { Scenes } from '../../services/elements/Scenes';
 import { watchTouches } from '../../services/tapGuard';
-import { useAsStack, type Navigator } from './navigation';
-
-function StackLayout({ navigation, ...props }: ScenesProps & { navigation: Navigator }): ReactElement {
-  useAsStack(navigation);
-  return <Scenes {...props} />;
-}
+import { useDirectNavigation } from './navigation';
 
 export function RootNavigator(): ReactElement {
+  useDirectNavigation();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <View {...watchTouches()} style={styles.app}>
       {/* iOS 26 otherwise takes a swipe anywhere for Back, which would fight the item pager. */}
       <Stack
-        layout={(props) => <StackLayout {...props} />}
+        layout={(props) => <Scenes {...props} />}
         screenLayout={withScreenStore}
         screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
       />

@@ -1,31 +1,36 @@
-import { router } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 import { CommonActions, StackActions, type NavigationAction } from 'expo-router/react-navigation';
-import { useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 import { getItem } from '../../services/catalogue';
 import { itemAddress, type Address } from '../../utils/address';
 import type { ItemRef } from '../../utils/courseItem';
 
-export interface Navigator {
-  dispatch: (action: NavigationAction) => void;
+let root: { dispatch: (action: NavigationAction) => void } | undefined;
+/** From a tap on the first frame, which the navigators would undo as they finish mounting. */
+let waiting: NavigationAction | undefined;
+
+function dispatch(action: NavigationAction): void {
+  if (root) root.dispatch(action);
+  else waiting = action;
 }
 
-let stack: Navigator | undefined;
-
-/** Lets screens be opened on the stack itself. `router` would parse a path, and redraw the app's root twice more. */
-export function useAsStack(navigator: Navigator): void {
-  // In place before the first frame, and so before any tap.
-  useLayoutEffect(() => {
-    stack = navigator;
-  }, [navigator]);
+/** For the parent of the navigators. Screens open on them directly: `router` would parse a path, and redraw twice more. */
+export function useDirectNavigation(): void {
+  const container = useNavigationContainerRef();
+  useEffect(() => {
+    root = container;
+    if (waiting) container.dispatch(waiting);
+    return () => (root = waiting = undefined);
+  }, [container]);
 }
 
 export function openScreen(...[name, params]: Address): void {
-  stack?.dispatch(CommonActions.navigate(name, params));
+  dispatch(CommonActions.navigate(name, params));
 }
 
 /** Back then skips the screen that is open now. */
 export function replaceScreen(...[name, params]: Address): void {
-  stack?.dispatch(StackActions.replace(name, params));
+  dispatch(StackActions.replace(name, params));
 }
 
 export function openItem(item: ItemRef): void {

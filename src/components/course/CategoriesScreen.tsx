@@ -6,6 +6,7 @@ import { findCategoryDeck, itemsByType } from '../../services/catalogue';
 import { course } from '../../services/course';
 import { View } from '../../services/elements';
 import { SECTION_OF } from '../../utils/sections';
+import { BelowTheFold } from '../common/BelowTheFold';
 import Icon from '../common/Icon';
 import { openScreen } from '../common/navigation';
 import { Row } from '../common/Row';
@@ -13,25 +14,34 @@ import { Body, Screen } from '../common/Screen';
 import { columnsFor, useLayout } from '../common/useLayout';
 import { LearnedProgress } from './LearnedProgress';
 
+/** The header and the progress, at their smallest. */
+const ABOVE_LIST = 96;
+/** The least that a row and the gap below it take. */
+const ROW_HEIGHT = 88;
+
 export function CategoriesScreen(): ReactElement {
   const colors = useColors();
-  const { width } = columnsFor(useLayout(), 300);
+  const layout = useLayout();
+  const { count, width } = columnsFor(layout, 300);
+  const inView = count * Math.ceil((layout.height - ABOVE_LIST) / ROW_HEIGHT);
+  const rows = course.categories.map(({ id, title, icon }) => (
+    <Row
+      key={id}
+      title={title}
+      leading={<Icon name={icon} color={colors.accent} size={32} />}
+      onPress={() => openScreen('category/[categoryId]', { categoryId: id })}
+      style={{ width }}
+    >
+      <LearnedProgress items={findCategoryDeck(id)?.items ?? []} />
+    </Row>
+  ));
   return (
     <Screen title={SECTION_OF.word.title}>
       <Body>
         <LearnedProgress items={itemsByType.word} />
         <View style={styles.list}>
-          {course.categories.map(({ id, title, icon }) => (
-            <Row
-              key={id}
-              title={title}
-              leading={<Icon name={icon} color={colors.accent} size={32} />}
-              onPress={() => openScreen('category/[categoryId]', { categoryId: id })}
-              style={{ width }}
-            >
-              <LearnedProgress items={findCategoryDeck(id)?.items ?? []} />
-            </Row>
-          ))}
+          {rows.slice(0, inView)}
+          <BelowTheFold>{rows.slice(inView)}</BelowTheFold>
         </View>
       </Body>
     </Screen>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
@@ -26,8 +27,10 @@ interface Props {
 export function ItemCell({ item, size: { width, minHeight, glyphSize }, isCurrent, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const learned = useAppSelector((state) => selectIsLearned(state, item));
-  const starred = useAppSelector((state) => selectIsFavorite(state, item));
+  const [learned, starred] = useAppSelector(
+    (state) => [selectIsLearned(state, item), selectIsFavorite(state, item)],
+    shallowEqual,
+  );
   const { hebrew, label } = fullForm(item);
   const name = [hebrew, label, learned && 'learned', starred && 'favorite'].filter(Boolean).join(', ');
   return (

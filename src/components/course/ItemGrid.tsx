@@ -123,7 +123,7 @@ export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
           ref={list}
           testID="item-grid"
           data={rows}
-          initialNumToRender={visibleRows}
+          initialNumToRender={firstRow > 0 ? visibleRows : offsets.filter((offset) => offset < room).length}
           maxToRenderPerBatch={3}
           windowSize={3}
           // While this is set, the web's list draws no more rows at the very top.

@@ -7,7 +7,11 @@ import type { ScenesProps } from './Scenes';
 function Scene({ isShown, children }: PropsWithChildren<{ isShown: boolean }>): ReactElement | null {
   const [wasShown, setWasShown] = useState(isShown);
   if (isShown && !wasShown) setWasShown(true);
-  return wasShown ? <View style={[StyleSheet.absoluteFill, !isShown && styles.covered]}>{children}</View> : null;
+  return wasShown ? (
+    <View aria-hidden={!isShown} style={[StyleSheet.absoluteFill, !isShown && styles.covered]}>
+      {children}
+    </View>
+  ) : null;
 }
 
 /** A browser has no transitions or headers, so the navigator's own view would only slow every change of screen. */

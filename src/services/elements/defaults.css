@@ -46,8 +46,10 @@
     overflow: hidden auto;
   }
 
+  /* A long press on a picture must not offer to save it. */
   .image {
     flex: none;
+    pointer-events: none;
     user-select: none;
   }
 

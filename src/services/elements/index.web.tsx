@@ -12,7 +12,7 @@ export function View(props: ViewProps): ReactElement {
 
 export function Text(props: TextProps): ReactElement {
   return domElement(props.role === 'heading' ? 'h1' : 'div', props.numberOfLines ? 'text one-line' : 'text', props, {
-    dir: props.lang ? 'rtl' : 'auto',
+    dir: props.lang ? 'rtl' : 'ltr',
     // For the browser tests, which scale text as a phone would.
     'data-max-scale': props.maxFontSizeMultiplier,
   });
@@ -23,16 +23,21 @@ export function Span(props: TextProps): ReactElement {
 }
 
 export function Pressable(props: PressableProps): ReactElement {
-  return domElement('button', 'view', props, { type: 'button', onClick: props.onPress });
+  return domElement('button', 'view', props, {
+    type: 'button',
+    'aria-disabled': props.disabled,
+    onClick: props.onPress,
+  });
 }
 
 export function Image({ source, size, tintColor, 'aria-label': alt = '', ...props }: ImageProps): ReactElement {
   const { uri } = Asset.fromModule(source);
   const tint = tintColor && { backgroundColor: tintColor, maskImage: `url("${uri}")` };
   return domElement('img', tintColor ? 'image tinted' : 'image', props, {
+    // An element that is reused shows its last image until the next has loaded.
+    key: uri,
     src: uri,
     alt,
-    draggable: false,
     style: { width: size, height: size, ...tint },
   });
 }
