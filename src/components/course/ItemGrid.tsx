@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import { SPACE, TYPE } from '../../providers/theme';
 import { getItem, itemsByType } from '../../services/catalogue';
@@ -59,6 +59,11 @@ function Heading({ letterId }: { letterId: string }): ReactElement {
       <AppText role="heading" variant="heading" maxScale={BAR_SCALE}>{`${hebrew}  ${label}`}</AppText>
     </View>
   );
+}
+
+/** The list is told where its rows are, so none has to be measured. */
+function RowHolder({ children }: PropsWithChildren): ReactElement {
+  return <View>{children}</View>;
 }
 
 interface Props {
@@ -124,6 +129,7 @@ export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
           testID="item-grid"
           data={rows}
           initialNumToRender={firstRow > 0 ? visibleRows : offsets.filter((offset) => offset < room).length}
+          CellRendererComponent={RowHolder}
           maxToRenderPerBatch={3}
           windowSize={3}
           // While this is set, the web's list draws no more rows at the very top.

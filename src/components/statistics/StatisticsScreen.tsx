@@ -57,15 +57,15 @@ export function StatisticsScreen(): ReactElement {
         </View>
         <NeedsPractice now={now} />
         <Panel title="Quizzes">
-          {hasScores ? (
-            <BelowTheFold>
+          <BelowTheFold>
+            {hasScores ? (
               <QuizScores />
-            </BelowTheFold>
-          ) : (
-            <EmptyState icon="chart-box-outline" message="Take a quiz to see your statistics.">
-              <Button kind="filled" label="Choose a quiz" onPress={() => router.dismissTo('/quiz')} />
-            </EmptyState>
-          )}
+            ) : (
+              <EmptyState icon="chart-box-outline" message="Take a quiz to see your statistics.">
+                <Button kind="filled" label="Choose a quiz" onPress={() => router.dismissTo('/quiz')} />
+              </EmptyState>
+            )}
+          </BelowTheFold>
         </Panel>
         <BelowTheFold>
           <Panel title="Course">

@@ -56,7 +56,6 @@
   /* The image is only the mask of a colour, so it is moved out of its own box. */
   .tinted {
     object-position: -9999px;
-    mask-size: 100%;
     forced-color-adjust: none;
   }
 

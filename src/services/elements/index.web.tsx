@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import type { ReactElement } from 'react';
+import type { MouseEvent, ReactElement } from 'react';
 import type { ImageProps, PressableProps, TextProps, ViewProps } from '.';
 import { domElement } from './domElement';
 
@@ -22,17 +22,25 @@ export function Span(props: TextProps): ReactElement {
   return domElement('span', '', props, { dir: props.lang && 'rtl' });
 }
 
+/** As on a phone, a finger leaves the keyboard's focus alone. Holding a mouse back too would cost Firefox the pressed look. */
+function keepFocus(event: MouseEvent): void {
+  const { sourceCapabilities } = event.nativeEvent as { sourceCapabilities?: { firesTouchEvents: boolean } | null };
+  if (sourceCapabilities?.firesTouchEvents) event.preventDefault();
+}
+
 export function Pressable(props: PressableProps): ReactElement {
   return domElement('button', 'view', props, {
     type: 'button',
     'aria-disabled': props.disabled,
     onClick: props.onPress,
+    onMouseDown: keepFocus,
   });
 }
 
 export function Image({ source, size, tintColor, 'aria-label': alt = '', ...props }: ImageProps): ReactElement {
   const { uri } = Asset.fromModule(source);
-  const tint = tintColor && { backgroundColor: tintColor, maskImage: `url("${uri}")` };
+  // Every browser has the prefixed mask. Without one, the image would be a square of ink.
+  const tint = tintColor && { backgroundColor: tintColor, WebkitMask: `url("${uri}") 0 0 / 100%` };
   return domElement('img', tintColor ? 'image tinted' : 'image', props, {
     // An element that is reused shows its last image until the next has loaded.
     key: uri,
