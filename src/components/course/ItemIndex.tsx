@@ -9,6 +9,9 @@ import { MaxScaleContext } from '../common/maxScale';
 import { Screen } from '../common/Screen';
 import { ItemGrid } from './ItemGrid';
 
+/** Imports load at first use. Named here, the modal's code loads with the card, and not in the tap that opens it. */
+const IndexModal = Modal;
+
 interface Props extends Deck {
   current: CourseItem;
   onChoose: (item: CourseItem) => void;
@@ -34,7 +37,7 @@ export function ItemIndex({ title, items, current, onChoose }: Props): ReactElem
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Modal {...FULL_WINDOW_MODAL} aria-label={`${title} index`} onRequestClose={close}>
+        <IndexModal {...FULL_WINDOW_MODAL} aria-label={`${title} index`} onRequestClose={close}>
           {/* The header's cap on text size ends here. */}
           <MaxScaleContext value={undefined}>
             <Screen
@@ -44,7 +47,7 @@ export function ItemIndex({ title, items, current, onChoose }: Props): ReactElem
               <ItemGrid items={items} current={current} onOpen={choose} />
             </Screen>
           </MaxScaleContext>
-        </Modal>
+        </IndexModal>
       )}
     </>
   );
