@@ -18,6 +18,13 @@ function ScreenStore({ navigation, children }: Props): ReactElement {
   return <Provider store={heard}>{children}</Provider>;
 }
 
+/** For screens that nobody sees: whatever they would record is dropped. */
+export function ReadOnlyStore({ children }: PropsWithChildren): ReactElement {
+  const store = useAppStore();
+  const [readOnly] = useState(() => ({ ...store, dispatch: <Event,>(event: Event) => event }));
+  return <Provider store={readOnly}>{children}</Provider>;
+}
+
 /** A navigator's `screenLayout`. */
 export function withScreenStore({ navigation, children }: Props): ReactElement {
   return <ScreenStore navigation={navigation}>{children}</ScreenStore>;

@@ -1,6 +1,6 @@
-import type { ItemType } from './course';
 import { itemRef, type CourseItem, type ItemsByType } from './courseItem';
 import type { Slip } from './exercise';
+import { perRecord } from './perRecord';
 import { OPTION_COUNT, QUIZ_LENGTH, type Question, type QuizType } from './quiz';
 import { choicesFor, type Choice, type Part } from './quizChoices';
 import { drawOptions } from './quizOptions';
@@ -61,12 +61,14 @@ export function drawQuiz(
 ): Question[] {
   const forms = (item: CourseItem): Choice[] => choicesFor(item, type, items);
   const inPool = new Set(pool);
-  const everyChoice: Partial<Record<ItemType, Choice[]>> = {};
+  const candidatesIn = perRecord((deck: CourseItem[]) => {
+    const sameType = deck.flatMap(forms);
+    return { sameType, own: sameType.filter(({ item }) => inPool.has(item)) };
+  });
   const asked =
     type === 'sounds' ? drawSounds(pool.map(forms), random) : sample(pool, QUIZ_LENGTH, random).flatMap(forms);
   return asked.map((right) => {
-    const sameType = (everyChoice[right.item.itemType] ??= items[right.item.itemType].flatMap(forms));
-    const own = sameType.filter(({ item }) => inPool.has(item));
+    const { sameType, own } = candidatesIn(items[right.item.itemType]);
     const choices = sample(drawOptions(right, own, sameType, random), OPTION_COUNT, random);
     const isHandwritten = (type === 'letters' || type === 'finals') && random() < handwritingChance(right.item);
     return toQuestion(type === 'sounds' ? 'hear' : isHandwritten ? 'match' : 'read', right, choices);

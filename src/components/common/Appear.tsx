@@ -1,15 +1,15 @@
 import { use, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { MOTION_MS } from '../../providers/theme';
 import { useReducedMotion } from '../../providers/ThemeProvider';
 import { IsUpcomingContext } from '../../providers/upcoming';
 import type { ViewProps } from '../../services/elements';
-import { Settling } from '../../services/elements/Settling';
+import { Settling, type Motion } from '../../services/elements/Settling';
 
-export const NATIVE_DRIVER = Platform.OS !== 'web';
+/** So slight that the content is readable from the first frame. */
+const GENTLE: Motion = { duration: MOTION_MS, fromScale: 0.95, fromDegrees: 0, curve: [0.33, 0.67, 0.67, 1] };
 
-/** Lets its content settle into place when it comes into view. The content is readable from the first frame. */
-export function Appear(props: ViewProps): ReactElement {
-  const reducedMotion = useReducedMotion();
-  return <Settling {...props} duration={reducedMotion ? 0 : MOTION_MS} isWaiting={use(IsUpcomingContext)} />;
+/** Lets its content settle into place when it comes into view. */
+export function Appear({ motion = GENTLE, ...props }: ViewProps & { motion?: Motion }): ReactElement {
+  const duration = useReducedMotion() ? 0 : motion.duration;
+  return <Settling {...props} motion={{ ...motion, duration }} isWaiting={use(IsUpcomingContext)} />;
 }

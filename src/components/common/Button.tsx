@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { CORNER, SPACE, type ColorName } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import type { PressableProps } from '../../services/elements';
 import { AppText } from './AppText';
 import Icon, { type IconName } from './Icon';
-import { Tappable, type TappableProps } from './Tappable';
+import { Tappable } from './Tappable';
 
 type Kind = 'filled' | 'outlined' | 'plain' | 'done' | 'danger';
 
@@ -18,7 +19,7 @@ const INKS: Record<Kind, ColorName> = {
 /** A button with only an icon still needs a name. */
 type Content = { label: string; icon?: IconName } | { label?: undefined; icon: IconName; 'aria-label': string };
 
-type Props = TappableProps & Content & { kind?: Kind; maxScale?: number; onPress: () => void };
+type Props = PressableProps & Content & { kind?: Kind; maxScale?: number; onPress: () => void };
 
 export function Button({ kind = 'outlined', label, icon, maxScale, style, ...rest }: Props): ReactElement {
   const styles = useStyles();

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { Modal, StyleSheet, type ModalProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { CORNER, SPACE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
@@ -8,17 +8,10 @@ import { View } from '../../services/elements';
 import { Scroller } from '../../services/elements/Scroller';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FullWindowModal } from './FullWindowModal';
 import { MaxScaleContext } from './maxScale';
 import { MoreBelow, useMoreBelow } from './MoreBelow';
 import { KEYBOARD_SCROLLS } from './Screen';
-
-/** Without `supportedOrientations`, iOS turns a modal to portrait. */
-export const FULL_WINDOW_MODAL: ModalProps = {
-  transparent: true,
-  statusBarTranslucent: true,
-  navigationBarTranslucent: true,
-  supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'],
-};
 
 /** Any larger, and a word of its title would not fit across a small phone's dialog. */
 const DIALOG_SCALE = 2;
@@ -64,14 +57,14 @@ export function ConfirmDialog({ title, onCancel, ...step }: Props): ReactElement
     if (!isFocused) onCancel();
   }, [isFocused, onCancel]);
   return (
-    <Modal {...FULL_WINDOW_MODAL} aria-label={title} onRequestClose={onCancel}>
+    <FullWindowModal aria-label={title} onRequestClose={onCancel}>
       {/* The backdrop is no control, or the second of two taps on a button would close the dialog that it opened. */}
       <Dialog visible dismissable={false} onDismiss={onCancel} style={[styles.dialog, { borderColor: rule }]}>
         <MaxScaleContext value={DIALOG_SCALE}>
           <Step {...step} key={title} title={title} onCancel={onCancel} />
         </MaxScaleContext>
       </Dialog>
-    </Modal>
+    </FullWindowModal>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
+import { CONTENT_WIDTH, SPACE, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { View } from '../../services/elements';
 import { Scroller } from '../../services/elements/Scroller';
@@ -23,6 +23,10 @@ interface Props extends PropsWithChildren {
 
 /** A header stays put while the body scrolls, so large text must not let it take over the screen. */
 const HEADER_SCALE = 1.15;
+
+/** The least that each takes. */
+export const HEADER_HEIGHT = 56;
+export const FOOTER_HEIGHT = TARGET + 2 * SPACE.s;
 
 /** A position, such as "3 / 10", at the end of the header. */
 export function HeaderCount({ testID, children }: { testID: string; children: string }): ReactElement {
@@ -115,7 +119,7 @@ const useStyles = themedStyles((colors) => ({
     ...column,
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
   },

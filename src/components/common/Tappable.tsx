@@ -5,10 +5,8 @@ import { useTestID } from '../../providers/upcoming';
 import { useTapGuard } from '../../providers/useTapGuard';
 import { Pressable, type PressableProps } from '../../services/elements';
 
-export type TappableProps = PressableProps;
-
 /** The base of every control: a role, a full-size target, a pressed look and the guard against stray taps. */
-export function Tappable({ style, role = 'button', disabled, onPress, testID, ...rest }: TappableProps): ReactElement {
+export function Tappable({ style, role = 'button', disabled, onPress, testID, ...rest }: PressableProps): ReactElement {
   const guard = useTapGuard(onPress);
   const shownID = useTestID(testID);
   return (

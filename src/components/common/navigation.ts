@@ -24,6 +24,11 @@ export function useDirectNavigation(): void {
   }, [container]);
 }
 
+/** Changes nothing, and takes the router through its steps. */
+export function rehearseNavigation(): void {
+  dispatch(CommonActions.setParams({}));
+}
+
 export function openScreen(...[name, params]: Address): void {
   dispatch(CommonActions.navigate(name, params));
 }

@@ -10,12 +10,10 @@ import { BelowTheFold } from '../common/BelowTheFold';
 import Icon from '../common/Icon';
 import { openScreen } from '../common/navigation';
 import { Row } from '../common/Row';
-import { Body, Screen } from '../common/Screen';
+import { Body, HEADER_HEIGHT, Screen } from '../common/Screen';
 import { columnsFor, useLayout } from '../common/useLayout';
-import { LearnedProgress } from './LearnedProgress';
+import { LearnedProgress, PROGRESS_HEIGHT } from './LearnedProgress';
 
-/** The header and the progress, at their smallest. */
-const ABOVE_LIST = 96;
 /** The least that a row and the gap below it take. */
 const ROW_HEIGHT = 88;
 
@@ -23,7 +21,7 @@ export function CategoriesScreen(): ReactElement {
   const colors = useColors();
   const layout = useLayout();
   const { count, width } = columnsFor(layout, 300);
-  const inView = count * Math.ceil((layout.height - ABOVE_LIST) / ROW_HEIGHT);
+  const inView = count * Math.ceil((layout.height - HEADER_HEIGHT - PROGRESS_HEIGHT) / ROW_HEIGHT);
   const rows = course.categories.map(({ id, title, icon }) => (
     <Row
       key={id}

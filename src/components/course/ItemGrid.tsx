@@ -1,6 +1,6 @@
-import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
-import { SPACE, TYPE } from '../../providers/theme';
+import { SPACE, TARGET, TYPE } from '../../providers/theme';
 import { getItem, itemsByType } from '../../services/catalogue';
 import { View } from '../../services/elements';
 import { ITEM_TYPES, type ItemType } from '../../utils/course';
@@ -11,10 +11,11 @@ import { Button } from '../common/Button';
 import { HEBREW_LINE_HEIGHT } from '../common/HebrewText';
 import { List } from '../common/List';
 import { MaxScaleContext } from '../common/maxScale';
-import { column } from '../common/Screen';
+import { column, Footer, FOOTER_HEIGHT, HEADER_HEIGHT } from '../common/Screen';
+import { UnmeasuredCell } from '../common/UnmeasuredCell';
 import { columnsFor, useLayout, type Layout } from '../common/useLayout';
 import { ItemCell, type CellSize } from './ItemCell';
-import { LearnedProgress } from './LearnedProgress';
+import { LearnedProgress, PROGRESS_HEIGHT } from './LearnedProgress';
 import { LetterPicker } from './LetterPicker';
 
 const CELLS: Record<ItemType, { minWidth: number; glyphSize: number }> = {
@@ -30,8 +31,6 @@ const maxCellScale = ({ isSidewaysPhone }: Layout): number => (isSidewaysPhone ?
 const HEADING_HEIGHT = 44;
 /** The progress above the grid stays put, and its headings have a set height. */
 const BAR_SCALE = 1.3;
-/** The header and the progress, at their smallest. */
-const ABOVE_GRID = 96;
 
 /** A deck of mixed items takes the cell of its widest kind. */
 function measureCells(layout: Layout, items: CourseItem[]): CellSize & { columns: number } {
@@ -61,19 +60,15 @@ function Heading({ letterId }: { letterId: string }): ReactElement {
   );
 }
 
-/** The list is told where its rows are, so none has to be measured. */
-function RowHolder({ children }: PropsWithChildren): ReactElement {
-  return <View>{children}</View>;
-}
-
 interface Props {
   items: CourseItem[];
   onOpen: (item: CourseItem) => void;
   /** Marked, and scrolled into view. */
   current?: CourseItem;
+  footer?: ReactNode;
 }
 
-export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
+export function ItemGrid({ items, onOpen, current, footer }: Props): ReactElement {
   const layout = useLayout();
   const list = useRef<FlatList<GridRow>>(null);
   const [hasScrolled, setScrolled] = useState(false);
@@ -84,7 +79,8 @@ export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
   const offsets = rowOffsets(rows, size.minHeight);
   const offsetOf = (row: number): number => offsets[row] ?? Infinity;
 
-  const room = layout.height - ABOVE_GRID;
+  const barHeight = isGrouped ? TARGET + SPACE.m : PROGRESS_HEIGHT;
+  const room = layout.height - HEADER_HEIGHT - barHeight - (footer ? FOOTER_HEIGHT : 0);
   const visibleRows = Math.ceil(room / (size.minHeight + SPACE.s));
   const currentRow = rows.findIndex((row) => current && row.items.includes(current));
   // Near the top, the current row is in view already.
@@ -129,7 +125,7 @@ export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
           testID="item-grid"
           data={rows}
           initialNumToRender={firstRow > 0 ? visibleRows : offsets.filter((offset) => offset < room).length}
-          CellRendererComponent={RowHolder}
+          CellRendererComponent={UnmeasuredCell}
           maxToRenderPerBatch={3}
           windowSize={3}
           // While this is set, the web's list draws no more rows at the very top.
@@ -154,6 +150,7 @@ export function ItemGrid({ items, onOpen, current }: Props): ReactElement {
           )}
         />
       </MaxScaleContext>
+      {footer && <Footer>{footer}</Footer>}
     </>
   );
 }

@@ -1,16 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Modal } from 'react-native';
 import type { Deck } from '../../services/catalogue';
 import type { CourseItem } from '../../utils/courseItem';
 import { Button } from '../common/Button';
-import { FULL_WINDOW_MODAL } from '../common/ConfirmDialog';
+import { FullWindowModal } from '../common/FullWindowModal';
 import { MaxScaleContext } from '../common/maxScale';
 import { Screen } from '../common/Screen';
 import { ItemGrid } from './ItemGrid';
-
-/** Imports load at first use. Named here, the modal's code loads with the card, and not in the tap that opens it. */
-const IndexModal = Modal;
 
 interface Props extends Deck {
   current: CourseItem;
@@ -37,7 +33,7 @@ export function ItemIndex({ title, items, current, onChoose }: Props): ReactElem
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <IndexModal {...FULL_WINDOW_MODAL} aria-label={`${title} index`} onRequestClose={close}>
+        <FullWindowModal aria-label={`${title} index`} onRequestClose={close}>
           {/* The header's cap on text size ends here. */}
           <MaxScaleContext value={undefined}>
             <Screen
@@ -47,7 +43,7 @@ export function ItemIndex({ title, items, current, onChoose }: Props): ReactElem
               <ItemGrid items={items} current={current} onOpen={choose} />
             </Screen>
           </MaxScaleContext>
-        </IndexModal>
+        </FullWindowModal>
       )}
     </>
   );

@@ -4,6 +4,7 @@ import { FlatList, Platform, StyleSheet } from 'react-native';
 import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { View } from '../../services/elements';
 import type { CourseItem } from '../../utils/courseItem';
+import { UnmeasuredCell } from '../common/UnmeasuredCell';
 import { useAfterPaint } from '../common/useAfterPaint';
 import { useLayout } from '../common/useLayout';
 import { IsAsideContext } from './asideContext';
@@ -126,8 +127,8 @@ function Pages({
   );
 }
 
-function Cell({ style, children }: CellRendererProps<CourseItem>): ReactElement {
-  return <View style={[style, styles.cell]}>{children}</View>;
+function Cell(props: CellRendererProps<CourseItem>): ReactElement {
+  return <UnmeasuredCell {...props} style={[props.style, styles.cell]} />;
 }
 
 /** Turns through `items`, and shows whichever is `current`. */

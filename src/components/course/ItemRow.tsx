@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import type { PressableProps } from '../../services/elements';
 import type { CourseItem } from '../../utils/courseItem';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import { openItem } from '../common/navigation';
 import { Row } from '../common/Row';
-import type { TappableProps } from '../common/Tappable';
 
-interface Props extends Omit<TappableProps, 'children'> {
+interface Props extends Omit<PressableProps, 'children'> {
   item: CourseItem;
   detail?: string;
 }

@@ -8,6 +8,9 @@ import type { CourseItem } from '../../utils/courseItem';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 
+/** The least that it takes, with the gap below it. */
+export const PROGRESS_HEIGHT = 40;
+
 interface Props {
   items: CourseItem[];
   onCover?: boolean;

@@ -3,7 +3,7 @@ import { findCategoryDeck, itemsByType, type Deck } from '../../services/catalog
 import { findSection } from '../../utils/sections';
 import { openItem } from '../common/navigation';
 import { NotFoundScreen } from '../common/NotFoundScreen';
-import { Footer, Screen } from '../common/Screen';
+import { Screen } from '../common/Screen';
 import { CategoriesScreen } from './CategoriesScreen';
 import { ItemGrid } from './ItemGrid';
 import { PracticeLink } from './PracticeLink';
@@ -11,12 +11,7 @@ import { PracticeLink } from './PracticeLink';
 function DeckScreen({ title, items }: Deck): ReactElement {
   return (
     <Screen title={title}>
-      <ItemGrid items={items} onOpen={openItem} />
-      {items === itemsByType.syllable && (
-        <Footer>
-          <PracticeLink />
-        </Footer>
-      )}
+      <ItemGrid items={items} onOpen={openItem} footer={items === itemsByType.syllable && <PracticeLink />} />
     </Screen>
   );
 }

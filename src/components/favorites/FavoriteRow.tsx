@@ -7,7 +7,6 @@ import { themedStyles, useColors, useReducedMotion } from '../../providers/Theme
 import { View } from '../../services/elements';
 import { favoriteRestored, favoriteSet } from '../../services/store/events';
 import type { CourseItem } from '../../utils/courseItem';
-import { NATIVE_DRIVER } from '../common/Appear';
 import { Button } from '../common/Button';
 import Icon from '../common/Icon';
 import { openItem } from '../common/navigation';
@@ -27,7 +26,7 @@ function createSwipe(onStart: () => void, onRemove: () => void, duration: number
   const offset = new Animated.Value(0);
   let isMoving = false;
   const slideBack = (): void =>
-    Animated.timing(offset, { toValue: 0, duration, useNativeDriver: NATIVE_DRIVER }).start(() =>
+    Animated.timing(offset, { toValue: 0, duration, useNativeDriver: Platform.OS !== 'web' }).start(() =>
       setTimeout(() => (isMoving = false)),
     );
   const { panHandlers } = PanResponder.create({

@@ -47,7 +47,7 @@ export function HomeScreen(): ReactElement {
         <HomeTiles />
       </Body>
       {/* A phone's engine gains nothing from running code twice. */}
-      {Platform.OS === 'web' && <Rehearsal lesson={next} />}
+      {Platform.OS === 'web' && <Rehearsal />}
     </Screen>
   );
 }

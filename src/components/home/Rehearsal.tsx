@@ -1,12 +1,18 @@
-import { useIsFocused, useNavigation } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { Component, startTransition, useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ReadOnlyStore } from '../../providers/ScreenStore';
+import { useAppStore } from '../../providers/storeHooks';
 import { IsUpcomingContext, UNSEEN } from '../../providers/upcoming';
 import { afterPaint } from '../../services/afterPaint';
 import { View } from '../../services/elements';
-import type { Lesson } from '../../utils/course';
+import { selectNextLesson } from '../../services/store/lessonSelectors';
+import { selectIsReviewDue } from '../../services/store/reviewSelectors';
+import type { RootState } from '../../services/store/store';
 import { SECTIONS } from '../../utils/sections';
+import { FullWindowModal } from '../common/FullWindowModal';
+import { rehearseNavigation } from '../common/navigation';
 import { ItemScreen } from '../course/ItemScreen';
 import { LearnScreen } from '../course/LearnScreen';
 import { SectionScreen } from '../course/SectionScreen';
@@ -14,15 +20,19 @@ import { LessonScreen } from '../lesson/LessonScreen';
 import { ReviewScreen } from '../review/ReviewScreen';
 import { StatisticsScreen } from '../statistics/StatisticsScreen';
 
-/** What Home opens, and a card. */
-const screensFor = (lesson?: Lesson): ReactNode[] => [
-  lesson && <LessonScreen key="lesson" lessonId={lesson.id} />,
-  <ReviewScreen key="review" />,
-  <ItemScreen key="card" itemType="letter" itemId="l_aleph" />,
-  ...SECTIONS.map(({ id }) => <SectionScreen key={id} sectionId={id} />),
-  <StatisticsScreen key="statistics" />,
-  <LearnScreen key="learn" />,
-];
+/** What Home opens, a card and its index's modal. */
+function screensFor(state: RootState): ReactElement[] {
+  const lesson = selectNextLesson(state);
+  return [
+    ...(lesson ? [<LessonScreen key="lesson" lessonId={lesson.id} />] : []),
+    ...(selectIsReviewDue(state, new Date()) ? [<ReviewScreen key="review" />] : []),
+    <FullWindowModal key="modal" visible={false} />,
+    <ItemScreen key="card" itemType="letter" itemId="l_aleph" />,
+    ...SECTIONS.map(({ id }) => <SectionScreen key={id} sectionId={id} />),
+    <StatisticsScreen key="statistics" />,
+    <LearnScreen key="learn" />,
+  ];
+}
 
 /** A screen that fails unseen must not take Home with it. */
 class Contained extends Component<PropsWithChildren, { hasFailed: boolean }> {
@@ -41,25 +51,26 @@ class Contained extends Component<PropsWithChildren, { hasFailed: boolean }> {
  * While the learner looks at Home, draws some screens unseen, one at a time, and drops them.
  * A browser runs code and sets type far more slowly the first time, which would otherwise fall on the first taps.
  */
-export function Rehearsal({ lesson }: { lesson?: Lesson }): ReactElement | null {
-  const navigation = useNavigation<{ setParams: (params: object) => void }>();
+export function Rehearsal(): ReactElement | null {
   const isFocused = useIsFocused();
-  const [screens] = useState(() => screensFor(lesson));
+  const store = useAppStore();
+  const [screens] = useState(() => screensFor(store.getState()));
   const [turn, setTurn] = useState(-1);
   useEffect(() => {
     if (!isFocused || turn === screens.length) return undefined;
     return afterPaint(() => {
-      // It changes nothing, and takes the router through its steps.
-      navigation.setParams({});
+      rehearseNavigation();
       startTransition(() => setTurn(turn + 1));
     });
-  }, [isFocused, navigation, screens, turn]);
+  }, [isFocused, screens, turn]);
 
   if (!isFocused || !screens[turn]) return null;
   return (
     <View style={[StyleSheet.absoluteFill, UNSEEN]}>
       <IsUpcomingContext value>
-        <Contained>{screens[turn]}</Contained>
+        <ReadOnlyStore>
+          <Contained>{screens[turn]}</Contained>
+        </ReadOnlyStore>
       </IsUpcomingContext>
     </View>
   );

@@ -1,11 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing } from 'react-native';
+import type { ReactElement } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
-import { themedStyles, useColors, useReducedMotion } from '../../providers/ThemeProvider';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { View } from '../../services/elements';
+import type { Motion } from '../../services/elements/Settling';
 import { announce } from '../../services/screenReader';
-import { NATIVE_DRIVER } from '../common/Appear';
+import { Appear } from '../common/Appear';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HebrewText } from '../common/HebrewText';
@@ -14,7 +14,7 @@ import { useHushOnLeaving } from '../common/useHushOnLeaving';
 import { useLayout } from '../common/useLayout';
 import { useOnArrival } from '../exercise/useOnArrival';
 
-const BURST_MS = 700;
+const BURST: Motion = { duration: 700, fromScale: 0, fromDegrees: -60, curve: [0.33, 1.67, 0.67, 1] };
 const STARS = 12;
 const STAR_SIZE = 20;
 
@@ -31,33 +31,19 @@ export function Celebration({ emblem, title, message }: Props): ReactElement {
   const { gilt } = useColors();
   const { judge } = useFeedback();
   const { contentWidth, height, isSidewaysPhone } = useLayout();
-  const reducedMotion = useReducedMotion();
-  const [burst] = useState(() => new Animated.Value(Number(reducedMotion)));
   useHushOnLeaving();
   useOnArrival(() => {
     judge(true);
     announce(`${title} ${message}`);
   });
-  useEffect(() => {
-    const easing = Easing.out(Easing.back(2));
-    const animation = Animated.timing(burst, {
-      toValue: 1,
-      duration: BURST_MS,
-      easing,
-      useNativeDriver: NATIVE_DRIVER,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [burst]);
 
   const side = Math.min(220, Math.max(130, height * 0.23));
   const radius = (side - STAR_SIZE) / 2;
-  const rotate = burst.interpolate({ inputRange: [0, 1], outputRange: ['-60deg', '0deg'] });
   const width = contentWidth - 2 * FRAME_INSET - (isSidewaysPhone ? side + SPACE.xl : 0);
   return (
     <Frame style={[styles.cover, isSidewaysPhone && styles.sideways]}>
       <View style={[styles.seal, { width: side, height: side }]}>
-        <Animated.View style={[styles.ring, { transform: [{ scale: burst }, { rotate }] }]}>
+        <Appear motion={BURST} style={styles.ring}>
           {Array.from({ length: STARS }, (_, index) => {
             const angle = (2 * Math.PI * index) / STARS;
             const size = index % 2 ? STAR_SIZE * 0.6 : STAR_SIZE;
@@ -66,7 +52,7 @@ export function Celebration({ emblem, title, message }: Props): ReactElement {
               <Icon key={index} name="star" color={gilt} size={size} placement={{ position: 'absolute', left, top }} />
             );
           })}
-        </Animated.View>
+        </Appear>
         <HebrewText size={fittedSize(emblem, side * 0.68, side * 0.4)} color="gilt">
           {emblem}
         </HebrewText>

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { View, type ViewProps } from '../../services/elements';
+import { View, type PressableProps, type ViewProps } from '../../services/elements';
 import { boxStyle } from '../common/boxStyle';
 import { fittedSize, HebrewText } from '../common/HebrewText';
-import { Tappable, type TappableProps } from '../common/Tappable';
+import { Tappable } from '../common/Tappable';
 
 const BORDER = 2;
 export const TILE_INSET = BORDER + SPACE.xs;
 
 export type TileLook = 'plain' | 'lit' | 'right' | 'wrong';
 
-interface Props extends Omit<TappableProps, 'children'> {
+interface Props extends Omit<PressableProps, 'children'> {
   hebrew: string;
   size: number;
   look?: TileLook;

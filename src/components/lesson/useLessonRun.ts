@@ -1,6 +1,5 @@
-import { use, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAppDispatch, useAppStore } from '../../providers/storeHooks';
-import { IsUpcomingContext } from '../../providers/upcoming';
 import { afterPaint } from '../../services/afterPaint';
 import { course } from '../../services/course';
 import { answerRecorded, lessonFinished, lessonStepReached } from '../../services/store/events';
@@ -30,14 +29,12 @@ export function useLessonRun(lesson: Lesson): Run | undefined {
   });
   // The store keeps a bookmark, and is not read again: another tab must not turn this page.
   const [{ place, firstTry }, setRun] = useState<{ place?: LessonPlace; firstTry?: Outcome }>({ place: opening });
-  const isUpcoming = use(IsUpcomingContext);
   useEffect(() => {
-    if (isUpcoming) return;
     afterPaint(() => {
       if (firstTry) dispatch(answerRecorded(firstTry));
       dispatch(place ? lessonStepReached({ lessonId: lesson.id, ...place }) : lessonFinished(lesson.id));
     });
-  }, [dispatch, firstTry, isUpcoming, lesson, place]);
+  }, [dispatch, firstTry, lesson, place]);
 
   const onAnswer = (outcome: Outcome): void =>
     setRun((run) =>

@@ -57,15 +57,13 @@ export function StatisticsScreen(): ReactElement {
         </View>
         <NeedsPractice now={now} />
         <Panel title="Quizzes">
-          <BelowTheFold>
-            {hasScores ? (
-              <QuizScores />
-            ) : (
-              <EmptyState icon="chart-box-outline" message="Take a quiz to see your statistics.">
-                <Button kind="filled" label="Choose a quiz" onPress={() => router.dismissTo('/quiz')} />
-              </EmptyState>
-            )}
-          </BelowTheFold>
+          {hasScores ? (
+            <QuizScores />
+          ) : (
+            <EmptyState icon="chart-box-outline" message="Take a quiz to see your statistics.">
+              <Button kind="filled" label="Choose a quiz" onPress={() => router.dismissTo('/quiz')} />
+            </EmptyState>
+          )}
         </Panel>
         <BelowTheFold>
           <Panel title="Course">

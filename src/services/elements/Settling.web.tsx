@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { domElement } from './domElement';
 import type { SettlingProps } from './Settling';
 
-export function Settling({ duration, isWaiting, style, ...props }: SettlingProps): ReactElement {
-  const motion = { animationDuration: `${duration}ms`, animationPlayState: isWaiting ? 'paused' : 'running' };
-  return domElement('div', 'view settling', { ...props, style: [style, motion] });
+export function Settling({ motion, isWaiting, style, ...props }: SettlingProps): ReactElement {
+  const animation = {
+    '--from': `scale(${motion.fromScale}) rotate(${motion.fromDegrees}deg)`,
+    animationDuration: `${motion.duration}ms`,
+    animationTimingFunction: `cubic-bezier(${motion.curve.join()})`,
+    animationPlayState: isWaiting ? 'paused' : 'running',
+  };
+  return domElement('div', 'view settling', { ...props, style: [style, animation] });
 }

@@ -60,7 +60,7 @@
   }
 
   .settling {
-    animation: settle ease-out;
+    animation-name: settle;
   }
 
   button.view {
@@ -80,6 +80,6 @@
 
 @keyframes settle {
   from {
-    transform: scale(0.95);
+    transform: var(--from);
   }
 }

@@ -5,7 +5,7 @@ import './defaults.css';
 /** Called as a function, react-native-web's StyleSheet gives an element's classes and its inline style. */
 const resolveStyles = StyleSheet as unknown as (styles: unknown[]) => [string, object | null];
 
-const SAME_IN_THE_DOM = /^(aria-|children|role|lang|inert|disabled|onPointerDown|onError)/;
+const SAME_IN_THE_DOM = /^(aria-|children|role|lang|inert|disabled|onPointerDown|onFocusCapture|onError)/;
 
 /** An element with React Native's `props`, on top of the classes of defaults.css and any `attributes` of its own. */
 export function domElement(

@@ -20,6 +20,7 @@ export interface ViewProps
     Pick<Native.ViewProps, Shared | 'aria-live' | 'collapsable' | 'accessible' | 'accessibilityRole'> {
   /** In a browser, takes it out of a keyboard's reach. */
   inert?: boolean;
+  onFocusCapture?: Native.CellRendererProps<unknown>['onFocusCapture'];
 }
 
 export interface TextProps extends Pick<

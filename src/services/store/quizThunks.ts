@@ -1,3 +1,4 @@
+import { freeze } from '@reduxjs/toolkit';
 import type { CourseItem } from '../../utils/courseItem';
 import { drawQuiz } from '../../utils/drawQuiz';
 import { grade } from '../../utils/exercise';
@@ -22,7 +23,8 @@ export function startQuiz(type: QuizType, scope: QuizScope): AppThunk {
     }
     const handwritingChance = (item: CourseItem): number =>
       state.settings.handwrittenFirst ? 1 : Number(selectIsLearned(state, item)) / 2;
-    const questions = drawQuiz(type, pool, itemsByType, Math.random, handwritingChance);
+    // Immer walks through whatever is not frozen yet.
+    const questions = freeze(drawQuiz(type, pool, itemsByType, Math.random, handwritingChance));
     dispatch(quizStarted({ type, scope, questions, startedAt: new Date().toISOString() }));
   };
 }
