@@ -35,5 +35,11 @@
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      // The first use of storage waits for all of it to be read. That can happen while the app's script loads.
+      try {
+        localStorage.length;
+      } catch {}
+    </script>
   </body>
 </html>

@@ -24,9 +24,10 @@ function foldGroup(group: QuizAttempt[]): QuizAttempt[] {
  */
 export function foldAttempts(attempts: QuizAttempt[]): QuizAttempt[] {
   if (attempts.length <= MAX_ATTEMPTS) return attempts;
-  const groups: Record<string, QuizAttempt[]> = {};
+  const byTypeAndScope: Record<string, Record<string, QuizAttempt[]>> = {};
   for (const attempt of attempts.slice(0, -KEPT_ATTEMPTS)) {
-    (groups[`${attempt.type} ${attempt.scope}`] ??= []).push(attempt);
+    ((byTypeAndScope[attempt.type] ??= {})[attempt.scope] ??= []).push(attempt);
   }
-  return [...Object.values(groups).flatMap(foldGroup), ...attempts.slice(-KEPT_ATTEMPTS)];
+  const groups = Object.values(byTypeAndScope).flatMap((byScope) => Object.values(byScope));
+  return [...groups.flatMap(foldGroup), ...attempts.slice(-KEPT_ATTEMPTS)];
 }

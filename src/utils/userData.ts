@@ -5,8 +5,11 @@ import type { SkillId } from './skills';
 
 // These schemas are the stored format. See docs/stored-format.md before changing one.
 
-const count = v.pipe(v.number(), v.integer(), v.minValue(0));
-const positiveCount = v.pipe(count, v.minValue(1));
+/** One step where a pipe would take three, since a launch can check tens of thousands. */
+const wholeFrom = (least: number): v.GenericSchema<number> =>
+  v.custom<number>((value) => Number.isInteger(value) && Number(value) >= least);
+const count = wholeFrom(0);
+const positiveCount = wholeFrom(1);
 const time = v.string();
 const day = v.pipe(v.string(), v.isoDate());
 const itemRef = { itemType: v.picklist(ITEM_TYPES), itemId: v.string() };
