@@ -1,4 +1,4 @@
-import { drawQuiz } from '../utils/drawQuiz';
+import { drawQuiz } from '../../tests/support/drawQuiz';
 import { grade } from '../utils/exercise';
 import { QUIZ_ITEM_TYPES, QUIZ_TYPES } from '../utils/quiz';
 import { seededRandom } from '../utils/random';
@@ -15,7 +15,7 @@ const FAMILY = findCategoryDeck('family').items.slice(0, 10);
 
 function quizzes(type, pool = poolOf(type), count = QUESTIONS, ...rest) {
   const length = Math.ceil(count / Math.min(10, pool.length));
-  return Array.from({ length }, (_, seed) => drawQuiz(type, pool, itemsByType, seededRandom(seed), ...rest));
+  return Array.from({ length }, (_, seed) => drawQuiz(type, pool, seededRandom(seed), ...rest));
 }
 const drawn = Object.fromEntries(QUIZ_TYPES.map((type) => [type, quizzes(type)]));
 

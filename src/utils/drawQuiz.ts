@@ -7,8 +7,13 @@ import { drawOptions } from './quizOptions';
 import { pick, sample, type Random } from './random';
 import { handwritingSkill } from './skills';
 
-/** The chance, from 0 to 1, that a letter or a final is asked in handwriting. */
-export type HandwritingChance = (item: CourseItem) => number;
+export interface QuizSource {
+  type: QuizType;
+  pool: CourseItem[];
+  items: ItemsByType;
+  /** The chance, from 0 to 1, that a letter or a final is asked in handwriting. */
+  handwritingChance: (item: CourseItem) => number;
+}
 
 /** One choice for each item, such that no two play one clip. */
 function withoutEchoes([first, ...rest]: Choice[][], taken: Choice[] = []): Choice[] | undefined {
@@ -52,25 +57,22 @@ function toQuestion(kind: Question['kind'], right: Choice, choices: Choice[]): Q
   return { kind, item: itemRef(right.item), skills, said: right.said, options, rightId: right.id };
 }
 
-export function drawQuiz(
-  type: QuizType,
-  pool: CourseItem[],
-  items: ItemsByType,
-  random: Random,
-  handwritingChance: HandwritingChance = () => 0,
-): Question[] {
+/** What a quiz asks, in order. */
+export function drawAsked({ type, pool, items }: QuizSource, random: Random): Choice[] {
   const forms = (item: CourseItem): Choice[] => choicesFor(item, type, items);
+  return type === 'sounds' ? drawSounds(pool.map(forms), random) : sample(pool, QUIZ_LENGTH, random).flatMap(forms);
+}
+
+const choicesByQuizType = perRecord<CourseItem[], Partial<Record<QuizType, Choice[]>>>(() => ({}));
+
+/** Questions are drawn as their turns come, so that Start waits for only one. */
+export function drawQuestion(right: Choice, source: QuizSource, random: Random): Question {
+  const { type, pool, items, handwritingChance } = source;
+  const deck = items[right.item.itemType];
+  const sameType = (choicesByQuizType(deck)[type] ??= deck.flatMap((item) => choicesFor(item, type, items)));
   const inPool = new Set(pool);
-  const candidatesIn = perRecord((deck: CourseItem[]) => {
-    const sameType = deck.flatMap(forms);
-    return { sameType, own: sameType.filter(({ item }) => inPool.has(item)) };
-  });
-  const asked =
-    type === 'sounds' ? drawSounds(pool.map(forms), random) : sample(pool, QUIZ_LENGTH, random).flatMap(forms);
-  return asked.map((right) => {
-    const { sameType, own } = candidatesIn(items[right.item.itemType]);
-    const choices = sample(drawOptions(right, own, sameType, random), OPTION_COUNT, random);
-    const isHandwritten = (type === 'letters' || type === 'finals') && random() < handwritingChance(right.item);
-    return toQuestion(type === 'sounds' ? 'hear' : isHandwritten ? 'match' : 'read', right, choices);
-  });
+  const own = sameType.filter(({ item }) => inPool.has(item));
+  const choices = sample(drawOptions(right, own, sameType, random), OPTION_COUNT, random);
+  const isHandwritten = (type === 'letters' || type === 'finals') && random() < handwritingChance(right.item);
+  return toQuestion(type === 'sounds' ? 'hear' : isHandwritten ? 'match' : 'read', right, choices);
 }

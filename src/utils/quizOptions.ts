@@ -14,7 +14,7 @@ const areTwins = (a: Choice, b: Choice): boolean => a.id !== b.id && firstLetter
 const areAlike = (a: Choice, b: Choice): boolean => areTwins(a, b) || looksAlike(a.said.hebrew, b.said.hebrew);
 const firstFilled = (...lists: Choice[][]): Choice[] => lists.find((list) => list.length > 0) ?? [];
 
-/** Makes the test of whether a candidate may stand beside this choice. */
+/** Tells whether a candidate may stand beside this choice. */
 function fairBeside({ id, item, answers }: Choice, alsoRight?: string): (candidate: Choice) => boolean {
   const taken = new Set([...answers, alsoRight]);
   const isTaken = (answer: string): boolean => taken.has(answer);

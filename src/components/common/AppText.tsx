@@ -26,6 +26,14 @@ export const IN_HEBREW = { lang: 'he', accessibilityLanguage: 'he' } as const;
 /** Larger than the English around it, or its dots would be specks, and on a line that is tall enough to hold them. */
 const INLINE_HEBREW = { fontSize: 24, lineHeight: 34 };
 
+function metricsOf(variant: keyof typeof TYPE, style: Props['style'], scale: number, hasHebrew: boolean): TextStyle {
+  const { fontSize = TYPE[variant].fontSize, lineHeight = TYPE[variant].lineHeight } = StyleSheet.flatten(style) ?? {};
+  return {
+    fontSize: fontSize * scale,
+    lineHeight: Math.max(lineHeight, hasHebrew ? INLINE_HEBREW.lineHeight : 0) * scale,
+  };
+}
+
 /** English text, which may have Hebrew in it. */
 export function AppText({
   variant = 'body',
@@ -53,11 +61,7 @@ export function AppText({
   // Text over its limit is scaled here: Android's own cap, maxFontSizeMultiplier, lets the line height grow on.
   const isCapped = fontScale > limit;
   const scale = isCapped ? limit : 1;
-  const { fontSize = TYPE[variant].fontSize, lineHeight = TYPE[variant].lineHeight } = StyleSheet.flatten(style) ?? {};
-  const metrics = (isCapped || hasHebrew) && {
-    fontSize: fontSize * scale,
-    lineHeight: Math.max(lineHeight, hasHebrew ? INLINE_HEBREW.lineHeight : 0) * scale,
-  };
+  const metrics = (isCapped || hasHebrew) && metricsOf(variant, style, scale, hasHebrew);
   const hebrewStyle = [styles.hebrew, inks.accent, { fontSize: INLINE_HEBREW.fontSize * scale }];
   return (
     <Text

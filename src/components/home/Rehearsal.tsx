@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { Component, startTransition, useEffect, useState } from 'react';
+import { Component, Fragment, startTransition, useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ReadOnlyStore } from '../../providers/ScreenStore';
@@ -26,8 +26,10 @@ function screensFor(state: RootState): ReactElement[] {
   return [
     ...(lesson ? [<LessonScreen key="lesson" lessonId={lesson.id} />] : []),
     ...(selectIsReviewDue(state, new Date()) ? [<ReviewScreen key="review" />] : []),
-    <FullWindowModal key="modal" visible={false} />,
-    <ItemScreen key="card" itemType="letter" itemId="l_aleph" />,
+    <Fragment key="card">
+      <ItemScreen itemType="letter" itemId="l_aleph" />
+      <FullWindowModal visible={false} />
+    </Fragment>,
     ...SECTIONS.map(({ id }) => <SectionScreen key={id} sectionId={id} />),
     <StatisticsScreen key="statistics" />,
     <LearnScreen key="learn" />,

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useAppDispatch } from '../../providers/storeHooks';
 import { useScreenReader } from '../../providers/useScreenReader';
-import { isLocked, quizClosed, type RunningQuiz } from '../../services/store/activeQuiz';
+import { currentIndex, isLocked, quizClosed, type RunningQuiz } from '../../services/store/activeQuiz';
 import { advanceQuiz } from '../../services/store/quizThunks';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -15,7 +15,8 @@ import { useLeaveGuard } from './useLeaveGuard';
 const ADVANCE_MS = 800;
 
 export function QuestionScreen({ quiz }: { quiz: RunningQuiz }): ReactElement {
-  const { type, questions, index, chosenIds } = quiz;
+  const { type, asked, questions, chosenIds } = quiz;
+  const index = currentIndex(quiz);
   const dispatch = useAppDispatch();
   const [isAskingToLeave, setAskingToLeave] = useState(false);
   const askToLeave = (): void => setAskingToLeave(true);
@@ -39,7 +40,7 @@ export function QuestionScreen({ quiz }: { quiz: RunningQuiz }): ReactElement {
       name="quiz"
       title={QUIZ_TEXT[type].title}
       index={index}
-      length={questions.length}
+      length={asked.length}
       leading={<Button testID="quiz-exit" kind="plain" icon="close" aria-label="Exit quiz" onPress={askToLeave} />}
     >
       {question && (

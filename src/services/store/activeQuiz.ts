@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Question, QuizScope, QuizType } from '../../utils/quiz';
+import type { Choice } from '../../utils/quizChoices';
 import type { QuizAttempt } from '../../utils/userData';
 import { progressReset, quizFinished } from './events';
 
@@ -7,12 +8,13 @@ interface DrawnQuiz {
   type: QuizType;
   scope: QuizScope;
   startedAt: string;
+  asked: Choice[];
+  /** Those of `asked` that have been reached. */
   questions: Question[];
 }
 
 export interface RunningQuiz extends DrawnQuiz {
   status: 'running';
-  index: number;
   /** The option chosen for each question so far. The current question is locked once it has one. */
   chosenIds: string[];
 }
@@ -25,8 +27,12 @@ export interface FinishedQuiz extends Pick<RunningQuiz, 'questions' | 'chosenIds
 
 export type ActiveQuiz = { status: 'idle' } | RunningQuiz | FinishedQuiz;
 
-export function isLocked({ chosenIds, index }: RunningQuiz): boolean {
-  return chosenIds.length > index;
+export function currentIndex({ questions }: RunningQuiz): number {
+  return questions.length - 1;
+}
+
+export function isLocked({ chosenIds, questions }: RunningQuiz): boolean {
+  return chosenIds.length === questions.length;
 }
 
 const idle = (): ActiveQuiz => ({ status: 'idle' });
@@ -39,14 +45,13 @@ const slice = createSlice({
     quizStarted: (_, { payload }: PayloadAction<DrawnQuiz>): ActiveQuiz => ({
       status: 'running',
       ...payload,
-      index: 0,
       chosenIds: [],
     }),
     questionAnswered: (quiz, { payload: chosenId }: PayloadAction<string>) => {
       if (quiz.status === 'running') quiz.chosenIds.push(chosenId);
     },
-    questionAdvanced: (quiz) => {
-      if (quiz.status === 'running') quiz.index += 1;
+    questionAdvanced: (quiz, { payload: next }: PayloadAction<Question>) => {
+      if (quiz.status === 'running') quiz.questions.push(next);
     },
     quizClosed: idle,
   },

@@ -1,31 +1,37 @@
 import { freeze } from '@reduxjs/toolkit';
-import type { CourseItem } from '../../utils/courseItem';
-import { drawQuiz } from '../../utils/drawQuiz';
+import { drawAsked, drawQuestion, type QuizSource } from '../../utils/drawQuiz';
 import { grade } from '../../utils/exercise';
 import { MIN_POOL, type QuizScope, type QuizType } from '../../utils/quiz';
 import { percent } from '../../utils/scoring';
 import { afterPaint } from '../afterPaint';
 import { itemsByType } from '../catalogue';
 import { newId } from '../newId';
-import { isLocked, questionAdvanced, questionAnswered, quizClosed, quizStarted } from './activeQuiz';
+import { currentIndex, isLocked, questionAdvanced, questionAnswered, quizClosed, quizStarted } from './activeQuiz';
 import { quizFinished, studied } from './events';
 import { selectIsLearned, selectQuizPool } from './selectors';
-import type { AppThunk } from './store';
+import type { AppThunk, RootState } from './store';
+
+function quizSource(state: RootState, type: QuizType, scope: QuizScope): QuizSource {
+  return {
+    type,
+    pool: selectQuizPool(state, type, scope),
+    items: itemsByType,
+    handwritingChance: (item) => (state.settings.handwrittenFirst ? 1 : Number(selectIsLearned(state, item)) / 2),
+  };
+}
 
 export function startQuiz(type: QuizType, scope: QuizScope): AppThunk {
   return (dispatch, getState) => {
-    const state = getState();
-    const pool = selectQuizPool(state, type, scope);
+    const source = quizSource(getState(), type, scope);
     // The pool can shrink between a result and its Retry.
-    if (pool.length < MIN_POOL) {
+    if (source.pool.length < MIN_POOL) {
       dispatch(quizClosed());
       return;
     }
-    const handwritingChance = (item: CourseItem): number =>
-      state.settings.handwrittenFirst ? 1 : Number(selectIsLearned(state, item)) / 2;
     // Immer walks through whatever is not frozen yet.
-    const questions = freeze(drawQuiz(type, pool, itemsByType, Math.random, handwritingChance));
-    dispatch(quizStarted({ type, scope, questions, startedAt: new Date().toISOString() }));
+    const asked = freeze(drawAsked(source, Math.random));
+    const questions = asked.slice(0, 1).map((right) => drawQuestion(right, source, Math.random));
+    dispatch(quizStarted({ type, scope, asked, questions, startedAt: new Date().toISOString() }));
   };
 }
 
@@ -33,7 +39,7 @@ export function startQuiz(type: QuizType, scope: QuizScope): AppThunk {
 export function answerQuestion(index: number, chosenId: string): AppThunk<boolean> {
   return (dispatch, getState) => {
     const quiz = getState().activeQuiz;
-    if (quiz.status !== 'running' || quiz.index !== index || isLocked(quiz)) return false;
+    if (quiz.status !== 'running' || currentIndex(quiz) !== index || isLocked(quiz)) return false;
     dispatch(questionAnswered(chosenId));
     afterPaint(() => dispatch(studied()));
     return true;
@@ -45,9 +51,10 @@ export function advanceQuiz(): AppThunk {
   return (dispatch, getState) => {
     const { activeQuiz: quiz, bestScores } = getState();
     if (quiz.status !== 'running' || !isLocked(quiz)) return;
-    const { type, scope, startedAt, questions, chosenIds } = quiz;
-    if (chosenIds.length < questions.length) {
-      dispatch(questionAdvanced());
+    const { type, scope, startedAt, asked, questions, chosenIds } = quiz;
+    const next = asked[questions.length];
+    if (next) {
+      dispatch(questionAdvanced(drawQuestion(next, quizSource(getState(), type, scope), Math.random)));
       return;
     }
     const outcomes = questions.map((question, index) => grade(question, chosenIds.slice(index, index + 1)));

@@ -40,15 +40,17 @@ function patternOf({ role, text }: Sign, knowsVav: boolean): string | undefined 
   return role === 'vowel' ? text : text.charAt(0);
 }
 
-const unmetSigns = perRecord(({ course, ids }: Known): RegExp | undefined => {
+const unmetSigns = perRecord(({ course, ids }: Known): RegExp => {
   const patterns = signsOf(course).flatMap((sign) =>
     ids.has(sign.itemId) ? [] : (patternOf(sign, ids.has('l_vav')) ?? []),
   );
-  return patterns.length > 0 ? new RegExp(patterns.join('|')) : undefined;
+  // A class is far quicker to compile and to run than as many alternatives.
+  const anyCharacter = `[${patterns.filter(({ length }) => length === 1).join('')}]`;
+  return new RegExp([anyCharacter, ...patterns.filter(({ length }) => length > 1)].join('|'));
 });
 
 /** A quick look, which turns most unreadable words down, and no readable one. */
-export const mayRead = (known: Known, { hebrew }: Spelling): boolean => !unmetSigns(known)?.test(hebrew);
+export const mayRead = (known: Known, { hebrew }: Spelling): boolean => !unmetSigns(known).test(hebrew);
 
 export function canRead(known: Known, text: Spelling): boolean {
   return mayRead(known, text) && needsIn(text).every((id) => known.ids.has(id));

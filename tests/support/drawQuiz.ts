@@ -1,0 +1,8 @@
+import { itemsByType } from '../../src/services/catalogue';
+import { drawAsked, drawQuestion } from '../../src/utils/drawQuiz';
+
+/** All of a quiz's questions at once. */
+export function drawQuiz(type, pool, random, handwritingChance = () => 0) {
+  const source = { type, pool, items: itemsByType, handwritingChance };
+  return drawAsked(source, random).map((right) => drawQuestion(right, source, random));
+}
