@@ -11,6 +11,8 @@ export type QuizScope = (typeof QUIZ_SCOPES)[number];
 export const QUIZ_LENGTH = 10;
 export const MIN_POOL = 4;
 export const OPTION_COUNT = 4;
+/** How long an answered question stays. */
+export const ADVANCE_MS = 800;
 
 export const QUIZ_ITEM_TYPES: Record<QuizType, ItemType[]> = {
   letters: ['letter'],

@@ -3,6 +3,7 @@ import { useAppDispatch } from '../../providers/storeHooks';
 import { useScreenReader } from '../../providers/useScreenReader';
 import { currentIndex, isLocked, quizClosed, type RunningQuiz } from '../../services/store/activeQuiz';
 import { advanceQuiz } from '../../services/store/quizThunks';
+import { ADVANCE_MS } from '../../utils/quiz';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Footer } from '../common/Screen';
@@ -11,8 +12,6 @@ import { useStage } from '../exercise/useStage';
 import { QuestionView } from './QuestionView';
 import { QUIZ_TEXT } from './quizText';
 import { useLeaveGuard } from './useLeaveGuard';
-
-const ADVANCE_MS = 800;
 
 export function QuestionScreen({ quiz }: { quiz: RunningQuiz }): ReactElement {
   const { type, asked, questions, chosenIds } = quiz;
