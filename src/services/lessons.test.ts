@@ -1,7 +1,9 @@
+import { skillsTaughtBy } from '../utils/lessonScope';
 import { needsOf } from '../utils/needs';
 import { unitsOf } from '../utils/spelling';
-import { findRule, getLine, getRule, getWord } from './catalogue';
+import { findRule, getItem, getLine, getRule, getWord } from './catalogue';
 import { course } from './course';
+import { skillsOf } from './skillItems';
 
 const { letters, finalForms, vowels, words, lessons, rules, lines } = course;
 const signs = [...letters, ...finalForms, ...vowels];
@@ -86,4 +88,11 @@ test('no introduction or rule shows a sign that comes later', () => {
       .map((sign) => `${id} shows ${sign.id}`),
   );
   expect(early).toEqual([]);
+});
+
+test('a lesson hands review the skills that marking its cards learned would', () => {
+  for (const lesson of lessons) {
+    const marked = [...lesson.teaches, ...lesson.wordIds].flatMap((id) => (findRule(id) ? id : skillsOf(getItem(id))));
+    expect(skillsTaughtBy(course, lesson)).toEqual(marked);
+  }
 });

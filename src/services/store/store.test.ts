@@ -107,6 +107,21 @@ describe('answers', () => {
   });
 });
 
+test('a quiz keeps its questions and its four options when another tab empties its pool', async () => {
+  const ids = ['l_aleph', 'l_bet', 'l_gimel', 'l_dalet', 'l_he'];
+  const { store } = await openStore(new MemoryStorage({ progress: learned(...ids) }));
+  store.dispatch(startQuiz('letters', 'learned'));
+  for (const id of ids) store.dispatch(learnedSet(findItem(id), false));
+  for (const index of ids.keys()) {
+    store.dispatch(answerQuestion(index, store.getState().activeQuiz.questions[index].rightId));
+    store.dispatch(advanceQuiz());
+  }
+  const { attempt: result, questions } = store.getState().activeQuiz;
+  expect(result).toMatchObject({ correct: 5, total: 5 });
+  expect(questions.map(({ item }) => item.itemId).sort()).toEqual([...ids].sort());
+  expect(questions.map(({ options }) => new Set(options.map(({ id }) => id)).size)).toEqual([4, 4, 4, 4, 4]);
+});
+
 describe('the schedule', () => {
   test('starts empty, with nothing due', async () => {
     const state = await after([]);
