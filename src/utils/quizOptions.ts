@@ -14,11 +14,12 @@ const areTwins = (a: Choice, b: Choice): boolean => a.id !== b.id && firstLetter
 const areAlike = (a: Choice, b: Choice): boolean => areTwins(a, b) || looksAlike(a.said.hebrew, b.said.hebrew);
 const firstFilled = (...lists: Choice[][]): Choice[] => lists.find((list) => list.length > 0) ?? [];
 
-/** Tells whether a candidate may stand beside this choice. */
-function fairBeside({ id, item, answers }: Choice, alsoRight?: string): (candidate: Choice) => boolean {
-  const taken = new Set([...answers, alsoRight]);
-  const isTaken = (answer: string): boolean => taken.has(answer);
-  return (candidate) => (candidate.item === item ? candidate.id !== id : !candidate.answers.some(isTaken));
+function isFair(candidate: Choice, chosen: Choice[]): boolean {
+  return chosen.every(({ id, item, answers, alsoRight }, index) =>
+    item === candidate.item
+      ? id !== candidate.id
+      : !candidate.answers.some((answer) => answers.includes(answer) || (index === 0 && answer === alsoRight)),
+  );
 }
 
 function lookingLike(choice: Choice, fair: Choice[], random: Random): Choice[] {
@@ -37,9 +38,7 @@ const inPairs: Preference = (fair, chosen, random) => {
   const unlike = fair.filter((other) => !chosen.some((choice) => areAlike(choice, other)));
   if (!areAlike(right, second)) return unlike;
   if (third) return firstFilled(twinsOf(second), lookingLike(third, fair, random), twinsOf(third));
-  const paired = unlike.filter((one) =>
-    unlike.some((other) => areAlike(one, other) && fairBeside(one, one.alsoRight)(other)),
-  );
+  const paired = unlike.filter((one) => unlike.some((other) => areAlike(one, other) && isFair(other, [one])));
   return firstFilled(twinsOf(second).length > 0 ? twinsOf(right) : [], paired);
 };
 
@@ -80,14 +79,11 @@ const PREFERENCES: Record<ItemType, Preference> = {
 /** `right` and three hard but fair options. They come from `pool` while it has any, or the familiar one would show. */
 export function drawOptions(right: Choice, pool: Choice[], course: Choice[], random: Random): Choice[] {
   const chosen = [right];
-  const tests: ReturnType<typeof fairBeside>[] = [];
-  let own = pool;
-  for (let last = right; chosen.length < OPTION_COUNT; chosen.push(last)) {
-    const isFair = fairBeside(last, last === right ? right.alsoRight : undefined);
-    tests.push(isFair);
-    own = own.filter(isFair);
-    const fair = own.length > 0 ? own : course.filter((candidate) => tests.every((test) => test(candidate)));
-    last = pick(firstFilled(PREFERENCES[right.item.itemType](fair, chosen, random), fair), random);
+  const fairOf = (candidates: Choice[]): Choice[] => candidates.filter((candidate) => isFair(candidate, chosen));
+  while (chosen.length < OPTION_COUNT) {
+    const own = fairOf(pool);
+    const fair = own.length > 0 ? own : fairOf(course);
+    chosen.push(pick(firstFilled(PREFERENCES[right.item.itemType](fair, chosen, random), fair), random));
   }
   return chosen;
 }
