@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { settingsChanged } from '../../services/store/events';
 import { AppText } from '../common/AppText';
-import { BelowTheFold } from '../common/BelowTheFold';
 import { Chips } from '../common/Chips';
 import { Panel } from '../common/Panel';
 import { Body, Screen } from '../common/Screen';
@@ -39,9 +38,7 @@ export function SettingsScreen(): ReactElement {
           <SavingStatus />
           <ResetProgress />
         </Panel>
-        <BelowTheFold>
-          <InstallHint />
-        </BelowTheFold>
+        <InstallHint />
       </Body>
     </Screen>
   );
