@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../src/components/common/NotFoundScreen';
+export { NotFoundScreen as default } from '../src/components/navigation/NotFoundScreen';

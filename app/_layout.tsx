@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { RootNavigator } from '../src/components/common/RootNavigator';
+import { RootNavigator } from '../src/components/navigation/RootNavigator';
 import { AppProviders } from '../src/providers/AppProviders';
 
-export { ErrorScreen as ErrorBoundary } from '../src/components/common/ErrorScreen';
+export { ErrorScreen as ErrorBoundary } from '../src/components/navigation/ErrorScreen';
 
 export default function RootLayout(): ReactElement {
   return (

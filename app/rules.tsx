@@ -1,1 +1,1 @@
-export { RulesScreen as default } from '../src/components/lesson/RulesScreen';
+export { RulesScreen as default } from '../src/components/rules/RulesScreen';

@@ -1,1 +1,1 @@
-export { TabNavigator as default } from '../../src/components/common/TabNavigator';
+export { TabNavigator as default } from '../../src/components/navigation/TabNavigator';

@@ -1,4 +1,4 @@
-import { MARK } from '../../src/utils/hebrewText';
+import { MARK } from '../../src/utils/hebrew/hebrewText';
 import { penStroke, type Point } from './penStroke';
 import type { Drawing } from './redraw';
 

@@ -1,6 +1,6 @@
 import { create, type Font } from 'fontkit';
 import { readFileSync, writeFileSync } from 'node:fs';
-import { course } from '../../src/services/course';
+import { course } from '../../src/services/catalogue/course';
 import { FONT_FILES } from './fontSources';
 import { indexedPng } from './indexedPng';
 import { render } from './render';

@@ -1,6 +1,6 @@
 import { icons } from '@iconify-json/fluent-emoji-flat';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
-import { course } from '../../src/services/course';
+import { course } from '../../src/services/catalogue/course';
 import { indexedPng } from './indexedPng';
 import { render } from './render';
 

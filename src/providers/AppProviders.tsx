@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 // Must listen to the browser's history before the router does.
-import '../services/browserBack';
+import '../services/platform/browserBack';
 import { FeedbackProvider } from './FeedbackProvider';
 import { LoadGate } from './LoadGate';
 import { StorageNotices } from './StorageNotices';

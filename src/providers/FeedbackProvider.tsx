@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { createContext, useContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState, Platform, StyleSheet } from 'react-native';
-import { ClipPlayer } from '../services/audio';
+import { ClipPlayer } from '../services/feedback/audio';
 import { View } from '../services/elements';
-import { createFeedback, type Feedback, type Message } from '../services/feedback';
-import { DeviceSpeaker } from '../services/speaker';
+import { createFeedback, type Feedback, type Message } from '../services/feedback/feedback';
+import { DeviceSpeaker } from '../services/feedback/speaker';
 import { MessageBar } from './MessageBar';
 import { useAppStore } from './storeHooks';
 import { IsUpcomingContext } from './upcoming';

@@ -1,8 +1,8 @@
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Provider } from 'react-redux';
-import { loadFonts } from '../services/fonts';
-import { keepOnDevice } from '../services/installation';
+import { loadFonts } from '../services/platform/fonts';
+import { keepOnDevice } from '../services/platform/installation';
 import { keepInSync, openDeviceStore } from '../services/storage/deviceStore';
 import type { OpenStore } from '../services/store/store';
 

@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Provider } from 'react-redux';
-import { afterPaint } from '../services/afterPaint';
+import { afterPaint } from '../services/platform/afterPaint';
 import { useAppStore } from './storeHooks';
 
 interface Props extends PropsWithChildren {

@@ -1,7 +1,7 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from '../services/elements';
-import { announce } from '../services/screenReader';
+import { announce } from '../services/feedback/screenReader';
 import { saveAgain } from '../services/store/saveAgain';
 import { damageReported } from '../services/store/storageStatus';
 import { NoticeBar, type Notice } from './NoticeBar';

@@ -1,5 +1,5 @@
 import type { TextStyle } from 'react-native';
-import { FONT } from '../services/fonts';
+import { FONT } from '../services/platform/fonts';
 
 const light = {
   ground: '#F4EBD7',

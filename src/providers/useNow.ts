@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { msToMidnight, studyDay } from '../utils/studyDays';
+import { msToMidnight, studyDay } from '../utils/progress/studyDays';
 
 /** A time on today's date. It changes only with the date: at midnight, on focus and when the app resumes. */
 export function useNow(): Date {

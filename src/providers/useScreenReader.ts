@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { watchScreenReader } from '../services/screenReader';
+import { watchScreenReader } from '../services/feedback/screenReader';
 
 /** Always false in a browser. */
 export function useScreenReader(): boolean {

@@ -1,7 +1,7 @@
 import { useId, useLayoutEffect, useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import type { TouchProps } from '../services/elements';
-import { isPressMeant, watchTouches } from '../services/tapGuard';
+import { isPressMeant, watchTouches } from '../services/platform/tapGuard';
 
 type OnPress = (event: GestureResponderEvent) => void;
 

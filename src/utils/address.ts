@@ -1,4 +1,4 @@
-import type { ItemRef } from './courseItem';
+import type { ItemRef } from './course/courseItem';
 
 /** A screen of the stack, by its file in `app/`, and what it is to show. */
 export type Address =

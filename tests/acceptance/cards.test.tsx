@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Dimensions, StyleSheet } from 'react-native';
-import { openMisses } from '../../src/components/common/navigation';
-import { deckOf, itemsByType } from '../../src/services/catalogue';
+import { openMisses } from '../../src/components/navigation/navigation';
+import { deckOf, itemsByType } from '../../src/services/catalogue/catalogue';
 import { FRAME_MS, launch, press, relaunch, tap, tapButton, text, textOf, wait } from '../support/app';
 import { device } from '../support/device';
 import { TIME } from '../support/records';

@@ -1,6 +1,6 @@
 import { loadAsync } from 'expo-font';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { course } from '../../src/services/course';
+import { course } from '../../src/services/catalogue/course';
 import { launch, relaunch, tap, tapButton, tapText, text, wait } from '../support/app';
 import { device } from '../support/device';
 import { favorites, learned, TIME } from '../support/records';

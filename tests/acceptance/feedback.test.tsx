@@ -2,9 +2,9 @@ import { router, Slot } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { AppProviders } from '../../src/providers/AppProviders';
 import { useClipsOnShow, useFeedback } from '../../src/providers/FeedbackProvider';
-import { CHIMES } from '../../src/services/clips';
-import type { Feedback } from '../../src/services/feedback';
-import { studyDay } from '../../src/utils/studyDays';
+import { CHIMES } from '../../src/services/feedback/clips';
+import type { Feedback } from '../../src/services/feedback/feedback';
+import { studyDay } from '../../src/utils/progress/studyDays';
 import { FRAME_MS, tapButton, wait } from '../support/app';
 import { device } from '../support/device';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { course } from '../../src/services/course';
-import { FONT } from '../../src/services/fonts';
+import { course } from '../../src/services/catalogue/course';
+import { FONT } from '../../src/services/platform/fonts';
 import { launch, openTab, press, relaunch, tap, tapButton, tapText, text, touch, wait } from '../support/app';
 import { device } from '../support/device';
 import { stoppedAt, wholePath } from '../support/lessons';

@@ -1,5 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
-import { course } from '../../src/services/course';
+import { course } from '../../src/services/catalogue/course';
 import { launch, press, relaunch, tap, text, textOf, wait } from '../support/app';
 import { device } from '../support/device';
 import { playLesson } from '../support/playLesson';

@@ -1,5 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
-import { describeSkill } from '../../src/services/describeSkill';
+import { describeSkill } from '../../src/services/catalogue/describeSkill';
 import { selectContinue } from '../../src/services/store/lessonSelectors';
 import { openStore } from '../../src/services/store/store';
 import sample from '../fixtures/stored-v1.json';

@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
-import { course } from '../../src/services/course';
-import { withMixUps } from '../../src/utils/mixUps';
-import { withOutcome } from '../../src/utils/schedule';
+import { course } from '../../src/services/catalogue/course';
+import { withMixUps } from '../../src/utils/review/mixUps';
+import { withOutcome } from '../../src/utils/review/schedule';
 import { launch, press, relaunch, tap, text, textOf, wait } from '../support/app';
 import { device } from '../support/device';
 import { right, TIME, wrong } from '../support/records';

@@ -1,6 +1,6 @@
-import { itemsByType, deckOf } from '../../src/services/catalogue';
-import { fullForm } from '../../src/utils/courseItem';
-import { QUIZ_LENGTH } from '../../src/utils/quiz';
+import { itemsByType, deckOf } from '../../src/services/catalogue/catalogue';
+import { fullForm } from '../../src/utils/course/courseItem';
+import { QUIZ_LENGTH } from '../../src/utils/quiz/quiz';
 import { favorites, TIME } from '../support/records';
 import { expect, seed, startQuiz, test } from './fixtures';
 import { hiddenChoices, layoutFaults, reportTextScale, scaleText } from './layout';

@@ -1,4 +1,4 @@
-import { course } from '../../src/services/course';
+import { course } from '../../src/services/catalogue/course';
 import { expect, test } from './fixtures';
 
 /** Draws text in one of the app's fonts, and gives the box of each separate blot of ink, in ems. */

@@ -1,4 +1,4 @@
-import { course } from '../../src/services/course';
+import { course } from '../../src/services/catalogue/course';
 import { favorites } from '../support/records';
 import { expect, finishQuiz, seed, shown, startQuiz, stored, swipe, tap, test } from './fixtures';
 

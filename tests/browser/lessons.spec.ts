@@ -1,4 +1,4 @@
-import { course } from '../../src/services/course';
+import { course } from '../../src/services/catalogue/course';
 import { expect, stored, tap, test } from './fixtures';
 import { hiddenChoices, layoutFaults, reportTextScale, scaleText } from './layout';
 import { click, currentTurn, playLesson } from './playLesson';

@@ -1,4 +1,4 @@
-import { course } from '../../src/services/course';
+import { course } from '../../src/services/catalogue/course';
 import { expect, test } from './fixtures';
 
 const UNAVAILABLE = 'Sound unavailable for this item';

@@ -1,5 +1,5 @@
 import type { BrowserContext, Page } from '@playwright/test';
-import { course } from '../../src/services/course';
+import { course } from '../../src/services/catalogue/course';
 import { expect, shown, stored, test } from './fixtures';
 
 const MARKS = 40;

@@ -1,4 +1,4 @@
-import { course } from '../../src/services/course';
+import { course } from '../../src/services/catalogue/course';
 
 /** The label of the right option for a prompt, looked up in the catalogue as a learner would know it. */
 export function rightLabel(prompt: string, quizType?: string) {

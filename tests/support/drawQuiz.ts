@@ -1,5 +1,5 @@
-import { itemsByType } from '../../src/services/catalogue';
-import { drawAsked, drawQuestion } from '../../src/utils/drawQuiz';
+import { itemsByType } from '../../src/services/catalogue/catalogue';
+import { drawAsked, drawQuestion } from '../../src/utils/quiz/drawQuiz';
 
 /** All of a quiz's questions at once. */
 export function drawQuiz(type, pool, random, handwritingChance = () => 0) {

@@ -1,5 +1,5 @@
-import { course } from '../../src/services/course';
-import { needsOf } from '../../src/utils/needs';
+import { course } from '../../src/services/catalogue/course';
+import { needsOf } from '../../src/utils/hebrew/needs';
 
 // Reads exercises from their Hebrew alone, and shares no code with what draws them.
 

@@ -1,7 +1,7 @@
-import { course } from '../../src/services/course';
-import { rightOptions } from '../../src/utils/exercise';
-import { turnsOf } from '../../src/utils/lessonRun';
-import { planLesson } from '../../src/utils/planLesson';
+import { course } from '../../src/services/catalogue/course';
+import { rightOptions } from '../../src/utils/exercise/exercise';
+import { turnsOf } from '../../src/utils/lesson/lessonRun';
+import { planLesson } from '../../src/utils/lesson/planLesson';
 import { seededRandom } from '../../src/utils/random';
 import { TIME } from './records';
 

@@ -1,10 +1,10 @@
-import { course } from '../../src/services/course';
-import { canTellApart } from '../../src/utils/askSkill';
-import { skillsTaughtBy } from '../../src/utils/lessonScope';
-import { MAX_MIX_UPS } from '../../src/utils/mixUps';
-import { QUIZ_TYPES } from '../../src/utils/quiz';
-import { consonantSkill } from '../../src/utils/skills';
-import { addDays } from '../../src/utils/studyDays';
+import { course } from '../../src/services/catalogue/course';
+import { canTellApart } from '../../src/utils/review/askSkill';
+import { skillsTaughtBy } from '../../src/utils/lesson/lessonScope';
+import { MAX_MIX_UPS } from '../../src/utils/review/mixUps';
+import { QUIZ_TYPES } from '../../src/utils/quiz/quiz';
+import { consonantSkill } from '../../src/utils/course/skills';
+import { addDays } from '../../src/utils/progress/studyDays';
 
 export const TIME = '2027-01-04T10:00:00.000Z';
 

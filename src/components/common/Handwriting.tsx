@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { handwritingFiles } from '../../../assets/handwritingFiles';
 import { useColors } from '../../providers/ThemeProvider';
 import { useTestID } from '../../providers/upcoming';
-import { course } from '../../services/course';
+import { course } from '../../services/catalogue/course';
 import { Image } from '../../services/elements';
 import { HEBREW_LINE_HEIGHT, HebrewText } from './HebrewText';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../providers/theme';
 import { useTestID } from '../../providers/upcoming';
 import { Text } from '../../services/elements';
-import { FONT } from '../../services/fonts';
+import { FONT } from '../../services/platform/fonts';
 import { IN_HEBREW, useInks } from './AppText';
 import { NEVER_SCALED } from './scaleLimit';
 import { hebrewWidth } from './textWidth';

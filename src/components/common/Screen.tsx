@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { barScale, MaxScaleContext } from './maxScale';
 import { MoreBelow, useMoreBelow } from './MoreBelow';
-import { goBack } from './navigation';
+import { goBack } from '../navigation/navigation';
 import { useLayout } from './useLayout';
 
 interface Props extends PropsWithChildren {

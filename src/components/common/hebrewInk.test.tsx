@@ -2,11 +2,11 @@ import { render, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { StyleSheet } from 'react-native';
 import { TYPE } from '../../providers/theme';
-import { course } from '../../services/course';
-import { itemsByType } from '../../services/catalogue';
-import { FONT } from '../../services/fonts';
-import { isolatedRuns } from '../../utils/hebrewText';
-import { tilesOf } from '../../utils/splitWord';
+import { course } from '../../services/catalogue/course';
+import { itemsByType } from '../../services/catalogue/catalogue';
+import { FONT } from '../../services/platform/fonts';
+import { isolatedRuns } from '../../utils/hebrew/hebrewText';
+import { tilesOf } from '../../utils/hebrew/splitWord';
 import { AppText } from './AppText';
 import { HebrewText } from './HebrewText';
 

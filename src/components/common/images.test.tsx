@@ -2,8 +2,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import icons from '../../../assets/fonts/icons.json';
 import { picturesFiles } from '../../../assets/picturesFiles';
-import { course } from '../../services/course';
-import { FONT } from '../../services/fonts';
+import { course } from '../../services/catalogue/course';
+import { FONT } from '../../services/platform/fonts';
 import { Handwriting } from './Handwriting';
 import { Picture } from './Picture';
 

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { deckOf, itemsByType } from '../../services/catalogue';
-import { course } from '../../services/course';
+import { deckOf, itemsByType } from '../../services/catalogue/catalogue';
+import { course } from '../../services/catalogue/course';
 import { itemAddress } from '../../utils/address';
-import type { CourseItem } from '../../utils/courseItem';
-import { SECTIONS } from '../../utils/sections';
+import type { CourseItem } from '../../utils/course/courseItem';
+import { SECTIONS } from '../../utils/course/sections';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
-import { goBack, replaceScreen } from '../common/navigation';
+import { goBack, replaceScreen } from '../navigation/navigation';
 
 /** It stays put between the card and its controls, so large text must leave the card some room. */
 const LABEL_SCALE = 1.3;

@@ -4,7 +4,7 @@ import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { selectIsFavorite, selectIsLearned } from '../../services/store/selectors';
-import { fullForm, type CourseItem } from '../../utils/courseItem';
+import { fullForm, type CourseItem } from '../../utils/course/courseItem';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
 import { fittedSize, HebrewText } from '../common/HebrewText';

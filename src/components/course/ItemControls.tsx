@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { View } from '../../services/elements';
-import type { CourseItem } from '../../utils/courseItem';
+import type { CourseItem } from '../../utils/course/courseItem';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Screen';
 import { LearnedToggle, StarToggle } from './ItemToggles';

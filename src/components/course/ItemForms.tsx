@@ -2,7 +2,7 @@ import { useContext, type ReactElement } from 'react';
 import { useAppSelector } from '../../providers/storeHooks';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { View } from '../../services/elements';
-import { fullForm, type CourseItem } from '../../utils/courseItem';
+import { fullForm, type CourseItem } from '../../utils/course/courseItem';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { Handwriting } from '../common/Handwriting';

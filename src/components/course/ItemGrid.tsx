@@ -1,11 +1,11 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import { SPACE, TARGET, TYPE } from '../../providers/theme';
-import { getItem, itemsByType } from '../../services/catalogue';
+import { getItem, itemsByType } from '../../services/catalogue/catalogue';
 import { View } from '../../services/elements';
-import { ITEM_TYPES, type ItemType } from '../../utils/course';
-import type { CourseItem } from '../../utils/courseItem';
-import { gridRows, type GridRow } from '../../utils/gridRows';
+import { ITEM_TYPES, type ItemType } from '../../utils/course/course';
+import type { CourseItem } from '../../utils/course/courseItem';
+import { gridRows, type GridRow } from '../../utils/course/gridRows';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { HEBREW_LINE_HEIGHT } from '../common/HebrewText';

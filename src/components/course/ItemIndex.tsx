@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import type { Deck } from '../../services/catalogue';
-import type { CourseItem } from '../../utils/courseItem';
+import type { Deck } from '../../services/catalogue/catalogue';
+import type { CourseItem } from '../../utils/course/courseItem';
 import { Button } from '../common/Button';
 import { FullWindowModal } from '../common/FullWindowModal';
 import { MaxScaleContext } from '../common/maxScale';

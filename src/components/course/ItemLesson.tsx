@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from '../../services/elements';
-import { itemCard } from '../../services/itemCard';
-import { fullForm, type CourseItem } from '../../utils/courseItem';
+import { itemCard } from '../../services/catalogue/itemCard';
+import { fullForm, type CourseItem } from '../../utils/course/courseItem';
 import { AppText } from '../common/AppText';
 import { RoomContext } from '../common/maxScale';
-import { SyllableTiles } from '../lesson/SyllableTiles';
+import { SyllableTiles } from '../common/SyllableTiles';
 import { ItemRow } from './ItemRow';
 import { SoundSamples } from './SoundSamples';
 import { useCardLink } from './useCardLink';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { View } from '../../services/elements';
-import type { CourseItem } from '../../utils/courseItem';
+import type { CourseItem } from '../../utils/course/courseItem';
 import { Body, column } from '../common/Screen';
 import { useLayout } from '../common/useLayout';
 import { ItemForms } from './ItemForms';

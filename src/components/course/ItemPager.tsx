@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet } from 'react-native';
 import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { View } from '../../services/elements';
-import type { CourseItem } from '../../utils/courseItem';
+import type { CourseItem } from '../../utils/course/courseItem';
 import { UnmeasuredCell } from '../common/UnmeasuredCell';
 import { useAfterPaint } from '../common/useAfterPaint';
 import { useLayout } from '../common/useLayout';

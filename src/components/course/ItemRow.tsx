@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { PressableProps } from '../../services/elements';
-import type { CourseItem } from '../../utils/courseItem';
+import type { CourseItem } from '../../utils/course/courseItem';
 import { fittedSize, HebrewText } from '../common/HebrewText';
-import { openItem } from '../common/navigation';
+import { openItem } from '../navigation/navigation';
 import { Row } from '../common/Row';
 
 interface Props extends Omit<PressableProps, 'children'> {

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClipsOnShow } from '../../providers/FeedbackProvider';
-import { deckOf, findItem, type Deck } from '../../services/catalogue';
-import { itemCard } from '../../services/itemCard';
-import type { CourseItem } from '../../utils/courseItem';
-import { tilesOf } from '../../utils/splitWord';
+import { deckOf, findItem, type Deck } from '../../services/catalogue/catalogue';
+import { itemCard } from '../../services/catalogue/itemCard';
+import type { CourseItem } from '../../utils/course/courseItem';
+import { tilesOf } from '../../utils/hebrew/splitWord';
 import { Button } from '../common/Button';
-import { NotFoundScreen } from '../common/NotFoundScreen';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { HeaderCount, Screen } from '../common/Screen';
 import { DeckEnd, MissesEnd } from './DeckEnd';
 import { ItemControls } from './ItemControls';

@@ -4,7 +4,7 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { favoriteSet, learnedSet } from '../../services/store/events';
 import { selectIsFavorite, selectIsLearned } from '../../services/store/selectors';
-import type { CourseItem } from '../../utils/courseItem';
+import type { CourseItem } from '../../utils/course/courseItem';
 import { Button } from '../common/Button';
 
 export function StarToggle({ item }: { item: CourseItem }): ReactElement {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
-import { itemsByType } from '../../services/catalogue';
-import { SECTIONS } from '../../utils/sections';
+import { itemsByType } from '../../services/catalogue/catalogue';
+import { SECTIONS } from '../../utils/course/sections';
 import { BelowTheFold } from '../common/BelowTheFold';
 import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
 import { HebrewText } from '../common/HebrewText';
-import { openScreen } from '../common/navigation';
+import { openScreen } from '../navigation/navigation';
 import { Row } from '../common/Row';
 import { Body, Screen } from '../common/Screen';
 import { Path } from '../lesson/Path';

@@ -4,7 +4,7 @@ import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { View } from '../../services/elements';
 import { selectLearnedCount } from '../../services/store/selectors';
-import type { CourseItem } from '../../utils/courseItem';
+import type { CourseItem } from '../../utils/course/courseItem';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SPACE, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { itemsByType } from '../../services/catalogue';
+import { itemsByType } from '../../services/catalogue/catalogue';
 import { Scroller } from '../../services/elements/Scroller';
 import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Span } from '../../services/elements';
-import { FONT } from '../../services/fonts';
-import { readingParts } from '../../utils/transliteration';
+import { FONT } from '../../services/platform/fonts';
+import { readingParts } from '../../utils/hebrew/transliteration';
 import { AppText } from '../common/AppText';
 
 /** A word's transliteration, with the stressed syllable in bold. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { findCategoryDeck, itemsByType, type Deck } from '../../services/catalogue';
-import { findSection } from '../../utils/sections';
-import { openItem } from '../common/navigation';
-import { NotFoundScreen } from '../common/NotFoundScreen';
+import { findCategoryDeck, itemsByType, type Deck } from '../../services/catalogue/catalogue';
+import { findSection } from '../../utils/course/sections';
+import { openItem } from '../navigation/navigation';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { Screen } from '../common/Screen';
 import { CategoriesScreen } from './CategoriesScreen';
 import { ItemGrid } from './ItemGrid';

@@ -3,7 +3,7 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { View } from '../../services/elements';
-import type { Sample } from '../../services/itemCard';
+import type { Sample } from '../../services/catalogue/itemCard';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View as MeasuredView } from 'react-native';
 import { SPACE, TYPE } from '../../providers/theme';
-import type { Syllable } from '../../utils/course';
+import type { Syllable } from '../../utils/course/course';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';

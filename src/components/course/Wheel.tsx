@@ -4,7 +4,7 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useReducedMotion } from '../../providers/ThemeProvider';
 import { Span, View } from '../../services/elements';
-import { FONT } from '../../services/fonts';
+import { FONT } from '../../services/platform/fonts';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';

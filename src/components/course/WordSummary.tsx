@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { View } from '../../services/elements';
-import type { Word } from '../../utils/course';
+import type { Word } from '../../utils/course/course';
 import { AppText } from '../common/AppText';
 import { Picture } from '../common/Picture';
 import { useLayout } from '../common/useLayout';

@@ -1,7 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import { itemAddress } from '../../utils/address';
-import type { ItemRef } from '../../utils/courseItem';
-import { openItem, replaceScreen } from '../common/navigation';
+import type { ItemRef } from '../../utils/course/courseItem';
+import { openItem, replaceScreen } from '../navigation/navigation';
 
 /** Follows a link from one card to another. Back returns to the first, and going to and fro piles up no screens. */
 export function useCardLink(): (target: ItemRef) => void {

@@ -2,9 +2,9 @@ import { useIsFocused, useNavigation } from 'expo-router';
 import { use, useEffect } from 'react';
 import { useAppDispatch } from '../../providers/storeHooks';
 import { IsUpcomingContext } from '../../providers/upcoming';
-import { afterPaint } from '../../services/afterPaint';
+import { afterPaint } from '../../services/platform/afterPaint';
 import { itemViewed, studied } from '../../services/store/events';
-import { itemRef, type CourseItem, type ItemRef } from '../../utils/courseItem';
+import { itemRef, type CourseItem, type ItemRef } from '../../utils/course/courseItem';
 import { useHushOnLeaving } from '../common/useHushOnLeaving';
 
 /** A change of address redraws every navigator, so quick page turns share one. */

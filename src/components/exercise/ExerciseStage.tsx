@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import type { Exercise } from '../../utils/exercise';
+import type { Exercise } from '../../utils/exercise/exercise';
 import type { Box } from './fitText';
 import { Prompt } from './Prompt';
 import { StageFrame, StageView } from './StageView';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import type { Option } from '../../utils/exercise';
+import type { Option } from '../../utils/exercise/exercise';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { View } from '../../services/elements';
-import type { Exercise } from '../../utils/exercise';
+import type { Exercise } from '../../utils/exercise/exercise';
 import { Appear } from '../common/Appear';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE, TARGET } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import type { Utterance } from '../../utils/exercise';
+import type { Utterance } from '../../utils/exercise/exercise';
 import { AppText } from '../common/AppText';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';

@@ -1,5 +1,5 @@
 import { SPACE, TARGET, TYPE } from '../../providers/theme';
-import type { Option } from '../../utils/exercise';
+import type { Option } from '../../utils/exercise/exercise';
 import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
 import { fitsBox, fittingScale, type Box } from './fitText';
 import type { Stage } from './useStage';

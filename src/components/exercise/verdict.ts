@@ -1,4 +1,4 @@
-import { rightOptions, type Exercise, type Option } from '../../utils/exercise';
+import { rightOptions, type Exercise, type Option } from '../../utils/exercise/exercise';
 import type { StatusLine } from './Status';
 
 export type Verdict = 'right' | 'wrong';

@@ -6,10 +6,10 @@ import { CORNER, MOTION_MS, SPACE } from '../../providers/theme';
 import { themedStyles, useColors, useReducedMotion } from '../../providers/ThemeProvider';
 import { View } from '../../services/elements';
 import { favoriteRestored, favoriteSet } from '../../services/store/events';
-import type { CourseItem } from '../../utils/courseItem';
+import type { CourseItem } from '../../utils/course/courseItem';
 import { Button } from '../common/Button';
 import Icon from '../common/Icon';
-import { openItem } from '../common/navigation';
+import { openItem } from '../navigation/navigation';
 import { ItemRow } from '../course/ItemRow';
 
 const SWIPE_STARTS_AT = 12;

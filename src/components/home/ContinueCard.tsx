@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { SPACE, CORNER, TARGET } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { deckOf, getItem } from '../../services/catalogue';
+import { deckOf, getItem } from '../../services/catalogue/catalogue';
 import { View } from '../../services/elements';
 import type { ContinueTarget } from '../../services/store/lessonSelectors';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
-import { openItem, openScreen } from '../common/navigation';
+import { openItem, openScreen } from '../navigation/navigation';
 import { Tappable } from '../common/Tappable';
 import { useLayout } from '../common/useLayout';
 import { LearnedProgress } from '../course/LearnedProgress';

@@ -9,7 +9,7 @@ import { selectContinue, selectNextLesson } from '../../services/store/lessonSel
 import { selectIsReviewDue } from '../../services/store/reviewSelectors';
 import { Heading } from '../common/Heading';
 import Icon from '../common/Icon';
-import { openScreen } from '../common/navigation';
+import { openScreen } from '../navigation/navigation';
 import { Row } from '../common/Row';
 import { Body, Screen } from '../common/Screen';
 import { LessonRow } from '../lesson/LessonRow';

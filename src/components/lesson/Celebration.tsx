@@ -4,7 +4,7 @@ import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { View } from '../../services/elements';
 import type { Motion } from '../../services/elements/Settling';
-import { announce } from '../../services/screenReader';
+import { announce } from '../../services/feedback/screenReader';
 import { Appear } from '../common/Appear';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
-import { course } from '../../services/course';
+import { course } from '../../services/catalogue/course';
 import { View } from '../../services/elements';
 import { selectNextLesson } from '../../services/store/lessonSelectors';
-import type { Lesson } from '../../utils/course';
-import { wordsGainedIn } from '../../utils/lessonScope';
+import type { Lesson } from '../../utils/course/course';
+import { wordsGainedIn } from '../../utils/lesson/lessonScope';
 import { Heading } from '../common/Heading';
-import { goHome, replaceScreen } from '../common/navigation';
+import { goHome, replaceScreen } from '../navigation/navigation';
 import { Body, Screen } from '../common/Screen';
 import { Celebration } from './Celebration';
 import { lessonEmblem, lessonName, lessonNumber } from './lessonName';
-import { StepFooter, StepHelper } from './StepFooter';
-import { WordShelf } from './WordShelf';
+import { StepFooter, StepHelper } from '../steps/StepFooter';
+import { WordShelf } from '../common/WordShelf';
 
 export function LessonFinish({ lesson }: { lesson: Lesson }): ReactElement {
   // The last lesson can be played before the others.

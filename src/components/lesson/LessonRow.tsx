@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Lesson } from '../../utils/course';
+import type { Lesson } from '../../utils/course/course';
 import { fittedSize, HebrewText } from '../common/HebrewText';
-import { openScreen } from '../common/navigation';
+import { openScreen } from '../navigation/navigation';
 import { Row } from '../common/Row';
 import { lessonEmblem, lessonName } from './lessonName';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { findLesson } from '../../services/catalogue';
-import type { Lesson } from '../../utils/course';
-import { NotFoundScreen } from '../common/NotFoundScreen';
+import { findLesson } from '../../services/catalogue/catalogue';
+import type { Lesson } from '../../utils/course/course';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { LessonFinish } from './LessonFinish';
 import { lessonName } from './lessonName';
-import { StepPlayer } from './StepPlayer';
+import { StepPlayer } from '../steps/StepPlayer';
 import { useLessonRun } from './useLessonRun';
 
 function LessonRun({ lesson }: { lesson: Lesson }): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
-import { course } from '../../services/course';
+import { course } from '../../services/catalogue/course';
 import { View } from '../../services/elements';
 import { selectFinishedLessonCount } from '../../services/store/lessonSelectors';
 import { AppText } from '../common/AppText';

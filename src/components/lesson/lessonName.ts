@@ -1,6 +1,6 @@
-import { findItem, getItem } from '../../services/catalogue';
-import { course } from '../../services/course';
-import type { Lesson } from '../../utils/course';
+import { findItem, getItem } from '../../services/catalogue/catalogue';
+import { course } from '../../services/catalogue/course';
+import type { Lesson } from '../../utils/course/course';
 
 export const lessonNumber = (lesson: Lesson): number => course.lessons.indexOf(lesson) + 1;
 export const lessonName = (lesson: Lesson): string => `Lesson ${lessonNumber(lesson)}`;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
-import { getItem } from '../../services/catalogue';
+import { getItem } from '../../services/catalogue/catalogue';
 import { View } from '../../services/elements';
-import { fullForm } from '../../utils/courseItem';
-import { optionsOf } from '../../utils/exercise';
-import type { Question } from '../../utils/quiz';
+import { fullForm } from '../../utils/course/courseItem';
+import { optionsOf } from '../../utils/exercise/exercise';
+import type { Question } from '../../utils/quiz/quiz';
 import { Button } from '../common/Button';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HebrewText } from '../common/HebrewText';

@@ -3,7 +3,7 @@ import { useAppDispatch } from '../../providers/storeHooks';
 import { useScreenReader } from '../../providers/useScreenReader';
 import { currentIndex, isLocked, quizClosed, type RunningQuiz } from '../../services/store/activeQuiz';
 import { advanceQuiz } from '../../services/store/quizThunks';
-import { ADVANCE_MS } from '../../utils/quiz';
+import { ADVANCE_MS } from '../../utils/quiz/quiz';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Footer } from '../common/Screen';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch } from '../../providers/storeHooks';
-import { afterPaint } from '../../services/afterPaint';
-import { announce } from '../../services/screenReader';
+import { afterPaint } from '../../services/platform/afterPaint';
+import { announce } from '../../services/feedback/screenReader';
 import { answerQuestion } from '../../services/store/quizThunks';
-import { grade, type Option } from '../../utils/exercise';
-import type { Question, QuizType } from '../../utils/quiz';
+import { grade, type Option } from '../../utils/exercise/exercise';
+import type { Question, QuizType } from '../../utils/quiz/quiz';
 import { useAfterPaint } from '../common/useAfterPaint';
 import { ChoiceView } from '../exercise/ChoiceView';
 import type { Stage } from '../exercise/useStage';

@@ -1,5 +1,5 @@
-import type { ItemType } from '../../utils/course';
-import type { Question, QuizType } from '../../utils/quiz';
+import type { ItemType } from '../../utils/course/course';
+import type { Question, QuizType } from '../../utils/quiz/quiz';
 import type { StatusLine } from '../exercise/Status';
 import { TASK_ICONS } from '../exercise/verdict';
 

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { useNow } from '../../providers/useNow';
-import { describeSkill } from '../../services/describeSkill';
+import { describeSkill } from '../../services/catalogue/describeSkill';
 import { View } from '../../services/elements';
 import { selectNextDue, selectStrongerSkills } from '../../services/store/reviewSelectors';
-import type { Schedule } from '../../utils/userData';
+import type { Schedule } from '../../utils/progress/userData';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Heading } from '../common/Heading';
-import { goHome } from '../common/navigation';
+import { goHome } from '../navigation/navigation';
 import { Body, Screen } from '../common/Screen';
 import { Celebration } from '../lesson/Celebration';
-import { StepFooter } from '../lesson/StepFooter';
-import { WordShelf } from '../lesson/WordShelf';
+import { StepFooter } from '../steps/StepFooter';
+import { WordShelf } from '../common/WordShelf';
 
 /** "Again". */
 const EMBLEM = 'שׁוּב';

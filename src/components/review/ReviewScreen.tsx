@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useAppDispatch, useAppStore } from '../../providers/storeHooks';
-import { course } from '../../services/course';
+import { course } from '../../services/catalogue/course';
 import { answerRecorded } from '../../services/store/events';
 import { selectReviewNeeds } from '../../services/store/reviewSelectors';
-import { turnsOf } from '../../utils/lessonRun';
-import { planReview } from '../../utils/planReview';
+import { turnsOf } from '../../utils/lesson/lessonRun';
+import { planReview } from '../../utils/review/planReview';
 import { newSeed } from '../../utils/random';
-import { StepPlayer } from '../lesson/StepPlayer';
+import { StepPlayer } from '../steps/StepPlayer';
 import { NothingDue, ReviewFinish } from './ReviewFinish';
 
 /** A miss does not come back within a review, which stays short: the schedule makes it due again at once. */

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { browserInstallation, whenReadyOffline } from '../../services/installation';
+import { browserInstallation, whenReadyOffline } from '../../services/platform/installation';
 import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
 

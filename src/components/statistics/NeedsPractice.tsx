@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
-import { describeSkill, type SkillDescription } from '../../services/describeSkill';
+import { describeSkill, type SkillDescription } from '../../services/catalogue/describeSkill';
 import { View } from '../../services/elements';
 import { selectWeakSpots } from '../../services/store/reviewSelectors';
-import type { Slip } from '../../utils/exercise';
+import type { Slip } from '../../utils/exercise/exercise';
 import { AppText } from '../common/AppText';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HebrewText } from '../common/HebrewText';
-import { openScreen } from '../common/navigation';
+import { openScreen } from '../navigation/navigation';
 import { Row } from '../common/Row';
 
 function Glyph({ hebrew, isHandwritten }: SkillDescription): ReactElement {

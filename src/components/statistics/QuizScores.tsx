@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { View } from '../../services/elements';
-import { percent, totalsByType } from '../../utils/scoring';
+import { percent, totalsByType } from '../../utils/quiz/scoring';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 import { QUIZ_TEXT } from '../quiz/quizText';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { MemoryStorage } from '../../../tests/support/MemoryStorage';
 import { attempt, ref, right, wrong } from '../../../tests/support/records';
-import { EMPTY_TABLES, TABLE_KEYS } from '../../utils/userData';
+import { EMPTY_TABLES, TABLE_KEYS } from '../../utils/progress/userData';
 import * as events from '../store/events';
 import { resetProgress } from '../store/resetProgress';
 import { saveAgain } from '../store/saveAgain';

@@ -1,7 +1,7 @@
 import { MemoryStorage } from '../../../tests/support/MemoryStorage';
 import { attempt, attempts, favorites, learned, ref, right, tenYears, wrong } from '../../../tests/support/records';
-import { totalsByType } from '../../utils/scoring';
-import { EMPTY_TABLES, TABLE_KEYS } from '../../utils/userData';
+import { totalsByType } from '../../utils/quiz/scoring';
+import { EMPTY_TABLES, TABLE_KEYS } from '../../utils/progress/userData';
 import {
   answerRecorded,
   favoriteSet,

@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { printTable } from '../../utils/parseTable';
-import { TABLE_KEYS, tablesToReset, type TableKey, type Tables } from '../../utils/userData';
+import { printTable } from '../../utils/progress/parseTable';
+import { TABLE_KEYS, tablesToReset, type TableKey, type Tables } from '../../utils/progress/userData';
 import { progressReset, tablesReloaded } from '../store/events';
 import { damageFound, savingChanged, type StorageStatus } from '../store/storageStatus';
 import { replay } from '../store/tables';

@@ -1,4 +1,4 @@
-import type { TableKey } from '../../utils/userData';
+import type { TableKey } from '../../utils/progress/userData';
 import type { Storage } from './Storage';
 
 /** At three bytes a character, a part stays under 1 MB. */

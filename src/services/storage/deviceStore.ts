@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, Platform } from 'react-native';
-import { afterPaint } from '../afterPaint';
+import { afterPaint } from '../platform/afterPaint';
 import { openStore, type OpenStore } from '../store/store';
 import type { Saver } from './Saver';
 import { tabTurns } from './tabTurns';

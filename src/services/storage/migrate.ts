@@ -1,11 +1,11 @@
-import { itemKey } from '../../utils/courseItem';
-import { foldAttempts } from '../../utils/foldAttempts';
-import { withMark, withSkillsMet } from '../../utils/schedule';
-import { withAttempt } from '../../utils/scoring';
-import { studyDay } from '../../utils/studyDays';
-import { TABLE_KEYS, type Schedule, type Tables } from '../../utils/userData';
-import { findItem } from '../catalogue';
-import { printSkillsOf, skillsOf } from '../skillItems';
+import { itemKey } from '../../utils/course/courseItem';
+import { foldAttempts } from '../../utils/progress/foldAttempts';
+import { withMark, withSkillsMet } from '../../utils/review/schedule';
+import { withAttempt } from '../../utils/quiz/scoring';
+import { studyDay } from '../../utils/progress/studyDays';
+import { TABLE_KEYS, type Schedule, type Tables } from '../../utils/progress/userData';
+import { findItem } from '../catalogue/catalogue';
+import { printSkillsOf, skillsOf } from '../catalogue/skillItems';
 import type { Writes } from './writeAhead';
 
 /** In format 1, this lists the tables that a reset has yet to erase. */

@@ -1,6 +1,6 @@
-import { parseTable, type Parsed } from '../../utils/parseTable';
-import { studyDay } from '../../utils/studyDays';
-import { EMPTY_TABLES, TABLE_KEYS, type TableKey, type Tables } from '../../utils/userData';
+import { parseTable, type Parsed } from '../../utils/progress/parseTable';
+import { studyDay } from '../../utils/progress/studyDays';
+import { EMPTY_TABLES, TABLE_KEYS, type TableKey, type Tables } from '../../utils/progress/userData';
 import { migrate, OLD_RESET_KEY, oldResetWrites } from './migrate';
 import type { Storage } from './Storage';
 import { parseWrites, WRITE_AHEAD_KEY, type Writes } from './writeAhead';

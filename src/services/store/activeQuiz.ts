@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Question, QuizScope, QuizType } from '../../utils/quiz';
-import type { Choice } from '../../utils/quizChoices';
-import type { QuizAttempt } from '../../utils/userData';
+import type { Question, QuizScope, QuizType } from '../../utils/quiz/quiz';
+import type { Choice } from '../../utils/quiz/quizChoices';
+import type { QuizAttempt } from '../../utils/progress/userData';
 import { progressReset, quizFinished } from './events';
 
 interface DrawnQuiz {

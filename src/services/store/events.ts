@@ -1,9 +1,16 @@
 import { createAction } from '@reduxjs/toolkit';
-import { itemRef, type ItemRef } from '../../utils/courseItem';
-import type { Outcome } from '../../utils/exercise';
-import { SECTION_OF } from '../../utils/sections';
-import { studyDay } from '../../utils/studyDays';
-import type { ContinuePointer, Favorite, LessonPlace, QuizAttempt, Settings, Tables } from '../../utils/userData';
+import { itemRef, type ItemRef } from '../../utils/course/courseItem';
+import type { Outcome } from '../../utils/exercise/exercise';
+import { SECTION_OF } from '../../utils/course/sections';
+import { studyDay } from '../../utils/progress/studyDays';
+import type {
+  ContinuePointer,
+  Favorite,
+  LessonPlace,
+  QuizAttempt,
+  Settings,
+  Tables,
+} from '../../utils/progress/userData';
 
 // An event carries its own time and the value to set, never a toggle: the saver may replay it on another tab's data.
 

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Lesson } from '../../utils/course';
-import type { CourseItem } from '../../utils/courseItem';
-import { findSection } from '../../utils/sections';
-import { findItem, findLesson, itemsByType } from '../catalogue';
-import { course } from '../course';
+import type { Lesson } from '../../utils/course/course';
+import type { CourseItem } from '../../utils/course/courseItem';
+import { findSection } from '../../utils/course/sections';
+import { findItem, findLesson, itemsByType } from '../catalogue/catalogue';
+import { course } from '../catalogue/course';
 import { selectIsLearned } from './selectors';
 import type { RootState } from './store';
 

@@ -1,11 +1,11 @@
 import { freeze } from '@reduxjs/toolkit';
-import { drawAsked, drawQuestion, type QuizSource } from '../../utils/drawQuiz';
-import { grade } from '../../utils/exercise';
-import { MIN_POOL, type QuizScope, type QuizType } from '../../utils/quiz';
-import { percent } from '../../utils/scoring';
-import { afterPaint } from '../afterPaint';
-import { itemsByType } from '../catalogue';
-import { newId } from '../newId';
+import { drawAsked, drawQuestion, type QuizSource } from '../../utils/quiz/drawQuiz';
+import { grade } from '../../utils/exercise/exercise';
+import { MIN_POOL, type QuizScope, type QuizType } from '../../utils/quiz/quiz';
+import { percent } from '../../utils/quiz/scoring';
+import { afterPaint } from '../platform/afterPaint';
+import { itemsByType } from '../catalogue/catalogue';
+import { newId } from '../platform/newId';
 import { currentIndex, isLocked, questionAdvanced, questionAnswered, quizClosed, quizStarted } from './activeQuiz';
 import { quizFinished, studied } from './events';
 import { selectIsLearned, selectQuizPool } from './selectors';

@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { daysToNextReview, reviewNeeds, weakSpots } from '../../utils/reviewNeeds';
-import { strengthened } from '../../utils/schedule';
-import type { SkillId } from '../../utils/skills';
-import { studyDay } from '../../utils/studyDays';
-import type { Schedule } from '../../utils/userData';
-import { findRule } from '../catalogue';
-import { itemOfSkill } from '../skillItems';
+import { daysToNextReview, reviewNeeds, weakSpots } from '../../utils/review/reviewNeeds';
+import { strengthened } from '../../utils/review/schedule';
+import type { SkillId } from '../../utils/course/skills';
+import { studyDay } from '../../utils/progress/studyDays';
+import type { Schedule } from '../../utils/progress/userData';
+import { findRule } from '../catalogue/catalogue';
+import { itemOfSkill } from '../catalogue/skillItems';
 import type { RootState } from './store';
 
 const isInCourse = (skill: SkillId): boolean => (itemOfSkill(skill) ?? findRule(skill)) !== undefined;

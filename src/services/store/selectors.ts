@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { itemKey, type CourseItem, type ItemRef } from '../../utils/courseItem';
-import { QUIZ_ITEM_TYPES, type QuizScope, type QuizType } from '../../utils/quiz';
-import { sumAttempts } from '../../utils/scoring';
-import { findItem, itemsByType } from '../catalogue';
+import { itemKey, type CourseItem, type ItemRef } from '../../utils/course/courseItem';
+import { QUIZ_ITEM_TYPES, type QuizScope, type QuizType } from '../../utils/quiz/quiz';
+import { sumAttempts } from '../../utils/quiz/scoring';
+import { findItem, itemsByType } from '../catalogue/catalogue';
 import type { RootState } from './store';
 
 // Each goes by the catalogue, so saved records with unknown ids are neither shown nor counted.

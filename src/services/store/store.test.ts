@@ -1,12 +1,12 @@
 import sample from '../../../tests/fixtures/stored-v1.json';
 import { MemoryStorage } from '../../../tests/support/MemoryStorage';
 import { attempt, learned, ref, right, wrong } from '../../../tests/support/records';
-import { grade } from '../../utils/exercise';
-import { planReview } from '../../utils/planReview';
+import { grade } from '../../utils/exercise/exercise';
+import { planReview } from '../../utils/review/planReview';
 import { seededRandom } from '../../utils/random';
-import { findItem } from '../catalogue';
-import { course } from '../course';
-import { describeSkill } from '../describeSkill';
+import { findItem } from '../catalogue/catalogue';
+import { course } from '../catalogue/course';
+import { describeSkill } from '../catalogue/describeSkill';
 import {
   answerRecorded,
   favoriteSet,

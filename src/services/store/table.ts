@@ -1,5 +1,5 @@
 import type { Reducer, UnknownAction } from '@reduxjs/toolkit';
-import { EMPTY_TABLES, tablesToReset, type TableKey, type Tables } from '../../utils/userData';
+import { EMPTY_TABLES, tablesToReset, type TableKey, type Tables } from '../../utils/progress/userData';
 import { progressReset, tablesReloaded } from './events';
 
 type Case<Value> = [type: string, update: (value: Value, payload: never) => Value];

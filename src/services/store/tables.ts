@@ -1,19 +1,19 @@
 import { combineReducers, type Reducer, type UnknownAction } from '@reduxjs/toolkit';
-import { canTellApart } from '../../utils/askSkill';
-import { itemKey, itemRef } from '../../utils/courseItem';
-import type { Outcome } from '../../utils/exercise';
-import { foldAttempts } from '../../utils/foldAttempts';
-import { newProgress, withAnswers, withLearned, type ItemAnswer } from '../../utils/learning';
-import { skillsTaughtBy } from '../../utils/lessonScope';
-import { withMixUps } from '../../utils/mixUps';
-import { withMark, withOutcome, withSkillsMet } from '../../utils/schedule';
-import { withAttempt } from '../../utils/scoring';
-import type { SkillId } from '../../utils/skills';
-import { studyDay, withStudyDay } from '../../utils/studyDays';
-import type { ContinuePointer, MixUp, TableKey, Tables } from '../../utils/userData';
-import { findItem, findLesson } from '../catalogue';
-import { course } from '../course';
-import { signOfSkill, skillsOf } from '../skillItems';
+import { canTellApart } from '../../utils/review/askSkill';
+import { itemKey, itemRef } from '../../utils/course/courseItem';
+import type { Outcome } from '../../utils/exercise/exercise';
+import { foldAttempts } from '../../utils/progress/foldAttempts';
+import { newProgress, withAnswers, withLearned, type ItemAnswer } from '../../utils/progress/learning';
+import { skillsTaughtBy } from '../../utils/lesson/lessonScope';
+import { withMixUps } from '../../utils/review/mixUps';
+import { withMark, withOutcome, withSkillsMet } from '../../utils/review/schedule';
+import { withAttempt } from '../../utils/quiz/scoring';
+import type { SkillId } from '../../utils/course/skills';
+import { studyDay, withStudyDay } from '../../utils/progress/studyDays';
+import type { ContinuePointer, MixUp, TableKey, Tables } from '../../utils/progress/userData';
+import { findItem, findLesson } from '../catalogue/catalogue';
+import { course } from '../catalogue/course';
+import { signOfSkill, skillsOf } from '../catalogue/skillItems';
 import {
   answerRecorded,
   favoriteRestored,

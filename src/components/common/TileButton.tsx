@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../providers/theme';
+import { themedStyles } from '../../providers/ThemeProvider';
+import { View, type PressableProps, type ViewProps } from '../../services/elements';
+import { boxStyle } from './boxStyle';
+import { fittedSize, HebrewText } from './HebrewText';
+import { Tappable } from './Tappable';
+
+const BORDER = 2;
+export const TILE_INSET = BORDER + SPACE.xs;
+
+export type TileLook = 'plain' | 'lit' | 'right' | 'wrong';
+
+interface Props extends Omit<PressableProps, 'children'> {
+  hebrew: string;
+  size: number;
+  look?: TileLook;
+}
+
+/** The largest size, up to `limit`, at which each of `texts` fits a tile, and the tiles one row. */
+export function tileSize(texts: string[], width: number, limit: number): number {
+  const each = (width + SPACE.s) / texts.length - SPACE.s - 2 * TILE_INSET;
+  return Math.min(...texts.map((text) => fittedSize(text, each, limit)));
+}
+
+/** A syllable or a word to tap. */
+export function TileButton({ hebrew, size, look = 'plain', style, ...rest }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable {...rest} style={[styles.tile, styles[look], style]}>
+      <HebrewText size={size} color={look === 'lit' ? 'onAccent' : 'ink'}>
+        {hebrew}
+      </HebrewText>
+    </Tappable>
+  );
+}
+
+/** Starts on the right, as Hebrew does. */
+export function TileRow({ style, ...rest }: ViewProps): ReactElement {
+  return <View {...rest} style={[rowStyles.row, style]} />;
+}
+
+const rowStyles = StyleSheet.create({
+  row: { flexDirection: 'row-reverse', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s },
+});
+
+const useStyles = themedStyles((colors) => ({
+  tile: {
+    ...boxStyle(colors),
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderWidth: BORDER,
+  },
+  plain: { borderColor: colors.rule },
+  lit: { borderColor: colors.accent, backgroundColor: colors.accent },
+  right: { borderColor: colors.right, backgroundColor: colors.rightGround },
+  wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },
+}));

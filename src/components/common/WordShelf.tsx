@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useFeedback } from '../../providers/FeedbackProvider';
+import { SPACE } from '../../providers/theme';
+import { themedStyles } from '../../providers/ThemeProvider';
+import { View } from '../../services/elements';
+import { AppText } from './AppText';
+import { boxStyle } from './boxStyle';
+import { Handwriting } from './Handwriting';
+import { fittedSize, HebrewText } from './HebrewText';
+import { Picture } from './Picture';
+import { Tappable } from './Tappable';
+import { columnsFor, useLayout, useRoom } from './useLayout';
+import { Reading } from '../course/Reading';
+
+const MIN_WIDTH = 104;
+const PICTURE_SIZE = 44;
+
+export interface ShelfEntry {
+  hebrew: string;
+  name: string;
+  clip: string | undefined;
+  /** Shows its reading, with the stress. */
+  ipa?: string;
+  picture?: string;
+  isHandwritten?: boolean;
+}
+
+interface Props {
+  entries: ShelfEntry[];
+  minWidth?: number;
+}
+
+/** Words or signs that speak when tapped. */
+export function WordShelf({ entries, minWidth = MIN_WIDTH }: Props): ReactElement {
+  const styles = useStyles();
+  const { speak } = useFeedback();
+  const layout = useLayout();
+  const { width } = columnsFor({ ...layout, contentWidth: useRoom() }, minWidth);
+  return (
+    <View style={styles.shelf}>
+      {entries.map(({ hebrew, name, clip, ipa, picture, isHandwritten }) => {
+        const size = fittedSize(hebrew, width - SPACE.m, 34);
+        return (
+          <Tappable
+            key={hebrew + name}
+            aria-label={`Play ${hebrew}, ${name}`}
+            onPress={() => speak(clip ?? [])}
+            style={[styles.entry, { width }]}
+          >
+            {picture && <Picture name={picture} size={PICTURE_SIZE} />}
+            {isHandwritten ? (
+              <Handwriting hebrew={hebrew} size={size} />
+            ) : (
+              <HebrewText size={size}>{hebrew}</HebrewText>
+            )}
+            {ipa !== undefined && <Reading ipa={ipa} isSmall />}
+            <AppText variant="caption" color="fadedInk" centered fitWidth={width - SPACE.m}>
+              {name}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  shelf: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s },
+  entry: {
+    ...boxStyle(colors),
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACE.s,
+    paddingHorizontal: SPACE.xs,
+  },
+}));

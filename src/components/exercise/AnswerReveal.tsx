@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFeedback } from '../../providers/FeedbackProvider';
+import { SPACE, TYPE } from '../../providers/theme';
+import { useColors } from '../../providers/ThemeProvider';
+import { View } from '../../services/elements';
+import type { Utterance } from '../../utils/exercise/exercise';
+import { AppText } from '../common/AppText';
+import { Handwriting } from '../common/Handwriting';
+import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
+import Icon from '../common/Icon';
+import { Tappable } from '../common/Tappable';
+import { fittingScale, type Box } from './fitText';
+import { VERDICT_ICONS, type Verdict } from './verdict';
+
+const MAX_SIZE = 140;
+const ICON_SIZE = 20;
+
+interface Props {
+  right: Utterance;
+  /** What was chosen in its place. */
+  wrong?: Utterance;
+  isHandwritten: boolean;
+  box: Box;
+}
+
+/** The right Hebrew, and after a miss the learner's own beside it. Each plays when tapped. */
+export function AnswerReveal({ right, wrong, isHandwritten, box }: Props): ReactElement {
+  const colors = useColors();
+  const { speak } = useFeedback();
+  const sides: [Verdict, Utterance][] = wrong
+    ? [
+        ['right', right],
+        ['wrong', wrong],
+      ]
+    : [['right', right]];
+  const width = box.width / sides.length;
+  const caption = { width: width - 2 * (ICON_SIZE + SPACE.xs), height: Math.max(TYPE.body.lineHeight, box.height / 4) };
+  const limit = Math.min(MAX_SIZE, width / HEBREW_LINE_HEIGHT, (box.height - caption.height) / HEBREW_LINE_HEIGHT);
+  const size = Math.min(...sides.map(([, { hebrew }]) => fittedSize(hebrew, width, limit)));
+  const maxScale = fittingScale(
+    sides.map(([, { reading }]) => reading),
+    'body',
+    caption,
+    2,
+  );
+  return (
+    <View style={[styles.sides, { minHeight: box.height }]}>
+      {sides.map(([verdict, { hebrew, reading, clips }]) => (
+        <Tappable
+          key={verdict}
+          testID={`lesson-hear-${verdict}`}
+          aria-label={`Play ${verdict === 'right' ? 'the answer' : 'what you chose'}, ${reading}`}
+          onPress={() => speak(clips)}
+          style={[styles.side, { width }]}
+        >
+          {isHandwritten ? <Handwriting hebrew={hebrew} size={size} /> : <HebrewText size={size}>{hebrew}</HebrewText>}
+          <View style={styles.caption}>
+            {wrong && <Icon name={VERDICT_ICONS[verdict]} color={colors[verdict]} size={ICON_SIZE} />}
+            <AppText color={wrong ? verdict : 'accent'} maxScale={maxScale}>
+              {reading}
+            </AppText>
+            <Icon name="volume-high" color={colors.accent} size={ICON_SIZE} />
+          </View>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: { flexDirection: 'row-reverse' },
+  side: { alignItems: 'center', justifyContent: 'center' },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACE.xs,
+    maxWidth: '100%',
+  },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { getRule } from '../../services/catalogue/catalogue';
+import { RuleCard } from '../rules/RuleCard';
+import { StepFooter, StepHelper, type StepProps } from './StepFooter';
+import { useIntroduction } from './useIntroduction';
+
+export function RuleStep({ ruleId, stage, onNext }: StepProps & { ruleId: string }): ReactElement {
+  const rule = getRule(ruleId);
+  const listen = useIntroduction(
+    rule.title,
+    rule.examples.map(({ audioAsset }) => audioAsset),
+  );
+  return (
+    <>
+      <RuleCard rule={rule} stage={stage} />
+      <StepFooter onPress={onNext}>
+        <StepHelper icon="volume-high" name="Listen" onPress={listen} />
+      </StepFooter>
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useClipsOnShow } from '../../providers/FeedbackProvider';
+import { SPACE } from '../../providers/theme';
+import { getWord } from '../../services/catalogue/catalogue';
+import { announce } from '../../services/feedback/screenReader';
+import { tilesOf } from '../../utils/hebrew/splitWord';
+import { Appear } from '../common/Appear';
+import { FRAME_INSET } from '../common/Frame';
+import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
+import { StageFrame, StageView } from '../exercise/StageView';
+import { Status } from '../exercise/Status';
+import { useOnArrival } from '../exercise/useOnArrival';
+import { frameBox } from '../exercise/useStage';
+import { StepFooter, StepHelper, type StepProps } from './StepFooter';
+import { Tiles } from '../common/SyllableTiles';
+import { tileSize } from '../common/TileButton';
+import { useReadAlong } from '../common/useReadAlong';
+import { WordMeaning } from './WordMeaning';
+
+const MAX_WORD = 170;
+const MAX_TILE = 60;
+const INSTRUCTION = { text: 'Sound it out, from the right. Tap a tile for help.', icon: 'arrow-left' } as const;
+
+/** A word and its syllables. Its reading and meaning wait until the learner has had a go. */
+export function SoundOutStep({ wordId, stage, onNext }: StepProps & { wordId: string }): ReactElement {
+  const word = getWord(wordId);
+  const tiles = tilesOf(word);
+  const wholeWord = tiles.length;
+  const { lit, say } = useReadAlong([...tiles, word]);
+  useClipsOnShow([...tiles, word].map(({ audioAsset }) => audioAsset));
+  const [heard, setHeard] = useState<number[]>([]);
+  const isRevealed = heard.includes(wholeWord);
+  useOnArrival(() => announce(INSTRUCTION.text));
+
+  const hear = (parts: number[]): void => {
+    const all = [...new Set([...heard, ...parts])];
+    // The last tile that was still unheard leads on to the whole word.
+    const completes = !isRevealed && tiles.every((_, index) => all.includes(index));
+    if (completes) announce(`${word.transliteration}: ${word.meaning}`);
+    setHeard(completes ? [...all, wholeWord] : all);
+    const saysWord = completes || parts.length === tiles.length;
+    // One syllable is the whole word already.
+    say(saysWord && tiles.length > 1 ? [...parts, wholeWord] : parts);
+  };
+  const hearAll = (): void => hear(tiles.map((_, index) => index));
+
+  const { isSplit, restWidth, height, fontScale } = stage;
+  const size = tileSize(
+    tiles.map(({ hebrew }) => hebrew),
+    restWidth,
+    Math.min(MAX_TILE, height * (isSplit ? 0.22 : 0.11)),
+  );
+  const tilesHeight = size * HEBREW_LINE_HEIGHT + SPACE.m;
+  const below = { width: restWidth, height: isSplit ? height - tilesHeight - SPACE.s : height * 0.25 };
+  const frame = frameBox(stage, tilesHeight + below.height);
+  const wordLimit = Math.min(MAX_WORD, (frame.height - 2 * FRAME_INSET) / HEBREW_LINE_HEIGHT);
+  return (
+    <>
+      <StageView
+        stage={stage}
+        framed={
+          <StageFrame stage={stage}>
+            <Appear>
+              <HebrewText
+                testID="lesson-word"
+                size={fittedSize(word.hebrew, frame.width - 2 * FRAME_INSET, wordLimit)}
+                color={lit === wholeWord ? 'accent' : 'ink'}
+              >
+                {word.hebrew}
+              </HebrewText>
+            </Appear>
+          </StageFrame>
+        }
+      >
+        <Tiles tiles={tiles} size={size} lit={lit} onPress={(index) => hear([index])} />
+        {isRevealed ? (
+          <WordMeaning word={word} box={below} fontScale={fontScale} />
+        ) : (
+          <Status line={INSTRUCTION} box={below} fontScale={fontScale} />
+        )}
+      </StageView>
+      <StepFooter {...(isRevealed ? { onPress: onNext } : { label: 'Hear it', icon: 'volume-high', onPress: hearAll })}>
+        {isRevealed && <StepHelper icon="volume-high" name="Listen" onPress={hearAll} />}
+      </StepFooter>
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
+import { announce } from '../../services/feedback/screenReader';
+import { useOnArrival } from '../exercise/useOnArrival';
+
+/** Says `clips` when a step appears, and tells a screen reader what it is. Returns a function that says them again. */
+export function useIntroduction(title: string, clips: string[]): () => void {
+  const { speak } = useFeedback();
+  useClipsOnShow(clips);
+  useOnArrival(() => {
+    announce(title);
+    speak(clips);
+  });
+  return () => speak(clips);
+}

@@ -1,0 +1,42 @@
+import { itemAddress, type Address } from '../../utils/address';
+import { consonantSkill, handwritingSkill, type SkillId } from '../../utils/course/skills';
+import { findRule } from './catalogue';
+import { itemOfSkill } from './skillItems';
+
+export interface SkillDescription {
+  hebrew: string;
+  /** The skill is reading `hebrew` in handwriting. */
+  isHandwritten: boolean;
+  name: string;
+  /** A rule's is its first example. */
+  clip: string | undefined;
+  /** The card or rule that teaches it. */
+  address: Address;
+}
+
+/** Undefined for a skill that the course doesn't have. */
+export function describeSkill(skill: SkillId): SkillDescription | undefined {
+  const item = itemOfSkill(skill);
+  if (!item) {
+    const rule = findRule(skill);
+    if (!rule) return undefined;
+    const clip = rule.examples[0]?.audioAsset;
+    return {
+      hebrew: rule.emblem,
+      isHandwritten: false,
+      name: rule.title,
+      clip,
+      address: ['rule/[ruleId]', { ruleId: rule.id }],
+    };
+  }
+  const isHandwritten = skill === handwritingSkill(item.itemId);
+  const sound =
+    item.itemType === 'letter' ? item.record.sounds.find(({ id }) => consonantSkill(id) === skill) : undefined;
+  return {
+    hebrew: sound?.glyph ?? item.hebrew,
+    isHandwritten,
+    name: isHandwritten ? `Handwritten ${item.label}` : (sound?.name ?? item.label),
+    clip: (sound ?? item.record).audioAsset,
+    address: itemAddress(item),
+  };
+}

@@ -1,0 +1,142 @@
+import * as fc from 'fast-check';
+import { CLIP_MS, device } from '../../../tests/support/device';
+import { AWAKE_MS, CLIP_LIMIT_MS, ClipPlayer, GAP_MS, WAKE_MS } from './audio';
+import { CHIMES, type Speaker } from './clips';
+import { DeviceSpeaker } from './speaker';
+
+const [BA, GA, DA] = ['s_ba.m4a', 's_ga.m4a', 's_da.m4a'];
+const FRAME_MS = 20;
+const wait = (milliseconds: number) => jest.advanceTimersByTimeAsync(milliseconds);
+
+function listen() {
+  const events: string[] = [];
+  const on = {
+    clip: (index) => events.push(`clip ${index}`),
+    failure: (index) => events.push(`failure ${index}`),
+    end: () => events.push('end'),
+    cancel: () => events.push('cancel'),
+  };
+  return { events, on };
+}
+
+function awakePlayer(speaker: Speaker = new DeviceSpeaker()) {
+  const player = new ClipPlayer(speaker);
+  player.prepare([]);
+  return player;
+}
+
+const speakerThat = (play: Speaker['play']): Speaker => ({ play, keepAwake() {}, stop() {}, release() {} });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+test('clips play in turn, with a gap between them', async () => {
+  const { events, on } = listen();
+  awakePlayer().play([BA, GA], on);
+  await wait(CLIP_MS + GAP_MS / 2);
+  expect(device).toMatchObject({ heard: [BA], playing: undefined });
+  await wait(GAP_MS);
+  expect(device.playing).toBe(GA);
+  await wait(CLIP_MS);
+  expect(events).toEqual(['clip 0', 'clip 1', 'end']);
+});
+
+test('a broken or unknown clip is reported, and the rest still play', async () => {
+  device.brokenClips.add(GA);
+  const { events, on } = listen();
+  awakePlayer().play([GA, 'gone.m4a', DA], on);
+  await wait(2000);
+  expect(events).toEqual(['clip 0', 'failure 0', 'clip 1', 'failure 1', 'clip 2', 'end']);
+  expect(device.heard).toEqual([DA]);
+});
+
+test('a clip that never ends counts as failed', async () => {
+  const { events, on } = listen();
+  awakePlayer(speakerThat(() => undefined)).play([BA], on);
+  await wait(CLIP_LIMIT_MS);
+  expect(events).toEqual(['clip 0', 'failure 0', 'end']);
+});
+
+test("a browser's refusal ends the sequence, and is no failure", () => {
+  const { events, on } = listen();
+  awakePlayer(speakerThat((_, onEnd) => onEnd('refused'))).play([BA, GA], on);
+  expect(events).toEqual(['clip 0', 'end']);
+});
+
+test('a handler can start another sequence', async () => {
+  device.brokenClips.add(BA);
+  const player = awakePlayer();
+  player.play([BA, BA], { failure: () => player.play([GA], { end: () => player.play([DA]) }) });
+  await wait(3000);
+  expect(device.heard).toEqual([GA, DA]);
+});
+
+test('every sequence ends or is cancelled once, and the last plays whole', async () => {
+  const clips = fc.array(fc.constantFrom(BA, GA, DA, CHIMES.right), { maxLength: 3 });
+  const turn = fc.tuple(clips, fc.nat(1200), fc.constantFrom('cancel', 'suspend', undefined));
+  await fc.assert(
+    fc.asyncProperty(fc.array(turn, { maxLength: 4 }), clips, async (turns, lastClips) => {
+      device.reset();
+      device.brokenClips.add(GA);
+      const player = new ClipPlayer(new DeviceSpeaker());
+      const earlier = listen();
+      for (const [some, milliseconds, interruption] of turns) {
+        player.play(some, earlier.on);
+        await wait(milliseconds);
+        if (interruption) player[interruption]();
+      }
+      const last = listen();
+      device.heard.length = 0;
+      player.play(lastClips, last.on);
+      expect(earlier.events.splice(0).filter((event) => /end|cancel/.test(event))).toHaveLength(turns.length);
+      await wait(2 * CLIP_LIMIT_MS);
+      player.release();
+      expect(earlier.events).toEqual([]);
+      expect(device.heard).toEqual(lastClips.filter((clip) => clip !== GA));
+      const expected = lastClips.flatMap((clip, at) => (clip === GA ? [`clip ${at}`, `failure ${at}`] : `clip ${at}`));
+      expect(last.events).toEqual([...expected, 'end']);
+    }),
+  );
+});
+
+test('a refused audio mode silences nothing, and is asked for again', async () => {
+  device.audioModeRefusals = Infinity;
+  const player = awakePlayer();
+  player.play([BA]);
+  await wait(FRAME_MS);
+  expect(device).toMatchObject({ heard: [BA], isOutputAwake: false });
+  Object.assign(device, { audioModeRefusals: 0, isSilent: true });
+  player.play([GA]);
+  await wait(FRAME_MS);
+  expect(device.heard).toEqual([BA, GA]);
+});
+
+describe('for earbuds that sleep', () => {
+  test('speech waits for a sleeping output, and not for one that is awake', async () => {
+    const player = new ClipPlayer(new DeviceSpeaker());
+    player.play([BA]);
+    await wait(WAKE_MS - 1);
+    expect(device).toMatchObject({ heard: [], isOutputAwake: true });
+    await wait(AWAKE_MS / 2);
+    player.play([GA]);
+    await wait(FRAME_MS);
+    expect(device.heard).toEqual([BA, GA]);
+  });
+
+  test('a chime never waits', async () => {
+    new ClipPlayer(new DeviceSpeaker()).play([CHIMES.right, BA]);
+    await wait(FRAME_MS);
+    expect(device.heard).toEqual([CHIMES.right]);
+  });
+
+  test('the output is let go after a quiet minute', async () => {
+    const player = awakePlayer();
+    await wait(AWAKE_MS - 1);
+    expect(device.isOutputAwake).toBe(true);
+    await wait(1);
+    expect(device.isOutputAwake).toBe(false);
+    player.play([BA]);
+    await wait(WAKE_MS - 1);
+    expect(device).toMatchObject({ heard: [], isOutputAwake: true });
+  });
+});

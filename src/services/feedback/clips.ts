@@ -1,0 +1,27 @@
+import { audioFiles } from '../../../assets/audioFiles';
+
+export const CHIMES = { right: 'effect_right.m4a', wrong: 'effect_wrong.m4a' } as const;
+export const SILENCE = 'effect_silence.m4a';
+
+/** A browser refuses to play until the page has been touched. */
+export type ClipEnding = 'finished' | 'failed' | 'refused';
+
+/** Plays one clip at a time. A clip that is stopped or replaced reports no ending. */
+export interface Speaker {
+  /** Gets ready for clips that may be asked for soon, likeliest first. */
+  prepare?: (clips: string[]) => void;
+  /** Sends silence to the output until `release`, so that earbuds stay awake. */
+  keepAwake: () => void;
+  play: (clip: string, onEnd: (ending: ClipEnding) => void) => void;
+  stop: () => void;
+  /** Stops for certain and frees what it holds. It can play again afterwards. */
+  release: () => void;
+}
+
+export function sourceOf(clip: string): number | undefined {
+  return audioFiles[clip]?.();
+}
+
+export function isChime(clip: string): boolean {
+  return clip === CHIMES.right || clip === CHIMES.wrong;
+}

@@ -1,0 +1,105 @@
+import type { ItemRef } from '../course/courseItem';
+import type { SkillId } from '../course/skills';
+
+/** Hebrew as it is written and as it is said. */
+export interface Utterance {
+  hebrew: string;
+  /** Shown to a learner who can't hear it. */
+  reading: string;
+  /** Played in turn. A made-up word has one for each syllable. */
+  clips: string[];
+}
+
+/** A skill that a wrong answer shows to be weak, and the one that it was taken for. */
+export interface Slip {
+  skill: SkillId;
+  takenFor?: SkillId;
+}
+
+/** Something to tap. */
+export interface Option {
+  /** Unique in its exercise. */
+  id: string;
+  /** What it stands for, whatever it shows. */
+  said: Utterance;
+  shows: { hebrew?: string; label?: string; picture?: string };
+  /** What choosing it wrongly shows. Empty on the right option. */
+  slips: Slip[];
+}
+
+interface Asked {
+  /** The item whose three in a row this counts toward. */
+  item?: ItemRef;
+  /** The skills that it takes to tell the right answer from the others. */
+  skills: SkillId[];
+  /** The Hebrew that the prompt shows or plays, and that is spoken after the answer. */
+  said: Utterance;
+  options: Option[];
+}
+
+/** The prompt is `said`: played (hear), in print (read) or handwritten (match). */
+export interface ChoiceExercise extends Asked {
+  kind: 'hear' | 'read' | 'match';
+  rightId: string;
+}
+
+/** The prompt is played, and the options are tiles to put in order. */
+export interface BuildExercise extends Asked {
+  kind: 'build';
+  /** In reading order. */
+  rightIds: string[];
+}
+
+/** Quizzes, lessons and review all ask these. */
+export type Exercise = ChoiceExercise | BuildExercise;
+
+/** What an answer shows about the learner. */
+export interface Outcome {
+  item?: ItemRef;
+  correct: boolean;
+  passed: SkillId[];
+  slips: Slip[];
+  /** The slips that were on offer and were not made. */
+  toldApart: Slip[];
+}
+
+export function optionsOf({ options }: Exercise, ids: string[]): Option[] {
+  return ids.flatMap((id) => options.filter((option) => option.id === id));
+}
+
+export function rightOptions(exercise: Exercise): Option[] {
+  return optionsOf(exercise, exercise.kind === 'build' ? exercise.rightIds : [exercise.rightId]);
+}
+
+/** Takes a placed tile back, or places one that is not, while there is a slot for it. */
+export function withTileMoved(exercise: Exercise, placedIds: string[], id: string): string[] {
+  if (placedIds.includes(id)) return placedIds.filter((placed) => placed !== id);
+  return placedIds.length < rightOptions(exercise).length ? [...placedIds, id] : placedIds;
+}
+
+/** What the chosen option says, or the chosen tiles in their order. */
+export function saidBy(exercise: Exercise, chosenIds: string[]): Utterance {
+  const parts = optionsOf(exercise, chosenIds).map(({ said }) => said);
+  return {
+    hebrew: parts.map(({ hebrew }) => hebrew).join(''),
+    reading: parts.map(({ reading }) => reading).join('-'),
+    clips: parts.flatMap(({ clips }) => clips),
+  };
+}
+
+/** Twin tiles, as in דָּ דָּ, can stand in each other's place. */
+const face = (options: Option[]): string => JSON.stringify(options.map(({ shows }) => shows));
+
+/** `chosenIds` holds one option, or the tiles in the order that they were placed. */
+export function grade(exercise: Exercise, chosenIds: string[]): Outcome {
+  const { item, skills, options } = exercise;
+  const chosen = optionsOf(exercise, chosenIds);
+  const correct = face(chosen) === face(rightOptions(exercise));
+  const slips = correct ? [] : chosen.flatMap((option) => option.slips);
+  // The right tiles in the wrong order say only that the word was not read.
+  if (!correct && slips.length === 0)
+    return { item, correct, passed: [], slips: item ? [{ skill: item.itemId }] : [], toldApart: [] };
+  const passed = skills.filter((skill) => !slips.some((slip) => slip.skill === skill));
+  const offered = options.flatMap((option) => option.slips);
+  return { item, correct, passed, slips, toldApart: offered.filter(({ skill }) => passed.includes(skill)) };
+}

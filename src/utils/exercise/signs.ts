@@ -1,0 +1,82 @@
+import type { Course, Syllable } from '../course/course';
+import { MARK } from '../hebrew/hebrewText';
+import { looksAlike } from '../hebrew/lookAlikes';
+import { perRecord } from '../perRecord';
+import type { Random } from '../random';
+import { consonantSkill, type SkillId } from '../course/skills';
+import { preferring, shuffled } from './choosing';
+
+/** One thing that is read as one sound. Bet's card has two: בּ and ב. */
+export interface Sign {
+  role: 'consonant' | 'final' | 'vowel';
+  skill: SkillId;
+  /** The card that teaches it. */
+  itemId: string;
+  /** Its glyph or mark. */
+  text: string;
+  /** In IPA. */
+  sound: string;
+  /** Every sound that it can be heard as. */
+  sounds: string[];
+}
+
+export const signsOf = perRecord(({ letters, finalForms, vowels }: Course): Sign[] => [
+  ...letters.flatMap(({ id, sounds, alsoReads }) =>
+    sounds.map(({ id: consonantId, glyph, phoneme }): Sign => {
+      const heard = alsoReads ? [phoneme, alsoReads.slice(0, -1)] : [phoneme];
+      const skill = consonantSkill(consonantId);
+      return { role: 'consonant', skill, itemId: id, text: glyph, sound: phoneme, sounds: heard };
+    }),
+  ),
+  ...finalForms.map(({ id, baseLetterId, glyph }): Sign => {
+    const base = letters.find((letter) => letter.id === baseLetterId);
+    const sound = base?.sounds.find((consonant) => !consonant.glyph.includes(MARK.dagesh))?.phoneme ?? '';
+    return { role: 'final', skill: id, itemId: id, text: glyph, sound, sounds: [sound] };
+  }),
+  ...vowels.map(({ id, mark, ipa, alsoReads }): Sign => {
+    return {
+      role: 'vowel',
+      skill: id,
+      itemId: id,
+      text: mark,
+      sound: ipa,
+      sounds: alsoReads ? [ipa, alsoReads] : [ipa],
+    };
+  }),
+]);
+
+/** Empty for a rule. */
+export function signsOfItem(course: Course, itemId: string): Sign[] {
+  return signsOf(course).filter((sign) => sign.itemId === itemId);
+}
+
+export function soundAlike(first: Sign, second: Sign): boolean {
+  return first.sounds.some((sound) => second.sounds.includes(sound));
+}
+
+/** Holam male and shuruk are written with a letter, and the other vowels with marks alone. */
+export const hasVav = (vowel: Sign): boolean => vowel.text.startsWith('ו');
+
+const LOOK_ALIKE_SHARE = 0.6;
+
+/** In random order, but more often than not with those first that look like `sign`. */
+export function hardestFirst(others: Sign[], sign: Sign, random: Random): Sign[] {
+  const mixed = shuffled(others, random);
+  if (sign.role === 'vowel' || random() >= LOOK_ALIKE_SHARE) return mixed;
+  return preferring(mixed, (other) => other.itemId === sign.itemId || looksAlike(other.text, sign.text));
+}
+
+const syllablesByParts = perRecord(
+  ({ syllables }: Course) =>
+    new Map(syllables.map((syllable) => [consonantSkill(syllable.consonantId) + syllable.vowelId, syllable])),
+);
+
+/** Undefined for a pair that Hebrew lacks, and for vav with "o" or "u", which looks like a vowel alone. */
+export function syllableOf(course: Course, consonant: Sign, vowel: Sign): Syllable | undefined {
+  if (consonant.text === 'ו' && 'ou'.includes(vowel.sound)) return undefined;
+  return syllablesByParts(course).get(consonant.skill + vowel.skill);
+}
+
+export const signsInPathOrder = perRecord((course: Course): Sign[] =>
+  course.lessons.flatMap(({ teaches }) => teaches).flatMap((id) => signsOfItem(course, id)),
+);

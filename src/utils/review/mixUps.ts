@@ -1,0 +1,38 @@
+import type { Outcome, Slip } from '../exercise/exercise';
+import type { MixUp } from '../progress/userData';
+
+export const MAX_MIX_UPS = 20;
+/** Once could be a guess. */
+const TOLD_APART_TO_CLEAR = 2;
+
+function isPair({ skill, takenFor }: MixUp, slip: Slip): boolean {
+  return (skill === slip.skill && takenFor === slip.takenFor) || (skill === slip.takenFor && takenFor === slip.skill);
+}
+
+function withSlip(mixUps: MixUp[], slip: Slip): MixUp[] {
+  const { skill, takenFor } = slip;
+  if (takenFor === undefined || takenFor === skill) return mixUps;
+  const earlier = mixUps.find((mixUp) => isPair(mixUp, slip));
+  const latest = { ...earlier, skill, takenFor, slips: (earlier?.slips ?? 0) + 1, timesToldApart: 0 };
+  // The latest always gets a place, or a full list could never learn of a new pair.
+  const others = mixUps.filter((mixUp) => mixUp !== earlier);
+  const kept = worstFirst(others).slice(0, MAX_MIX_UPS - 1);
+  return [latest, ...others.filter((mixUp) => kept.includes(mixUp))];
+}
+
+function withToldApart(mixUps: MixUp[], avoided: Slip[]): MixUp[] {
+  const told = mixUps.filter((mixUp) => avoided.some((slip) => isPair(mixUp, slip)));
+  if (told.length === 0) return mixUps;
+  return mixUps
+    .map((mixUp) => (told.includes(mixUp) ? { ...mixUp, timesToldApart: mixUp.timesToldApart + 1 } : mixUp))
+    .filter(({ timesToldApart }) => timesToldApart < TOLD_APART_TO_CLEAR);
+}
+
+/** The list has the latest slip first. */
+export function withMixUps(mixUps: MixUp[], { slips, toldApart }: Outcome): MixUp[] {
+  return slips.reduce(withSlip, withToldApart(mixUps, toldApart));
+}
+
+export function worstFirst(mixUps: MixUp[]): MixUp[] {
+  return [...mixUps].sort((a, b) => b.slips - a.slips);
+}
