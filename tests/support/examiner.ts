@@ -1,5 +1,5 @@
 import { course } from '../../src/services/catalogue/course';
-import { needsOf } from '../../src/utils/hebrew/needs';
+import { prerequisitesOf } from '../../src/utils/hebrew/prerequisites';
 
 // Reads exercises from their Hebrew alone, and shares no code with what draws them.
 
@@ -78,7 +78,7 @@ export function unmetIn(exercise, met) {
   return texts.flatMap((said, index) => {
     // A letter, a lone syllable and a tile are read by their cards alone.
     const hasRules = exercise.kind === 'build' ? index === 0 : exercise.kind !== 'match' && isWholeText(exercise);
-    const rules = hasRules ? needsOf({ hebrew: said.hebrew, transliteration: said.reading }) : [];
+    const rules = hasRules ? prerequisitesOf({ hebrew: said.hebrew, transliteration: said.reading }) : [];
     return [...cardsIn(said.hebrew), ...rules].filter((id) => !met.has(id)).map((id) => `${said.hebrew} needs ${id}`);
   });
 }

@@ -45,7 +45,7 @@ function VowelWheel({
   return <Wheel {...rest} key={key} title="Vowel" entries={vowelsOf(consonantId)} />;
 }
 
-interface Choice {
+interface WheelPosition {
   consonantId: string;
   /** The vowel last chosen. It comes back after a consonant that can't take it. */
   vowelId: string;
@@ -54,7 +54,7 @@ interface Choice {
 }
 
 function Practice({ first }: { first: Syllable }): ReactElement {
-  const [choice, setChoice] = useState<Choice>({
+  const [choice, setChoice] = useState<WheelPosition>({
     consonantId: first.consonantId,
     vowelId: first.vowelId,
     hasLanded: false,

@@ -5,7 +5,7 @@ import { getItem } from '../../services/catalogue/catalogue';
 import { View } from '../../services/elements';
 import { fullForm } from '../../utils/course/courseItem';
 import { optionsOf } from '../../utils/exercise/exercise';
-import type { Question } from '../../utils/quiz/quiz';
+import type { QuizQuestion } from '../../utils/quiz/quiz';
 import { Button } from '../common/Button';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HebrewText } from '../common/HebrewText';
@@ -13,7 +13,7 @@ import { Row } from '../common/Row';
 import { optionName } from '../exercise/verdict';
 
 interface Props {
-  question: Question;
+  question: QuizQuestion;
   chosenIds: string[];
   onOpen: () => void;
 }

@@ -5,7 +5,7 @@ import { afterPaint } from '../../services/platform/afterPaint';
 import { announce } from '../../services/feedback/screenReader';
 import { answerQuestion } from '../../services/store/quizThunks';
 import { grade, type Option } from '../../utils/exercise/exercise';
-import type { Question, QuizType } from '../../utils/quiz/quiz';
+import type { QuizQuestion, QuizType } from '../../utils/quiz/quiz';
 import { useAfterPaint } from '../common/useAfterPaint';
 import { ChoiceView } from '../exercise/ChoiceView';
 import type { Stage } from '../exercise/useStage';
@@ -15,7 +15,7 @@ import { instruction } from './quizText';
 interface Props {
   type: QuizType;
   index: number;
-  question: Question;
+  question: QuizQuestion;
   chosenId?: string;
   stage: Stage;
 }

@@ -1,5 +1,5 @@
 import type { ItemType } from '../../utils/course/course';
-import type { Question, QuizType } from '../../utils/quiz/quiz';
+import type { QuizQuestion, QuizType } from '../../utils/quiz/quiz';
 import type { StatusLine } from '../exercise/Status';
 import { TASK_ICONS } from '../exercise/verdict';
 
@@ -25,6 +25,6 @@ function asking(type: QuizType, itemType: ItemType): string {
   return type === 'finals' ? 'Which letter does this belong to?' : ASKING[itemType];
 }
 
-export function instruction(type: QuizType, { kind, item }: Question): StatusLine {
+export function instruction(type: QuizType, { kind, item }: QuizQuestion): StatusLine {
   return { text: asking(type, item.itemType), icon: TASK_ICONS[kind] };
 }

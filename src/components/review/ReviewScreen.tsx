@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useAppDispatch, useAppStore } from '../../providers/storeHooks';
 import { course } from '../../services/catalogue/course';
 import { answerRecorded } from '../../services/store/events';
-import { selectReviewNeeds } from '../../services/store/reviewSelectors';
+import { selectDueWork } from '../../services/store/reviewSelectors';
 import { turnsOf } from '../../utils/lesson/lessonRun';
 import { planReview } from '../../utils/review/planReview';
 import { newSeed } from '../../utils/random';
@@ -15,7 +15,7 @@ export function ReviewScreen(): ReactElement {
   const store = useAppStore();
   const [{ turns, scheduleBefore }] = useState(() => {
     const state = store.getState();
-    const plan = planReview(course, selectReviewNeeds(state, new Date()), Math.random);
+    const plan = planReview(course, selectDueWork(state, new Date()), Math.random);
     return { turns: turnsOf(plan, { seed: newSeed(Math.random), missedStepIds: [] }), scheduleBefore: state.schedule };
   });
   const [index, setIndex] = useState(0);

@@ -5,7 +5,7 @@ import forms from '../../../assets/content/forms.json';
 import { audioFiles } from '../../../assets/audioFiles';
 import { handwritingFiles } from '../../../assets/handwritingFiles';
 import releasedIds from '../../../tests/fixtures/released-ids.json';
-import { needsOf } from '../../utils/hebrew/needs';
+import { prerequisitesOf } from '../../utils/hebrew/prerequisites';
 import { readAs } from '../../utils/hebrew/readingRules';
 import { printedWords, spellsTheName, unitsOf, withoutExtras } from '../../utils/hebrew/spelling';
 import { tilesOf } from '../../utils/hebrew/splitWord';
@@ -23,7 +23,9 @@ const inUse = [...lines.flatMap((line) => line.words), ...rules.flatMap(({ examp
 const allWords = [...words, ...inUse];
 const spoken = [...items.map(({ record }) => record), ...consonants, ...inUse, ...tiles];
 const needing = (rule) =>
-  [...new Set(allWords.filter((word) => needsOf(word).includes(rule)).map((word) => word.transliteration))].sort();
+  [
+    ...new Set(allWords.filter((word) => prerequisitesOf(word).includes(rule)).map((word) => word.transliteration)),
+  ].sort();
 
 describe('the catalogue', () => {
   test('has the alphabet in order, with its finals and 26 consonants', () => {

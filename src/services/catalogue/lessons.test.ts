@@ -1,5 +1,5 @@
 import { skillsTaughtBy } from '../../utils/lesson/lessonScope';
-import { needsOf } from '../../utils/hebrew/needs';
+import { prerequisitesOf } from '../../utils/hebrew/prerequisites';
 import { unitsOf } from '../../utils/hebrew/spelling';
 import { findRule, getItem, getLine, getRule, getWord } from './catalogue';
 import { course } from './course';
@@ -14,7 +14,7 @@ const byEndOf = (index) => lessons.slice(0, index + 1).flatMap(({ teaches }) => 
 const wordsOf = ({ wordIds }) => wordIds.map(getWord);
 const signsOf = ({ teaches }) => teaches.filter((id) => !findRule(id));
 const tooEarly = (text, met) =>
-  needsOf(text)
+  prerequisitesOf(text)
     .filter((id) => !met.includes(id))
     .map((id) => `${text.transliteration} comes before ${id}`);
 
@@ -56,7 +56,7 @@ describe.each(lessons.map((lesson, index) => [lesson.id, lesson, index]))('lesso
 
   test('has each new sign in one of its words, and again in a later lesson’s', () => {
     const [now, later] = [wordsOf(lesson), lessons.slice(index + 1).flatMap(wordsOf)].map((list) =>
-      list.flatMap(needsOf),
+      list.flatMap(prerequisitesOf),
     );
     expect(signsOf(lesson).filter((id) => !now.includes(id) || !later.includes(id))).toEqual([]);
   });
@@ -67,7 +67,7 @@ test.each(rules.map(({ id }) => id))('%s has two examples or more, which are rea
   expect(examples.length).toBeGreaterThanOrEqual(2);
   expect(examples.flatMap((example) => tooEarly(example, upTo(id)))).toEqual([]);
   // Spelling doesn't show stress, so no word needs that rule.
-  if (id !== 'r_stress') expect(examples.filter((example) => !needsOf(example).includes(id))).toEqual([]);
+  if (id !== 'r_stress') expect(examples.filter((example) => !prerequisitesOf(example).includes(id))).toEqual([]);
 });
 
 test('no introduction or rule shows a sign that comes later', () => {

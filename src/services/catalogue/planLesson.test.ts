@@ -12,7 +12,7 @@ import { expectedScore, GUESSERS, PART_READERS } from '../../../tests/support/gu
 import { grade, rightOptions } from '../../utils/exercise/exercise';
 import { skillsTaughtBy, wordsGainedIn } from '../../utils/lesson/lessonScope';
 import { looksAlike } from '../../utils/hebrew/lookAlikes';
-import { needsOf } from '../../utils/hebrew/needs';
+import { prerequisitesOf } from '../../utils/hebrew/prerequisites';
 import { planLesson } from '../../utils/lesson/planLesson';
 import { seededRandom } from '../../utils/random';
 import { course } from './course';
@@ -72,7 +72,9 @@ describe('the order of a lesson', () => {
       const words = steps.filter(({ wordId }) => wordId);
       expect(steps.flatMap(({ itemId, ruleId }) => itemId ?? ruleId ?? [])).toEqual(lesson.teaches);
       expect(words.map(({ wordId }) => wordId).sort()).toEqual([...lesson.wordIds].sort());
-      expect(words.flatMap(({ wordId, met }) => needsOf(wordOf(wordId)).filter((id) => !met.has(id)))).toEqual([]);
+      expect(words.flatMap(({ wordId, met }) => prerequisitesOf(wordOf(wordId)).filter((id) => !met.has(id)))).toEqual(
+        [],
+      );
       expect(steps.slice(steps.length - lesson.lineIds.length).map(({ lineId }) => lineId)).toEqual(lesson.lineIds);
     }
   });

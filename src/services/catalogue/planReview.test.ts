@@ -3,7 +3,7 @@ import { cardOfSkill, soundAlikesIn, unmetIn } from '../../../tests/support/exam
 import { canTellApart } from '../../utils/review/askSkill';
 import { grade } from '../../utils/exercise/exercise';
 import { skillsTaughtBy } from '../../utils/lesson/lessonScope';
-import { needsOf } from '../../utils/hebrew/needs';
+import { prerequisitesOf } from '../../utils/hebrew/prerequisites';
 import { planReview } from '../../utils/review/planReview';
 import { seededRandom } from '../../utils/random';
 import { course } from './course';
@@ -91,7 +91,7 @@ describe('a review', () => {
       for (const missedSkills of [[], [skill]]) {
         const [exercise] = review({ dueSkills: [skill], missedSkills, knownSkills: [skill] }).exercises;
         const word = course.words.find(({ id }) => id === skill);
-        const borrowed = borrowedBy(exercise, word ? needsOf(word) : [cardOfSkill(skill)]);
+        const borrowed = borrowedBy(exercise, word ? prerequisitesOf(word) : [cardOfSkill(skill)]);
         // A final is heard only in a closed syllable, and a rule only in a word.
         const most = { c: 2, v: 2, h: 1, w: 4, f: 6, r: 12 }[skill[0]];
         expect([skill, tests(exercise, skill), Math.max(borrowed.size, most)]).toEqual([skill, true, most]);

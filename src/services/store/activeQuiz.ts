@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Question, QuizScope, QuizType } from '../../utils/quiz/quiz';
-import type { Choice } from '../../utils/quiz/quizChoices';
+import type { QuizQuestion, QuizScope, QuizType } from '../../utils/quiz/quiz';
+import type { Candidate } from '../../utils/quiz/candidates';
 import type { QuizAttempt } from '../../utils/progress/userData';
 import { progressReset, quizFinished } from './events';
 
@@ -8,9 +8,9 @@ interface DrawnQuiz {
   type: QuizType;
   scope: QuizScope;
   startedAt: string;
-  asked: Choice[];
+  asked: Candidate[];
   /** Those of `asked` that have been reached. */
-  questions: Question[];
+  questions: QuizQuestion[];
 }
 
 export interface RunningQuiz extends DrawnQuiz {
@@ -50,7 +50,7 @@ const slice = createSlice({
     questionAnswered: (quiz, { payload: chosenId }: PayloadAction<string>) => {
       if (quiz.status === 'running') quiz.chosenIds.push(chosenId);
     },
-    questionAdvanced: (quiz, { payload: next }: PayloadAction<Question>) => {
+    questionAdvanced: (quiz, { payload: next }: PayloadAction<QuizQuestion>) => {
       if (quiz.status === 'running') quiz.questions.push(next);
     },
     quizClosed: idle,

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { daysToNextReview, reviewNeeds, weakSpots } from '../../utils/review/reviewNeeds';
+import { daysToNextReview, dueWork, weakSpots } from '../../utils/review/dueWork';
 import { strengthened } from '../../utils/review/schedule';
 import type { SkillId } from '../../utils/course/skills';
 import { studyDay } from '../../utils/progress/studyDays';
@@ -20,7 +20,7 @@ const selectMixUps = createSelector([(state: RootState) => state.mixUps], (mixUp
 
 const selectToday = (_: RootState, now: Date): string => studyDay(now);
 
-export const selectReviewNeeds = createSelector([selectSchedule, selectMixUps, selectToday], reviewNeeds);
+export const selectDueWork = createSelector([selectSchedule, selectMixUps, selectToday], dueWork);
 
 /** In days from now: zero if something is due, and undefined if nothing is scheduled. */
 export const selectNextDue = createSelector([selectSchedule, selectToday], daysToNextReview);

@@ -19,14 +19,14 @@ import {
 } from './events';
 import { selectContinue, selectFinishedLessonCount, selectNextLesson } from './lessonSelectors';
 import { answerQuestion, advanceQuiz, startQuiz } from './quizThunks';
-import { selectIsReviewDue, selectNextDue, selectReviewNeeds } from './reviewSelectors';
+import { selectIsReviewDue, selectNextDue, selectDueWork } from './reviewSelectors';
 import { openStore } from './store';
 
 const NOW = new Date(2027, 0, 5, 12);
 const [first, second, third] = course.lessons;
 const place = { seed: 7, stepId: 'meet:l_bet', missedStepIds: [], isTried: false };
 const signsOf = (...lessons) => lessons.flatMap(({ teaches }) => teaches.filter(findItem));
-const dueIn = (state) => selectReviewNeeds(state, NOW).dueSkills;
+const dueIn = (state) => selectDueWork(state, NOW).dueSkills;
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
@@ -57,7 +57,7 @@ describe('answers', () => {
 
   test('"bi" for בָּ makes kamatz weak, and not bet', async () => {
     const state = await after([answerRecorded(biForBa)]);
-    expect(selectReviewNeeds(state, NOW)).toMatchObject({
+    expect(selectDueWork(state, NOW)).toMatchObject({
       dueSkills: ['v_kamatz'],
       knownSkills: ['c_bet', 'v_kamatz'],
       mixUps: [{ skill: 'v_kamatz', takenFor: 'v_hirik' }],
@@ -68,7 +68,7 @@ describe('answers', () => {
   test('ר chosen for ד twice puts the pair first in the next review, then each against the other', async () => {
     const slip = () => answerRecorded(wrong('c_dalet', 'c_resh'));
     const state = await after([lessonFinished(first.id), slip(), slip()]);
-    const [pair, ...questions] = planReview(course, selectReviewNeeds(state, NOW), seededRandom(1));
+    const [pair, ...questions] = planReview(course, selectDueWork(state, NOW), seededRandom(1));
     expect(pair).toMatchObject({ kind: 'pair', skills: ['c_dalet', 'c_resh'] });
     const answers = questions.map(({ draw }) => draw(seededRandom(1))).map((each) => grade(each, [each.rightId]));
     expect((await after([slip(), slip(), ...answers.map((answer) => answerRecorded(answer))])).mixUps).toEqual([]);
@@ -146,14 +146,14 @@ describe('the schedule', () => {
       answerRecorded(wrong('c_lamed')),
       ...course.lessons.map(({ id }) => lessonFinished(id)),
     ]);
-    const steps = planReview(course, selectReviewNeeds(state, new Date(2028, 0, 5)), seededRandom(1));
+    const steps = planReview(course, selectDueWork(state, new Date(2028, 0, 5)), seededRandom(1));
     expect(steps).toHaveLength(12);
     expect(steps[0].draw(seededRandom(1)).skills).toContain('c_lamed');
   });
 
   test('takes the learned and missed items of 0.1.0', async () => {
     const state = await after([], sample);
-    const { dueSkills, knownSkills } = selectReviewNeeds(state, new Date(2027, 0, 3, 23));
+    const { dueSkills, knownSkills } = selectDueWork(state, new Date(2027, 0, 3, 23));
     expect([...dueSkills].sort()).toEqual(['c_dalet', 'f_pe']);
     expect([...knownSkills].sort()).toEqual([
       'c_aleph',

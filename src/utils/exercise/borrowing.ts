@@ -1,6 +1,6 @@
 import type { Exercise } from './exercise';
 import { firstOf } from './choosing';
-import { knowing, needsIn, type Known } from './known';
+import { knowing, prerequisitesIn, type Known } from './known';
 import { signsInPathOrder } from './signs';
 
 /**
@@ -13,7 +13,7 @@ export function borrowing(known: Known, needed: string[], draw: (known: Known) =
   const drawWith = (ids: string[]): Exercise | undefined => draw(knowing(least, ids));
   const signs = (): string[] => [...new Set(signsInPathOrder(known.course).map(({ itemId }) => itemId))].filter(isNew);
   const words = (): string[][] =>
-    known.course.words.map((word) => needsIn(word).filter(isNew)).sort((a, b) => a.length - b.length);
+    known.course.words.map((word) => prerequisitesIn(word).filter(isNew)).sort((a, b) => a.length - b.length);
   const exercise = draw(least) ?? firstOf(signs(), (id) => drawWith([id])) ?? firstOf(words(), drawWith);
   if (!exercise) throw new Error(`No exercise can be made of ${needed.join(', ')}.`);
   return exercise;

@@ -9,7 +9,7 @@ import { drawHear } from './drawHear';
 import { drawMatch } from './drawMatch';
 import { drawSyllable, pairOf, partnersOf, rivalsOf } from './drawSyllable';
 import { drawWord } from './drawWord';
-import { canRead, knownSigns, needsIn, type Known } from './known';
+import { canRead, knownSigns, prerequisitesIn, type Known } from './known';
 import { wordSubject } from './options';
 import { signsOfItem, type Sign } from './signs';
 
@@ -35,7 +35,9 @@ export function drawSignInWord(
 ): Exercise {
   const aim = { signs: signsOfItem(known.course, sign.itemId).map(({ skill }) => skill) };
   const inFirstWord = (draw: (word: Word) => Exercise | undefined): Exercise | undefined =>
-    firstOf(words, (word) => (canRead(known, word) && needsIn(word).includes(sign.itemId) ? draw(word) : undefined));
+    firstOf(words, (word) =>
+      canRead(known, word) && prerequisitesIn(word).includes(sign.itemId) ? draw(word) : undefined,
+    );
   // The first lesson has no second vowel sound to offer, so there a word counts for the vowel that it has.
   const unopposed = (word: Word): Exercise => {
     const exercise = drawWord(known, word, form, {}, random);

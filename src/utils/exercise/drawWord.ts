@@ -8,14 +8,14 @@ import { firstOf, shuffled } from './choosing';
 import { drawBuild } from './drawBuild';
 import { drawHear } from './drawHear';
 import { drawAmongWords, drawRead } from './drawRead';
-import { canRead, needsIn, type Known, type Text } from './known';
+import { canRead, prerequisitesIn, type Known, type Text } from './known';
 import { wordSubject, type Subject } from './options';
 
 export type WordExercise = 'hear' | 'read' | 'build';
 
 /** `word` in the form that is asked for, or failing that by sound. */
 export function drawWord(known: Known, word: Word, form: WordExercise, aim: Aim, random: Random): Exercise {
-  return borrowing(known, needsIn(word), (wider) => {
+  return borrowing(known, prerequisitesIn(word), (wider) => {
     const draws = {
       hear: () => drawHear(wider, wordSubject(word), aim, random),
       build: () => drawBuild(wider, word, aim, random),
@@ -38,7 +38,7 @@ function letterOfRule(rule: Rule, { hebrew, transliteration }: Text): string | u
 
 /** One of `texts`, which need the rule, among near misses. They differ in the rule's syllable where they can. */
 export function drawRule(known: Known, rule: Rule, texts: Text[], random: Random): Exercise {
-  const unmet = (text: Text): string[] => needsIn(text).filter((id) => !known.ids.has(id));
+  const unmet = (text: Text): string[] => prerequisitesIn(text).filter((id) => !known.ids.has(id));
   const [easiest] = [...texts].sort((a, b) => unmet(a).length - unmet(b).length);
   return borrowing(known, easiest ? unmet(easiest) : [], (wider) => {
     const subjects = shuffled(texts, random)

@@ -1,6 +1,6 @@
 import type { Course, Spoken } from '../course/course';
 import { MARK } from '../hebrew/hebrewText';
-import { needsOf } from '../hebrew/needs';
+import { prerequisitesOf } from '../hebrew/prerequisites';
 import { perRecord } from '../perRecord';
 import { HOLAM_MALE } from '../hebrew/spelling';
 import { signsOf, type Sign } from './signs';
@@ -30,7 +30,7 @@ export const knownSigns = perRecord(({ course, ids }: Known): Sign[] =>
 export const knownOfRole = (known: Known, role: Sign['role']): Sign[] =>
   knownSigns(known).filter((sign) => sign.role === role);
 
-export const needsIn = perRecord((text: Spelling) => needsOf(text));
+export const prerequisitesIn = perRecord((text: Spelling) => prerequisitesOf(text));
 
 /** Text that surely holds the sign. Vav and holam each have more than one use. */
 function patternOf({ role, text }: Sign, knowsVav: boolean): string | undefined {
@@ -53,5 +53,5 @@ const unmetSigns = perRecord(({ course, ids }: Known): RegExp => {
 export const mayRead = (known: Known, { hebrew }: Spelling): boolean => !unmetSigns(known).test(hebrew);
 
 export function canRead(known: Known, text: Spelling): boolean {
-  return mayRead(known, text) && needsIn(text).every((id) => known.ids.has(id));
+  return mayRead(known, text) && prerequisitesIn(text).every((id) => known.ids.has(id));
 }

@@ -3,16 +3,16 @@ import { preferring, shuffled } from '../exercise/choosing';
 import type { WordExercise } from '../exercise/drawWord';
 import { knownSigns, type Known } from '../exercise/known';
 import { signsOfItem } from '../exercise/signs';
-import type { LessonQuestions, Question, WordSource } from './LessonQuestions';
+import type { ExercisePlanner, PlannedExercise, WordSource } from './ExercisePlanner';
 import { lessonsBefore } from './lessonScope';
 import type { Random } from '../random';
 
 const TRIES_ON_A_NEW_SIGN = 4;
 
-type Ask = () => Question | undefined;
+type Ask = () => PlannedExercise | undefined;
 
 /** What each new sign is still owed: every sound of it, its handwriting, and then words until it has had its tries. */
-function onNewSigns(known: Known, lesson: Lesson, questions: LessonQuestions): Question[] {
+function onNewSigns(known: Known, lesson: Lesson, questions: ExercisePlanner): PlannedExercise[] {
   const signs = lesson.teaches.flatMap((id) => signsOfItem(known.course, id));
   const itemIds = [...new Set(signs.map(({ itemId }) => itemId))];
   const isOwed = (itemId: string): boolean => questions.triesOn(itemId) < TRIES_ON_A_NEW_SIGN;
@@ -31,7 +31,7 @@ function onNewSigns(known: Known, lesson: Lesson, questions: LessonQuestions): Q
 }
 
 /** What fills the rest of a lesson, the most needed first. */
-function extras(known: Known, lesson: Lesson, questions: LessonQuestions, random: Random): Ask[] {
+function extras(known: Known, lesson: Lesson, questions: ExercisePlanner, random: Random): Ask[] {
   const earlier = shuffled(knownSigns(known), random).filter(({ itemId }) => !lesson.teaches.includes(itemId));
   const lastTaught = lessonsBefore(known.course, lesson).at(-1)?.teaches ?? [];
   const recentFirst = preferring(earlier, ({ itemId }) => lastTaught.includes(itemId));
@@ -74,11 +74,11 @@ function extras(known: Known, lesson: Lesson, questions: LessonQuestions, random
 }
 
 /** In random order, with no form twice running where that can be helped. */
-function spreadOut(questions: Question[], random: Random): Question[] {
+function spreadOut(questions: PlannedExercise[], random: Random): PlannedExercise[] {
   const left = shuffled(questions, random);
-  const ordered: Question[] = [];
+  const ordered: PlannedExercise[] = [];
   while (left.length > 0) {
-    const countOf = ({ form }: Question): number => left.filter((other) => other.form === form).length;
+    const countOf = ({ form }: PlannedExercise): number => left.filter((other) => other.form === form).length;
     const others = left.filter(({ form }) => form !== ordered.at(-1)?.form);
     const next = others.find((question) => countOf(question) * 2 > left.length) ?? others[0] ?? left[0];
     ordered.push(...left.splice(next ? left.indexOf(next) : 0, 1));
@@ -90,10 +90,10 @@ function spreadOut(questions: Question[], random: Random): Question[] {
 export function planPractice(
   known: Known,
   lesson: Lesson,
-  questions: LessonQuestions,
+  questions: ExercisePlanner,
   room: number,
   random: Random,
-): Question[] {
+): PlannedExercise[] {
   const practice = onNewSigns(known, lesson, questions);
   for (const ask of extras(known, lesson, questions, random)) {
     const question = practice.length < room ? ask() : undefined;

@@ -1,8 +1,8 @@
 import { itemRef, type CourseItem, type ItemsByType } from '../course/courseItem';
 import type { Slip } from '../exercise/exercise';
 import { perRecord } from '../perRecord';
-import { OPTION_COUNT, QUIZ_LENGTH, type Question, type QuizType } from './quiz';
-import { choicesFor, type Choice, type Part } from './quizChoices';
+import { OPTION_COUNT, QUIZ_LENGTH, type QuizQuestion, type QuizType } from './quiz';
+import { candidatesFor, type Candidate, type Part } from './candidates';
 import { drawOptions } from './quizOptions';
 import { pick, sample, type Random } from '../random';
 import { handwritingSkill } from '../course/skills';
@@ -16,7 +16,7 @@ export interface QuizSource {
 }
 
 /** One choice for each item, such that no two play one clip. */
-function withoutEchoes([first, ...rest]: Choice[][], taken: Choice[] = []): Choice[] | undefined {
+function withoutEchoes([first, ...rest]: Candidate[][], taken: Candidate[] = []): Candidate[] | undefined {
   if (!first) return taken;
   for (const choice of first.filter(({ said }) => taken.every((other) => other.said.clips[0] !== said.clips[0]))) {
     const found = withoutEchoes(rest, [...taken, choice]);
@@ -25,9 +25,9 @@ function withoutEchoes([first, ...rest]: Choice[][], taken: Choice[] = []): Choi
   return undefined;
 }
 
-function drawSounds(pool: Choice[][], random: Random): Choice[] {
-  const kept: Choice[][] = [];
-  const echoes: Choice[] = [];
+function drawSounds(pool: Candidate[][], random: Random): Candidate[] {
+  const kept: Candidate[][] = [];
+  const echoes: Candidate[] = [];
   for (const forms of sample(pool, pool.length, random).map((own) => sample(own, own.length, random))) {
     if (kept.length === QUIZ_LENGTH) break;
     if (withoutEchoes([...kept, forms])) kept.push(forms);
@@ -37,10 +37,10 @@ function drawSounds(pool: Choice[][], random: Random): Choice[] {
   return sample([...(withoutEchoes(kept) ?? []), ...echoes].slice(0, QUIZ_LENGTH), QUIZ_LENGTH, random);
 }
 
-function toQuestion(kind: Question['kind'], right: Choice, choices: Choice[]): Question {
-  const partsOf = ({ item, parts }: Choice): Part[] =>
+function toQuestion(kind: QuizQuestion['kind'], right: Candidate, choices: Candidate[]): QuizQuestion {
+  const partsOf = ({ item, parts }: Candidate): Part[] =>
     kind === 'match' ? [{ skill: handwritingSkill(item.itemId), value: item.itemId }] : parts;
-  const slipsOf = (choice: Choice): Slip[] =>
+  const slipsOf = (choice: Candidate): Slip[] =>
     partsOf(right).flatMap(({ skill, value }, index) => {
       const other = partsOf(choice)[index];
       if (other?.value === value) return [];
@@ -58,18 +58,18 @@ function toQuestion(kind: Question['kind'], right: Choice, choices: Choice[]): Q
 }
 
 /** What a quiz asks, in order. */
-export function drawAsked({ type, pool, items }: QuizSource, random: Random): Choice[] {
-  const forms = (item: CourseItem): Choice[] => choicesFor(item, type, items);
+export function drawAsked({ type, pool, items }: QuizSource, random: Random): Candidate[] {
+  const forms = (item: CourseItem): Candidate[] => candidatesFor(item, type, items);
   return type === 'sounds' ? drawSounds(pool.map(forms), random) : sample(pool, QUIZ_LENGTH, random).flatMap(forms);
 }
 
-const choicesByQuizType = perRecord<CourseItem[], Partial<Record<QuizType, Choice[]>>>(() => ({}));
+const choicesByQuizType = perRecord<CourseItem[], Partial<Record<QuizType, Candidate[]>>>(() => ({}));
 
 /** Questions are drawn as their turns come, so that Start waits for only one. */
-export function drawQuestion(right: Choice, source: QuizSource, random: Random): Question {
+export function drawQuestion(right: Candidate, source: QuizSource, random: Random): QuizQuestion {
   const { type, pool, items, handwritingChance } = source;
   const deck = items[right.item.itemType];
-  const sameType = (choicesByQuizType(deck)[type] ??= deck.flatMap((item) => choicesFor(item, type, items)));
+  const sameType = (choicesByQuizType(deck)[type] ??= deck.flatMap((item) => candidatesFor(item, type, items)));
   const inPool = new Set(pool);
   const own = sameType.filter(({ item }) => inPool.has(item));
   const choices = sample(drawOptions(right, own, sameType, random), OPTION_COUNT, random);

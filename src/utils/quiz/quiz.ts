@@ -24,7 +24,7 @@ export const QUIZ_ITEM_TYPES: Record<QuizType, ItemType[]> = {
 };
 
 /** A quiz asks about one item at a time. */
-export type Question = ChoiceExercise & { item: ItemRef };
+export type QuizQuestion = ChoiceExercise & { item: ItemRef };
 
 export interface Answer extends ItemRef {
   correct: boolean;

@@ -1,20 +1,20 @@
 import type { ItemType } from '../course/course';
 import { lookAlikesOf, looksAlike } from '../hebrew/lookAlikes';
 import { OPTION_COUNT } from './quiz';
-import type { Choice } from './quizChoices';
+import type { Candidate } from './candidates';
 import { pick, type Random } from '../random';
 
 /** Narrows the fair candidates for the next option, given those chosen, the right one first. */
-type Preference = (fair: Choice[], chosen: Choice[], random: Random) => Choice[];
+type Preference = (fair: Candidate[], chosen: Candidate[], random: Random) => Candidate[];
 
 const CLOSEST_SHARE = 0.8;
 
-const firstLetter = (choice?: Choice): string | undefined => choice?.said.hebrew.charAt(0);
-const areTwins = (a: Choice, b: Choice): boolean => a.id !== b.id && firstLetter(a) === firstLetter(b);
-const areAlike = (a: Choice, b: Choice): boolean => areTwins(a, b) || looksAlike(a.said.hebrew, b.said.hebrew);
-const firstFilled = (...lists: Choice[][]): Choice[] => lists.find((list) => list.length > 0) ?? [];
+const firstLetter = (choice?: Candidate): string | undefined => choice?.said.hebrew.charAt(0);
+const areTwins = (a: Candidate, b: Candidate): boolean => a.id !== b.id && firstLetter(a) === firstLetter(b);
+const areAlike = (a: Candidate, b: Candidate): boolean => areTwins(a, b) || looksAlike(a.said.hebrew, b.said.hebrew);
+const firstFilled = (...lists: Candidate[][]): Candidate[] => lists.find((list) => list.length > 0) ?? [];
 
-function isFair(candidate: Choice, chosen: Choice[]): boolean {
+function isFair(candidate: Candidate, chosen: Candidate[]): boolean {
   return chosen.every(({ id, item, answers, alsoRight }, index) =>
     item === candidate.item
       ? id !== candidate.id
@@ -22,7 +22,7 @@ function isFair(candidate: Choice, chosen: Choice[]): boolean {
   );
 }
 
-function lookingLike(choice: Choice, fair: Choice[], random: Random): Choice[] {
+function lookingLike(choice: Candidate, fair: Candidate[], random: Random): Candidate[] {
   const ranked = lookAlikesOf(choice.said.hebrew).map((letter) =>
     fair.filter((other) => firstLetter(other) === letter),
   );
@@ -33,7 +33,7 @@ function lookingLike(choice: Choice, fair: Choice[], random: Random): Choice[] {
 const inPairs: Preference = (fair, chosen, random) => {
   const [right, second, third] = chosen;
   if (!right) return fair;
-  const twinsOf = (choice: Choice): Choice[] => fair.filter((other) => areTwins(other, choice));
+  const twinsOf = (choice: Candidate): Candidate[] => fair.filter((other) => areTwins(other, choice));
   if (!second) return firstFilled(lookingLike(right, fair, random), twinsOf(right));
   const unlike = fair.filter((other) => !chosen.some((choice) => areAlike(choice, other)));
   if (!areAlike(right, second)) return unlike;
@@ -46,16 +46,17 @@ const inPairs: Preference = (fair, chosen, random) => {
 const startingAlike: Preference = (fair, chosen) =>
   fair.filter((other) => firstLetter(other) === firstLetter(chosen.at(-1)));
 
-const consonantOf = ({ parts }: Choice): string => parts[0]?.value ?? '';
-const shareVowel = (a: Choice, b: Choice): boolean => a.parts[1]?.value === b.parts[1]?.value;
+const consonantOf = ({ parts }: Candidate): string => parts[0]?.value ?? '';
+const shareVowel = (a: Candidate, b: Candidate): boolean => a.parts[1]?.value === b.parts[1]?.value;
 
 /** Two consonants by two vowels (ba, va, bi, vi): both parts must be read, and no option is the most like the others. */
 const inSquare: Preference = (fair, [right, sameVowel, sameConsonant], random) => {
   if (!right) return fair;
-  const columns: Record<string, Choice[]> = {};
+  const columns: Record<string, Candidate[]> = {};
   for (const other of fair) (columns[consonantOf(other)] ??= []).push(other);
-  const column = (top: Choice): Choice[] => columns[consonantOf(top)] ?? [];
-  const isCornerUnder = (top: Choice) => (corner: Choice) => column(top).some((other) => shareVowel(other, corner));
+  const column = (top: Candidate): Candidate[] => columns[consonantOf(top)] ?? [];
+  const isCornerUnder = (top: Candidate) => (corner: Candidate) =>
+    column(top).some((other) => shareVowel(other, corner));
   if (!sameVowel) {
     const row = fair.filter((other) => shareVowel(other, right) && column(right).some(isCornerUnder(other)));
     const twins = row.filter((other) => areTwins(other, right));
@@ -77,9 +78,9 @@ const PREFERENCES: Record<ItemType, Preference> = {
 };
 
 /** `right` and three hard but fair options. They come from `pool` while it has any, or the familiar one would show. */
-export function drawOptions(right: Choice, pool: Choice[], course: Choice[], random: Random): Choice[] {
+export function drawOptions(right: Candidate, pool: Candidate[], course: Candidate[], random: Random): Candidate[] {
   const chosen = [right];
-  const fairOf = (candidates: Choice[]): Choice[] => candidates.filter((candidate) => isFair(candidate, chosen));
+  const fairOf = (candidates: Candidate[]): Candidate[] => candidates.filter((candidate) => isFair(candidate, chosen));
   while (chosen.length < OPTION_COUNT) {
     const own = fairOf(pool);
     const fair = own.length > 0 ? own : fairOf(course);

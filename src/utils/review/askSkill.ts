@@ -4,7 +4,7 @@ import { drawClosed } from '../exercise/drawClosed';
 import { drawMatch, writtenIn, type Written } from '../exercise/drawMatch';
 import { drawSyllable, pairOf, partnersOf, rivalsOf } from '../exercise/drawSyllable';
 import { drawRule, drawWord, type WordExercise } from '../exercise/drawWord';
-import { knowing, needsIn, type Known } from '../exercise/known';
+import { knowing, prerequisitesIn, type Known } from '../exercise/known';
 import { signsInPathOrder, signsOf, soundAlike, type Sign } from '../exercise/signs';
 import { canEndWord } from '../exercise/swaps';
 import { firstOf } from '../exercise/choosing';
@@ -78,7 +78,9 @@ export interface Wishes {
 
 function askClosed(known: Known, sign: Sign, rival: Sign | undefined): Asking {
   const hasKaf = [sign, rival].some((each) => each?.text === 'ך');
-  const needed = needsIn(hasKaf ? { hebrew: 'אַךְ', transliteration: 'akh' } : { hebrew: 'אַם', transliteration: 'am' });
+  const needed = prerequisitesIn(
+    hasKaf ? { hebrew: 'אַךְ', transliteration: 'akh' } : { hebrew: 'אַם', transliteration: 'am' },
+  );
   const own = knowing(known, rival ? [sign.itemId, rival.itemId] : [sign.itemId]);
   return {
     alsoTests: [],

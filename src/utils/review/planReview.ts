@@ -4,7 +4,7 @@ import type { Random } from '../random';
 import type { SkillId } from '../course/skills';
 import type { Step } from '../lesson/step';
 
-export interface ReviewNeeds {
+export interface DueWork {
   /** Weakest first. */
   dueSkills: SkillId[];
   /** Those that are due because their last answer was wrong. */
@@ -20,7 +20,7 @@ const SLIPS_TO_SHOW_A_PAIR = 2;
 const MOST_PAIRS = 2;
 
 /** Pairs that keep being mixed up, and then what is due, weakest first. One question can serve two skills. */
-export function planReview(course: Course, needs: ReviewNeeds, random: Random): Step[] {
+export function planReview(course: Course, needs: DueWork, random: Random): Step[] {
   const { dueSkills, missedSkills, knownSkills, mixUps } = needs;
   const known = { course, ids: new Set([...knownSkills, ...dueSkills].map((id) => itemIdOf(course, id))) };
   const askable = mixUps.filter(({ skill, takenFor }) => canTellApart(course, skill, takenFor));

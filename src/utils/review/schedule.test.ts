@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import * as v from 'valibot';
 import { right, wrong } from '../../../tests/support/records';
-import { daysToNextReview, reviewNeeds, weakSpots } from './reviewNeeds';
+import { daysToNextReview, dueWork, weakSpots } from './dueWork';
 import { MAX_GAP_DAYS, strengthened, withMark, withOutcome, withSkillsMet } from './schedule';
 import { addDays } from '../progress/studyDays';
 import { skillRecordSchema } from '../progress/userData';
@@ -9,7 +9,7 @@ import { skillRecordSchema } from '../progress/userData';
 const TODAY = '2027-01-05';
 const after = (outcomes, today = TODAY, schedule = {}) =>
   outcomes.reduce((next, outcome) => withOutcome(next, outcome, today), schedule);
-const due = (schedule, today = TODAY) => reviewNeeds(schedule, [], today).dueSkills;
+const due = (schedule, today = TODAY) => dueWork(schedule, [], today).dueSkills;
 
 function rightWhenDue(times) {
   let [today, schedule] = [TODAY, {}];
@@ -45,7 +45,7 @@ test('after a year away all is due, misses first and then the least practised', 
   const { schedule, today } = rightWhenDue(3);
   const left = after([right('c_mem'), wrong('c_he')], today, schedule);
   expect(due(left, addDays(today, 365))).toEqual(['c_he', 'c_mem', 'c_bet']);
-  expect(reviewNeeds(left, [], addDays(today, 365)).missedSkills).toEqual(['c_he']);
+  expect(dueWork(left, [], addDays(today, 365)).missedSkills).toEqual(['c_he']);
 });
 
 describe('a clock that jumps', () => {

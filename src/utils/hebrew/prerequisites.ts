@@ -13,7 +13,7 @@ const SIGN_IDS: Record<string, string> = {
   [HOLAM_MALE]: 'v_holam_male', [SHURUK]: 'v_shuruk',
 };
 
-function unitNeeds({ text, consonant, vowel, rules }: ReadUnit): string[] {
+function unitPrerequisites({ text, consonant, vowel, rules }: ReadUnit): string[] {
   return [
     SIGN_IDS[consonant.charAt(0)],
     SIGN_IDS[vowel],
@@ -25,6 +25,6 @@ function unitNeeds({ text, consonant, vowel, rules }: ReadUnit): string[] {
 }
 
 /** The ids of the letters, finals, vowels and rules that it takes to read a word or a line. */
-export function needsOf({ hebrew, transliteration }: { hebrew: string; transliteration: string }): string[] {
-  return [...new Set(mustReadAs(hebrew, transliteration).flat().flatMap(unitNeeds))];
+export function prerequisitesOf({ hebrew, transliteration }: { hebrew: string; transliteration: string }): string[] {
+  return [...new Set(mustReadAs(hebrew, transliteration).flat().flatMap(unitPrerequisites))];
 }

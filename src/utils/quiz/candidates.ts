@@ -13,7 +13,7 @@ export interface Part {
 }
 
 /** One way that an item can stand in a quiz, as the question or as a wrong option. */
-export interface Choice extends Omit<Option, 'slips'> {
+export interface Candidate extends Omit<Option, 'slips'> {
   item: CourseItem;
   /** A syllable's consonant and vowel. Anything else has one. */
   parts: Part[];
@@ -30,7 +30,7 @@ function utterance(hebrew: string, { ipa, audioAsset }: Pick<Consonant, 'ipa' | 
 }
 
 /** A letter with two sounds is two choices. */
-function soundChoices(item: CourseItem): Choice[] {
+function soundChoices(item: CourseItem): Candidate[] {
   const { itemId, hebrew, record } = item;
   const forms =
     'sounds' in record
@@ -48,7 +48,7 @@ function soundChoices(item: CourseItem): Choice[] {
   }));
 }
 
-function namedChoice(item: CourseItem, type: QuizType, items: ItemsByType): Choice {
+function namedChoice(item: CourseItem, type: QuizType, items: ItemsByType): Candidate {
   const { itemId, hebrew, label } = item;
   const choice = {
     id: itemId,
@@ -90,6 +90,6 @@ function namedChoice(item: CourseItem, type: QuizType, items: ItemsByType): Choi
   }
 }
 
-export function choicesFor(item: CourseItem, type: QuizType, items: ItemsByType): Choice[] {
+export function candidatesFor(item: CourseItem, type: QuizType, items: ItemsByType): Candidate[] {
   return type === 'sounds' ? soundChoices(item) : [namedChoice(item, type, items)];
 }

@@ -6,7 +6,7 @@ import { drawMatch, writtenIn } from '../exercise/drawMatch';
 import { drawSignAlone, drawSignInWord } from '../exercise/drawSign';
 import { drawSyllable, pairOf, partnersOf, rivalsOf } from '../exercise/drawSyllable';
 import { drawRule, drawWord, type WordExercise } from '../exercise/drawWord';
-import { canRead, knownSigns, needsIn, type Known } from '../exercise/known';
+import { canRead, knownSigns, prerequisitesIn, type Known } from '../exercise/known';
 import { signsOfItem, type Sign } from '../exercise/signs';
 import type { Exercise } from '../exercise/exercise';
 import type { Random } from '../random';
@@ -16,7 +16,7 @@ export type Form = WordExercise | 'syllable' | 'match' | 'rule';
 export type WordSource = 'listed' | 'others';
 
 /** An exercise whose subject is settled. Its options are drawn when it is reached. */
-export interface Question {
+export interface PlannedExercise {
   id: string;
   form: Form;
   draw: (random: Random) => Exercise;
@@ -25,7 +25,7 @@ export interface Question {
 const SHORTLIST_LENGTH = 5;
 
 /** Makes one lesson's questions, and keeps count of what they ask. Each is undefined where too little is known. */
-export class LessonQuestions {
+export class ExercisePlanner {
   private readonly ids: string[] = [];
   private readonly askedItemIds: string[] = [];
   private readonly askedWords = new Set<string>();
@@ -44,7 +44,7 @@ export class LessonQuestions {
   }
 
   /** `sign` in a syllable, with the first of `partnerIds` that fits, or else with any known sign. */
-  syllable(known: Known, sign: Sign, partnerIds: string[] = []): Question | undefined {
+  syllable(known: Known, sign: Sign, partnerIds: string[] = []): PlannedExercise | undefined {
     if (sign.role === 'final')
       return this.add('syllable', sign.skill, [sign.itemId], (random) => drawSignAlone(known, sign, random));
     const partners = shuffled(partnersOf(known.course, sign, knownSigns(known)), this.random);
@@ -58,7 +58,7 @@ export class LessonQuestions {
     );
   }
 
-  match(known: Known, itemId: string): Question | undefined {
+  match(known: Known, itemId: string): PlannedExercise | undefined {
     const written = writtenIn(known.course).filter(({ id }) => known.ids.has(id));
     const right = written.find(({ id }) => id === itemId);
     if (!right || written.length < 2) return undefined;
@@ -68,7 +68,7 @@ export class LessonQuestions {
   }
 
   /** A word in which the item's sign is one of those that vary. */
-  wordWith(known: Known, itemId: string, form: 'hear' | 'build'): Question | undefined {
+  wordWith(known: Known, itemId: string, form: 'hear' | 'build'): PlannedExercise | undefined {
     const [sign] = signsOfItem(known.course, itemId);
     if (!sign) return undefined;
     const written = sign.role === 'vowel' ? sign.text : sign.text.charAt(0);
@@ -78,7 +78,7 @@ export class LessonQuestions {
   }
 
   /** One of the lesson's own words, or one of the course's others. */
-  word(known: Known, form: WordExercise, from: WordSource): Question | undefined {
+  word(known: Known, form: WordExercise, from: WordSource): PlannedExercise | undefined {
     // A child who reads no English can do Read only by its pictures.
     const suits = (word: Word): boolean => form !== 'read' || word.picture !== undefined;
     const words =
@@ -91,11 +91,11 @@ export class LessonQuestions {
     });
   }
 
-  rule(known: Known, ruleId: string): Question {
+  rule(known: Known, ruleId: string): PlannedExercise {
     return this.add('rule', ruleId, [], (random) => {
       const rule = known.course.rules.find(({ id }) => id === ruleId);
       if (!rule) throw new Error(`The course has no rule "${ruleId}".`);
-      const words = this.words.listed.filter((word) => needsIn(word).includes(ruleId));
+      const words = this.words.listed.filter((word) => prerequisitesIn(word).includes(ruleId));
       return drawRule(known, rule, [...words, ...rule.examples], random);
     });
   }
@@ -118,7 +118,7 @@ export class LessonQuestions {
     return words;
   }
 
-  private add(form: Form, subject: string, itemIds: string[], draw: Question['draw']): Question {
+  private add(form: Form, subject: string, itemIds: string[], draw: PlannedExercise['draw']): PlannedExercise {
     const id = `${form}:${subject}`;
     this.ids.push(id);
     this.askedItemIds.push(...itemIds);

@@ -1,11 +1,11 @@
 import type { Slip } from '../exercise/exercise';
 import { worstFirst } from './mixUps';
-import type { ReviewNeeds } from './planReview';
+import type { DueWork } from './planReview';
 import { dueDate, isMissed, weakestFirst } from './schedule';
 import { daysBetween } from '../progress/studyDays';
 import type { MixUp, Schedule } from '../progress/userData';
 
-export function reviewNeeds(schedule: Schedule, mixUps: MixUp[], today: string): ReviewNeeds {
+export function dueWork(schedule: Schedule, mixUps: MixUp[], today: string): DueWork {
   const due = Object.entries(schedule).filter(([, record]) => dueDate(record, today) === today);
   return {
     dueSkills: weakestFirst(due, today),

@@ -1,4 +1,4 @@
-import { needsOf } from './needs';
+import { prerequisitesOf } from './prerequisites';
 
 test.each([
   ['אַבָּא', 'aba', 'l_aleph v_patach l_bet v_kamatz r_silent_aleph'],
@@ -6,9 +6,9 @@ test.each([
   ['וּמִי', 'umi', 'v_shuruk r_first_shuruk l_mem v_hirik l_yod r_hirik_yod'],
   ['מִי־לִֽי׃', 'mi li', 'l_mem v_hirik l_yod r_hirik_yod r_maqaf l_lamed r_chant_marks r_sof_pasuk'],
 ])('%s needs its signs and rules', (hebrew, transliteration, ids) => {
-  expect(needsOf({ hebrew, transliteration }).join(' ')).toBe(ids);
+  expect(prerequisitesOf({ hebrew, transliteration }).join(' ')).toBe(ids);
 });
 
 test('a wrong transliteration is an error that names the word', () => {
-  expect(() => needsOf({ hebrew: 'אָב', transliteration: 'ab' })).toThrow('אָב');
+  expect(() => prerequisitesOf({ hebrew: 'אָב', transliteration: 'ab' })).toThrow('אָב');
 });
