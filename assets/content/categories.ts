@@ -1,4 +1,4 @@
-import type { Category } from "../../src/utils/course";
+import type { Category } from "../../src/utils/course/course";
 
 /** Not JSON, so that an icon that the font lacks is a type error. */
 export const categories: Omit<Category, "order">[] = [

@@ -38,7 +38,7 @@ export function Tiles({ tiles, size, lit, onPress }: Props): ReactElement {
 export function SyllableTiles({ word }: { word: Word }): ReactElement {
   const { restWidth } = useLayout();
   const tiles = tilesOf(word);
-  const { lit, say } = useReadAlong(tiles);
+  const { lit, say } = useReadAlong(tiles.map(({ clips }) => clips));
   const size = tileSize(
     tiles.map(({ hebrew }) => hebrew),
     restWidth,

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
-import type { Spoken } from '../../utils/course/course';
 
 export interface ReadAlong {
   /** The part that is being said. */
@@ -8,17 +7,18 @@ export interface ReadAlong {
   say: (indices: number[]) => void;
 }
 
-/** Says some of `parts` in turn, and lights each while it sounds. */
-export function useReadAlong(parts: Spoken[]): ReadAlong {
+/** Says some of `parts` in turn, each by its clips, and lights each while it sounds. */
+export function useReadAlong(parts: string[][]): ReadAlong {
   const { speak } = useFeedback();
   const [lit, setLit] = useState<number>();
   const unlight = (): void => setLit(undefined);
   return {
     lit,
     say: (indices) => {
+      const clips = indices.flatMap((index) => parts[index]?.map((clip) => ({ clip, index })) ?? []);
       speak(
-        indices.flatMap((index) => parts[index]?.audioAsset ?? []),
-        { clip: (position) => setLit(indices[position]), end: unlight, cancel: unlight },
+        clips.map(({ clip }) => clip),
+        { clip: (position) => setLit(clips[position]?.index), end: unlight, cancel: unlight },
       );
       setLit(indices[0]);
     },

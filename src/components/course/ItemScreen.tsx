@@ -40,8 +40,11 @@ function Arrow({ to, disabled, onStep }: ArrowProps): ReactElement {
 }
 
 function clipsOf(item: CourseItem): string[] {
-  const parts = item.itemType === 'word' ? tilesOf(item.record) : itemCard(item).samples;
-  return [item.record, ...parts].map(({ audioAsset }) => audioAsset);
+  const parts =
+    item.itemType === 'word'
+      ? tilesOf(item.record).flatMap(({ clips }) => clips)
+      : itemCard(item).samples.map(({ audioAsset }) => audioAsset);
+  return [item.record.audioAsset, ...parts];
 }
 
 interface BrowserProps extends Deck {

@@ -2,13 +2,14 @@ import { useEffect, useState } from 'react';
 import { useAppDispatch, useAppStore } from '../../providers/storeHooks';
 import { afterPaint } from '../../services/platform/afterPaint';
 import { course } from '../../services/catalogue/course';
-import { answerRecorded, lessonFinished, lessonStepReached } from '../../services/store/events';
+import { answerRecorded } from '../../services/store/events';
+import { lessonFinished, lessonStepReached } from '../../services/store/lessonEvents';
 import type { Lesson } from '../../utils/course/course';
 import type { Outcome } from '../../utils/exercise/exercise';
 import { openingPlace, placeAfter, placeOnceTried, turnsOf, type Turn } from '../../utils/lesson/lessonRun';
 import { planLesson } from '../../utils/lesson/planLesson';
 import { newSeed, seededRandom } from '../../utils/random';
-import type { LessonPlace } from '../../utils/progress/userData';
+import type { LessonPlace } from '../../utils/lesson/lessonRecords';
 
 interface Run {
   turns: Turn[];

@@ -5,7 +5,7 @@ import { useNow } from '../../providers/useNow';
 import { describeSkill } from '../../services/catalogue/describeSkill';
 import { View } from '../../services/elements';
 import { selectNextDue, selectStrongerSkills } from '../../services/store/reviewSelectors';
-import type { Schedule } from '../../utils/progress/userData';
+import type { Schedule } from '../../utils/review/reviewRecords';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Heading } from '../common/Heading';

@@ -23,7 +23,7 @@ const INSTRUCTION: StatusLine = { text: 'Read it aloud. Tap a word for help.', i
 export function LineStep({ lineId, stage, onNext }: StepProps & { lineId: string }): ReactElement {
   const styles = useStyles();
   const { words, meaning, transliteration } = getLine(lineId);
-  const { lit, say } = useReadAlong(words);
+  const { lit, say } = useReadAlong(words.map(({ audioAsset }) => [audioAsset]));
   useClipsOnShow(words.map(({ audioAsset }) => audioAsset));
   const [status, setStatus] = useState(INSTRUCTION);
   useOnArrival(() => announce(INSTRUCTION.text));

@@ -26,8 +26,9 @@ export function SoundOutStep({ wordId, stage, onNext }: StepProps & { wordId: st
   const word = getWord(wordId);
   const tiles = tilesOf(word);
   const wholeWord = tiles.length;
-  const { lit, say } = useReadAlong([...tiles, word]);
-  useClipsOnShow([...tiles, word].map(({ audioAsset }) => audioAsset));
+  const sounds = [...tiles.map(({ clips }) => clips), [word.audioAsset]];
+  const { lit, say } = useReadAlong(sounds);
+  useClipsOnShow(sounds.flat());
   const [heard, setHeard] = useState<number[]>([]);
   const isRevealed = heard.includes(wholeWord);
   useOnArrival(() => announce(INSTRUCTION.text));

@@ -180,7 +180,9 @@ describe('pointed text, transliteration and ipa agree', () => {
       expect(parts.map(({ hebrew }) => hebrew).join('')).toBe(word.hebrew);
       expect(parts.map(({ ipa }) => ipa)).toEqual(syllableSounds(word.ipa));
       expect(
-        parts.filter(({ ipa, audioAsset }) => !/^[^aeiou]*[aeiou][^aeiou]*$/.test(ipa) || !clipped.has(audioAsset)),
+        parts.filter(
+          ({ ipa, clips }) => !/^[^aeiou]*[aeiou][^aeiou]*$/.test(ipa) || !clips.every((clip) => clipped.has(clip)),
+        ),
       ).toEqual([]);
     }
   });

@@ -3,6 +3,7 @@ import { MemoryStorage } from '../../../tests/support/MemoryStorage';
 import { attempt, ref, right, wrong } from '../../../tests/support/records';
 import { EMPTY_TABLES, TABLE_KEYS } from '../../utils/progress/userData';
 import * as events from '../store/events';
+import * as lessonEvents from '../store/lessonEvents';
 import { resetProgress } from '../store/resetProgress';
 import { saveAgain } from '../store/saveAgain';
 import { openStore } from '../store/store';
@@ -34,7 +35,7 @@ const event = fc.oneof(
 const anyKey = fc.constantFrom(...TABLE_KEYS, WRITE_AHEAD_KEY);
 const finishWrites = fc.tuple(fc.constant('finishWrites'), fc.integer({ min: 1, max: 9 }), fc.nat());
 
-const actionOf = ([name, ...values]) => Reflect.get(events, name)(...values);
+const actionOf = ([name, ...values]) => Reflect.get({ ...events, ...lessonEvents }, name)(...values);
 const tablesOf = (state) => Object.fromEntries(TABLE_KEYS.map((key) => [key, state[key]]));
 // Timers are fake and stay still, so only the test decides when a retry runs.
 const flush = () => new Promise(jest.requireActual('node:timers').setImmediate);

@@ -2,15 +2,8 @@ import { MemoryStorage } from '../../../tests/support/MemoryStorage';
 import { attempt, attempts, favorites, learned, ref, right, tenYears, wrong } from '../../../tests/support/records';
 import { totalsByType } from '../../utils/quiz/scoring';
 import { EMPTY_TABLES, TABLE_KEYS } from '../../utils/progress/userData';
-import {
-  answerRecorded,
-  favoriteSet,
-  itemViewed,
-  learnedSet,
-  lessonFinished,
-  quizFinished,
-  settingsChanged,
-} from '../store/events';
+import { answerRecorded, favoriteSet, itemViewed, learnedSet, quizFinished, settingsChanged } from '../store/events';
+import { lessonFinished } from '../store/lessonEvents';
 import { resetProgress } from '../store/resetProgress';
 import { saveAgain } from '../store/saveAgain';
 import { openStore } from '../store/store';

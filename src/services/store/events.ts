@@ -2,20 +2,10 @@ import { createAction } from '@reduxjs/toolkit';
 import { itemRef, type ItemRef } from '../../utils/course/courseItem';
 import type { Outcome } from '../../utils/exercise/exercise';
 import { SECTION_OF } from '../../utils/course/sections';
-import { studyDay } from '../../utils/progress/studyDays';
-import type {
-  ContinuePointer,
-  Favorite,
-  LessonPlace,
-  QuizAttempt,
-  Settings,
-  Tables,
-} from '../../utils/progress/userData';
+import type { ContinuePointer, Favorite, QuizAttempt, Settings, Tables } from '../../utils/progress/userData';
+import { now, today } from './clock';
 
 // An event carries its own time and the value to set, never a toggle: the saver may replay it on another tab's data.
-
-const now = (): string => new Date().toISOString();
-const today = (): string => studyDay(new Date());
 
 export const itemViewed = createAction('itemViewed', ({ itemType, itemId }: ItemRef, screen?: 'syllablePractice') => {
   const pointer: ContinuePointer = {
@@ -44,17 +34,6 @@ export const studied = createAction('studied', () => ({ payload: { day: today() 
 /** A first try in a lesson or a review. */
 export const answerRecorded = createAction('answerRecorded', (outcome: Outcome) => ({
   payload: { outcome, time: now(), day: today() },
-}));
-
-export const lessonStepReached = createAction(
-  'lessonStepReached',
-  ({ lessonId, ...place }: LessonPlace & { lessonId: string }) => ({
-    payload: { lessonId, place, time: now(), day: today() },
-  }),
-);
-
-export const lessonFinished = createAction('lessonFinished', (lessonId: string) => ({
-  payload: { lessonId, time: now(), day: today() },
 }));
 
 export const quizFinished = createAction<{ attempt: QuizAttempt; outcomes: Outcome[]; isNewBest: boolean }>(

@@ -3,7 +3,7 @@ import { daysToNextReview, dueWork, weakSpots } from '../../utils/review/dueWork
 import { strengthened } from '../../utils/review/schedule';
 import type { SkillId } from '../../utils/course/skills';
 import { studyDay } from '../../utils/progress/studyDays';
-import type { Schedule } from '../../utils/progress/userData';
+import type { Schedule } from '../../utils/review/reviewRecords';
 import { findRule } from '../catalogue/catalogue';
 import { itemOfSkill } from '../catalogue/skillItems';
 import type { RootState } from './store';

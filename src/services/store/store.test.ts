@@ -7,16 +7,8 @@ import { seededRandom } from '../../utils/random';
 import { findItem } from '../catalogue/catalogue';
 import { course } from '../catalogue/course';
 import { describeSkill } from '../catalogue/describeSkill';
-import {
-  answerRecorded,
-  favoriteSet,
-  itemViewed,
-  learnedSet,
-  lessonFinished,
-  lessonStepReached,
-  quizFinished,
-  studied,
-} from './events';
+import { answerRecorded, favoriteSet, itemViewed, learnedSet, quizFinished, studied } from './events';
+import { lessonFinished, lessonStepReached } from './lessonEvents';
 import { selectContinue, selectFinishedLessonCount, selectNextLesson } from './lessonSelectors';
 import { answerQuestion, advanceQuiz, startQuiz } from './quizThunks';
 import { selectIsReviewDue, selectNextDue, selectDueWork } from './reviewSelectors';

@@ -9,6 +9,8 @@ type On<Value> = <Payload>(
   update: (value: Value, payload: Payload) => Value,
 ) => Case<Value>;
 
+export type TableReducers<Keys extends TableKey> = { [Key in Keys]: Reducer<Tables[Key]> };
+
 /**
  * A slice that is saved under `key`. Reset and other tabs replace each in the same way. Updates are plain functions,
  * since Immer would walk a whole table on its first change.

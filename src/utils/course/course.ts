@@ -10,8 +10,11 @@ export interface Spoken {
 }
 
 /** One syllable of a word, as written. The last one keeps any space or punctuation that follows it. */
-export interface Tile extends Spoken {
+export interface Tile {
   hebrew: string;
+  ipa: string;
+  /** Played in turn. */
+  clips: string[];
 }
 
 /** A word as it stands in a line or in a rule's example, with its maqaf or punctuation. */

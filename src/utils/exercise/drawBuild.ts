@@ -35,8 +35,8 @@ const risksTheName = (spare: WordTile, replaced: WordTile): boolean =>
   spare.hebrew.startsWith('י') ||
   [...'יהו'].some((letter) => spare.hebrew.includes(letter) && !replaced.hebrew.includes(letter));
 
-function tileOption(id: string, { hebrew, ipa, audioAsset }: WordTile, slips: Slip[]): Option {
-  return { id, said: { hebrew, reading: transliterate(ipa), clips: [audioAsset] }, shows: { hebrew }, slips };
+function tileOption(id: string, { hebrew, ipa, clips }: WordTile, slips: Slip[]): Option {
+  return { id, said: { hebrew, reading: transliterate(ipa), clips }, shows: { hebrew }, slips };
 }
 
 /** A spoken word, from its tiles and a spare or two. Undefined if two orders would sound right, or no spare fits. */

@@ -69,7 +69,7 @@ function changedTile(course: Course, tiles: WordTile[], index: number, changes: 
   if (!parts || !syllableOf(course, parts.onset, parts.vowel)) return undefined;
   const ipa = soundOf(parts);
   const audioAsset = clipsBySound(course).get(ipa);
-  return audioAsset ? { hebrew: spellingOf(parts), ipa, audioAsset, after: tile.after, parts } : undefined;
+  return audioAsset ? { hebrew: spellingOf(parts), ipa, clips: [audioAsset], after: tile.after, parts } : undefined;
 }
 
 const DOUBLED_SILENCE = /[אע]{2}|הה/;
@@ -91,7 +91,7 @@ export function nearMiss(known: Known, layout: Layout, changes: Change[]): NearM
   if (hasDoubledSound(tiles) || DOUBLED_SILENCE.test(lettersOf(hebrew)) || !isDecent(hebrew, reading)) return undefined;
   if (!readAs(hebrew, reading) || !canRead(known, { hebrew, transliteration: reading })) return undefined;
   return {
-    said: { hebrew, reading, clips: tiles.map(({ audioAsset }) => audioAsset) },
+    said: { hebrew, reading, clips: tiles.flatMap(({ clips }) => clips) },
     tiles,
     slips: changes.map(({ place, to }) => ({ skill: place.sign.skill, takenFor: to.skill })),
   };

@@ -21,8 +21,5 @@ test.each([
 });
 
 test('a tile’s clip is named by its sound', () => {
-  expect(tilesOf({ hebrew: 'לֶחֶם', ipa: 'ˈleχem' }).map(({ audioAsset }) => audioAsset)).toEqual([
-    's_le.m4a',
-    's_khem.m4a',
-  ]);
+  expect(tilesOf({ hebrew: 'לֶחֶם', ipa: 'ˈleχem' }).flatMap(({ clips }) => clips)).toEqual(['s_le.m4a', 's_khem.m4a']);
 });

@@ -1,12 +1,13 @@
 import type { Tile } from '../course/course';
 import { mustReadAs, type ReadUnit } from './readingRules';
-import { clipName, transliterate } from './transliteration';
+import { syllableClips } from './syllableClips';
+import { transliterate } from './transliteration';
 
 const hasVowel = ({ ipa }: { ipa: string }): boolean => /[aeiou]/.test(ipa);
 
 /** Each vowel opens a syllable. A letter with none closes the one before, or at the start joins the one after. */
-function syllablesOf(units: ReadUnit[]): Omit<Tile, 'audioAsset'>[] {
-  const syllables: Omit<Tile, 'audioAsset'>[] = [];
+function syllablesOf(units: ReadUnit[]): Omit<Tile, 'clips'>[] {
+  const syllables: Omit<Tile, 'clips'>[] = [];
   for (const unit of units) {
     const last = syllables.at(-1);
     if (!last || (hasVowel(last) && hasVowel(unit))) {
@@ -28,7 +29,7 @@ function tilesReadAs(hebrew: string, transliteration: string): Tile[] {
       const start = end;
       end += syllable.hebrew.length;
       if (hebrew[end] === ' ') end += 1;
-      return { hebrew: hebrew.slice(start, end), ipa: syllable.ipa, audioAsset: clipName(syllable.ipa) };
+      return { hebrew: hebrew.slice(start, end), ipa: syllable.ipa, clips: syllableClips(syllable.ipa) };
     });
 }
 

@@ -1,5 +1,5 @@
 import type { Step } from './step';
-import type { LessonPlace } from '../progress/userData';
+import type { LessonPlace } from './lessonRecords';
 
 /** Steps between a miss and its return: enough that the answer is read again, and not just remembered. */
 const RETRY_GAP = 3;

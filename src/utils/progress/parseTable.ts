@@ -5,15 +5,15 @@ import {
   EMPTY_TABLES,
   favoriteSchema,
   itemProgressSchema,
-  lessonRecordSchema,
-  mixUpSchema,
   quizAttemptSchema,
   settingsSchema,
-  skillRecordSchema,
   studyDaySchema,
   type TableKey,
   type Tables,
 } from './userData';
+import { lessonRecordSchema } from '../lesson/lessonRecords';
+import { mixUpSchema, skillRecordSchema, practiceSchema } from '../review/reviewRecords';
+import { ownTextSchema, readingSchema } from './textRecords';
 
 /** Records of a kind that a later version added, in their table's own shape. They are never shown, and saved again. */
 type UnknownRecords = object;
@@ -63,7 +63,10 @@ function goodFields<Value extends object>(
   };
 }
 
-const SETTING_SCHEMAS = new Map<string, v.GenericSchema>(Object.entries(settingsSchema.entries));
+function fieldsOf({ entries }: { entries: Record<string, v.GenericSchema> }): (name: string) => v.GenericSchema {
+  const schemas = new Map(Object.entries(entries));
+  return (name) => schemas.get(name) ?? v.unknown();
+}
 
 const PARSERS: { [Key in TableKey]: (json: unknown) => Parsed<Tables[Key]> } = {
   quizAttempts: (json) => goodElements(json, quizAttemptSchema),
@@ -72,6 +75,9 @@ const PARSERS: { [Key in TableKey]: (json: unknown) => Parsed<Tables[Key]> } = {
   lessons: (json) => goodFields(json, {}, () => lessonRecordSchema),
   schedule: (json) => goodFields(json, {}, () => skillRecordSchema),
   mixUps: (json) => goodElements(json, mixUpSchema),
+  practice: (json) => goodFields(json, EMPTY_TABLES.practice, fieldsOf(practiceSchema)),
+  ownTexts: (json) => goodElements(json, ownTextSchema),
+  readings: (json) => goodFields(json, {}, () => readingSchema),
   favorites: (json) => goodElements(json, favoriteSchema),
   continue: (json) => {
     const { value, unknown, damaged } = goodElements([json], continuePointerSchema);
@@ -81,7 +87,7 @@ const PARSERS: { [Key in TableKey]: (json: unknown) => Parsed<Tables[Key]> } = {
     const { value, damaged } = goodElements(json, studyDaySchema);
     return { value: [...new Set(value)].sort(), damaged };
   },
-  settings: (json) => goodFields(json, EMPTY_TABLES.settings, (name) => SETTING_SCHEMAS.get(name) ?? v.unknown()),
+  settings: (json) => goodFields(json, EMPTY_TABLES.settings, fieldsOf(settingsSchema)),
 };
 
 export function parseTable<Key extends TableKey>(key: Key, text: string | null): Parsed<Tables[Key]> {

@@ -1,17 +1,13 @@
 import * as v from 'valibot';
 import { ITEM_TYPES } from '../course/course';
 import { QUIZ_SCOPES, QUIZ_TYPES, type QuizType } from '../quiz/quiz';
-import type { SkillId } from '../course/skills';
+import type { LessonRecord } from '../lesson/lessonRecords';
+import { NO_PRACTICE, type MixUp, type Practice, type Schedule } from '../review/reviewRecords';
+import { count, day, positiveCount, time } from './fields';
+import type { OwnText, ReadingRecord } from './textRecords';
 
 // These schemas are the stored format. See docs/stored-format.md before changing one.
 
-/** One step where a pipe would take three, since a launch can check tens of thousands. */
-const wholeFrom = (least: number): v.GenericSchema<number> =>
-  v.custom<number>((value) => Number.isInteger(value) && Number(value) >= least);
-const count = wholeFrom(0);
-const positiveCount = wholeFrom(1);
-const time = v.string();
-const day = v.pipe(v.string(), v.isoDate());
 const itemRef = { itemType: v.picklist(ITEM_TYPES), itemId: v.string() };
 
 export const itemProgressSchema = v.object({
@@ -48,47 +44,14 @@ export const bestScoreSchema = v.object({
 });
 
 export const continuePointerSchema = v.object({
-  screen: v.picklist(['section', 'syllablePractice', 'category', 'lesson']),
+  screen: v.picklist(['section', 'syllablePractice', 'category', 'lesson', 'text']),
   section: v.string(),
-  /** For a lesson, its id. */
+  /** For a lesson or a text, its id. */
   itemId: v.string(),
   updatedAt: time,
 });
 
 export const studyDaySchema = day;
-
-const lessonPlaceSchema = v.object({
-  /** Plans the same lesson again. */
-  seed: v.number(),
-  stepId: v.string(),
-  missedStepIds: v.array(v.string()),
-  /** The step has had its first try, which is the only one that counts. */
-  isTried: v.boolean(),
-});
-
-export const lessonRecordSchema = v.object({
-  lessonId: v.string(),
-  finishedAt: v.nullable(time),
-  place: v.nullable(lessonPlaceSchema),
-});
-
-export const skillRecordSchema = v.object({
-  // FSRS's memory state, within the bounds that it accepts.
-  stability: v.pipe(v.number(), v.minValue(0.001)),
-  difficulty: v.pipe(v.number(), v.minValue(1), v.maxValue(10)),
-  practisedOn: day,
-  /** The same as `practisedOn` after a miss. */
-  dueOn: day,
-});
-
-export const mixUpSchema = v.object({
-  skill: v.string(),
-  takenFor: v.string(),
-  /** In either direction. */
-  slips: positiveCount,
-  /** Since the last slip. */
-  timesToldApart: count,
-});
 
 export const settingsSchema = v.object({
   theme: v.picklist(['system', 'light', 'dark']),
@@ -102,11 +65,6 @@ export type Favorite = v.InferOutput<typeof favoriteSchema>;
 export type QuizAttempt = v.InferOutput<typeof quizAttemptSchema>;
 export type BestScores = Partial<Record<QuizType, v.InferOutput<typeof bestScoreSchema>>>;
 export type ContinuePointer = v.InferOutput<typeof continuePointerSchema>;
-export type LessonPlace = v.InferOutput<typeof lessonPlaceSchema>;
-export type LessonRecord = v.InferOutput<typeof lessonRecordSchema>;
-export type SkillRecord = v.InferOutput<typeof skillRecordSchema>;
-export type Schedule = Record<SkillId, SkillRecord>;
-export type MixUp = v.InferOutput<typeof mixUpSchema>;
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 /** Each table is one JSON value, stored under its name. */
@@ -117,6 +75,9 @@ export interface Tables {
   lessons: Record<string, LessonRecord>;
   schedule: Schedule;
   mixUps: MixUp[];
+  practice: Practice;
+  ownTexts: OwnText[];
+  readings: Record<string, ReadingRecord>;
   favorites: Favorite[];
   continue: ContinuePointer | null;
   studyDays: string[];
@@ -131,6 +92,9 @@ export const EMPTY_TABLES: Tables = {
   lessons: {},
   schedule: {},
   mixUps: [],
+  practice: NO_PRACTICE,
+  ownTexts: [],
+  readings: {},
   favorites: [],
   continue: null,
   studyDays: [],
@@ -139,6 +103,9 @@ export const EMPTY_TABLES: Tables = {
 
 export const TABLE_KEYS = Object.keys(EMPTY_TABLES) as TableKey[];
 
+/** What the learner chose to keep. Reset erases these only when asked to. */
+const COLLECTIONS: TableKey[] = ['favorites', 'ownTexts'];
+
 export function tablesToReset(includeFavorites: boolean): TableKey[] {
-  return TABLE_KEYS.filter((key) => key !== 'settings' && (includeFavorites || key !== 'favorites'));
+  return TABLE_KEYS.filter((key) => key !== 'settings' && (includeFavorites || !COLLECTIONS.includes(key)));
 }

@@ -3,7 +3,7 @@ import { worstFirst } from './mixUps';
 import type { DueWork } from './planReview';
 import { dueDate, isMissed, weakestFirst } from './schedule';
 import { daysBetween } from '../progress/studyDays';
-import type { MixUp, Schedule } from '../progress/userData';
+import type { MixUp, Schedule } from './reviewRecords';
 
 export function dueWork(schedule: Schedule, mixUps: MixUp[], today: string): DueWork {
   const due = Object.entries(schedule).filter(([, record]) => dueDate(record, today) === today);

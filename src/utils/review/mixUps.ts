@@ -1,5 +1,5 @@
 import type { Outcome, Slip } from '../exercise/exercise';
-import type { MixUp } from '../progress/userData';
+import type { MixUp } from './reviewRecords';
 
 export const MAX_MIX_UPS = 20;
 /** Once could be a guess. */

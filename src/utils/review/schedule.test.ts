@@ -4,7 +4,7 @@ import { right, wrong } from '../../../tests/support/records';
 import { daysToNextReview, dueWork, weakSpots } from './dueWork';
 import { MAX_GAP_DAYS, strengthened, withMark, withOutcome, withSkillsMet } from './schedule';
 import { addDays } from '../progress/studyDays';
-import { skillRecordSchema } from '../progress/userData';
+import { skillRecordSchema } from './reviewRecords';
 
 const TODAY = '2027-01-05';
 const after = (outcomes, today = TODAY, schedule = {}) =>

@@ -2,7 +2,7 @@ import { FSRSAlgorithm, Rating } from 'ts-fsrs';
 import type { Outcome } from '../exercise/exercise';
 import type { SkillId } from '../course/skills';
 import { addDays, daysBetween } from '../progress/studyDays';
-import type { Schedule, SkillRecord } from '../progress/userData';
+import type { Schedule, SkillRecord } from './reviewRecords';
 
 // Days are local calendar dates, as `studyDay` gives them.
 

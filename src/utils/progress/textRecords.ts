@@ -1,0 +1,17 @@
+import * as v from 'valibot';
+import { count, time } from './fields';
+
+// Part of the stored format. See docs/stored-format.md before changing a schema.
+
+export const ownTextSchema = v.object({ id: v.string(), title: v.string(), hebrew: v.string(), addedAt: time });
+
+export const readingSchema = v.object({
+  textId: v.string(),
+  /** The word that the learner has reached, counted from zero. */
+  place: count,
+  /** The last time that it was read to its end. */
+  finishedAt: v.nullable(time),
+});
+
+export type OwnText = v.InferOutput<typeof ownTextSchema>;
+export type ReadingRecord = v.InferOutput<typeof readingSchema>;

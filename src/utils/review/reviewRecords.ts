@@ -1,0 +1,37 @@
+import * as v from 'valibot';
+import type { SkillId } from '../course/skills';
+import { count, day, positiveCount } from '../progress/fields';
+
+// Part of the stored format. See docs/stored-format.md before changing a schema.
+
+export const skillRecordSchema = v.object({
+  // FSRS's memory state, within the bounds that it accepts.
+  stability: v.pipe(v.number(), v.minValue(0.001)),
+  difficulty: v.pipe(v.number(), v.minValue(1), v.maxValue(10)),
+  practisedOn: day,
+  /** The same as `practisedOn` after a miss. */
+  dueOn: day,
+});
+
+export const mixUpSchema = v.object({
+  skill: v.string(),
+  takenFor: v.string(),
+  /** In either direction. */
+  slips: positiveCount,
+  /** Since the last slip. */
+  timesToldApart: count,
+});
+
+export const practiceSchema = v.object({
+  /** Given in lessons and reviews. Those of quizzes are in their attempts. */
+  answers: count,
+  /** The day of the last finished review. */
+  reviewedOn: v.nullable(day),
+});
+
+export type SkillRecord = v.InferOutput<typeof skillRecordSchema>;
+export type Schedule = Record<SkillId, SkillRecord>;
+export type MixUp = v.InferOutput<typeof mixUpSchema>;
+export type Practice = v.InferOutput<typeof practiceSchema>;
+
+export const NO_PRACTICE: Practice = { answers: 0, reviewedOn: null };
