@@ -15,8 +15,8 @@ export function keepOnDevice(): () => void {
     // Whatever the browser refuses is asked for again at the next launch.
     void Promise.allSettled([
       navigator.serviceWorker.register(`${process.env.EXPO_BASE_URL ?? ''}/sw.js`),
-      // Firefox would ask the learner; the others decide in silence.
-      !navigator.userAgent.includes('Firefox') && navigator.storage.persist(),
+      // Firefox would ask the learner; the others decide in silence. WebKitGTK has no `storage`.
+      !navigator.userAgent.includes('Firefox') && navigator.storage?.persist(),
     ]);
   }, START_AFTER_MS);
   return () => clearTimeout(timer);
