@@ -9,7 +9,8 @@ import {
   unmetIn,
 } from '../../../tests/support/examiner';
 import { expectedScore, GUESSERS, PART_READERS } from '../../../tests/support/guessers';
-import { grade, rightOptions } from '../../utils/exercise/exercise';
+import { rightOptions } from '../../utils/exercise/exercise';
+import { grade } from '../../utils/exercise/grade';
 import { skillsTaughtBy, wordsGainedIn } from '../../utils/lesson/lessonScope';
 import { looksAlike } from '../../utils/hebrew/lookAlikes';
 import { prerequisitesOf } from '../../utils/hebrew/prerequisites';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { cardOfSkill, soundAlikesIn, unmetIn } from '../../../tests/support/examiner';
 import { canTellApart } from '../../utils/review/askSkill';
-import { grade } from '../../utils/exercise/exercise';
+import { grade } from '../../utils/exercise/grade';
 import { skillsTaughtBy } from '../../utils/lesson/lessonScope';
 import { prerequisitesOf } from '../../utils/hebrew/prerequisites';
 import { planReview } from '../../utils/review/planReview';

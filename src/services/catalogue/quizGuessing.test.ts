@@ -1,5 +1,5 @@
 import { drawQuiz } from '../../../tests/support/drawQuiz';
-import { grade } from '../../utils/exercise/exercise';
+import { grade } from '../../utils/exercise/grade';
 import { QUIZ_ITEM_TYPES, QUIZ_TYPES } from '../../utils/quiz/quiz';
 import { seededRandom } from '../../utils/random';
 import { findCategoryDeck, findItem, itemsByType } from './catalogue';

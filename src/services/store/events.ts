@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { itemRef, type ItemRef } from '../../utils/course/courseItem';
-import type { Outcome } from '../../utils/exercise/exercise';
+import type { Outcome } from '../../utils/exercise/grade';
 import { SECTION_OF } from '../../utils/course/sections';
 import type { ContinuePointer, Favorite, QuizAttempt, Settings, Tables } from '../../utils/progress/userData';
 import { now, today } from './clock';

@@ -1,6 +1,6 @@
 import { canTellApart } from '../../utils/review/askSkill';
 import { itemKey, itemRef } from '../../utils/course/courseItem';
-import type { Outcome } from '../../utils/exercise/exercise';
+import type { Outcome } from '../../utils/exercise/grade';
 import { newProgress, withAnswers, withLearned, type ItemAnswer } from '../../utils/progress/learning';
 import { skillsTaughtBy } from '../../utils/lesson/lessonScope';
 import { withMixUps } from '../../utils/review/mixUps';

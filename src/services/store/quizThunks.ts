@@ -1,6 +1,6 @@
 import { freeze } from '@reduxjs/toolkit';
 import { drawAsked, drawQuestion, type QuizSource } from '../../utils/quiz/drawQuiz';
-import { grade } from '../../utils/exercise/exercise';
+import { grade } from '../../utils/exercise/grade';
 import { MIN_POOL, type QuizScope, type QuizType } from '../../utils/quiz/quiz';
 import { percent } from '../../utils/quiz/scoring';
 import { afterPaint } from '../platform/afterPaint';

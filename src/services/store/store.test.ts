@@ -1,7 +1,7 @@
 import sample from '../../../tests/fixtures/stored-v1.json';
 import { MemoryStorage } from '../../../tests/support/MemoryStorage';
 import { attempt, learned, ref, right, wrong } from '../../../tests/support/records';
-import { grade } from '../../utils/exercise/exercise';
+import { grade } from '../../utils/exercise/grade';
 import { planReview } from '../../utils/review/planReview';
 import { seededRandom } from '../../utils/random';
 import { findItem } from '../catalogue/catalogue';

@@ -53,16 +53,6 @@ export interface BuildExercise extends Asked {
 /** Quizzes, lessons and review all ask these. */
 export type Exercise = ChoiceExercise | BuildExercise;
 
-/** What an answer shows about the learner. */
-export interface Outcome {
-  item?: ItemRef;
-  correct: boolean;
-  passed: SkillId[];
-  slips: Slip[];
-  /** The slips that were on offer and were not made. */
-  toldApart: Slip[];
-}
-
 export function optionsOf({ options }: Exercise, ids: string[]): Option[] {
   return ids.flatMap((id) => options.filter((option) => option.id === id));
 }
@@ -87,19 +77,4 @@ export function saidBy(exercise: Exercise, chosenIds: string[]): Utterance {
   };
 }
 
-/** Twin tiles, as in דָּ דָּ, can stand in each other's place. */
-const face = (options: Option[]): string => JSON.stringify(options.map(({ shows }) => shows));
-
-/** `chosenIds` holds one option, or the tiles in the order that they were placed. */
-export function grade(exercise: Exercise, chosenIds: string[]): Outcome {
-  const { item, skills, options } = exercise;
-  const chosen = optionsOf(exercise, chosenIds);
-  const correct = face(chosen) === face(rightOptions(exercise));
-  const slips = correct ? [] : chosen.flatMap((option) => option.slips);
-  // The right tiles in the wrong order say only that the word was not read.
-  if (!correct && slips.length === 0)
-    return { item, correct, passed: [], slips: item ? [{ skill: item.itemId }] : [], toldApart: [] };
-  const passed = skills.filter((skill) => !slips.some((slip) => slip.skill === skill));
-  const offered = options.flatMap((option) => option.slips);
-  return { item, correct, passed, slips, toldApart: offered.filter(({ skill }) => passed.includes(skill)) };
-}
+export { grade, type Outcome } from './grade';

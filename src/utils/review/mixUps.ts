@@ -1,4 +1,5 @@
-import type { Outcome, Slip } from '../exercise/exercise';
+import type { Slip } from '../exercise/exercise';
+import type { Outcome } from '../exercise/grade';
 import type { MixUp } from './reviewRecords';
 
 export const MAX_MIX_UPS = 20;

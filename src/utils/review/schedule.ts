@@ -1,5 +1,5 @@
 import { FSRSAlgorithm, Rating } from 'ts-fsrs';
-import type { Outcome } from '../exercise/exercise';
+import type { Outcome } from '../exercise/grade';
 import type { SkillId } from '../course/skills';
 import { addDays, daysBetween } from '../progress/studyDays';
 import type { Schedule, SkillRecord } from './reviewRecords';
