@@ -58,6 +58,8 @@ export const settingsSchema = v.object({
   soundsOn: v.boolean(),
   hapticsOn: v.boolean(),
   handwrittenFirst: v.boolean(),
+  /** "I can't listen now": readings stand in for sounds, and nothing plays unless it is tapped. */
+  cannotListen: v.boolean(),
 });
 
 export type ItemProgress = v.InferOutput<typeof itemProgressSchema>;
@@ -98,7 +100,7 @@ export const EMPTY_TABLES: Tables = {
   favorites: [],
   continue: null,
   studyDays: [],
-  settings: { theme: 'system', soundsOn: true, hapticsOn: true, handwrittenFirst: false },
+  settings: { theme: 'system', soundsOn: true, hapticsOn: true, handwrittenFirst: false, cannotListen: false },
 };
 
 export const TABLE_KEYS = Object.keys(EMPTY_TABLES) as TableKey[];
