@@ -1,8 +1,40 @@
+import { perRecord } from '../perRecord';
+import type { Course } from './course';
+
 /**
  * What review schedules: a consonant (`c_vet`), the handwriting of a letter or final (`h_l_bet`), or by its own id a
- * final, vowel, word or rule. These ids are stored, and never change.
+ * final, a vowel, a rule or a word's meaning. These ids are stored, and never change.
  */
 export type SkillId = string;
 
 export const consonantSkill = (consonantId: string): SkillId => `c_${consonantId}`;
 export const handwritingSkill = (itemId: string): SkillId => `h_${itemId}`;
+
+const skillsByCard = perRecord(
+  ({ letters, finalForms, vowels, words, rules }: Course) =>
+    new Map<string, SkillId[]>([
+      ...letters.map(({ id, sounds }): [string, SkillId[]] => [
+        id,
+        [...sounds.map((sound) => consonantSkill(sound.id)), handwritingSkill(id)],
+      ]),
+      ...finalForms.map(({ id }): [string, SkillId[]] => [id, [id, handwritingSkill(id)]]),
+      ...[...vowels, ...words, ...rules].map(({ id }): [string, SkillId[]] => [id, [id]]),
+    ]),
+);
+
+const cardsBySkill = perRecord(
+  (course: Course) =>
+    new Map([...skillsByCard(course)].flatMap(([cardId, skills]) => skills.map((skill) => [skill, cardId] as const))),
+);
+
+/** All that the card of an item or a rule teaches. A syllable has no skill of its own, and stands for its two signs. */
+export function skillsOfCard(course: Course, cardId: string): SkillId[] {
+  const own = skillsByCard(course).get(cardId);
+  const syllable = own ? undefined : course.syllables.find(({ id }) => id === cardId);
+  return own ?? (syllable ? [consonantSkill(syllable.consonantId), syllable.vowelId] : []);
+}
+
+/** The id of the letter, final, vowel, word or rule that teaches it. Undefined for a skill that the course lacks. */
+export function cardOfSkill(course: Course, skill: SkillId): string | undefined {
+  return cardsBySkill(course).get(skill);
+}
