@@ -6,6 +6,8 @@ export interface Utterance {
   hebrew: string;
   /** Shown to a learner who can't hear it. */
   reading: string;
+  /** Spells `reading` too, and marks the stress. A letter's name has none. */
+  ipa?: string;
   /** Played in turn. A made-up word has one for each syllable. */
   clips: string[];
 }
@@ -43,6 +45,12 @@ export interface ChoiceExercise extends Asked {
   rightId: string;
 }
 
+/** The prompt is `said` in print, in silence. The options are sounds, all voiced in one way, and show nothing. */
+export interface SayExercise extends Asked {
+  kind: 'say';
+  rightId: string;
+}
+
 /** The prompt is played, and the options are tiles to put in order. */
 export interface BuildExercise extends Asked {
   kind: 'build';
@@ -67,14 +75,9 @@ export function withTileMoved(exercise: Exercise, placedIds: string[], id: strin
   return placedIds.length < rightOptions(exercise).length ? [...placedIds, id] : placedIds;
 }
 
-/** What the chosen option says, or the chosen tiles in their order. */
-export function saidBy(exercise: Exercise, chosenIds: string[]): Utterance {
-  const parts = optionsOf(exercise, chosenIds).map(({ said }) => said);
-  return {
-    hebrew: parts.map(({ hebrew }) => hebrew).join(''),
-    reading: parts.map(({ reading }) => reading).join('-'),
-    clips: parts.flatMap(({ clips }) => clips),
-  };
+/** What the chosen option says. Tiles say nothing together: in a wrong order they could make any word. */
+export function saidBy(exercise: Exercise, chosenIds: string[]): Utterance | undefined {
+  return exercise.kind === 'build' ? undefined : optionsOf(exercise, chosenIds)[0]?.said;
 }
 
 export { grade, type Outcome } from './grade';

@@ -18,8 +18,8 @@ export interface Subject {
 export const wordItem = ({ id }: Word): ItemRef => ({ itemType: 'word', itemId: id });
 export const wordSubject = (word: Word): Subject => ({ text: word, item: wordItem(word), skills: [word.id] });
 
-export function utteranceOf({ hebrew, transliteration, audioAsset }: Text): Utterance {
-  return { hebrew, reading: transliteration, clips: [audioAsset] };
+export function utteranceOf({ hebrew, transliteration, ipa, audioAsset }: Text): Utterance {
+  return { hebrew, reading: transliteration, ipa, clips: [audioAsset] };
 }
 
 /** An option that shows its Hebrew. */
