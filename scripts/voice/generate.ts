@@ -1,9 +1,10 @@
 import { execSync } from 'node:child_process';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync,mkdirSync,readdirSync,readFileSync,rmSync,writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { listClips, planClips, type Manifest } from './clips';
+import { everySyllableClip } from '../../src/utils/hebrew/syllableClips';
+import { listClips,planClips,type Manifest } from './clips';
 import { EFFECTS } from './effects';
 import { writeM4a } from './m4a';
 import { speakClips } from './speakClips';
@@ -30,7 +31,7 @@ async function main(): Promise<void> {
   mkdirSync(AUDIO_FOLDER, { recursive: true });
   const files = new Set(readdirSync(AUDIO_FOLDER));
   const manifest = readManifest();
-  const clips = listClips(readCatalogue());
+  const clips = listClips([readCatalogue(), everySyllableClip()]);
   const { make, remove, warnings } = planClips(clips, manifest, files, { remakeAll });
 
   await speakClips(make, AUDIO_FOLDER, {

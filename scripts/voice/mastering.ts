@@ -1,5 +1,13 @@
 import { SAMPLE_RATE } from './m4a';
 
+/** The stretch of raw speech that makes a part of a syllable. */
+export interface Cut {
+  fromMs?: number;
+  toMs?: number;
+  /** Another part follows at once, so no silence is added. */
+  runsOn?: boolean;
+}
+
 const samplesIn = (milliseconds: number): number => (milliseconds * SAMPLE_RATE) / 1000;
 const gainOf = (decibels: number): number => 10 ** (decibels / 20);
 
@@ -34,17 +42,20 @@ export function applyVolume(samples: Float32Array, volume: number[]): Float32Arr
 }
 
 /** Trims raw speech, fades its edges, brings it to the common level and pads it with silence. */
-export function master(raw: Float32Array): Float32Array {
+export function master(raw: Float32Array, cut?: Cut): Float32Array {
+  // A part keeps the level that it has in the whole, or a lone f would be as loud as a vowel.
   const level = Math.max(...envelope(raw, LEVEL_WINDOW));
   if (!(level > 0)) throw new Error('The model made no sound');
-  const audible = envelope(raw, BLOCK).map((rms) => rms > level * gainOf(SILENCE_BELOW_LEVEL_DB));
+  const kept = raw.subarray(samplesIn(cut?.fromMs ?? 0), samplesIn(cut?.toMs ?? Infinity));
+  const audible = envelope(kept, BLOCK).map((rms) => rms > level * gainOf(SILENCE_BELOW_LEVEL_DB));
   const start = Math.max(0, audible.indexOf(true) * BLOCK - FADE_IN);
-  const speech = raw.subarray(start, (audible.lastIndexOf(true) + 1) * BLOCK + FADE_OUT);
+  const speech = kept.subarray(start, (audible.lastIndexOf(true) + 1) * BLOCK + FADE_OUT);
   const gain = gainOf(LEVEL_DB) / level;
-  const clip = new Float32Array(LEAD_IN + speech.length + TAIL);
+  const leadIn = cut?.fromMs === undefined ? LEAD_IN : 0;
+  const clip = new Float32Array(leadIn + speech.length + (cut?.runsOn ? 0 : TAIL));
   clip.set(
     speech.map((sample, index) => sample * gain * Math.min(1, index / FADE_IN, (speech.length - index) / FADE_OUT)),
-    LEAD_IN,
+    leadIn,
   );
   return clip;
 }

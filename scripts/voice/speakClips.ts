@@ -4,7 +4,7 @@ import type { Clip } from './clips';
 import { loadSpeaker } from './kokoro';
 import { writeM4a } from './m4a';
 import { master } from './mastering';
-import { parseIpa } from './phonemes';
+import { takeOf } from './parts';
 import { writeScore } from './score';
 
 /** The average of a Portuguese, a French and an Italian voice. docs/voice.md compares the candidates. */
@@ -22,10 +22,10 @@ export async function speakClips(
   { voice = COURSE_VOICE, onWritten }: SpeakOptions,
 ): Promise<void> {
   if (clips.length === 0) return;
-  const jobs = clips.map((clip) => ({ clip, score: writeScore(parseIpa(clip.ipa, clip.itemId)) }));
+  const jobs = clips.map((clip) => ({ clip, ...takeOf(clip.ipa, clip.itemId) }));
   const speak = await loadSpeaker(voice);
-  for (const [index, { clip, score }] of jobs.entries()) {
-    writeM4a(join(folder, clip.file), master(await speak(score)));
+  for (const [index, { clip, phonemes, cut }] of jobs.entries()) {
+    writeM4a(join(folder, clip.file), master(await speak(writeScore(phonemes)), cut));
     onWritten?.(clip);
     console.log(`[${index + 1}/${jobs.length}] ${clip.file}  ${clip.ipa}`);
   }
