@@ -1,3 +1,3 @@
 import { course } from '../src/services/catalogue/course';
 
-console.log(JSON.stringify(course, null, 2));
+console.log(JSON.stringify({ ...course, glossary: [...course.glossary.values()] }, null, 2));

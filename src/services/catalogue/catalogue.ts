@@ -1,4 +1,5 @@
-import type { Lesson, Line, Rule, Word } from '../../utils/course/course';
+import { linesOf } from '../../utils/course/buildTexts';
+import type { CourseText, Lesson, Line, Rule, Word } from '../../utils/course/course';
 import { normaliseCourse, type CourseItem, type ItemsByType } from '../../utils/course/courseItem';
 import { SECTION_OF } from '../../utils/course/sections';
 import { course } from './course';
@@ -55,9 +56,14 @@ export function getRule(ruleId: string): Rule {
   return required(findRule(ruleId), ruleId);
 }
 
+export function findText(textId: string): CourseText | undefined {
+  return course.texts.find(({ id }) => id === textId);
+}
+
+/** A lesson's line, or a text's. */
 export function getLine(lineId: string): Line {
-  const line = course.lines.find(({ id }) => id === lineId);
-  return required(line, lineId);
+  const isWanted = ({ id }: Line): boolean => id === lineId;
+  return required(course.lines.find(isWanted) ?? course.texts.flatMap(linesOf).find(isWanted), lineId);
 }
 
 export function findCategoryDeck(categoryId: string): Deck | undefined {

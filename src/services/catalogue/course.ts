@@ -1,17 +1,19 @@
 import { categories } from '../../../assets/content/categories';
 import extraTiles from '../../../assets/content/extra-tiles.json';
 import finalForms from '../../../assets/content/final-forms.json';
-import forms from '../../../assets/content/forms.json';
+import type forms from '../../../assets/content/forms.json';
 import lessons from '../../../assets/content/lessons.json';
 import letters from '../../../assets/content/letters.json';
 import lines from '../../../assets/content/lines.json';
 import rules from '../../../assets/content/rules.json';
 import syllables from '../../../assets/content/syllables.json';
+import type texts from '../../../assets/content/texts.json';
 import vowels from '../../../assets/content/vowels.json';
 import words from '../../../assets/content/words.json';
 import { buildCourse } from '../../utils/course/buildCourse';
 import type { Course } from '../../utils/course/course';
 
+// The two largest files are read on first use, since start-up needs neither.
 export const course: Course = buildCourse({
   letters,
   finalForms,
@@ -19,9 +21,10 @@ export const course: Course = buildCourse({
   syllables,
   categories,
   words,
-  forms,
+  loadForms: (): typeof forms => require('../../../assets/content/forms.json'),
   lessons,
   rules,
   lines,
+  loadTexts: (): typeof texts => require('../../../assets/content/texts.json'),
   extraTiles,
 });

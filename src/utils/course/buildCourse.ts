@@ -1,5 +1,6 @@
 import type { Category, Consonant, Course, FinalForm, Lesson, Letter, Spoken, Syllable, Vowel, Word } from './course';
 import { buildLine, buildRule, glossaryOf, type FormSource, type LineSource, type RuleSource } from './buildLines';
+import { buildText, type TextSource } from './buildTexts';
 import { pointConsonant } from '../hebrew/hebrewText';
 import { once } from '../once';
 import { clipName, syllableSounds, transliterate } from '../hebrew/transliteration';
@@ -22,10 +23,11 @@ export interface CourseSource {
   syllables: SyllablePairs[];
   categories: Omit<Category, 'order'>[];
   words: Word[];
-  forms: FormSource[];
+  loadForms: () => FormSource[];
   lessons: Lesson[];
   rules: RuleSource[];
   lines: LineSource[];
+  loadTexts: () => TextSource[];
   /** The ipa of syllables that no word has, for made-up near misses. */
   extraTiles: string[];
 }
@@ -71,7 +73,7 @@ function buildTiles(syllables: Syllable[], { words, extraTiles }: CourseSource):
   return [...new Set([...sounds, ...extraTiles])].map((ipa) => ({ ipa, audioAsset: clipName(ipa) }));
 }
 
-/** Rules, lines and tiles are worked out on first use, to keep start-up quick. */
+/** Rules, lines, texts and tiles are worked out on first use, to keep start-up quick. */
 export function buildCourse(source: CourseSource): Course {
   const letters = source.letters.map((letter, index) => buildLetter(letter, index, source.finalForms));
   const vowels = source.vowels.map((vowel, index) => ({
@@ -82,9 +84,10 @@ export function buildCourse(source: CourseSource): Course {
   const syllables = letters.flatMap((letter) =>
     letter.sounds.flatMap((consonant) => buildSyllables(letter, consonant, vowels, source.syllables)),
   );
-  const glossary = once(() => glossaryOf(source.words, source.forms));
+  const glossary = once(() => glossaryOf(source.words, source.loadForms()));
   const rules = once(() => source.rules.map((rule) => buildRule(rule, glossary())));
   const lines = once(() => source.lines.map((line) => buildLine(line, glossary())));
+  const texts = once(() => source.loadTexts().map((text) => buildText(text, source.words, glossary)));
   const tiles = once(() => buildTiles(syllables, source));
   return {
     letters,
@@ -99,6 +102,12 @@ export function buildCourse(source: CourseSource): Course {
     },
     get lines() {
       return lines();
+    },
+    get texts() {
+      return texts();
+    },
+    get glossary() {
+      return glossary();
     },
     get tiles() {
       return tiles();

@@ -1,24 +1,26 @@
-import type { Line, Rule, WordForm } from './course';
+import type { Glossary, Line, Rule, WordForm } from './course';
 import { printedWords, withoutExtras } from '../hebrew/spelling';
 import { clipName, transliterate } from '../hebrew/transliteration';
 
-/** A word that lines or rules use, and that has no card of its own. */
+/** A word that lines, rules or texts use, and that has no card of its own. */
 export type FormSource = Pick<WordForm, 'hebrew' | 'ipa' | 'meaning'>;
-export type LineSource = Pick<Line, 'id' | 'hebrew' | 'meaning'>;
+export type LineSource = Pick<Line, 'id' | 'hebrew' | 'meaning' | 'unpointed'>;
 export type RuleSource = Omit<Rule, 'examples'> & { examples: string[] };
 
-/** Every word and form, by its spelling. */
-type Glossary = Map<string, FormSource & Partial<WordForm>>;
-
-export function glossaryOf(words: WordForm[], forms: FormSource[]): Glossary {
-  return new Map([...words, ...forms].map((entry) => [withoutExtras(entry.hebrew), entry]));
+function buildForm(form: FormSource): WordForm {
+  return { ...form, transliteration: transliterate(form.ipa), audioAsset: clipName(form.ipa) };
 }
 
-function lookUp(hebrew: string, glossary: Glossary): WordForm {
+export function glossaryOf(words: WordForm[], forms: FormSource[]): Glossary {
+  return new Map([...words, ...forms.map(buildForm)].map((entry) => [withoutExtras(entry.hebrew), entry]));
+}
+
+/** For the course's own words; a test checks that each is there. */
+export function lookUp(hebrew: string, glossary: Glossary): WordForm {
   const entry = glossary.get(withoutExtras(hebrew));
   if (!entry) throw new Error(`${hebrew} is in neither words.json nor forms.json.`);
-  const { ipa, meaning, audioAsset = clipName(ipa) } = entry;
-  return { hebrew, transliteration: transliterate(ipa), ipa, meaning, audioAsset };
+  const { transliteration, ipa, meaning, audioAsset } = entry;
+  return { hebrew, transliteration, ipa, meaning, audioAsset };
 }
 
 export function buildLine(line: LineSource, glossary: Glossary): Line {

@@ -123,7 +123,41 @@ export interface Line {
   transliteration: string;
   meaning: string;
   words: WordForm[];
+  /** Its everyday spelling without vowels. Only the page of signs has it. */
+  unpointed?: string;
 }
+
+/** A story's sentences, or on a page of words a group with a heading, where each line is one word. */
+export interface Paragraph {
+  heading?: string;
+  note?: string;
+  lines: Line[];
+}
+
+/** Asked in Hebrew that the story's reader can read, and answered by picture. */
+export interface StoryQuestion {
+  prompt: Line;
+  /** Each has a picture. Their Hebrew may come later on the path, so it is not for showing. */
+  options: Word[];
+  answerId: string;
+}
+
+export interface CourseText {
+  id: string;
+  kind: 'story' | 'words';
+  title: string;
+  afterLessonId: string;
+  /** Names in assets/pictures. */
+  pictures: string[];
+  /** The whole text, with a line break between paragraphs. */
+  hebrew: string;
+  paragraphs: Paragraph[];
+  /** Two for a story, to be asked in turn, since the second may give away the first. None for a page of words. */
+  questions: StoryQuestion[];
+}
+
+/** Every word and form, by its spelling less punctuation and chanting marks (`withoutExtras`). */
+export type Glossary = ReadonlyMap<string, WordForm>;
 
 export interface Lesson {
   id: string;
@@ -144,6 +178,9 @@ export interface Course {
   lessons: Lesson[];
   rules: Rule[];
   lines: Line[];
+  /** In the order of the lessons that they follow. */
+  texts: CourseText[];
+  glossary: Glossary;
   /** Every syllable sound that has a clip. */
   tiles: Spoken[];
 }
