@@ -1,13 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { createContext, useContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AppState, Platform, StyleSheet } from 'react-native';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { ClipPlayer } from '../services/feedback/audio';
-import { View } from '../services/elements';
 import { createFeedback, type Feedback, type Message } from '../services/feedback/feedback';
 import { DeviceSpeaker } from '../services/feedback/speaker';
 import { MessageBar } from './MessageBar';
 import { useAppStore } from './storeHooks';
-import { IsUpcomingContext } from './upcoming';
 
 const FeedbackContext = createContext<Feedback | undefined>(undefined);
 
@@ -20,7 +18,7 @@ export function useFeedback(): Feedback {
 /** Names the clips that a tap on this screen can play, likeliest first, so that they start at once and whole. */
 export function useClipsOnShow(clips: string[]): void {
   const { prepare } = useFeedback();
-  const names = useContext(IsUpcomingContext) ? '' : clips.join();
+  const names = clips.join();
   useFocusEffect(() => {
     if (names) prepare(names.split(','));
   });

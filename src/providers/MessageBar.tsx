@@ -1,15 +1,14 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, Pressable, Text, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Pressable, Text, View } from '../services/elements';
 import type { Message } from '../services/feedback/feedback';
 import { announce } from '../services/feedback/screenReader';
+import { Fresh, useTapGuard } from './TapGuard';
 import { SPACE, TARGET, TYPE } from './theme';
 import { themedStyles } from './ThemeProvider';
 import { useScreenReader } from './useScreenReader';
-import { useTapGuard } from './useTapGuard';
 
 const MESSAGE_MS = 3500;
 const ACTION_MS = 8000;
@@ -30,7 +29,12 @@ export function MessageBar({ text, action, onDismiss }: Props): ReactElement {
     if (Platform.OS !== 'web') announce(action ? `${text}. ${action.label} is available.` : text);
   }, [text, action]);
 
-  if (action) return <ActionBar text={text} action={action} onDismiss={onDismiss} />;
+  if (action)
+    return (
+      <Fresh>
+        <ActionBar text={text} action={action} onDismiss={onDismiss} />
+      </Fresh>
+    );
   return (
     <Snackbar
       {...SHARED}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
+import { Pressable, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Pressable, Text, View } from '../services/elements';
-import { Scroller } from '../services/elements/Scroller';
 import { SPACE, TARGET, TYPE } from './theme';
 import { themedStyles } from './ThemeProvider';
-import { useTapGuard } from './useTapGuard';
+import { useTapGuard } from './TapGuard';
 
 interface Action {
   label: string;
@@ -32,14 +31,14 @@ export function NoticeBar({ text, actions }: Notice): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View role="alert" style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <Scroller contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={styles.content}>
         <Text style={styles.text}>{text}</Text>
         <View style={styles.actions}>
           {actions.map((action) => (
             <NoticeButton key={text + action.label} {...action} />
           ))}
         </View>
-      </Scroller>
+      </ScrollView>
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from '../services/elements';
 import { announce } from '../services/feedback/screenReader';
 import { saveAgain } from '../services/store/saveAgain';
 import { damageReported } from '../services/store/storageStatus';
 import { NoticeBar, type Notice } from './NoticeBar';
 import { useAppDispatch, useAppSelector } from './storeHooks';
+import { Fresh } from './TapGuard';
 import { themedStyles } from './ThemeProvider';
 
 /** While saving fails, OK only folds its notice down to one line. */
@@ -54,8 +55,10 @@ export function StorageNotices({ children }: PropsWithChildren): ReactElement {
 
   return (
     <View style={styles.app}>
-      {notice && <NoticeBar {...notice} />}
-      <SafeAreaInsetsContext value={notice ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
+      <Fresh of={text}>
+        {notice && <NoticeBar {...notice} />}
+        <SafeAreaInsetsContext value={notice ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
+      </Fresh>
     </View>
   );
 }

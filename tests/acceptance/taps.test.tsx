@@ -1,14 +1,109 @@
 import { impactAsync } from 'expo-haptics';
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
-import { REPEAT_WITHIN_MS } from '../../src/utils/tapRun';
-import { FRAME_MS, launch, openTab, press, tap, tapButton, text, touch, wait } from '../support/app';
+import { FRESH_MS } from '../../src/utils/TapRegion';
+import {
+  FRAME_MS,
+  launch as start,
+  openTab,
+  playQuiz,
+  press,
+  startQuiz,
+  tap,
+  tapButton,
+  text,
+  touch,
+  wait,
+} from '../support/app';
 import { device } from '../support/device';
 import { favorites, learned } from '../support/records';
 
 const button = (name) => screen.getByRole('button', { name });
 const saved = async (key) => (await wait(FRAME_MS), device.storage.json(key));
+
+/** Opens the app, and looks at it for a moment. */
+async function launch(url, tables?) {
+  await start(url, tables);
+  await wait(FRESH_MS);
+}
+
+async function touchEvery(milliseconds, times, testID) {
+  for (let count = 0; count < times; count += 1) {
+    await touch(screen.getAllByTestId(testID)[0]);
+    await wait(milliseconds - FRAME_MS);
+  }
+}
+
+test.each([190, 465])('two taps on a lesson’s Next, %i ms apart, take one step', async (gap) => {
+  await launch('/lesson/aleph_bet');
+  await touchEvery(gap, 2, 'lesson-next');
+  expect(text('lesson-progress')).toMatch(/^2 \//);
+});
+
+test('an ignored tap never lengthens the wait', async () => {
+  await launch('/lesson/aleph_bet');
+  await touchEvery(420, 3, 'lesson-next');
+  expect(text('lesson-progress')).toMatch(/^3 \//);
+});
+
+test('a tap on the green option 0.9 s after an answer leaves the next question waiting', async () => {
+  await launch('/quiz');
+  await startQuiz('letters');
+  await wait(FRESH_MS);
+  await touchEvery(900, 2, 'quiz-option');
+  expect(text('quiz-progress')).toBe('2 / 10');
+});
+
+test('a tap that comes with the result does not retry', async () => {
+  await launch('/quiz');
+  await startQuiz('finals');
+  await playQuiz(5, 5, 'finals');
+  await touch(screen.getByTestId('quiz-retry'));
+  expect(text('quiz-score')).toBe('5 / 5');
+});
+
+test.each(['item-star', 'item-learned'])('a double tap turns %s on, and a later tap off', async (toggle) => {
+  await launch('/item/letter/l_he');
+  await touchEvery(300, 2, toggle);
+  expect(screen.getByTestId(toggle)).toBeChecked();
+  await touch(screen.getByTestId(toggle));
+  expect(screen.getByTestId(toggle)).not.toBeChecked();
+});
+
+test('a double tap that closes a dialog answers nothing behind it', async () => {
+  await launch('/quiz');
+  await startQuiz('letters');
+  await tap('quiz-exit');
+  await wait(FRESH_MS);
+  await touch(button('Keep going'));
+  await touchEvery(1000, 1, 'quiz-option');
+  expect(text('quiz-progress')).toBe('1 / 10');
+});
+
+test('a double tap on Back opens nothing on the screen that comes back', async () => {
+  await launch('/section/alphabet');
+  await tap('cell-l_he');
+  await wait(FRESH_MS);
+  await touch(button('Back'));
+  await touch(screen.getByTestId('cell-l_aleph'));
+  expect(screen).toHavePathname('/section/alphabet');
+});
+
+test('a finger that is down before a control is ready presses nothing, however long it stays', async () => {
+  await start('/item/letter/l_he');
+  const star = screen.getByTestId('item-star');
+  fireEvent(star, 'touchStart');
+  await wait(2 * FRESH_MS);
+  fireEvent.press(star, { nativeEvent: { changedTouches: [{}] } });
+  expect(star).not.toBeChecked();
+});
+
+test('quick taps on the tabs all count', async () => {
+  await launch('/');
+  for (const name of ['learn', 'quiz', 'settings']) await touch(screen.getByTestId(`tab-${name}`));
+  expect(screen).toHavePathname('/settings');
+});
 
 test('a double tap on Start answers nothing, and a later tap does', async () => {
   await launch('/quiz');
@@ -22,8 +117,7 @@ test('a double tap on Start answers nothing, and a later tap does', async () => 
 });
 
 test.each([
-  ['at the same spot', false, (star) => touch(star)],
-  ['elsewhere', true, (star) => touch(star, { pageX: 300, pageY: 0 })],
+  ['by a finger', false, (star) => touch(star)],
   ['by a screen reader', true, (star) => press(star)],
 ])('a quick press on a new screen %s: counts is %s', async (_, counts, pressStar) => {
   await launch('/section/alphabet');
@@ -41,10 +135,11 @@ test('quick taps on one control all count', async () => {
 test('Reset’s second step waits out a double tap', async () => {
   await launch('/settings', { progress: learned('l_bet') });
   await tapButton('Reset progress');
+  await wait(FRESH_MS);
   await touch(button('Continue'));
   await touch(button('Reset'));
   expect(await saved('progress')).toEqual(learned('l_bet'));
-  await wait(REPEAT_WITHIN_MS);
+  await wait(FRESH_MS);
   await touch(button('Reset'));
   expect(screen.getByText('Your progress has been reset.')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { itemsByType, deckOf } from '../../src/services/catalogue/catalogue';
 import { fullForm } from '../../src/utils/course/courseItem';
 import { QUIZ_LENGTH } from '../../src/utils/quiz/quiz';
 import { favorites, TIME } from '../support/records';
-import { expect, seed, startQuiz, test } from './fixtures';
+import { expect, seed, startQuiz, tap, test } from './fixtures';
 import { hiddenChoices, layoutFaults, reportTextScale, scaleText } from './layout';
 
 const SMALLEST_SCREENS = [
@@ -71,7 +71,7 @@ for (const { width, height, scale } of SMALLEST_SCREENS) {
       await star(page, ITEMS.toReversed());
       await page.goto('/favorites');
       await checkRows(page, [...letter, ...finalForm, ...vowel], 'favorite');
-      await page.getByTestId('favorites-filter-words').tap();
+      await tap(page.getByTestId('favorites-filter-words'));
       await checkRows(page, word, 'favorite');
     });
 

@@ -1,5 +1,5 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
-import { REPEAT_WITHIN_MS, SAME_SPOT_WITHIN } from '../../src/utils/tapRun';
+import { FRESH_MS } from '../../src/utils/TapRegion';
 import { seeded } from '../support/seeded';
 
 export { expect };
@@ -8,7 +8,7 @@ export { expect };
 export const test = base.extend({
   context: async ({ context }, run) => {
     await context.addInitScript(`Math.random = (${seeded})(${Number(process.env.SEED ?? 1)});`);
-    await context.addInitScript(() => addEventListener('pointerup', (event) => (window.lastLift = event), true));
+
     const faults = [];
     context.on('weberror', (error) => faults.push(error.error().message));
     await context.route(
@@ -36,19 +36,13 @@ export async function seed(page: Page, tables: object) {
 
 export const stored = (page: Page, key: string) => page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
 
-/** Taps as an unhurried learner does: after a pause, if the last tap was just there. A quicker tap may be taken for its repeat. */
+/** Waits until whatever has just appeared takes touches. */
+export const look = (page: Page) => page.waitForTimeout(FRESH_MS + 50);
+
+/** Taps as an unhurried learner does. */
 export async function tap(target: Locator) {
   await target.scrollIntoViewIfNeeded();
-  const pause = await target.evaluate(
-    (element, [time, distance]) => {
-      const { x, y, width, height } = element.getBoundingClientRect();
-      const { clientX, clientY, timeStamp } = window.lastLift ?? {};
-      const isNear = Math.hypot(x + width / 2 - clientX, y + height / 2 - clientY) < 2 * distance;
-      return isNear ? timeStamp + time + 10 - performance.now() : 0;
-    },
-    [REPEAT_WITHIN_MS, SAME_SPOT_WITHIN],
-  );
-  if (pause > 0) await target.page().waitForTimeout(pause);
+  await look(target.page());
   await target.tap();
 }
 
@@ -57,7 +51,7 @@ export async function middleOf(target: Locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** A real finger. Its touches can carry their own times, so that a busy machine does not slow a double tap. */
+/** A real finger. Its touches can carry their own times, by which a browser judges a fling. */
 export async function finger(page: Page) {
   const session = await page.context().newCDPSession(page);
   const send = (type, touchPoints, time?: number) =>

@@ -1,6 +1,6 @@
 import { stoppedAt, wholePath } from '../support/lessons';
 import { attempts, favorites, learned } from '../support/records';
-import { finishQuiz, seed, startQuiz } from './fixtures';
+import { finishQuiz, seed, startQuiz, tap } from './fixtures';
 import { answerStep, click } from './playLesson';
 
 const SOME_PROGRESS = {
@@ -68,18 +68,18 @@ export const SCREENS = {
   vowel: ['/item/vowel/v_hataf_patach'],
   syllable: ['/item/syllable/s_kuf_kubutz'],
   word: ['/item/word/w_lehitraot'],
-  index: ['/item/letter/l_bet', (page) => page.getByTestId('item-index').tap()],
+  index: ['/item/letter/l_bet', (page) => tap(page.getByTestId('item-index'))],
   practice: ['/practice?itemId=s_lamed_holam'],
-  setup: ['/', (page) => page.getByRole('tab', { name: 'Quiz' }).tap()],
+  setup: ['/', (page) => tap(page.getByRole('tab', { name: 'Quiz' }))],
   question: ['/quiz', (page) => startQuiz(page, 'vocabulary')],
   listening: ['/quiz', (page) => startQuiz(page, 'sounds')],
-  leaving: ['/quiz', (page) => startQuiz(page, 'letters').then(() => page.getByTestId('quiz-exit').tap())],
+  leaving: ['/quiz', (page) => startQuiz(page, 'letters').then(() => tap(page.getByTestId('quiz-exit')))],
   result: ['/quiz', (page) => startQuiz(page, 'finals').then(() => finishQuiz(page, 5))],
   favorites: ['/favorites'],
-  noFavorites: ['/favorites', (page) => page.getByTestId('favorites-filter-syllables').tap()],
+  noFavorites: ['/favorites', (page) => tap(page.getByTestId('favorites-filter-syllables'))],
   statistics: ['/statistics'],
   settings: ['/settings'],
-  reset: ['/settings', (page) => page.getByRole('button', { name: 'Reset progress' }).tap()],
+  reset: ['/settings', (page) => tap(page.getByRole('button', { name: 'Reset progress' }))],
   notFoundWithNotice: [
     '/nowhere',
     (page) => page.evaluate(() => localStorage.setItem('continue', '{')).then(() => page.reload()),

@@ -1,5 +1,5 @@
 import { course } from '../../src/services/catalogue/course';
-import { expect, test } from './fixtures';
+import { expect, tap, test } from './fixtures';
 
 const UNAVAILABLE = 'Sound unavailable for this item';
 
@@ -28,8 +28,8 @@ const ended = (page) => page.evaluate(() => window.sound.ended);
 test('100 quick syllables play one at a time, and the last plays to its end', async ({ page }) => {
   await page.goto(`/item/syllable/${course.syllables[0].id}`);
   for (let count = 1; count <= 100; count += 1) {
-    await page.getByTestId('item-next').tap();
-    await page.getByTestId('item-play').tap();
+    await tap(page.getByTestId('item-next'));
+    await tap(page.getByTestId('item-play'));
   }
   await expect(page.getByTestId('item-glyph')).toHaveText(course.syllables[100].text);
   await expect.poll(async () => `${(await ended(page)).at(-1)}.m4a`).toBe(course.syllables[100].audioAsset);
@@ -42,7 +42,7 @@ test("a card's clips are loaded before the tap, and can be heard again", async (
   await page.goto('/item/letter/l_bet');
   await loaded;
   for (const heard of [['l_bet'], ['l_bet', 'l_bet']]) {
-    await page.getByTestId('item-play').tap();
+    await tap(page.getByTestId('item-play'));
     await expect.poll(() => ended(page)).toEqual(heard);
   }
 });
@@ -53,27 +53,27 @@ test('a missing clip says so when it is asked for, and plays once it is back', a
   await page.goto('/item/letter/l_bet');
   await refused;
   await expect(page.getByText(UNAVAILABLE)).toBeHidden();
-  await page.getByTestId('item-play').tap();
+  await tap(page.getByTestId('item-play'));
   await expect(page.locator('[aria-live=polite]').getByText(UNAVAILABLE)).toBeVisible();
   await page.unrouteAll();
-  await page.getByTestId('item-play').tap();
+  await tap(page.getByTestId('item-play'));
   await expect.poll(() => ended(page)).toEqual(['l_bet']);
 });
 
 test('a refusal to play is no error and no missing sound', async ({ page }) => {
   await page.goto('/item/letter/l_bet');
   await page.evaluate(() => (window.sound.isRefused = true));
-  await page.getByTestId('item-play').tap();
+  await tap(page.getByTestId('item-play'));
   await page.waitForFunction(() => window.sound.refusals === 1);
   await page.evaluate(() => (window.sound.isRefused = false));
-  await page.getByTestId('item-play').tap();
+  await tap(page.getByTestId('item-play'));
   await expect.poll(() => ended(page)).toEqual(['l_bet']);
   expect(await page.getByText(UNAVAILABLE).count()).toBe(0);
 });
 
 test('sound stops when the page is hidden', async ({ page }) => {
   await page.goto('/item/word/w_lehitraot');
-  await page.getByTestId('item-play').tap();
+  await tap(page.getByTestId('item-play'));
   const isPausedInMidClip = await page.waitForFunction(() => {
     const [element] = window.sound.elements;
     if (!(element?.currentTime > 0)) return undefined;

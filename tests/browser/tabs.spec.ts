@@ -1,6 +1,6 @@
 import type { BrowserContext, Page } from '@playwright/test';
 import { course } from '../../src/services/catalogue/course';
-import { expect, shown, stored, test } from './fixtures';
+import { expect, shown, stored, tap, test } from './fixtures';
 
 const MARKS = 40;
 
@@ -72,7 +72,7 @@ test('a tab that died in its turn holds saving up only briefly', async ({ page }
   await page.goto('/metadata.json');
   await page.evaluate(() => localStorage.removeItem('saveTurn'));
   await page.goto('/item/letter/l_bet');
-  await shown(page, 'item-star').tap();
+  await tap(shown(page, 'item-star'));
   await expect.poll(() => stored(page, 'favorites')).toHaveLength(1);
 });
 
@@ -83,6 +83,6 @@ test('saving works where IndexedDB is refused', async ({ page }) => {
     };
   });
   await page.goto('/item/letter/l_bet');
-  await shown(page, 'item-star').tap();
+  await tap(shown(page, 'item-star'));
   await expect.poll(() => stored(page, 'favorites'), { timeout: 3000 }).toHaveLength(1);
 });

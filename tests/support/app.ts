@@ -7,13 +7,10 @@ export const wait = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsyn
 /** Long enough for work that waits for a frame. */
 export const FRAME_MS = 20;
 
-/** Where `touch` lands. Each launch moves it, as the clock starts afresh and the tap guard does not. */
-const usualSpot = { pageX: 100, pageY: 0 };
-
 /** Starts the real app, on what the device has stored or else on `tables`. */
 export async function launch(url = '/', tables?: object) {
   if (tables) device.storage.reset(tables);
-  usualSpot.pageY += 100;
+
   renderRouter('./app', { initialUrl: url });
   await wait();
   await wait(FRAME_MS);
@@ -31,11 +28,10 @@ export async function press(element) {
   await wait(FRAME_MS);
 }
 
-/** A finger's tap at a spot on the screen. Unlike `press`, which is how a screen reader taps, it meets the tap guard. */
-export async function touch(element, spot = usualSpot) {
-  const nativeEvent = { ...spot, timestamp: Date.now() };
-  fireEvent(element, 'touchStart', { nativeEvent });
-  fireEvent.press(element, { nativeEvent: { changedTouches: [nativeEvent] } });
+/** A finger's tap. Unlike `press`, which is how a screen reader taps, it meets the tap guard. */
+export async function touch(element) {
+  fireEvent(element, 'touchStart');
+  fireEvent.press(element, { nativeEvent: { changedTouches: [{}] } });
   await wait(FRAME_MS);
 }
 

@@ -1,9 +1,7 @@
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TYPE, type ColorName } from '../../providers/theme';
 import { themedStyles, useFontScale } from '../../providers/ThemeProvider';
-import { useTestID } from '../../providers/upcoming';
-import { Span, Text, type TextProps } from '../../services/elements';
 import { FONT } from '../../services/platform/fonts';
 import { isolatedRuns } from '../../utils/hebrew/hebrewText';
 import { MaxScaleContext, RoomContext } from './maxScale';
@@ -42,12 +40,10 @@ export function AppText({
   maxScale,
   fitWidth,
   style,
-  testID,
   children,
   ...rest
 }: Props): ReactElement {
   const inks = useInks();
-  const shownID = useTestID(testID);
   const fontScale = useFontScale();
   const sharedMaxScale = useContext(MaxScaleContext);
   const room = useContext(RoomContext);
@@ -66,16 +62,16 @@ export function AppText({
   return (
     <Text
       {...rest}
-      testID={shownID}
+
       {...(isCapped && NEVER_SCALED)}
       style={[styles[variant], styles.english, inks[color], centered && styles.centered, style, metrics]}
     >
       {hasHebrew
         ? runs.map((run, index) =>
             run.isHebrew ? (
-              <Span key={index} {...IN_HEBREW} style={hebrewStyle}>
+              <Text key={index} {...IN_HEBREW} style={hebrewStyle}>
                 {run.text}
-              </Span>
+              </Text>
             ) : (
               run.text
             ),

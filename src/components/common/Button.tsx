@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { CORNER, SPACE, type ColorName } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import type { PressableProps } from '../../services/elements';
+import { Tappable, type TappableProps } from './Tappable';
 import { AppText } from './AppText';
 import Icon, { type IconName } from './Icon';
-import { Tappable } from './Tappable';
 
 type Kind = 'filled' | 'outlined' | 'plain' | 'done' | 'danger';
 
@@ -19,7 +18,7 @@ const INKS: Record<Kind, ColorName> = {
 /** A button with only an icon still needs a name. */
 type Content = { label: string; icon?: IconName } | { label?: undefined; icon: IconName; 'aria-label': string };
 
-type Props = PressableProps & Content & { kind?: Kind; maxScale?: number; onPress: () => void };
+type Props = TappableProps & Content & { kind?: Kind; maxScale?: number };
 
 export function Button({ kind = 'outlined', label, icon, maxScale, style, ...rest }: Props): ReactElement {
   const styles = useStyles();

@@ -1,44 +1,45 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Chip } from 'react-native-paper';
 import { useFeedback } from '../../providers/FeedbackProvider';
-import { SPACE } from '../../providers/theme';
-import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
-import { AppText } from './AppText';
+import { useTapGuard } from '../../providers/TapGuard';
+import { SPACE, TARGET, TYPE } from '../../providers/theme';
+import { themedStyles } from '../../providers/ThemeProvider';
 import { boxStyle } from './boxStyle';
-import Icon from './Icon';
 import { barScale } from './maxScale';
-import { Tappable } from './Tappable';
 import { useLayout } from './useLayout';
 
-interface ChipProps<Value> {
+interface ChoiceProps {
   testID: string;
   label: string;
   isChosen: boolean;
-  value: Value;
-  onChoose: (value: Value) => void;
+  onChoose: () => void;
 }
 
-/** Paper's Chip takes twice as long to answer a tap, and tells a browser nothing of its state. */
-function Chip<Value>({ testID, label, isChosen, value, onChoose }: ChipProps<Value>): ReactElement {
+function ChoiceChip({ testID, label, isChosen, onChoose }: ChoiceProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const { tap } = useFeedback();
   const { height } = useLayout();
+  const guard = useTapGuard(() => {
+    tap();
+    onChoose();
+  });
   return (
-    <Tappable
+    <Chip
+      {...guard}
       testID={testID}
-      role="radio"
-      aria-checked={isChosen}
-      onPress={() => {
-        tap();
-        onChoose(value);
-      }}
+      mode="outlined"
+      compact
+      selected={isChosen}
+      icon={isChosen ? 'check' : undefined}
+      // react-native-web drops the state that Paper gives it.
+      accessibilityLabel={Platform.OS === 'web' && isChosen ? `${label}, selected` : label}
+      maxFontSizeMultiplier={barScale(height)}
       style={[styles.chip, isChosen && styles.chosen]}
+      textStyle={styles.label}
     >
-      {isChosen && <Icon name="check" size={18} color={colors.accent} />}
-      <AppText maxScale={barScale(height)}>{label}</AppText>
-    </Tappable>
+      {label}
+    </Chip>
   );
 }
 
@@ -55,15 +56,14 @@ interface Props<Value extends string> {
 /** One choice among a few. */
 export function Chips<Value extends string>({ name, labels, counts, value, onChange }: Props<Value>): ReactElement {
   return (
-    <View role="radiogroup" style={groupStyles.chips}>
+    <View style={groupStyles.chips}>
       {(Object.keys(labels) as Value[]).map((choice) => (
-        <Chip
+        <ChoiceChip
           key={choice}
           testID={`${name}-${choice}`}
           label={counts ? `${labels[choice]} ${counts[choice]}` : labels[choice]}
           isChosen={choice === value}
-          value={choice}
-          onChoose={onChange}
+          onChoose={() => onChange(choice)}
         />
       ))}
     </View>
@@ -73,13 +73,12 @@ export function Chips<Value extends string>({ name, labels, counts, value, onCha
 const groupStyles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s } });
 
 const useStyles = themedStyles((colors) => ({
-  chip: {
-    ...boxStyle(colors),
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.s,
-    borderColor: colors.rule,
-  },
+  chip: { ...boxStyle(colors), borderColor: colors.rule, maxWidth: '100%' },
   chosen: { backgroundColor: colors.selected, borderColor: colors.accent },
+  label: {
+    color: colors.ink,
+    marginVertical: (TARGET - TYPE.body.lineHeight) / 2,
+    marginLeft: SPACE.s,
+    marginRight: SPACE.s,
+  },
 }));

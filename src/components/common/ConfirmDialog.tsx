@@ -1,17 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { Fresh } from '../../providers/TapGuard';
 import { CORNER, SPACE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
-import { Scroller } from '../../services/elements/Scroller';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { FullWindowModal } from './FullWindowModal';
 import { MaxScaleContext } from './maxScale';
-import { MoreBelow, useMoreBelow } from './MoreBelow';
-import { KEYBOARD_SCROLLS } from './Screen';
+import { Scroller } from './Scroller';
 
 /** Any larger, and a word of its title would not fit across a small phone's dialog. */
 const DIALOG_SCALE = 2;
@@ -26,10 +24,9 @@ interface Props extends PropsWithChildren {
 }
 
 function Step({ title, message, cancelLabel, confirmLabel, onCancel, onConfirm, children }: Props): ReactElement {
-  const [hasMore, onMeasure] = useMoreBelow();
   return (
-    <View style={styles.step}>
-      <Scroller {...KEYBOARD_SCROLLS} onMeasure={onMeasure} contentContainerStyle={styles.content}>
+    <Fresh>
+      <Scroller style={styles.step} contentContainerStyle={styles.content}>
         <AppText role="heading" variant="title">
           {title}
         </AppText>
@@ -40,8 +37,7 @@ function Step({ title, message, cancelLabel, confirmLabel, onCancel, onConfirm, 
           <Button kind="filled" label={confirmLabel} onPress={onConfirm} style={styles.action} />
         </View>
       </Scroller>
-      {hasMore && <MoreBelow />}
-    </View>
+    </Fresh>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 import { AppText } from './AppText';
 import Icon, { type IconName } from './Icon';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { CORNER, SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { View, type ViewProps } from '../../services/elements';
 
 /** What the two rules and their padding take from each side. */
 export const FRAME_INSET = SPACE.l;

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { Image } from 'react-native';
 import { handwritingFiles } from '../../../assets/handwritingFiles';
 import { useColors } from '../../providers/ThemeProvider';
-import { useTestID } from '../../providers/upcoming';
 import { course } from '../../services/catalogue/course';
-import { Image } from '../../services/elements';
 import { HEBREW_LINE_HEIGHT, HebrewText } from './HebrewText';
 
 interface Props {
@@ -18,7 +17,6 @@ interface Props {
 /** A letter or final form as its image, on guide lines. Other text, and an image that fails, is set in the same hand. */
 export function Handwriting({ hebrew, size, label = 'A handwritten letter', testID }: Props): ReactElement {
   const colors = useColors();
-  const shownID = useTestID(testID);
   const [failedHebrew, setFailedHebrew] = useState<string>();
   const letter = [...course.letters, ...course.finalForms].find(({ glyph }) => glyph === hebrew);
   const file = letter && handwritingFiles[letter.handwrittenAsset];
@@ -29,13 +27,16 @@ export function Handwriting({ hebrew, size, label = 'A handwritten letter', test
       </HebrewText>
     );
   }
+  const side = size * HEBREW_LINE_HEIGHT;
   return (
     <Image
-      testID={shownID}
+      testID={testID}
+      accessible
       aria-label={label}
       source={file()}
       tintColor={colors.ink}
-      size={size * HEBREW_LINE_HEIGHT}
+      fadeDuration={0}
+      style={{ width: side, height: side }}
       onError={() => setFailedHebrew(hebrew)}
     />
   );

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import type { ColorName } from '../../providers/theme';
-import { useTestID } from '../../providers/upcoming';
-import { Text } from '../../services/elements';
 import { FONT } from '../../services/platform/fonts';
 import { IN_HEBREW, useInks } from './AppText';
 import { NEVER_SCALED } from './scaleLimit';
@@ -27,7 +25,6 @@ interface Props {
 /** A letter, word or phrase that never wraps. It is sized to its frame, so the system's text size does not scale it. */
 export function HebrewText({ children, size, color = 'ink', cursive, testID }: Props): ReactElement {
   const inks = useInks();
-  const shownID = useTestID(testID);
   const metrics = {
     fontSize: size,
     lineHeight: Math.ceil(size * HEBREW_LINE_HEIGHT),
@@ -37,7 +34,7 @@ export function HebrewText({ children, size, color = 'ink', cursive, testID }: P
   return (
     <Text
       {...IN_HEBREW}
-      testID={shownID}
+      testID={testID}
       {...NEVER_SCALED}
       style={[styles.print, cursive && styles.cursive, inks[color], metrics]}
     >

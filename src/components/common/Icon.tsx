@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 import codePoints from '../../../assets/fonts/icons.json';
-import { Text } from '../../services/elements';
 import { FONT } from '../../services/platform/fonts';
 import { NEVER_SCALED } from './scaleLimit';
 

@@ -1,21 +1,29 @@
-import type { ReactElement, Ref } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
-import { View } from '../../services/elements';
-import { measuringProps } from '../../services/elements/scrollMeasures';
+import { useRef, type ReactElement, type RefObject } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { MoreBelow, useMoreBelow } from './MoreBelow';
-import { SCROLL_AREA } from './Screen';
+import { useScrollingColumn } from './Screen';
 
-type Props<Item> = Omit<FlatListProps<Item>, 'onLayout'> & { ref?: Ref<FlatList<Item>> };
+type Props<Item> = FlatListProps<Item> & { ref?: RefObject<FlatList<Item> | null> };
 
 /** A screen's body that is too long to draw at once. */
-export function List<Item>({ onScroll, onContentSizeChange, ...rest }: Props<Item>): ReactElement {
-  const [hasMore, onMeasure] = useMoreBelow();
-  const watcher = measuringProps(onMeasure);
+export function List<Item>({
+  ref,
+  contentContainerStyle,
+  onScroll,
+  onContentSizeChange,
+  ...rest
+}: Props<Item>): ReactElement {
+  const ownRef = useRef<FlatList<Item>>(null);
+  const list = ref ?? ownRef;
+  const scrollingColumn = useScrollingColumn();
+  const [area, watcher] = useMoreBelow((offset, animated) => list.current?.scrollToOffset({ offset, animated }));
   return (
-    <View style={SCROLL_AREA}>
+    <MoreBelow {...area} style={styles.area}>
       <FlatList
         {...rest}
         {...watcher}
+        ref={list}
+        contentContainerStyle={[scrollingColumn, contentContainerStyle]}
         onScroll={(event) => {
           watcher.onScroll(event);
           onScroll?.(event);
@@ -25,7 +33,8 @@ export function List<Item>({ onScroll, onContentSizeChange, ...rest }: Props<Ite
           onContentSizeChange?.(width, height);
         }}
       />
-      {hasMore && <MoreBelow />}
-    </View>
+    </MoreBelow>
   );
 }
+
+const styles = StyleSheet.create({ area: { flex: 1 } });

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { Card } from 'react-native-paper';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 import { AppText } from './AppText';
 import { boxStyle } from './boxStyle';
 import { RoomContext } from './maxScale';
@@ -12,15 +12,20 @@ export function Panel({ title, children }: PropsWithChildren<{ title: string }>)
   const styles = useStyles();
   const room = useRoom() - 2 * (1 + SPACE.l);
   return (
-    <View style={styles.panel}>
-      <RoomContext value={room}>
-        <AppText role="heading" variant="heading" color="accent">
-          {title}
-        </AppText>
-        {children}
-      </RoomContext>
-    </View>
+    <Card mode="contained" style={styles.panel}>
+      <Card.Content style={styles.content}>
+        <RoomContext value={room}>
+          <AppText role="heading" variant="heading" color="accent">
+            {title}
+          </AppText>
+          {children}
+        </RoomContext>
+      </Card.Content>
+    </Card>
   );
 }
 
-const useStyles = themedStyles((colors) => ({ panel: { ...boxStyle(colors), padding: SPACE.l, gap: SPACE.m } }));
+const useStyles = themedStyles((colors) => ({
+  panel: boxStyle(colors),
+  content: { paddingVertical: SPACE.l, gap: SPACE.m },
+}));

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { Image } from 'react-native';
 import { picturesFiles } from '../../../assets/picturesFiles';
 import { useColors } from '../../providers/ThemeProvider';
-import { Image } from '../../services/elements';
 import Icon from './Icon';
 
 interface Props {
@@ -15,5 +15,13 @@ export function Picture({ name, size }: Props): ReactElement {
   const [failedName, setFailedName] = useState<string>();
   const file = picturesFiles[`${name}.png`];
   if (!file || failedName === name) return <Icon name="image-off-outline" color={colors.faintRule} size={size} />;
-  return <Image source={file()} size={size} onError={() => setFailedName(name)} />;
+  return (
+    <Image
+      aria-hidden
+      source={file()}
+      fadeDuration={0}
+      style={{ width: size, height: size }}
+      onError={() => setFailedName(name)}
+    />
+  );
 }

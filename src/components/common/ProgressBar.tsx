@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 
 interface Props {
   fraction: number;

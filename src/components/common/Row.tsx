@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { SPACE, TARGET } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { View, type PressableProps } from '../../services/elements';
+import { Tappable, type TappableProps } from './Tappable';
 import { AppText } from './AppText';
 import { boxStyle } from './boxStyle';
 import { CHEVRON_WIDTH, RowContent } from './RowContent';
-import { Tappable } from './Tappable';
 import { longestWordWidth } from './textWidth';
 import { useRoom } from './useLayout';
 
@@ -14,7 +14,7 @@ const MIN_TEXT_WIDTH = 90;
 /** The border, padding and chevron, and room for a button beside the row. */
 const AROUND_TEXT = 2 * (1 + SPACE.s) + CHEVRON_WIDTH + TARGET;
 
-interface Props extends PressableProps {
+interface Props extends TappableProps {
   leading: ReactNode;
   title: string;
   detail?: string;

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
-import { View } from '../../services/elements';
 import Icon from './Icon';
 import { useLayout } from './useLayout';
 

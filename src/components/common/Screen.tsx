@@ -1,15 +1,14 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Fresh } from '../../providers/TapGuard';
 import { CONTENT_WIDTH, SPACE, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
-import { Scroller } from '../../services/elements/Scroller';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { barScale, MaxScaleContext } from './maxScale';
-import { MoreBelow, useMoreBelow } from './MoreBelow';
 import { goBack } from '../navigation/navigation';
+import { Scroller } from './Scroller';
 import { useLayout } from './useLayout';
 
 interface Props extends PropsWithChildren {
@@ -49,16 +48,18 @@ export function Screen({ title, isTab, leading = BACK, trailing, children }: Pro
         { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: isTab ? 0 : bottom },
       ]}
     >
-      <MaxScaleContext value={HEADER_SCALE}>
-        <View style={[styles.header, isTab && styles.tabHeader]}>
-          {!isTab && leading}
-          <AppText role="heading" variant="title" color="accent" style={styles.title}>
-            {title}
-          </AppText>
-          {trailing}
-        </View>
-      </MaxScaleContext>
-      {children}
+      <Fresh>
+        <MaxScaleContext value={HEADER_SCALE}>
+          <View style={[styles.header, isTab && styles.tabHeader]}>
+            {!isTab && leading}
+            <AppText role="heading" variant="title" color="accent" style={styles.title}>
+              {title}
+            </AppText>
+            {trailing}
+          </View>
+        </MaxScaleContext>
+        {children}
+      </Fresh>
     </View>
   );
 }
@@ -71,21 +72,17 @@ export const column = {
   paddingHorizontal: SPACE.l,
 } as const satisfies ViewStyle;
 
-/** In a browser, a scrolling area takes the keyboard's focus so that it can be scrolled without a mouse. */
-export const KEYBOARD_SCROLLS = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
-
-/** Around a scrolling view and its `MoreBelow`. */
-export const SCROLL_AREA = { flex: 1, overflow: 'hidden' } as const satisfies ViewStyle;
+/** A column with the screen's whole width, so that a browser's scroll bar narrows its margins and not its content. */
+export function useScrollingColumn(): ViewStyle {
+  return { ...column, width: useLayout().width };
+}
 
 export function Body({ children, style }: PropsWithChildren<{ style?: ViewStyle }>): ReactElement {
-  const [hasMore, onMeasure] = useMoreBelow();
+  const scrollingColumn = useScrollingColumn();
   return (
-    <View style={SCROLL_AREA}>
-      <Scroller {...KEYBOARD_SCROLLS} onMeasure={onMeasure} contentContainerStyle={[bodyStyles.content, style]}>
-        {children}
-      </Scroller>
-      {hasMore && <MoreBelow />}
-    </View>
+    <Scroller style={bodyStyles.area} contentContainerStyle={[scrollingColumn, bodyStyles.content, style]}>
+      {children}
+    </Scroller>
   );
 }
 
@@ -95,20 +92,21 @@ export function Footer({ children, style }: PropsWithChildren<{ style?: ViewStyl
   const { height } = useLayout();
   return (
     <MaxScaleContext value={barScale(height)}>
-      <Scroller
+      <ScrollView
         testID="footer"
         alwaysBounceVertical={false}
         style={styles.footer}
         contentContainerStyle={[bodyStyles.controls, style]}
       >
         {children}
-      </Scroller>
+      </ScrollView>
     </MaxScaleContext>
   );
 }
 
 const bodyStyles = StyleSheet.create({
-  content: { ...column, flexGrow: 1, paddingTop: SPACE.xs, paddingBottom: SPACE.l, gap: SPACE.l },
+  area: { flex: 1 },
+  content: { flexGrow: 1, paddingTop: SPACE.xs, paddingBottom: SPACE.l, gap: SPACE.l },
   count: { flexShrink: 0 },
   controls: { ...column, paddingVertical: SPACE.s, gap: SPACE.s },
 });

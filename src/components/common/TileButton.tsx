@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { View, type PressableProps, type ViewProps } from '../../services/elements';
+import { Tappable, type TappableProps } from './Tappable';
 import { boxStyle } from './boxStyle';
 import { fittedSize, HebrewText } from './HebrewText';
-import { Tappable } from './Tappable';
 
 const BORDER = 2;
 export const TILE_INSET = BORDER + SPACE.xs;
 
 export type TileLook = 'plain' | 'lit' | 'right' | 'wrong';
 
-interface Props extends Omit<PressableProps, 'children'> {
+interface Props extends Omit<TappableProps, 'children'> {
   hebrew: string;
   size: number;
   look?: TileLook;

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import type { CellRendererProps } from 'react-native';
-import { View } from '../../services/elements';
+import { View, type CellRendererProps } from 'react-native';
 
 /** The `CellRendererComponent` of a list that is told where its cells are. */
 export function UnmeasuredCell({ style, onFocusCapture, children }: CellRendererProps<unknown>): ReactElement {
   return (
-    <View style={style} onFocusCapture={onFocusCapture}>
+    <View style={style} {...{ onFocusCapture }}>
       {children}
     </View>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 import { AppText } from './AppText';
 import { boxStyle } from './boxStyle';
 import { Handwriting } from './Handwriting';

@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { deckOf, itemsByType } from '../../services/catalogue/catalogue';
 import { course } from '../../services/catalogue/course';
-import { itemAddress } from '../../utils/address';
 import type { CourseItem } from '../../utils/course/courseItem';
 import { SECTIONS } from '../../utils/course/sections';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
-import { goBack, replaceScreen } from '../navigation/navigation';
+import { goBack, itemHref } from '../navigation/navigation';
 
 /** It stays put between the card and its controls, so large text must leave the card some room. */
 const LABEL_SCALE = 1.3;
@@ -29,11 +28,7 @@ function startOfNextDeck(item: CourseItem): CourseItem | undefined {
 export function DeckEnd({ item }: { item: CourseItem }): ReactElement {
   const next = startOfNextDeck(item);
   return next ? (
-    <Onward
-      label={`On to ${deckOf(next).title}`}
-      icon="arrow-right"
-      onPress={() => replaceScreen(...itemAddress(next))}
-    />
+    <Onward label={`On to ${deckOf(next).title}`} icon="arrow-right" onPress={() => router.replace(itemHref(next))} />
   ) : (
     <Onward label="Take a quiz" icon="help-box-outline" onPress={() => router.dismissTo('/quiz')} />
   );

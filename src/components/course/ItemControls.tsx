@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
-import { View } from '../../services/elements';
 import type { CourseItem } from '../../utils/course/courseItem';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Screen';

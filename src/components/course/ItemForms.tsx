@@ -1,7 +1,7 @@
 import { useContext, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 import { fullForm, type CourseItem } from '../../utils/course/courseItem';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';

@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type FlatList } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import { Fresh } from '../../providers/TapGuard';
 import { SPACE, TARGET, TYPE } from '../../providers/theme';
 import { getItem, itemsByType } from '../../services/catalogue/catalogue';
-import { View } from '../../services/elements';
 import { ITEM_TYPES, type ItemType } from '../../utils/course/course';
 import type { CourseItem } from '../../utils/course/courseItem';
 import { gridRows, type GridRow } from '../../utils/course/gridRows';
@@ -111,45 +111,47 @@ export function ItemGrid({ items, onOpen, current, footer }: Props): ReactElemen
           )}
         </View>
       </MaxScaleContext>
-      {isPicking && (
-        <LetterPicker
-          onPick={(letterId) => {
-            scrollToRow(rows.findIndex(({ headingId }) => headingId === letterId));
-            setPicking(false);
-          }}
-        />
-      )}
-      <MaxScaleContext value={maxCellScale(layout)}>
-        <List
-          ref={list}
-          testID="item-grid"
-          data={rows}
-          initialNumToRender={firstRow > 0 ? visibleRows : offsets.filter((offset) => offset < room).length}
-          CellRendererComponent={UnmeasuredCell}
-          maxToRenderPerBatch={3}
-          windowSize={3}
-          // While this is set, the web's list draws no more rows at the very top.
-          initialScrollIndex={hasScrolled || mayFit ? 0 : firstRow}
-          onContentSizeChange={mayFit && firstRow > 0 ? () => scrollToRow(firstRow) : undefined}
-          onScroll={firstRow > 0 ? () => setScrolled(true) : undefined}
-          getItemLayout={(_, index) => ({
-            index,
-            length: offsetOf(index + 1) - offsetOf(index),
-            offset: offsetOf(index),
-          })}
-          contentContainerStyle={styles.grid}
-          renderItem={({ item: row }) => (
-            <>
-              {row.headingId !== undefined && <Heading letterId={row.headingId} />}
-              <View style={styles.row}>
-                {row.items.map((item) => (
-                  <ItemCell key={item.itemId} item={item} size={size} isCurrent={item === current} onOpen={onOpen} />
-                ))}
-              </View>
-            </>
-          )}
-        />
-      </MaxScaleContext>
+      <Fresh of={isPicking}>
+        {isPicking && (
+          <LetterPicker
+            onPick={(letterId) => {
+              scrollToRow(rows.findIndex(({ headingId }) => headingId === letterId));
+              setPicking(false);
+            }}
+          />
+        )}
+        <MaxScaleContext value={maxCellScale(layout)}>
+          <List
+            ref={list}
+            testID="item-grid"
+            data={rows}
+            initialNumToRender={firstRow > 0 ? visibleRows : offsets.filter((offset) => offset < room).length}
+            CellRendererComponent={UnmeasuredCell}
+            maxToRenderPerBatch={3}
+            windowSize={3}
+            // While this is set, the web's list draws no more rows at the very top.
+            initialScrollIndex={hasScrolled || mayFit ? 0 : firstRow}
+            onContentSizeChange={mayFit && firstRow > 0 ? () => scrollToRow(firstRow) : undefined}
+            onScroll={firstRow > 0 ? () => setScrolled(true) : undefined}
+            getItemLayout={(_, index) => ({
+              index,
+              length: offsetOf(index + 1) - offsetOf(index),
+              offset: offsetOf(index),
+            })}
+            contentContainerStyle={styles.grid}
+            renderItem={({ item: row }) => (
+              <>
+                {row.headingId !== undefined && <Heading letterId={row.headingId} />}
+                <View style={styles.row}>
+                  {row.items.map((item) => (
+                    <ItemCell key={item.itemId} item={item} size={size} isCurrent={item === current} onOpen={onOpen} />
+                  ))}
+                </View>
+              </>
+            )}
+          />
+        </MaxScaleContext>
+      </Fresh>
       {footer && <Footer>{footer}</Footer>}
     </>
   );
@@ -158,7 +160,7 @@ export function ItemGrid({ items, onOpen, current, footer }: Props): ReactElemen
 const styles = StyleSheet.create({
   bar: { ...column, flexDirection: 'row', alignItems: 'center', gap: SPACE.l, paddingBottom: SPACE.m },
   progress: { flex: 1 },
-  grid: { ...column, paddingBottom: SPACE.s },
+  grid: { paddingBottom: SPACE.s },
   heading: { height: HEADING_HEIGHT, justifyContent: 'center' },
   row: { flexDirection: 'row', gap: SPACE.s, marginBottom: SPACE.s },
 });

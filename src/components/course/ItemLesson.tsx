@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from '../../services/elements';
+import { View } from 'react-native';
 import { itemCard } from '../../services/catalogue/itemCard';
 import { fullForm, type CourseItem } from '../../utils/course/courseItem';
 import { AppText } from '../common/AppText';

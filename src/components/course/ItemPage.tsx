@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
-import { View } from '../../services/elements';
 import type { CourseItem } from '../../utils/course/courseItem';
 import { Body, column } from '../common/Screen';
 import { useLayout } from '../common/useLayout';

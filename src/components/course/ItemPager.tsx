@@ -1,14 +1,20 @@
-import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList, Platform, StyleSheet } from 'react-native';
-import type { CellRendererProps, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import { View } from '../../services/elements';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { FlatList, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import type { CourseItem } from '../../utils/course/courseItem';
 import { UnmeasuredCell } from '../common/UnmeasuredCell';
-import { useAfterPaint } from '../common/useAfterPaint';
 import { useLayout } from '../common/useLayout';
 import { IsAsideContext } from './asideContext';
 import { ItemPage } from './ItemPage';
+import { paging } from './paging';
 import { useScrollIndex } from './useScrollIndex';
 
 /** Sizes are rounded to device pixels. */
@@ -31,13 +37,11 @@ function Page({ item, width, onDrawn, ending }: PageProps): ReactElement {
   const isAside = useContext(CurrentContext) !== item;
   useLayoutEffect(() => onDrawn(item), [item, onDrawn]);
 
-  // The list adds a neighbour in the very frame that a tap waits for, so it is filled after that frame.
-  const isFilled = useAfterPaint(true, !isAside);
-
-  // Keeps the pages on either side from screen readers and the keyboard. It restyles the whole page, so it waits a frame.
-  const isHidden = useAfterPaint(isAside);
+  // The list adds a neighbour in the very frame that a tap waits for.
+  const isFilled = useDeferredValue(true, !isAside);
   return (
-    <View inert={isHidden} aria-hidden={isHidden} collapsable={false} style={{ width }}>
+    // Keeps the pages on either side from screen readers, and from a browser's keyboard.
+    <View {...{ inert: isAside }} aria-hidden={isAside} collapsable={false} style={{ width }}>
       <IsAsideContext value={isAside}>
         {(isFilled || !isAside) && <ItemPage item={item} ending={ending} />}
       </IsAsideContext>
@@ -106,14 +110,14 @@ function Pages({
         ref={list}
         testID="item-pager"
         horizontal
-        pagingEnabled
+        {...paging(items.length, width)}
         showsHorizontalScrollIndicator={false}
         data={items}
         keyExtractor={({ itemId }) => itemId}
         renderItem={({ item }) => (
           <Page item={item} width={width} onDrawn={onDrawn} ending={item === items.at(-1) && ending} />
         )}
-        CellRendererComponent={Cell}
+        CellRendererComponent={UnmeasuredCell}
         getItemLayout={(_, page) => ({ index: page, length: width, offset: width * page })}
         initialScrollIndex={initialIndex}
         initialNumToRender={1}
@@ -121,14 +125,9 @@ function Pages({
         windowSize={5}
         onScroll={onScroll}
         scrollEventThrottle={16}
-        style={styles.pager}
       />
     </CurrentContext>
   );
-}
-
-function Cell(props: CellRendererProps<CourseItem>): ReactElement {
-  return <UnmeasuredCell {...props} style={[props.style, styles.cell]} />;
 }
 
 /** Turns through `items`, and shows whichever is `current`. */
@@ -138,9 +137,3 @@ export function ItemPager(props: Props): ReactElement {
   // The list starts afresh on the current page when it can't scroll there, and when a new width loses its place.
   return <Pages {...props} key={`${width} ${jumps}`} width={width} onJump={() => setJumps((count) => count + 1)} />;
 }
-
-const styles = StyleSheet.create({
-  pager: { flex: 1 },
-  // The web wraps each page in a box of its own, which does not stretch its child.
-  cell: Platform.select({ web: { height: '100%' }, default: {} }),
-});

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { PressableProps } from '../../services/elements';
+import type { TappableProps } from '../common/Tappable';
 import type { CourseItem } from '../../utils/course/courseItem';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import { openItem } from '../navigation/navigation';
 import { Row } from '../common/Row';
 
-interface Props extends Omit<PressableProps, 'children'> {
+interface Props extends Partial<Omit<TappableProps, 'children'>> {
   item: CourseItem;
   detail?: string;
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
-import { View } from '../../services/elements';
 import { selectLearnedCount } from '../../services/store/selectors';
 import type { CourseItem } from '../../utils/course/courseItem';
 import { AppText } from '../common/AppText';

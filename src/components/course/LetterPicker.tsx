@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { SPACE, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { itemsByType } from '../../services/catalogue/catalogue';
-import { Scroller } from '../../services/elements/Scroller';
 import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';
-import { column } from '../common/Screen';
+import { useScrollingColumn } from '../common/Screen';
 import { Tappable } from '../common/Tappable';
 import { columnsFor, useLayout } from '../common/useLayout';
 
 /** The whole alphabet at a glance. */
 export function LetterPicker({ onPick }: { onPick: (letterId: string) => void }): ReactElement {
   const styles = useStyles();
+  const scrollingColumn = useScrollingColumn();
   // Hebrew does not grow with the system's text.
   const { width } = columnsFor({ ...useLayout(), fontScale: 1 }, TARGET);
   return (
-    <Scroller style={styles.picker} contentContainerStyle={styles.letters}>
+    <ScrollView style={styles.picker} contentContainerStyle={[scrollingColumn, styles.letters]}>
       {itemsByType.letter.map(({ itemId, hebrew, label }) => (
         <Tappable
           key={itemId}
@@ -29,14 +30,13 @@ export function LetterPicker({ onPick }: { onPick: (letterId: string) => void })
           </HebrewText>
         </Tappable>
       ))}
-    </Scroller>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   picker: { flexGrow: 0, backgroundColor: colors.selected, marginBottom: SPACE.s },
   letters: {
-    ...column,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACE.s,

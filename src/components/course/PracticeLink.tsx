@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '../common/Button';
-import { openScreen } from '../navigation/navigation';
 
 export function PracticeLink(): ReactElement {
-  return <Button icon="swap-vertical" label="Syllable practice" onPress={() => openScreen('practice')} />;
+  return <Button icon="swap-vertical" label="Syllable practice" onPress={() => router.navigate('/practice')} />;
 }

@@ -1,12 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { useAppStore } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
-import { afterPaint } from '../../services/platform/afterPaint';
 import { findItem, getItem, itemsByType } from '../../services/catalogue/catalogue';
 import { course } from '../../services/catalogue/course';
-import { View } from '../../services/elements';
 import type { Syllable } from '../../utils/course/course';
 import { nearestSyllable } from '../../utils/course/wheels';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
@@ -66,7 +64,9 @@ function Practice({ first }: { first: Syllable }): ReactElement {
   const item = getItem(syllable.id);
   useViewedItem(item, 'wheels');
   useClipsOnShow([audioAsset]);
-  useEffect(() => (choice.hasLanded ? afterPaint(() => speak(audioAsset)) : undefined), [choice, audioAsset, speak]);
+  useEffect(() => {
+    if (choice.hasLanded) speak(audioAsset);
+  }, [choice, audioAsset, speak]);
 
   const reach = height / fontScale > (isLandscape ? 480 : 760) ? 2 : 1;
   return (

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Span } from '../../services/elements';
+import { StyleSheet, Text } from 'react-native';
 import { FONT } from '../../services/platform/fonts';
 import { readingParts } from '../../utils/hebrew/transliteration';
 import { AppText } from '../common/AppText';
@@ -15,9 +14,9 @@ export function Reading({ ipa, isSmall }: { ipa: string; isSmall?: boolean }): R
       centered
     >
       {readingParts(ipa).map(({ text, stressed }, index) => (
-        <Span key={index} style={stressed && styles.stressed}>
+        <Text key={index} style={stressed && styles.stressed}>
           {text}
-        </Span>
+        </Text>
       ))}
     </AppText>
   );

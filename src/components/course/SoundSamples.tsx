@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 import type { Sample } from '../../services/catalogue/itemCard';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';

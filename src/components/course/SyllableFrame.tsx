@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View as MeasuredView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE, TYPE } from '../../providers/theme';
 import type { Syllable } from '../../utils/course/course';
 import { AppText } from '../common/AppText';
@@ -20,7 +20,7 @@ export function SyllableFrame({ syllable }: { syllable: Syllable }): ReactElemen
   const readingHeight = isStacked ? TYPE.title.lineHeight * Math.min(fontScale, READING_SCALE) : 0;
   const room = height - 2 * FRAME_INSET - readingHeight;
   return (
-    <MeasuredView onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={styles.room}>
+    <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={styles.room}>
       <Frame testID="syllable-frame" aria-live="polite" style={[styles.frame, !isStacked && styles.low]}>
         <HebrewText
           testID="item-glyph"
@@ -32,7 +32,7 @@ export function SyllableFrame({ syllable }: { syllable: Syllable }): ReactElemen
           {syllable.transliteration}
         </AppText>
       </Frame>
-    </MeasuredView>
+    </View>
   );
 }
 

@@ -1,9 +1,8 @@
 import { createContext, Fragment, useContext, useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, Text, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useReducedMotion } from '../../providers/ThemeProvider';
-import { Span, View } from '../../services/elements';
 import { FONT } from '../../services/platform/fonts';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
@@ -72,7 +71,7 @@ function WheelRow({
           ? family.map((name, index) => (
               <Fragment key={name}>
                 {index > 0 && ' / '}
-                <Span style={name === label && styles.ownName}>{name}</Span>
+                <Text style={name === label && styles.ownName}>{name}</Text>
               </Fragment>
             ))
           : label}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
-import { View } from '../../services/elements';
 import type { Word } from '../../utils/course/course';
 import { AppText } from '../common/AppText';
 import { Picture } from '../common/Picture';

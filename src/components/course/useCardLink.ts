@@ -1,7 +1,6 @@
 import { router, useNavigation } from 'expo-router';
-import { itemAddress } from '../../utils/address';
 import type { ItemRef } from '../../utils/course/courseItem';
-import { openItem, replaceScreen } from '../navigation/navigation';
+import { itemHref, openItem } from '../navigation/navigation';
 
 /** Follows a link from one card to another. Back returns to the first, and going to and fro piles up no screens. */
 export function useCardLink(): (target: ItemRef) => void {
@@ -10,6 +9,6 @@ export function useCardLink(): (target: ItemRef) => void {
     const beneath: Partial<ItemRef> | undefined = navigation.getState()?.routes.at(-2)?.params;
     if (!beneath?.itemType) openItem(target);
     else if (beneath.itemId === target.itemId) router.back();
-    else replaceScreen(...itemAddress(target));
+    else router.replace(itemHref(target));
   };
 }

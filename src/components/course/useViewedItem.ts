@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from 'expo-router';
-import { use, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useAppDispatch } from '../../providers/storeHooks';
-import { IsUpcomingContext } from '../../providers/upcoming';
 import { afterPaint } from '../../services/platform/afterPaint';
 import { itemViewed, studied } from '../../services/store/events';
 import { itemRef, type CourseItem, type ItemRef } from '../../utils/course/courseItem';
@@ -22,13 +21,13 @@ export function useViewedItem(item: CourseItem, place: keyof typeof VIEWED): voi
   const dispatch = useAppDispatch();
   const navigation = useNavigation<{ setParams: (params: Partial<ItemRef>) => void }>();
   const isFocused = useIsFocused();
-  const isUpcoming = use(IsUpcomingContext);
+
   useHushOnLeaving(item);
   useEffect(() => {
-    if (!isFocused || isUpcoming) return undefined;
+    if (!isFocused) return undefined;
     afterPaint(() => dispatch(VIEWED[place](item)));
     const params = place === 'wheels' ? { itemId: item.itemId } : itemRef(item);
     const timer = setTimeout(() => navigation.setParams(params), ADDRESS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, isFocused, isUpcoming, item, navigation, place]);
+  }, [dispatch, isFocused, item, navigation, place]);
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE, TYPE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 import type { Utterance } from '../../utils/exercise/exercise';
 import { AppText } from '../common/AppText';
 import { Handwriting } from '../common/Handwriting';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
+import { Fresh } from '../../providers/TapGuard';
 import { CORNER, SPACE, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 import { optionsOf, type BuildExercise, type Option } from '../../utils/exercise/exercise';
 import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
 import { ExerciseStage, type ExerciseStageProps } from './ExerciseStage';
@@ -67,16 +68,21 @@ export function BuildView({ placedIds, verdict, onMove, ...framed }: Props): Rea
   const placed = optionsOf(exercise, placedIds);
   return (
     <ExerciseStage {...framed} answersHeight={rows * (height + SPACE.s)}>
-      <TileRow style={styles.slots}>
-        {rightIds.map((_, index) => {
-          const tile = placed[index];
-          if (!tile)
-            return (
-              <View key={index} style={[styles.slot, index === placed.length && styles.nextSlot, { width, height }]} />
-            );
-          return <Piece key={`placed ${tile.id}`} tile={tile} look={verdict ?? 'lit'} {...shape} />;
-        })}
-      </TileRow>
+      <Fresh of={placedIds}>
+        <TileRow style={styles.slots}>
+          {rightIds.map((_, index) => {
+            const tile = placed[index];
+            if (!tile)
+              return (
+                <View
+                  key={index}
+                  style={[styles.slot, index === placed.length && styles.nextSlot, { width, height }]}
+                />
+              );
+            return <Piece key={`placed ${tile.id}`} tile={tile} look={verdict ?? 'lit'} {...shape} />;
+          })}
+        </TileRow>
+      </Fresh>
       <TileRow>
         {options.map((tile) => (
           <Piece key={tile.id} tile={tile} look="plain" isUsed={placedIds.includes(tile.id)} {...shape} />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
-import { View } from '../../services/elements';
 import type { ChoiceExercise, Option } from '../../utils/exercise/exercise';
 import { ExerciseStage, type ExerciseStageProps } from './ExerciseStage';
 import { OptionButton } from './OptionButton';

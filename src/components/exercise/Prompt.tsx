@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { View } from '../../services/elements';
+import { StyleSheet, View } from 'react-native';
 import type { Exercise } from '../../utils/exercise/exercise';
 import { Appear } from '../common/Appear';
 import { Handwriting } from '../common/Handwriting';

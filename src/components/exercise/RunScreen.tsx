@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
-import { View } from '../../services/elements';
 import { ProgressBar } from '../common/ProgressBar';
 import { column, HeaderCount, Screen } from '../common/Screen';
 

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
-import { View } from '../../services/elements';
 import { Frame } from '../common/Frame';
 import { RoomContext } from '../common/maxScale';
 import { Body } from '../common/Screen';

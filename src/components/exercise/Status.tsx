@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE, TYPE, type ColorName } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 import { AppText } from '../common/AppText';
 import { FRAME_INSET } from '../common/Frame';
 import Icon, { type IconName } from '../common/Icon';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { Animated, PanResponder, Platform, type GestureResponderHandlers } from 'react-native';
+import { Animated, PanResponder, Platform, View, type GestureResponderHandlers } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppStore } from '../../providers/storeHooks';
 import { CORNER, MOTION_MS, SPACE } from '../../providers/theme';
 import { themedStyles, useColors, useReducedMotion } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 import { favoriteRestored, favoriteSet } from '../../services/store/events';
 import type { CourseItem } from '../../utils/course/courseItem';
+import { NATIVE_DRIVER } from '../common/Appear';
 import { Button } from '../common/Button';
 import Icon from '../common/Icon';
 import { openItem } from '../navigation/navigation';
@@ -26,7 +26,7 @@ function createSwipe(onStart: () => void, onRemove: () => void, duration: number
   const offset = new Animated.Value(0);
   let isMoving = false;
   const slideBack = (): void =>
-    Animated.timing(offset, { toValue: 0, duration, useNativeDriver: Platform.OS !== 'web' }).start(() =>
+    Animated.timing(offset, { toValue: 0, duration, useNativeDriver: NATIVE_DRIVER }).start(() =>
       setTimeout(() => (isMoving = false)),
     );
   const { panHandlers } = PanResponder.create({

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
+import { Fresh } from '../../providers/TapGuard';
 import { SPACE } from '../../providers/theme';
-import { View } from '../../services/elements';
 import { selectFavoriteItems } from '../../services/store/selectors';
 import type { ItemType } from '../../utils/course/course';
 import type { CourseItem } from '../../utils/course/courseItem';
 import { Chips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
 import { List } from '../common/List';
-import { column, KEYBOARD_SCROLLS, Screen } from '../common/Screen';
-import { useAfterPaint } from '../common/useAfterPaint';
+import { column, Screen } from '../common/Screen';
+import { KEYBOARD_SCROLLS } from '../common/Scroller';
 import { useLayout } from '../common/useLayout';
 import { FavoriteRow } from './FavoriteRow';
 
@@ -63,18 +63,20 @@ export function FavoritesScreen(): ReactElement {
   const [chosenFilter, setFilter] = useState<Filter>();
   // Until the learner chooses, it shows the first filter that has anything.
   const filter = chosenFilter ?? (Object.keys(FILTERS) as Filter[]).find((name) => counts[name] > 0) ?? 'letters';
-  const listed = useAfterPaint(filter);
+
   return (
     <Screen title="Favorites" isTab>
       <View style={styles.filters}>
         <Chips name="favorites-filter" labels={FILTERS} counts={counts} value={filter} onChange={setFilter} />
       </View>
-      <FavoriteList key={listed} items={favorites[listed]} />
+      <Fresh key={filter} of={counts[filter]}>
+        <FavoriteList items={favorites[filter]} />
+      </Fresh>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   filters: { ...column, paddingTop: SPACE.xs, paddingBottom: SPACE.m },
-  list: { ...column, flexGrow: 1, gap: SPACE.s, paddingBottom: SPACE.l },
+  list: { flexGrow: 1, gap: SPACE.s, paddingBottom: SPACE.l },
 });

@@ -1,14 +1,15 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { SPACE, CORNER, TARGET } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { deckOf, getItem } from '../../services/catalogue/catalogue';
-import { View } from '../../services/elements';
 import type { ContinueTarget } from '../../services/store/lessonSelectors';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
-import { openItem, openScreen } from '../navigation/navigation';
+import { openItem } from '../navigation/navigation';
 import { Tappable } from '../common/Tappable';
 import { useLayout } from '../common/useLayout';
 import { LearnedProgress } from '../course/LearnedProgress';
@@ -41,7 +42,7 @@ function faceOf(target: ContinueTarget): Face {
     emblem: item.hebrew,
     title: 'Continue',
     detail: `${kind === 'wheels' ? 'Syllable practice' : deckOf(item).title} · ${item.label}`,
-    open: () => (kind === 'wheels' ? openScreen('practice', { itemId: item.itemId }) : openItem(item)),
+    open: () => (kind === 'wheels' ? router.navigate(`/practice?itemId=${item.itemId}`) : openItem(item)),
   };
 }
 

@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
@@ -9,13 +10,11 @@ import { selectContinue, selectNextLesson } from '../../services/store/lessonSel
 import { selectIsReviewDue } from '../../services/store/reviewSelectors';
 import { Heading } from '../common/Heading';
 import Icon from '../common/Icon';
-import { openScreen } from '../navigation/navigation';
 import { Row } from '../common/Row';
 import { Body, Screen } from '../common/Screen';
 import { LessonRow } from '../lesson/LessonRow';
 import { ContinueCard } from './ContinueCard';
 import { HomeTiles } from './HomeTiles';
-import { Rehearsal } from './Rehearsal';
 
 function ReviewRow(): ReactElement | null {
   const colors = useColors();
@@ -28,7 +27,7 @@ function ReviewRow(): ReactElement | null {
       title="Review"
       detail="Keep what you have learned"
       leading={<Icon name="history" color={colors.accent} size={36} />}
-      onPress={() => openScreen('review')}
+      onPress={() => router.navigate('/review')}
     />
   );
 }
@@ -46,8 +45,6 @@ export function HomeScreen(): ReactElement {
         <Heading>Look up and practice</Heading>
         <HomeTiles />
       </Body>
-      {/* A phone's engine gains nothing from running code twice. */}
-      {Platform.OS === 'web' && <Rehearsal />}
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { itemsByType } from '../../services/catalogue/catalogue';
-import { View } from '../../services/elements';
 import { selectFavoriteItems, selectQuizTotals } from '../../services/store/selectors';
 import type { RootState } from '../../services/store/store';
 import { SECTIONS } from '../../utils/course/sections';
@@ -12,7 +12,6 @@ import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
 import { HebrewText } from '../common/HebrewText';
 import Icon, { type IconName } from '../common/Icon';
-import { openScreen } from '../navigation/navigation';
 import { Tappable } from '../common/Tappable';
 import { columnsFor, useLayout } from '../common/useLayout';
 import { LearnedProgress } from '../course/LearnedProgress';
@@ -34,7 +33,7 @@ const SHORTCUTS: { title: string; open: () => void; icon: IconName; describe: De
   },
   {
     title: 'Statistics',
-    open: () => openScreen('statistics'),
+    open: () => router.navigate('/statistics'),
     icon: 'chart-box-outline',
     describe: (state) => `${selectQuizTotals(state).total} answers`,
   },
@@ -71,7 +70,7 @@ export function HomeTiles(): ReactElement {
       {SECTIONS.map(({ id, itemType, title, emblem }) =>
         tile(
           title,
-          () => openScreen('section/[sectionId]', { sectionId: id }),
+          () => router.navigate(`/section/${id}`),
           <HebrewText size={emblemSize} color="accent">
             {emblem}
           </HebrewText>,

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
+import { Easing, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
-import type { Motion } from '../../services/elements/Settling';
+import { Appear, type Motion } from '../common/Appear';
 import { announce } from '../../services/feedback/screenReader';
-import { Appear } from '../common/Appear';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HebrewText } from '../common/HebrewText';
@@ -14,7 +13,7 @@ import { useHushOnLeaving } from '../common/useHushOnLeaving';
 import { useLayout } from '../common/useLayout';
 import { useOnArrival } from '../exercise/useOnArrival';
 
-const BURST: Motion = { duration: 700, fromScale: 0, fromDegrees: -60, curve: [0.33, 1.67, 0.67, 1] };
+const BURST: Motion = { duration: 700, fromScale: 0, fromDegrees: -60, easing: Easing.bezier(0.33, 1.67, 0.67, 1) };
 const STARS = 12;
 const STAR_SIZE = 20;
 

@@ -1,13 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { course } from '../../services/catalogue/course';
-import { View } from '../../services/elements';
 import { selectNextLesson } from '../../services/store/lessonSelectors';
 import type { Lesson } from '../../utils/course/course';
 import { wordsGainedIn } from '../../utils/lesson/lessonScope';
 import { Heading } from '../common/Heading';
-import { goHome, replaceScreen } from '../navigation/navigation';
+import { goHome } from '../navigation/navigation';
 import { Body, Screen } from '../common/Screen';
 import { Celebration } from './Celebration';
 import { lessonEmblem, lessonName, lessonNumber } from './lessonName';
@@ -43,7 +43,7 @@ export function LessonFinish({ lesson }: { lesson: Lesson }): ReactElement {
           />
         </Body>
         {next ? (
-          <StepFooter label="Next lesson" onPress={() => replaceScreen('lesson/[lessonId]', { lessonId: next.id })}>
+          <StepFooter label="Next lesson" onPress={() => router.replace(`/lesson/${next.id}`)}>
             <StepHelper icon="home" name="Home" onPress={goHome} />
           </StepFooter>
         ) : (

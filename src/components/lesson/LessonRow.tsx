@@ -1,12 +1,12 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Lesson } from '../../utils/course/course';
 import { fittedSize, HebrewText } from '../common/HebrewText';
-import { openScreen } from '../navigation/navigation';
 import { Row } from '../common/Row';
 import { lessonEmblem, lessonName } from './lessonName';
 
 export function openLesson({ id }: Lesson): void {
-  openScreen('lesson/[lessonId]', { lessonId: id });
+  router.navigate(`/lesson/${id}`);
 }
 
 /** A link to the lesson that comes next. */

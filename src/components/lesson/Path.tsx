@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { course } from '../../services/catalogue/course';
-import { View } from '../../services/elements';
 import { selectIsFinished, selectNextLesson } from '../../services/store/lessonSelectors';
 import type { Lesson } from '../../utils/course/course';
 import { AppText } from '../common/AppText';

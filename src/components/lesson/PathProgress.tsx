@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { course } from '../../services/catalogue/course';
-import { View } from '../../services/elements';
 import { selectFinishedLessonCount } from '../../services/store/lessonSelectors';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';

@@ -5,7 +5,7 @@ import { course } from '../../services/catalogue/course';
 import { answerRecorded } from '../../services/store/events';
 import { lessonFinished, lessonStepReached } from '../../services/store/lessonEvents';
 import type { Lesson } from '../../utils/course/course';
-import type { Outcome } from '../../utils/exercise/exercise';
+import type { Outcome } from '../../utils/exercise/grade';
 import { openingPlace, placeAfter, placeOnceTried, turnsOf, type Turn } from '../../utils/lesson/lessonRun';
 import { planLesson } from '../../utils/lesson/planLesson';
 import { newSeed, seededRandom } from '../../utils/random';

@@ -1,15 +1,13 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { withScreenStore } from '../../providers/ScreenStore';
 import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { View, type ViewProps } from '../../services/elements';
-import { Scenes } from '../../services/elements/Scenes';
 import { AppText } from '../common/AppText';
 import Icon, { type IconName } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
+import { freshOnFocus } from './FreshOnFocus';
 
 // iOS has no trait for a tab: it takes the buttons in a tab bar for tabs.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -72,12 +70,7 @@ function TabBar({ state, navigation }: BarProps): ReactElement {
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tabs
-      layout={(props) => <Scenes {...props} bar={<TabBar {...props} />} />}
-      screenLayout={withScreenStore}
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
+    <Tabs screenLayout={freshOnFocus} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}

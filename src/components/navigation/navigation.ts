@@ -1,50 +1,17 @@
-import { router, useNavigationContainerRef } from 'expo-router';
-import { CommonActions, StackActions, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
-import { getItem } from '../../services/catalogue/catalogue';
-import { itemAddress, type Address } from '../../utils/address';
+import { router, type Href } from 'expo-router';
 import type { ItemRef } from '../../utils/course/courseItem';
 
-let root: { dispatch: (action: NavigationAction) => void } | undefined;
-/** From a tap on the first frame, which the navigators would undo as they finish mounting. */
-let waiting: NavigationAction | undefined;
-
-function dispatch(action: NavigationAction): void {
-  if (root) root.dispatch(action);
-  else waiting = action;
-}
-
-/** For the parent of the navigators. Screens open on them directly: `router` would parse a path, and redraw twice more. */
-export function useDirectNavigation(): void {
-  const container = useNavigationContainerRef();
-  useEffect(() => {
-    root = container;
-    if (waiting) container.dispatch(waiting);
-    return () => (root = waiting = undefined);
-  }, [container]);
-}
-
-/** Changes nothing, and takes the router through its steps. */
-export function rehearseNavigation(): void {
-  dispatch(CommonActions.setParams({}));
-}
-
-export function openScreen(...[name, params]: Address): void {
-  dispatch(CommonActions.navigate(name, params));
-}
-
-/** Back then skips the screen that is open now. */
-export function replaceScreen(...[name, params]: Address): void {
-  dispatch(StackActions.replace(name, params));
+export function itemHref({ itemType, itemId }: ItemRef): Href {
+  return `/item/${itemType}/${itemId}`;
 }
 
 export function openItem(item: ItemRef): void {
-  openScreen(...itemAddress(item));
+  router.navigate(itemHref(item));
 }
 
-/** Opens `firstId`'s card in a deck of just these items, which leaves Continue where it was. */
-export function openMisses(itemIds: string[], firstId: string): void {
-  openScreen(...itemAddress(getItem(firstId), itemIds));
+/** Opens `first`'s card in a deck of just these items, which leaves Continue where it was. */
+export function openMisses(itemIds: string[], { itemType, itemId }: ItemRef): void {
+  router.navigate(`/item/${itemType}/${itemId}?misses=${itemIds.join(',')}`);
 }
 
 export function goHome(): void {

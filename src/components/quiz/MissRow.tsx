@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { getItem } from '../../services/catalogue/catalogue';
-import { View } from '../../services/elements';
 import { fullForm } from '../../utils/course/courseItem';
 import { optionsOf } from '../../utils/exercise/exercise';
 import type { QuizQuestion } from '../../utils/quiz/quiz';

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useAppDispatch } from '../../providers/storeHooks';
+import { Fresh } from '../../providers/TapGuard';
 import { useScreenReader } from '../../providers/useScreenReader';
 import { currentIndex, isLocked, quizClosed, type RunningQuiz } from '../../services/store/activeQuiz';
 import { advanceQuiz } from '../../services/store/quizThunks';
@@ -42,21 +43,16 @@ export function QuestionScreen({ quiz }: { quiz: RunningQuiz }): ReactElement {
       length={asked.length}
       leading={<Button testID="quiz-exit" kind="plain" icon="close" aria-label="Exit quiz" onPress={askToLeave} />}
     >
-      {question && (
-        <QuestionView
-          key={index}
-          type={type}
-          index={index}
-          question={question}
-          chosenId={chosenIds[index]}
-          stage={stage}
-        />
-      )}
-      {waitsForNext && (
-        <Footer>
-          <Button kind="filled" label="Next" disabled={!isAnswered} onPress={() => dispatch(advanceQuiz())} />
-        </Footer>
-      )}
+      <Fresh key={index}>
+        {question && (
+          <QuestionView type={type} index={index} question={question} chosenId={chosenIds[index]} stage={stage} />
+        )}
+        {waitsForNext && (
+          <Footer>
+            <Button kind="filled" label="Next" disabled={!isAnswered} onPress={() => dispatch(advanceQuiz())} />
+          </Footer>
+        )}
+      </Fresh>
       {isAskingToLeave && (
         <ConfirmDialog
           title="Leave this quiz?"

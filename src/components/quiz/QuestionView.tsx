@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch } from '../../providers/storeHooks';
-import { afterPaint } from '../../services/platform/afterPaint';
 import { announce } from '../../services/feedback/screenReader';
 import { answerQuestion } from '../../services/store/quizThunks';
-import { grade, type Option } from '../../utils/exercise/exercise';
+import { grade } from '../../utils/exercise/grade';
+import type { Option } from '../../utils/exercise/exercise';
 import type { QuizQuestion, QuizType } from '../../utils/quiz/quiz';
-import { useAfterPaint } from '../common/useAfterPaint';
 import { ChoiceView } from '../exercise/ChoiceView';
 import type { Stage } from '../exercise/useStage';
 import { verdictLine } from '../exercise/verdict';
@@ -25,16 +24,11 @@ export function QuestionView({ type, index, question, chosenId, stage }: Props):
   const { judge } = useFeedback();
   useClipsOnShow(question.kind === 'hear' ? question.said.clips : []);
 
-  // The marks on the options answer the tap, and the words follow.
-  const toldId = useAfterPaint(chosenId);
-
   const choose = ({ id }: Option): void => {
     if (!dispatch(answerQuestion(index, id))) return;
     const { correct } = grade(question, [id]);
-    afterPaint(() => {
-      judge(correct);
-      announce(verdictLine(question, correct).text);
-    });
+    judge(correct);
+    announce(verdictLine(question, correct).text);
   };
 
   return (
@@ -43,7 +37,9 @@ export function QuestionView({ type, index, question, chosenId, stage }: Props):
       stage={stage}
       chosenId={chosenId}
       status={
-        toldId === undefined ? instruction(type, question) : verdictLine(question, grade(question, [toldId]).correct)
+        chosenId === undefined
+          ? instruction(type, question)
+          : verdictLine(question, grade(question, [chosenId]).correct)
       }
       onChoose={choose}
     />

@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 import { startQuiz } from '../../services/store/quizThunks';
 import { selectQuizPool } from '../../services/store/selectors';
 import { MIN_POOL, QUIZ_LENGTH, QUIZ_TYPES, type QuizScope, type QuizType } from '../../utils/quiz/quiz';
@@ -12,7 +13,6 @@ import { Button } from '../common/Button';
 import { Chips } from '../common/Chips';
 import Icon from '../common/Icon';
 import { RoomContext } from '../common/maxScale';
-import { openScreen } from '../navigation/navigation';
 import { Body, Footer, Screen } from '../common/Screen';
 import { Tappable } from '../common/Tappable';
 import { columnsFor, useLayout } from '../common/useLayout';
@@ -50,7 +50,7 @@ function StartBar({ type, scope }: { type: QuizType; scope: QuizScope }): ReactE
         style={styles.start}
         onPress={() => {
           dispatch(startQuiz(type, scope));
-          openScreen('quiz/play');
+          router.navigate('/quiz/play');
         }}
       />
     </Footer>

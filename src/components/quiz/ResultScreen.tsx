@@ -66,14 +66,18 @@ export function ResultScreen({ quiz }: { quiz: FinishedQuiz }): ReactElement {
                 key={question.item.itemId}
                 question={question}
                 chosenIds={chosenIds.slice(index, index + 1)}
-                onOpen={() => openMisses(missedIds, question.item.itemId)}
+                onOpen={() => openMisses(missedIds, question.item)}
               />
             ),
         )}
       </Body>
       <Footer style={styles.actions}>
         {firstMissed && (
-          <Button label="Review missed" onPress={() => openMisses(missedIds, firstMissed)} style={styles.action} />
+          <Button
+            label="Review missed"
+            onPress={() => openMisses(missedIds, getItem(firstMissed))}
+            style={styles.action}
+          />
         )}
         <Button
           testID="quiz-retry"

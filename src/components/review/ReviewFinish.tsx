@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { useNow } from '../../providers/useNow';
 import { describeSkill } from '../../services/catalogue/describeSkill';
-import { View } from '../../services/elements';
 import { selectNextDue, selectStrongerSkills } from '../../services/store/reviewSelectors';
 import type { Schedule } from '../../utils/review/reviewRecords';
 import { Button } from '../common/Button';

@@ -1,12 +1,12 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import { course } from '../../services/catalogue/course';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import { List } from '../common/List';
-import { openScreen } from '../navigation/navigation';
 import { Row } from '../common/Row';
-import { column, Screen } from '../common/Screen';
+import { Screen } from '../common/Screen';
 
 export function RulesScreen(): ReactElement {
   return (
@@ -18,7 +18,7 @@ export function RulesScreen(): ReactElement {
           <Row
             title={title}
             leading={<HebrewText size={fittedSize(emblem, 84, 34)}>{emblem}</HebrewText>}
-            onPress={() => openScreen('rule/[ruleId]', { ruleId: id })}
+            onPress={() => router.navigate(`/rule/${id}`)}
           />
         )}
       />
@@ -26,4 +26,4 @@ export function RulesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { ...column, gap: SPACE.s, paddingBottom: SPACE.l } });
+const styles = StyleSheet.create({ list: { gap: SPACE.s, paddingBottom: SPACE.l } });

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
-import { View } from '../../services/elements';
 import { settingsChanged } from '../../services/store/events';
 import { AppText } from '../common/AppText';
 import { Tappable } from '../common/Tappable';
@@ -40,7 +39,7 @@ export function SettingSwitch({ setting, label, detail }: Props): ReactElement {
           </AppText>
         )}
       </View>
-      <View inert aria-hidden>
+      <View {...{ inert: true }} aria-hidden>
         <Switch
           value={isOn}
           color={colors.accent}

@@ -1,15 +1,14 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { describeSkill, type SkillDescription } from '../../services/catalogue/describeSkill';
-import { View } from '../../services/elements';
 import { selectWeakSpots } from '../../services/store/reviewSelectors';
 import type { Slip } from '../../utils/exercise/exercise';
 import { AppText } from '../common/AppText';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HebrewText } from '../common/HebrewText';
-import { openScreen } from '../navigation/navigation';
 import { Row } from '../common/Row';
 
 function Glyph({ hebrew, isHandwritten }: SkillDescription): ReactElement {
@@ -32,7 +31,7 @@ function WeakSpot({ skill, takenFor }: Slip): ReactElement | null {
           {rival && <Glyph {...rival} />}
         </View>
       }
-      onPress={() => openScreen(...weak.address)}
+      onPress={() => router.navigate(weak.href)}
     />
   );
 }

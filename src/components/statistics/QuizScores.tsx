@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
-import { View } from '../../services/elements';
 import { percent, totalsByType } from '../../utils/quiz/scoring';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';

@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { useNow } from '../../providers/useNow';
 import { itemsByType } from '../../services/catalogue/catalogue';
-import { View } from '../../services/elements';
 import { selectFinishedLessonCount } from '../../services/store/lessonSelectors';
 import { selectQuizTotals } from '../../services/store/selectors';
 import { SECTIONS } from '../../utils/course/sections';
 import { daysInARow } from '../../utils/progress/studyDays';
 import { AppText } from '../common/AppText';
-import { BelowTheFold } from '../common/BelowTheFold';
 import { boxStyle } from '../common/boxStyle';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -65,16 +64,15 @@ export function StatisticsScreen(): ReactElement {
             </EmptyState>
           )}
         </Panel>
-        <BelowTheFold>
-          <Panel title="Course">
-            {SECTIONS.map(({ id, title, itemType }) => (
-              <View key={id} accessible>
-                <AppText>{title}</AppText>
-                <LearnedProgress items={itemsByType[itemType]} />
-              </View>
-            ))}
-          </Panel>
-        </BelowTheFold>
+
+        <Panel title="Course">
+          {SECTIONS.map(({ id, title, itemType }) => (
+            <View key={id} accessible>
+              <AppText>{title}</AppText>
+              <LearnedProgress items={itemsByType[itemType]} />
+            </View>
+          ))}
+        </Panel>
       </Body>
     </Screen>
   );

@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { announce } from '../../services/feedback/screenReader';
-import { grade, saidBy, withTileMoved, type Exercise, type Option, type Outcome } from '../../utils/exercise/exercise';
+import { grade, type Outcome } from '../../utils/exercise/grade';
+import { saidBy, withTileMoved, type Exercise } from '../../utils/exercise/exercise';
 import { seededRandom, type Random } from '../../utils/random';
-import { useAfterPaint } from '../common/useAfterPaint';
 import { ChoiceView } from '../exercise/ChoiceView';
 import type { Box } from '../exercise/fitText';
 import type { StatusLine } from '../exercise/Status';
@@ -50,37 +50,32 @@ export function ExerciseStep({
   const [exercise] = useState(() => draw(seededRandom(seed)));
   const [{ chosenIds, isFinal }, setAnswer] = useState({ chosenIds: [] as string[], isFinal: false });
   const outcome = isFinal ? grade(exercise, chosenIds) : undefined;
-  // The marks on the options answer the tap, and the rest follows.
-  const isTold = useAfterPaint(isFinal);
-  const told = isTold ? outcome : undefined;
+
   const { kind, said } = exercise;
   useClipsOnShow(said.clips);
   useOnArrival(() => announce(INSTRUCTIONS[kind]));
 
-  const tell = useEffectEvent(() => {
-    if (!outcome) return;
-    judge(outcome.correct, said.clips);
-    announce(verdictLine(exercise, outcome.correct).text);
-    onAnswer(outcome);
-  });
-  useEffect(() => {
-    if (isTold) tell();
-  }, [isTold]);
+  const answer = (ids: string[]): void => {
+    if (isFinal) return;
+    const graded = grade(exercise, ids);
+    setAnswer({ chosenIds: ids, isFinal: true });
+    judge(graded.correct, said.clips);
+    announce(verdictLine(exercise, graded.correct).text);
+    onAnswer(graded);
+  };
 
-  const choose = ({ id }: Option): void =>
-    setAnswer((last) => (last.isFinal ? last : { chosenIds: [id], isFinal: true }));
   const moveTile = (id: string): void =>
     setAnswer((last) => (last.isFinal ? last : { ...last, chosenIds: withTileMoved(exercise, last.chosenIds, id) }));
 
   const shared = {
     stage,
     showsReading,
-    status: statusOf(exercise, told),
-    reveal: told
+    status: statusOf(exercise, outcome),
+    reveal: outcome
       ? (box: Box) => (
           <AnswerReveal
             right={said}
-            wrong={told.correct ? undefined : saidBy(exercise, chosenIds)}
+            wrong={outcome.correct ? undefined : saidBy(exercise, chosenIds)}
             isHandwritten={kind === 'match'}
             box={box}
           />
@@ -88,14 +83,14 @@ export function ExerciseStep({
       : undefined,
   };
   const action =
-    exercise.kind === 'build' && !told
+    exercise.kind === 'build' && !outcome
       ? ({
           label: 'Check',
           icon: 'check',
           disabled: chosenIds.length < exercise.rightIds.length,
-          onPress: () => setAnswer({ chosenIds, isFinal: true }),
+          onPress: () => answer(chosenIds),
         } as const)
-      : { disabled: !told, onPress: onNext };
+      : { disabled: !outcome, onPress: onNext };
   return (
     <>
       {exercise.kind === 'build' ? (
@@ -107,7 +102,7 @@ export function ExerciseStep({
           onMove={moveTile}
         />
       ) : (
-        <ChoiceView {...shared} exercise={exercise} chosenId={chosenIds[0]} onChoose={choose} />
+        <ChoiceView {...shared} exercise={exercise} chosenId={chosenIds[0]} onChoose={({ id }) => answer([id])} />
       )}
       <StepFooter {...action}>
         {(kind === 'hear' || kind === 'build') && (

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { describeSkill } from '../../services/catalogue/describeSkill';
-import { View } from '../../services/elements';
 import { pairDifference } from '../../services/catalogue/pairDifference';
 import type { SkillId } from '../../utils/course/skills';
 import { AppText } from '../common/AppText';

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Fresh } from '../../providers/TapGuard';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { Footer } from '../common/Screen';
@@ -25,16 +26,17 @@ export function StepFooter({ label = 'Next', icon = 'arrow-right', children, ...
   return (
     <Footer style={styles.footer}>
       {children}
-      <Button
-        {...rest}
-        key={label}
-        testID="lesson-next"
-        kind="filled"
-        label={label}
-        icon={icon}
-        maxScale={MAX_SCALE}
-        style={styles.next}
-      />
+      <Fresh key={label}>
+        <Button
+          {...rest}
+          testID="lesson-next"
+          kind="filled"
+          label={label}
+          icon={icon}
+          maxScale={MAX_SCALE}
+          style={styles.next}
+        />
+      </Fresh>
     </Footer>
   );
 }

@@ -1,12 +1,10 @@
-import { use, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { IsUpcomingContext, UNSEEN } from '../../providers/upcoming';
-import { View } from '../../services/elements';
-import type { Outcome } from '../../utils/exercise/exercise';
+import { Activity, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Fresh } from '../../providers/TapGuard';
+import type { Outcome } from '../../utils/exercise/grade';
 import type { Turn } from '../../utils/lesson/lessonRun';
 import { Button } from '../common/Button';
 import { goBack } from '../navigation/navigation';
-import { useAfterPaint } from '../common/useAfterPaint';
 import { useHushOnLeaving } from '../common/useHushOnLeaving';
 import { RunScreen } from '../exercise/RunScreen';
 import { StepView } from './StepView';
@@ -28,40 +26,29 @@ const CLOSE = <Button testID="lesson-exit" kind="plain" icon="close" aria-label=
 export function StepPlayer({ title, turns, index, onAnswer, onNext }: Props): ReactElement {
   // It lasts from step to step, as the reason for it does.
   const [showsReading, setShowsReading] = useState(false);
-  const isRehearsed = use(IsUpcomingContext);
-  const arrivedAt = useAfterPaint(index);
-  const drawsAheadOf = useAfterPaint(arrivedAt, -1);
+
   useHushOnLeaving(index);
-  const drawn = turns.slice(index, index + (drawsAheadOf === index ? 2 : 1));
+
   return (
     <RunScreen name="lesson" title={title} index={index} length={turns.length} leading={CLOSE}>
-      <View style={styles.steps}>
-        {drawn.map(({ id, step, seed }, ahead) => {
-          const isUpcoming = isRehearsed || index + ahead !== arrivedAt;
-          return (
-            <View
-              key={id}
-              testID={isUpcoming ? undefined : 'lesson-step'}
-              collapsable={false}
-              aria-hidden={ahead > 0}
-              style={[StyleSheet.absoluteFill, ahead > 0 && UNSEEN]}
-            >
-              <IsUpcomingContext value={isUpcoming}>
-                <StepView
-                  step={step}
-                  seed={seed}
-                  showsReading={showsReading}
-                  onShowsReading={setShowsReading}
-                  onAnswer={onAnswer}
-                  onNext={onNext}
-                />
-              </IsUpcomingContext>
-            </View>
-          );
-        })}
-      </View>
+      {turns.slice(index, index + 2).map(({ id, step, seed }, ahead) => (
+        <Activity key={id} mode={ahead > 0 ? 'hidden' : 'visible'}>
+          <View testID="lesson-step" collapsable={false} aria-hidden={ahead > 0} style={styles.step}>
+            <Fresh>
+              <StepView
+                step={step}
+                seed={seed}
+                showsReading={showsReading}
+                onShowsReading={setShowsReading}
+                onAnswer={onAnswer}
+                onNext={onNext}
+              />
+            </Fresh>
+          </View>
+        </Activity>
+      ))}
     </RunScreen>
   );
 }
 
-const styles = StyleSheet.create({ steps: { flex: 1 } });
+const styles = StyleSheet.create({ step: { flex: 1 } });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
-import { View } from '../../services/elements';
 import { MaxScaleContext } from '../common/maxScale';
 import type { Word } from '../../utils/course/course';
 import { Appear } from '../common/Appear';

@@ -1,4 +1,4 @@
-import { itemAddress, type Address } from '../../utils/address';
+import type { Href } from 'expo-router';
 import { consonantSkill, handwritingSkill, type SkillId } from '../../utils/course/skills';
 import { findRule } from './catalogue';
 import { itemOfSkill } from './skillItems';
@@ -11,7 +11,7 @@ export interface SkillDescription {
   /** A rule's is its first example. */
   clip: string | undefined;
   /** The card or rule that teaches it. */
-  address: Address;
+  href: Href;
 }
 
 /** Undefined for a skill that the course doesn't have. */
@@ -26,7 +26,7 @@ export function describeSkill(skill: SkillId): SkillDescription | undefined {
       isHandwritten: false,
       name: rule.title,
       clip,
-      address: ['rule/[ruleId]', { ruleId: rule.id }],
+      href: `/rule/${rule.id}`,
     };
   }
   const isHandwritten = skill === handwritingSkill(item.itemId);
@@ -37,6 +37,6 @@ export function describeSkill(skill: SkillId): SkillDescription | undefined {
     isHandwritten,
     name: isHandwritten ? `Handwritten ${item.label}` : (sound?.name ?? item.label),
     clip: (sound ?? item.record).audioAsset,
-    address: itemAddress(item),
+    href: `/item/${item.itemType}/${item.itemId}`,
   };
 }

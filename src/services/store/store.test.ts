@@ -217,19 +217,19 @@ describe('lessons', () => {
   });
 });
 
-const card = (itemType, itemId) => ['item/[itemType]/[itemId]', { itemType, itemId }];
+const card = (itemType, itemId) => `/item/${itemType}/${itemId}`;
 
 test.each([
-  ['c_vet', { hebrew: 'ב', name: 'Vet', clip: 's_va.m4a', address: card('letter', 'l_bet'), isHandwritten: false }],
-  ['h_f_mem', { hebrew: 'ם', name: 'Handwritten Final Mem', address: card('finalForm', 'f_mem'), isHandwritten: true }],
-  ['v_kamatz', { name: 'Kamatz', clip: 's_a.m4a', address: card('vowel', 'v_kamatz') }],
-  ['w_shalom', { clip: 'w_shalom.m4a', address: card('word', 'w_shalom') }],
+  ['c_vet', { hebrew: 'ב', name: 'Vet', clip: 's_va.m4a', href: card('letter', 'l_bet'), isHandwritten: false }],
+  ['h_f_mem', { hebrew: 'ם', name: 'Handwritten Final Mem', href: card('finalForm', 'f_mem'), isHandwritten: true }],
+  ['v_kamatz', { name: 'Kamatz', clip: 's_a.m4a', href: card('vowel', 'v_kamatz') }],
+  ['w_shalom', { clip: 'w_shalom.m4a', href: card('word', 'w_shalom') }],
   [
     'r_silent_aleph',
     {
       name: 'Silent aleph',
       clip: expect.stringMatching(/m4a$/),
-      address: ['rule/[ruleId]', { ruleId: 'r_silent_aleph' }],
+      href: '/rule/r_silent_aleph',
     },
   ],
 ])('%s is described', (skill, description) => {

@@ -1,0 +1,51 @@
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import type { GestureResponderEvent, ViewProps } from 'react-native';
+import { isByTouch, onTouch } from '../services/platform/presses';
+import { TapRegion, TOGGLE_REPEAT_MS } from '../utils/TapRegion';
+
+const RegionContext = createContext<TapRegion | undefined>(undefined);
+
+/** Its controls ignore touches for a moment after it appears, and again whenever what it is `of` changes. */
+export function Fresh({ of, children }: PropsWithChildren<{ of?: unknown }>): ReactElement {
+  const outer = use(RegionContext);
+  const [region] = useState(() => new TapRegion(outer));
+  useLayoutEffect(() => region.renew(performance.now()), [of, region]);
+  return <RegionContext value={region}>{children}</RegionContext>;
+}
+
+/** For whatever covers the screen: what it uncovers as it goes has just appeared. */
+export function useUncovering(): void {
+  const region = use(RegionContext);
+  useLayoutEffect(() => () => region?.renewOutermost(performance.now()), [region]);
+}
+
+type OnPress = (event: GestureResponderEvent) => void;
+
+/** The props that make a control ignore a touch which began before the learner could have seen it. */
+export function useTapGuard(
+  onPress: OnPress,
+  isToggle = false,
+): Pick<ViewProps, 'onTouchStart' | 'onPointerDown'> & { onPress: OnPress } {
+  const region = use(RegionContext);
+  const touchedAt = useRef(-Infinity);
+  const toggledAt = useRef(-Infinity);
+  return {
+    ...onTouch(() => (touchedAt.current = performance.now())),
+    onPress: (event) => {
+      if (isByTouch(event)) {
+        const began = touchedAt.current;
+        if (region?.takesTouchAt(began) === false || began - toggledAt.current < TOGGLE_REPEAT_MS) return;
+        if (isToggle) toggledAt.current = performance.now();
+      }
+      onPress(event);
+    },
+  };
+}

@@ -1,0 +1,25 @@
+/** How long it takes to see that something is new. */
+export const FRESH_MS = 500;
+/** A little over a phone's own double-tap time, since children are slower. */
+export const TOGGLE_REPEAT_MS = 400;
+
+/** A part of the screen that appears, or changes its meaning, as a whole. */
+export class TapRegion {
+  private renewedAt = -Infinity;
+
+  constructor(private readonly outer?: TapRegion) {}
+
+  renew(time: number): void {
+    this.renewedAt = time;
+  }
+
+  renewOutermost(time: number): void {
+    if (this.outer) this.outer.renewOutermost(time);
+    else this.renew(time);
+  }
+
+  /** Whether a touch that began at `time` was meant for what is here now. */
+  takesTouchAt(time: number): boolean {
+    return time - this.renewedAt >= FRESH_MS && (this.outer?.takesTouchAt(time) ?? true);
+  }
+}
