@@ -4,6 +4,8 @@ import { skillsTaughtBy } from '../../src/utils/lesson/lessonScope';
 import { MAX_MIX_UPS } from '../../src/utils/review/mixUps';
 import { QUIZ_TYPES } from '../../src/utils/quiz/quiz';
 import { consonantSkill } from '../../src/utils/course/skills';
+import { rightOptions, type Exercise } from '../../src/utils/exercise/exercise';
+import { pick, type Random } from '../../src/utils/random';
 import { addDays } from '../../src/utils/progress/studyDays';
 
 export const TIME = '2027-01-04T10:00:00.000Z';
@@ -47,6 +49,14 @@ export const wrong = (skill: string, takenFor?: string) => ({
   toldApart: [],
 });
 
+export const rightAnswer = (exercise: Exercise) => rightOptions(exercise).map(({ id }) => id);
+
+/** Any wrong option. In Build it is a spare, in the first slot. */
+export function wrongAnswer(exercise: Exercise, random: Random) {
+  const wrongOptions = exercise.options.filter(({ slips }) => slips.length > 0);
+  return [pick(wrongOptions, random).id, ...rightAnswer(exercise).slice(1)];
+}
+
 /** Everything learned and scheduled, some of it due, a full list of mix-ups, 10,000 attempts and 3,650 days. */
 export function tenYears(today: string) {
   const { letters, finalForms, vowels, syllables, words, lessons } = course;
@@ -61,13 +71,16 @@ export function tenYears(today: string) {
     schedule: Object.fromEntries(
       [...skills].map((skill, index) => {
         const practisedOn = addDays(today, -1 - (index % 100));
-        return [skill, { stability: 90.125 + index, difficulty: 5.125, practisedOn, dueOn: addDays(practisedOn, 90) }];
+        const dates = { practisedOn, dueOn: addDays(practisedOn, 90), lapsedOn: addDays(practisedOn, -400) };
+        return [skill, { stability: 90.125 + index, difficulty: 5.125, ...dates, isMissed: false }];
       }),
     ),
     mixUps: consonants
       .map((skill, index) => ({ skill, takenFor: consonants.at(index - 3) ?? skill, slips: 1, timesToldApart: 0 }))
       .filter(({ skill, takenFor }) => canTellApart(course, skill, takenFor))
-      .slice(0, MAX_MIX_UPS),
+      .slice(0, MAX_MIX_UPS)
+      .map((mixUp) => ({ ...mixUp, slippedOn: addDays(today, -1) })),
+    practice: { answers: 44_000, reviewedOn: addDays(today, -1) },
     quizAttempts: attempts(10_000),
     studyDays: Array.from({ length: 3650 }, (_, index) => addDays(today, index - 3649)),
   };

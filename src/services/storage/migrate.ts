@@ -1,12 +1,11 @@
-import { itemKey } from '../../utils/course/courseItem';
+import type { ItemType } from '../../utils/course/course';
 import { foldAttempts } from '../../utils/progress/foldAttempts';
-import { withMark, withSkillsMet } from '../../utils/review/schedule';
-import { withAttempt } from '../../utils/quiz/scoring';
-import { studyDay } from '../../utils/progress/studyDays';
-import { TABLE_KEYS, type Tables } from '../../utils/progress/userData';
-import type { Schedule } from '../../utils/review/reviewRecords';
-import { findItem } from '../catalogue/catalogue';
-import { printSkillsOf, skillsOf } from '../catalogue/skillItems';
+import { TABLE_KEYS, type TableKey, type Tables } from '../../utils/progress/userData';
+import { QUIZ_ITEM_TYPES } from '../../utils/quiz/quiz';
+import { sumAttempts, withAttempt } from '../../utils/quiz/scoring';
+import { rebuiltSchedule } from '../../utils/review/rebuiltSchedule';
+import type { Practice } from '../../utils/review/reviewRecords';
+import { course } from '../catalogue/course';
 import type { Writes } from './writeAhead';
 
 /** In format 1, this lists the tables that a reset has yet to erase. */
@@ -18,35 +17,30 @@ export function oldResetWrites(text: string | null | undefined): Writes | undefi
   return Object.fromEntries([...keys, OLD_RESET_KEY].map((key) => [key, null]));
 }
 
-/** What was learned counts as right on that day, and what was missed and not answered rightly since is due. */
-function scheduleFromProgress({ progress, quizAttempts, schedule: empty }: Tables, today: string): Schedule {
-  let schedule = empty;
-  const missedIds = new Set(quizAttempts.flatMap((attempt) => attempt.missedIds));
-  for (const { itemId, learned, learnedAt, timesSeen, timesCorrect } of Object.values(progress)) {
-    const item = findItem(itemId);
-    if (timesSeen > timesCorrect) missedIds.add(itemId);
-    if (!item || !learned) continue;
-    const day = learnedAt && Date.parse(learnedAt) > 0 ? studyDay(new Date(learnedAt)) : today;
-    schedule = withMark(schedule, skillsOf(item), true, day);
-  }
-  for (const item of [...missedIds].flatMap((itemId) => findItem(itemId) ?? [])) {
-    const isRightSince = (progress[itemKey(item)]?.correctStreak ?? 0) > 0;
-    const skills = printSkillsOf(item);
-    schedule = isRightSince ? withSkillsMet(schedule, skills, today) : withMark(schedule, skills, false, today);
-  }
-  return schedule;
+/**
+ * Format 2 kept no count of the answers in lessons and reviews. Each answer on a word or a syllable is in that item's
+ * `timesSeen` once, so taking away what quizzes can have added leaves the least that there were.
+ */
+function withAnswersCounted({ practice, lessons, progress, quizAttempts }: Tables): Practice {
+  if (practice.answers > 0 || Object.keys(lessons).length === 0) return practice;
+  const isCounted = (type: ItemType): boolean => type === 'word' || type === 'syllable';
+  const seen = Object.values(progress).reduce((sum, each) => sum + (isCounted(each.itemType) ? each.timesSeen : 0), 0);
+  const answers = seen - sumAttempts(quizAttempts.filter(({ type }) => QUIZ_ITEM_TYPES[type].some(isCounted))).total;
+  return answers > 0 ? { ...practice, answers } : practice;
 }
 
 /**
  * Brings what any release stored up to today's format. Each step goes by what it finds, so it also rebuilds a table
  * that was lost to damage, and returns a table as it is if there is nothing to do.
  */
-export function migrate(tables: Tables, today: string): Tables {
+export function migrate(tables: Tables, today: string, damagedKeys: TableKey[] = []): Tables {
+  const isScheduleWhole = Object.keys(tables.schedule).length > 0 && !damagedKeys.includes('schedule');
   return {
     ...tables,
     quizAttempts: foldAttempts(tables.quizAttempts),
     // Format 1 could save an attempt without its best score.
     bestScores: tables.quizAttempts.reduce(withAttempt, tables.bestScores),
-    schedule: Object.keys(tables.schedule).length > 0 ? tables.schedule : scheduleFromProgress(tables, today),
+    schedule: isScheduleWhole ? tables.schedule : rebuiltSchedule(course, tables, today),
+    practice: withAnswersCounted(tables),
   };
 }

@@ -1,38 +1,39 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { daysToNextReview, dueWork, weakSpots } from '../../utils/review/dueWork';
-import { strengthened } from '../../utils/review/schedule';
-import type { SkillId } from '../../utils/course/skills';
 import { studyDay } from '../../utils/progress/studyDays';
-import type { Schedule } from '../../utils/review/reviewRecords';
-import { findRule } from '../catalogue/catalogue';
-import { itemOfSkill } from '../catalogue/skillItems';
+import { askableRecords, daysToNextReview, weakSpots } from '../../utils/review/dueWork';
+import type { History } from '../../utils/review/planReview';
+import { course } from '../catalogue/course';
 import type { RootState } from './store';
 
-const isInCourse = (skill: SkillId): boolean => (itemOfSkill(skill) ?? findRule(skill)) !== undefined;
-
-const selectSchedule = createSelector([(state: RootState) => state.schedule], (schedule): Schedule =>
-  Object.fromEntries(Object.entries(schedule).filter(([skill]) => isInCourse(skill))),
-);
-
-const selectMixUps = createSelector([(state: RootState) => state.mixUps], (mixUps) =>
-  mixUps.filter(({ skill, takenFor }) => isInCourse(skill) && isInCourse(takenFor)),
+const selectRecords = createSelector(
+  [(state: RootState) => state.schedule, (state: RootState) => state.mixUps],
+  (schedule, mixUps) => askableRecords(course, schedule, mixUps),
 );
 
 const selectToday = (_: RootState, now: Date): string => studyDay(now);
 
-export const selectDueWork = createSelector([selectSchedule, selectMixUps, selectToday], dueWork);
-
 /** In days from now: zero if something is due, and undefined if nothing is scheduled. */
-export const selectNextDue = createSelector([selectSchedule, selectToday], daysToNextReview);
+export const selectNextDue = createSelector([selectRecords, selectToday], daysToNextReview);
 
-export function selectIsReviewDue(state: RootState, now: Date): boolean {
-  return selectNextDue(state, now) === 0;
+/** "more" and "done" follow today's review, with and without anything left. "none" is a day with nothing due. */
+export type ReviewStatus = 'due' | 'more' | 'done' | 'none';
+
+export function selectReviewStatus(state: RootState, now: Date): ReviewStatus {
+  const isDue = selectNextDue(state, now) === 0;
+  if (state.practice.reviewedOn === studyDay(now)) return isDue ? 'more' : 'done';
+  return isDue ? 'due' : 'none';
 }
 
-/** What has got stronger since `state.schedule` was `before`. */
-export const selectStrongerSkills = createSelector(
-  [(_: RootState, before: Schedule) => before, selectSchedule],
-  strengthened,
-);
+export const selectWeakSpots = createSelector([selectRecords, selectToday], weakSpots);
 
-export const selectWeakSpots = createSelector([selectSchedule, selectMixUps, selectToday], weakSpots);
+export const selectIsReviewDue = (state: RootState, now: Date): boolean => selectReviewStatus(state, now) === 'due';
+
+export const selectDueWork = (state: RootState, now: Date): History => ({ ...state, today: studyDay(now) });
+
+export const selectStrongerSkills = createSelector(
+  [(_: RootState, before: RootState['schedule']) => before, selectRecords],
+  (before, { schedule }) =>
+    Object.entries(schedule).flatMap(([skill, { stability }]) =>
+      stability > (before[skill]?.stability ?? Infinity) ? skill : [],
+    ),
+);

@@ -33,6 +33,11 @@ export function selectIsFavorite(state: RootState, item: CourseItem): boolean {
 
 export const selectQuizTotals = createSelector([(state: RootState) => state.quizAttempts], sumAttempts);
 
+/** In quizzes, and at the first try in lessons and reviews. */
+export function selectTotalAnswers(state: RootState): number {
+  return selectQuizTotals(state).total + state.practice.answers;
+}
+
 export function selectQuizPool(state: RootState, type: QuizType, scope: QuizScope): CourseItem[] {
   const items =
     type === 'favorites'

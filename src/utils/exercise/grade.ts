@@ -6,7 +6,9 @@ import { optionsOf, rightOptions, type Exercise, type Option, type Slip } from '
 export interface Outcome {
   item?: ItemRef;
   correct: boolean;
+  /** Empty for a wrong answer: whatever it has in common with the right one may be luck. */
   passed: SkillId[];
+  /** Empty for the right tiles in a wrong order, which point at no skill. */
   slips: Slip[];
   /** The slips that were on offer and were not made. */
   toldApart: Slip[];
@@ -19,12 +21,8 @@ const face = (options: Option[]): string => JSON.stringify(options.map(({ shows 
 export function grade(exercise: Exercise, chosenIds: string[]): Outcome {
   const { item, skills, options } = exercise;
   const chosen = optionsOf(exercise, chosenIds);
-  const correct = face(chosen) === face(rightOptions(exercise));
-  const slips = correct ? [] : chosen.flatMap((option) => option.slips);
-  // The right tiles in the wrong order say only that the word was not read.
-  if (!correct && slips.length === 0)
-    return { item, correct, passed: [], slips: item ? [{ skill: item.itemId }] : [], toldApart: [] };
-  const passed = skills.filter((skill) => !slips.some((slip) => slip.skill === skill));
-  const offered = options.flatMap((option) => option.slips);
-  return { item, correct, passed, slips, toldApart: offered.filter(({ skill }) => passed.includes(skill)) };
+  const slipsOf = (some: Option[]): Slip[] => some.flatMap((option) => option.slips);
+  if (face(chosen) !== face(rightOptions(exercise)))
+    return { item, correct: false, passed: [], slips: slipsOf(chosen), toldApart: [] };
+  return { item, correct: true, passed: skills, slips: [], toldApart: slipsOf(options) };
 }

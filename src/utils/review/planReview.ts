@@ -1,58 +1,119 @@
-import { askSkill, canTellApart, findSkill, itemIdOf } from './askSkill';
-import type { Course } from '../course/course';
-import type { Random } from '../random';
-import type { SkillId } from '../course/skills';
+import { linesOf } from '../course/buildTexts';
+import type { Course, Line } from '../course/course';
+import { cardOfSkill, type SkillId } from '../course/skills';
+import type { Exercise } from '../exercise/exercise';
+import type { Known } from '../exercise/known';
 import type { Step } from '../lesson/step';
+import type { Tables } from '../progress/userData';
+import { pick, type Random } from '../random';
+import { askSkill, findSkill } from './askSkill';
+import { askableRecords, dueWork } from './dueWork';
+import type { MixUp } from './reviewRecords';
 
-export interface DueWork {
-  /** Weakest first. */
-  dueSkills: SkillId[];
-  /** Those that are due because their last answer was wrong. */
-  missedSkills: SkillId[];
-  knownSkills: SkillId[];
-  /** Worst first. */
-  mixUps: { skill: SkillId; takenFor: SkillId; slips: number }[];
+/** What a learner has done, up to today. */
+export type History = Pick<Tables, 'schedule' | 'mixUps' | 'lessons' | 'readings'> & { today: string };
+
+export const MOST_QUESTIONS = 12;
+export const MOST_MEANINGS = 4;
+/** Each takes two questions, which leaves half of a review for what else is due. */
+const MOST_PAIRS = 3;
+const DRAWS_FOR_A_NEW_PROMPT = 8;
+
+/** The questions of one review. They are drawn as they are planned, since one can test several skills that are due. */
+class Questions {
+  readonly steps: Step[] = [];
+  private readonly prompts: string[] = [];
+
+  /** `wanted` holds the due skills that no question has tested yet. */
+  constructor(
+    private readonly known: Known,
+    private wanted: SkillId[],
+    private readonly random: Random,
+  ) {}
+
+  get count(): number {
+    return this.prompts.length;
+  }
+
+  wants(skill: SkillId): boolean {
+    return this.count < MOST_QUESTIONS && this.wanted.includes(skill);
+  }
+
+  addPair({ skill, takenFor }: MixUp): void {
+    this.steps.push({ id: `pair:${skill}:${takenFor}`, kind: 'pair', skills: [skill, takenFor] });
+    // A handwritten letter has one prompt, so it goes second if it has just been asked.
+    const isAsked = this.add(skill, takenFor);
+    this.add(takenFor, skill);
+    if (!isAsked) this.add(skill, takenFor);
+  }
+
+  /** Adds nothing, and says so, if it could only repeat the last prompt. */
+  add(skill: SkillId, rival: SkillId | undefined): boolean {
+    const exercise = this.draw(skill, rival);
+    if (!exercise) return false;
+    this.prompts.push(exercise.said.hebrew);
+    this.wanted = this.wanted.filter((other) => other !== skill && !exercise.skills.includes(other));
+    this.steps.push({ id: `ask:${this.count}:${skill}`, kind: 'exercise', draw: () => exercise });
+    return true;
+  }
+
+  private draw(skill: SkillId, rival: SkillId | undefined): Exercise | undefined {
+    for (let draws = 0; draws < DRAWS_FOR_A_NEW_PROMPT; draws += 1) {
+      // A wanted partner would lead to the same prompt again.
+      const wanted = draws === 0 ? this.wanted.filter((other) => other !== skill) : [];
+      const [asked, against] = [skill, rival ?? ''].map((id) => findSkill(this.known.course, id));
+      if (!asked) break;
+      const wishes = { rival: against, wanted, isMissed: false };
+      const exercise = askSkill(this.known, asked, wishes, this.random).draw(this.random);
+      if (exercise.said.hebrew !== this.prompts.at(-1)) return exercise;
+    }
+    return undefined;
+  }
 }
 
-const MOST_REVIEW_QUESTIONS = 12;
-const SLIPS_TO_SHOW_A_PAIR = 2;
-/** Each takes two questions, and the rest of what is due must not starve. */
-const MOST_PAIRS = 2;
+const finishedLessons = (course: Course, { lessons }: History): Course['lessons'] =>
+  course.lessons.filter(({ id }) => lessons[id]?.finishedAt);
 
-/** Pairs that keep being mixed up, and then what is due, weakest first. One question can serve two skills. */
-export function planReview(course: Course, needs: DueWork, random: Random): Step[] {
-  const { dueSkills, missedSkills, knownSkills, mixUps } = needs;
-  const known = { course, ids: new Set([...knownSkills, ...dueSkills].map((id) => itemIdOf(course, id))) };
-  const askable = mixUps.filter(({ skill, takenFor }) => canTellApart(course, skill, takenFor));
-  const steps: Step[] = [];
-  let wanted = dueSkills;
-  let questionCount = 0;
+/** Lessons are counted too, as a rule with no exercise is known and not scheduled. */
+function knownFrom(course: Course, history: History): Known {
+  const scheduled = Object.keys(history.schedule).flatMap((skill) => cardOfSkill(course, skill) ?? []);
+  const taught = finishedLessons(course, history).flatMap(({ teaches }) => teaches);
+  return { course, ids: new Set([...scheduled, ...taught]) };
+}
 
-  const rivalOf = (id: SkillId): SkillId | undefined => {
-    const mixUp = askable.find(({ skill, takenFor }) => skill === id || takenFor === id);
-    return mixUp && (mixUp.skill === id ? mixUp.takenFor : mixUp.skill);
-  };
-  const ask = (id: SkillId, rivalId: SkillId | undefined): void => {
-    wanted = wanted.filter((other) => other !== id);
-    const skill = findSkill(course, id);
-    if (!skill) return;
-    const rival = rivalId ? findSkill(course, rivalId) : undefined;
-    // A skill with a mix-up of its own needs its own question, with that option on offer.
-    const wishes = { rival, wanted: wanted.filter((other) => !rivalOf(other)), isMissed: missedSkills.includes(id) };
-    const { alsoTests, draw } = askSkill(known, skill, wishes, random);
-    wanted = wanted.filter((other) => !alsoTests.includes(other) || rivalOf(other));
-    steps.push({ id: rivalId ? `ask:${id}:${rivalId}` : `ask:${id}`, kind: 'exercise', draw });
-    questionCount += 1;
-  };
+/** As long as a lesson's lines are. A quotation that runs on past the line would be cut off. */
+function isShortLine({ words, hebrew }: Line): boolean {
+  return words.length >= 2 && words.length <= 6 && hebrew.split('"').length % 2 === 1;
+}
 
-  const pairs = askable.filter(({ slips }) => slips >= SLIPS_TO_SHOW_A_PAIR).slice(0, MOST_PAIRS);
-  for (const { skill, takenFor } of pairs) {
-    steps.push({ id: `pair:${skill}:${takenFor}`, kind: 'pair', skills: [skill, takenFor] });
-    ask(skill, takenFor);
-    ask(takenFor, skill);
+/** Of one story that was read to its end, or with none yet, of the finished lessons. */
+function linesRead(course: Course, history: History, random: Random): string[] {
+  const stories = course.texts.filter(({ id, kind }) => kind === 'story' && history.readings[id]?.finishedAt);
+  const lines = stories.length > 0 ? linesOf(pick(stories, random)).filter(isShortLine) : [];
+  if (lines.length > 0) return lines.map(({ id }) => id);
+  return finishedLessons(course, history).flatMap(({ lineIds }) => lineIds);
+}
+
+function rivalOf(skill: SkillId, mixUps: MixUp[]): SkillId | undefined {
+  const mixUp = mixUps.find((each) => each.skill === skill || each.takenFor === skill);
+  return mixUp && (mixUp.skill === skill ? mixUp.takenFor : mixUp.skill);
+}
+
+/** Mixed-up pairs, then the signs and rules that are due, then a few words, and a line to read. Empty if nothing is due. */
+export function planReview(course: Course, history: History, random: Random): Step[] {
+  const { dueSkills, mixUps } = dueWork(askableRecords(course, history.schedule, history.mixUps), history.today);
+  const questions = new Questions(knownFrom(course, history), dueSkills, random);
+  const wordIds = new Set(course.words.map(({ id }) => id));
+
+  for (const mixUp of mixUps.slice(0, MOST_PAIRS)) questions.addPair(mixUp);
+  for (const skill of dueSkills.filter((id) => !wordIds.has(id))) {
+    if (questions.wants(skill)) questions.add(skill, rivalOf(skill, mixUps.slice(MOST_PAIRS)));
   }
-  for (const id of dueSkills) {
-    if (questionCount < MOST_REVIEW_QUESTIONS && wanted.includes(id)) ask(id, rivalOf(id));
+  for (const word of dueSkills.filter((id) => wordIds.has(id)).slice(0, MOST_MEANINGS)) {
+    if (questions.wants(word)) questions.add(word, undefined);
   }
-  return steps;
+
+  const lineIds = linesRead(course, history, random);
+  if (questions.count === 0 || lineIds.length === 0) return questions.steps;
+  return [...questions.steps, { id: 'line', kind: 'line', lineId: pick(lineIds, random) }];
 }

@@ -9,8 +9,13 @@ export const skillRecordSchema = v.object({
   stability: v.pipe(v.number(), v.minValue(0.001)),
   difficulty: v.pipe(v.number(), v.minValue(1), v.maxValue(10)),
   practisedOn: day,
-  /** The same as `practisedOn` after a miss. */
   dueOn: day,
+  /** Its last answer was wrong. Format 2 has no such field, and says so by a `dueOn` that is `practisedOn`. */
+  isMissed: v.optional(v.boolean()),
+  /** The day of its last miss. */
+  lapsedOn: v.optional(day),
+  /** The items whose "Mark as learned" is all that put it in the schedule. */
+  markedBy: v.optional(v.array(v.string())),
 });
 
 export const mixUpSchema = v.object({
@@ -20,6 +25,8 @@ export const mixUpSchema = v.object({
   slips: positiveCount,
   /** Since the last slip. */
   timesToldApart: count,
+  /** The day of the last slip. Format 2 has none. */
+  slippedOn: v.optional(day),
 });
 
 export const practiceSchema = v.object({

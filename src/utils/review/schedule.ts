@@ -1,95 +1,116 @@
-import { FSRSAlgorithm, Rating } from 'ts-fsrs';
-import type { Outcome } from '../exercise/grade';
 import type { SkillId } from '../course/skills';
+import type { Outcome } from '../exercise/grade';
 import { addDays, daysBetween } from '../progress/studyDays';
+import { gapFor, MAX_GAP_DAYS, memoryAfter, untestedMemory } from './memory';
 import type { Schedule, SkillRecord } from './reviewRecords';
 
 // Days are local calendar dates, as `studyDay` gives them.
 
-/** A skill comes due when the chance of recalling it has fallen to this. */
-const RETENTION = 0.95;
-export const MAX_GAP_DAYS = 180;
+export function isMissed(record: SkillRecord): boolean {
+  return record.isMissed ?? record.dueOn <= record.practisedOn;
+}
 
-let algorithm: FSRSAlgorithm | undefined;
-
-const rounded = (value: number): number => Math.round(value * 1000) / 1000;
+/** The date on which the record is due, which is today at the earliest. */
+export function dueDate({ practisedOn, dueOn }: SkillRecord, today: string): string {
+  // Flying west can put the date back by one day. Any more is a wrong clock, then or now.
+  const isFromTheFuture =
+    dueOn > today && (daysBetween(today, practisedOn) > 1 || daysBetween(today, dueOn) > MAX_GAP_DAYS + 1);
+  return dueOn < today || dueOn <= practisedOn || isFromTheFuture ? today : dueOn;
+}
 
 /** Zero if the clock has gone back since. */
 function daysSince({ practisedOn }: SkillRecord, today: string): number {
   return practisedOn < today ? daysBetween(practisedOn, today) || 0 : 0;
 }
 
-/** A miss is due at once, and a right answer never again that day. */
-function rated(record: SkillRecord | undefined, correct: boolean, today: string): SkillRecord {
-  algorithm ??= new FSRSAlgorithm({ request_retention: RETENTION, maximum_interval: MAX_GAP_DAYS });
-  const elapsed = record ? daysSince(record, today) : 0;
-  const { stability, difficulty } = algorithm.next_state(record ?? null, elapsed, correct ? Rating.Good : Rating.Again);
-  return {
-    ...record,
-    stability: rounded(stability),
-    difficulty: rounded(difficulty),
-    practisedOn: today,
-    dueOn: correct ? addDays(today, algorithm.next_interval(stability, elapsed)) : today,
-  };
+/** Something other than a mark now keeps it in the schedule. */
+function withoutMarks(record: SkillRecord): SkillRecord {
+  const { markedBy, ...rest } = record;
+  return markedBy ? rest : record;
 }
 
-export function isMissed({ practisedOn, dueOn }: SkillRecord): boolean {
-  return dueOn <= practisedOn;
+function passed(record: SkillRecord | undefined, today: string): SkillRecord {
+  const days = record ? daysSince(record, today) : 0;
+  const memory = record && days === 0 ? record : memoryAfter(record, days, true);
+  const dueOn = addDays(today, gapFor(memory));
+  return withoutMarks({ ...record, ...memory, practisedOn: today, dueOn, isMissed: false });
 }
 
+/** One day's misses are one lapse. */
+function missed(record: SkillRecord | undefined, today: string): SkillRecord {
+  const days = record ? daysSince(record, today) : 0;
+  const memory = record?.lapsedOn === today ? record : memoryAfter(record, days, false);
+  return withoutMarks({ ...record, ...memory, practisedOn: today, dueOn: today, isMissed: true, lapsedOn: today });
+}
+
+/** `update` gives undefined to take a skill out. Returns `schedule` itself if nothing changes. */
 function updated(
   schedule: Schedule,
   skills: SkillId[],
-  update: (record: SkillRecord | undefined) => SkillRecord,
+  update: (record: SkillRecord | undefined) => SkillRecord | undefined,
 ): Schedule {
-  const records = skills.map((skill) => [skill, update(schedule[skill])] as const);
-  const changed = records.filter(([skill, record]) => record !== schedule[skill]);
-  return changed.length > 0 ? { ...schedule, ...Object.fromEntries(changed) } : schedule;
+  let next = schedule;
+  for (const skill of skills) {
+    const record = update(schedule[skill]);
+    if (record === schedule[skill]) continue;
+    if (next === schedule) next = { ...schedule };
+    if (record) next[skill] = record;
+    else delete next[skill];
+  }
+  return next;
 }
 
-export function withOutcome(schedule: Schedule, { passed, slips }: Outcome, today: string): Schedule {
-  const slipped = slips.map(({ skill }) => skill);
-  const afterPasses = updated(schedule, passed, (record) => rated(record, true, today));
-  return updated(afterPasses, slipped, (record) => rated(record, false, today));
+/** They are due at once. */
+export function withMisses(schedule: Schedule, skills: SkillId[], today: string): Schedule {
+  return updated(schedule, skills, (record) => missed(record, today));
 }
 
-/** Starts the skills that have no record yet. */
+export function withOutcome(schedule: Schedule, outcome: Outcome, today: string): Schedule {
+  const slipped = outcome.slips.map(({ skill }) => skill);
+  const afterPasses = updated(schedule, outcome.passed, (record) => passed(record, today));
+  return withMisses(afterPasses, slipped, today);
+}
+
+/**
+ * Starts those of a lesson's skills that no answer has. They are due the next day, or at once if the learner has none
+ * of its skills right, since reaching a lesson's end earns nothing by itself.
+ */
 export function withSkillsMet(schedule: Schedule, skills: SkillId[], today: string): Schedule {
-  return updated(schedule, skills, (record) => record ?? rated(undefined, true, today));
+  const isRight = (record: SkillRecord | undefined): boolean => !!record && record.dueOn > today;
+  const dueOn = addDays(today, Number(skills.some((skill) => isRight(schedule[skill]))));
+  return updated(schedule, skills, (record) =>
+    record ? withoutMarks(record) : { ...untestedMemory(), practisedOn: today, dueOn, isMissed: false },
+  );
 }
 
-/** A mark starts a skill or takes back a miss. It is no recall, so it never lengthens a gap. */
-export function withMark(schedule: Schedule, skills: SkillId[], learned: boolean, today: string): Schedule {
+/** A mark starts a skill or takes back a miss. It is no recall, so it strengthens nothing. */
+export function withMark(schedule: Schedule, itemId: string, skills: SkillId[], today: string): Schedule {
   return updated(schedule, skills, (record) => {
-    if (!record) return rated(undefined, learned, today);
-    if (!learned) return { ...record, dueOn: record.practisedOn };
-    return isMissed(record) ? rated({ ...record, practisedOn: today }, true, today) : record;
+    if (!record) return { ...passed(undefined, today), markedBy: [itemId] };
+    if (record.markedBy) return { ...record, markedBy: [...new Set([...record.markedBy, itemId])] };
+    return isMissed(record) ? passed({ ...record, practisedOn: today }, today) : record;
   });
 }
 
-/** The date on which the record is due, which is today at the earliest. */
-export function dueDate(record: SkillRecord, today: string): string {
-  // Flying west can put the date back by one day. Any more is a wrong clock, then or now.
-  const isFromTheFuture = record.practisedOn > today && record.practisedOn > addDays(today, 1);
-  return record.dueOn < today || isMissed(record) || isFromTheFuture ? today : record.dueOn;
+/** Makes the skills due, but for those that only marks put in the schedule: they leave it with the last such mark. */
+export function withoutMark(schedule: Schedule, itemId: string, skills: SkillId[], today: string): Schedule {
+  return updated(schedule, skills, (record) => {
+    if (!record) return undefined;
+    if (!record.markedBy)
+      return { ...record, dueOn: record.dueOn < today ? record.dueOn : today, isMissed: isMissed(record) };
+    const markedBy = record.markedBy.filter((id) => id !== itemId);
+    return markedBy.length > 0 ? { ...record, markedBy } : undefined;
+  });
 }
 
-/** Misses first, then by the chance of recall tomorrow, which in FSRS falls as days over stability rises. */
-export function weakestFirst(records: [SkillId, SkillRecord][], today: string): SkillId[] {
-  return records
-    .map(([skill, record]) => ({
-      skill,
-      missed: Number(isMissed(record)),
-      fading: (daysSince(record, today) + 1) / record.stability,
-    }))
-    .sort((a, b) => b.missed - a.missed || b.fading - a.fading)
-    .map(({ skill }) => skill);
-}
+const PUT_OFF_FACTOR = 2;
 
-/** The skills that were answered rightly between two schedules, and lost nothing on the way. */
-export function strengthened(before: Schedule, after: Schedule): SkillId[] {
-  return Object.entries(after).flatMap(([skill, record]) => {
-    const old = before[skill];
-    return old && old.dueOn !== record.dueOn && !isMissed(record) && record.stability >= old.stability ? skill : [];
+/** If it is due, puts it off by twice the time since it was last practised. It stays as weak, and as missed, as it was. */
+export function withSkillPutOff(schedule: Schedule, skill: SkillId, today: string): Schedule {
+  return updated(schedule, [skill], (record) => {
+    if (!record || dueDate(record, today) !== today) return record;
+    const days = daysSince(record, today);
+    const dueOn = addDays(today, Math.min(Math.max(1, PUT_OFF_FACTOR * days), MAX_GAP_DAYS));
+    return { ...record, practisedOn: addDays(today, -days), dueOn, isMissed: isMissed(record) };
   });
 }

@@ -1,0 +1,33 @@
+import type { Course } from '../course/course';
+import { cardOfSkill, type SkillId } from '../course/skills';
+import type { Outcome } from '../exercise/grade';
+import { canTellApart } from './askSkill';
+import { withMixUps } from './mixUps';
+import type { MixUp, Schedule } from './reviewRecords';
+import { withOutcome, withSkillPutOff } from './schedule';
+
+/**
+ * The cards whose three in a row an answer in a lesson or a review adds to, or ends: those of the skills that it
+ * passed or missed, and the syllable that it asked. So a word counts only where its meaning was asked.
+ */
+export function cardsAnswered(course: Course, { item, passed, slips }: Outcome): string[] {
+  const skills: SkillId[] = [...passed, ...slips.map(({ skill }) => skill)];
+  const cardIds = skills.flatMap((skill) => cardOfSkill(course, skill) ?? []);
+  return [...new Set(item?.itemType === 'syllable' ? [...cardIds, item.itemId] : cardIds)];
+}
+
+/**
+ * Review can't ask the meaning of a word with no picture without English, and has it read aloud instead. That says
+ * nothing of its meaning, so it only puts the word off: else it would be due for ever.
+ */
+export function scheduleAfter(course: Course, schedule: Schedule, outcome: Outcome, today: string): Schedule {
+  const next = withOutcome(schedule, outcome, today);
+  const word = outcome.correct ? course.words.find(({ id }) => id === outcome.item?.itemId) : undefined;
+  return word && !word.picture ? withSkillPutOff(next, word.id, today) : next;
+}
+
+/** A pair that no exercise can tell apart, such as ט and ת, is left out, as it would never clear. */
+export function mixUpsAfter(course: Course, mixUps: MixUp[], outcome: Outcome, today: string): MixUp[] {
+  const slips = outcome.slips.filter(({ skill, takenFor }) => takenFor && canTellApart(course, skill, takenFor));
+  return withMixUps(mixUps, { ...outcome, slips }, today);
+}

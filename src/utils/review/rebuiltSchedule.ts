@@ -1,0 +1,41 @@
+import type { Course } from '../course/course';
+import { handwritingSkill, skillsOfCard, type SkillId } from '../course/skills';
+import { skillsTaughtBy } from '../lesson/lessonScope';
+import { studyDay } from '../progress/studyDays';
+import type { Tables } from '../progress/userData';
+import type { Schedule } from './reviewRecords';
+import { withMark, withMisses, withSkillsMet } from './schedule';
+
+function fromOtherTables(course: Course, { progress, lessons, quizAttempts, mixUps }: Tables, today: string): Schedule {
+  const dayOf = (time?: string | null): string => (time && Date.parse(time) > 0 ? studyDay(new Date(time)) : today);
+  const inPrint = (itemId: string): SkillId[] =>
+    skillsOfCard(course, itemId).filter((skill) => skill !== handwritingSkill(itemId));
+  const items = Object.values(progress);
+  const missedIds = new Set(quizAttempts.flatMap((attempt) => attempt.missedIds));
+  let schedule: Schedule = {};
+
+  for (const { itemId, learned, learnedAt } of items) {
+    if (learned) schedule = withMark(schedule, itemId, skillsOfCard(course, itemId), dayOf(learnedAt));
+  }
+  for (const lesson of course.lessons) {
+    const finishedAt = lessons[lesson.id]?.finishedAt;
+    if (finishedAt) schedule = withSkillsMet(schedule, skillsTaughtBy(course, lesson), dayOf(finishedAt));
+  }
+  for (const { itemId, timesSeen, timesCorrect, correctStreak } of items) {
+    if (timesSeen > 0) schedule = withSkillsMet(schedule, inPrint(itemId), today);
+    if (correctStreak > 0) missedIds.delete(itemId);
+    else if (timesSeen > timesCorrect) missedIds.add(itemId);
+  }
+  const mixedUp = mixUps.filter(({ timesToldApart }) => timesToldApart === 0).map(({ skill }) => skill);
+  return withMisses(schedule, [...[...missedIds].flatMap(inPrint), ...mixedUp], today);
+}
+
+/**
+ * The schedule, with every skill that it lacks and that the other tables tell of: what was learned, taught by a finished
+ * lesson, or answered. What was missed and not answered rightly since is due.
+ */
+export function rebuiltSchedule(course: Course, tables: Tables, today: string): Schedule {
+  const implied = fromOtherTables(course, tables, today);
+  const isWhole = Object.keys(implied).every((skill) => skill in tables.schedule);
+  return isWhole ? tables.schedule : { ...implied, ...tables.schedule };
+}
