@@ -2,11 +2,17 @@ export const MARK = {
   shva: '\u05B0',
   hirik: '\u05B4',
   tsere: '\u05B5',
+  segol: '\u05B6',
   patach: '\u05B7',
   kamatz: '\u05B8',
   holam: '\u05B9',
   holamForVav: '\u05BA',
+  kubutz: '\u05BB',
   dagesh: '\u05BC',
+  meteg: '\u05BD',
+  shinDot: '\u05C1',
+  sinDot: '\u05C2',
+  kamatzKatan: '\u05C7',
 } as const;
 
 const DOTTED_CIRCLE = '\u25CC';

@@ -13,15 +13,18 @@ const SIGN_IDS: Record<string, string> = {
   [HOLAM_MALE]: 'v_holam_male', [SHURUK]: 'v_shuruk',
 };
 
-function unitPrerequisites({ text, consonant, vowel, rules }: ReadUnit): string[] {
+/** The rules for the marks in `text` that make no sound. */
+export function silentMarkRules(text: string): string[] {
   return [
-    SIGN_IDS[consonant.charAt(0)],
-    SIGN_IDS[vowel],
-    ...rules,
     CHANT_MARK.test(text) ? 'r_chant_marks' : undefined,
     text.includes(MAQAF) ? 'r_maqaf' : undefined,
     text.includes(SOF_PASUK) ? 'r_sof_pasuk' : undefined,
   ].filter((id) => id !== undefined);
+}
+
+function unitPrerequisites({ text, consonant, vowel, rules }: ReadUnit): string[] {
+  const signs = [SIGN_IDS[consonant.charAt(0)], SIGN_IDS[vowel]].filter((id) => id !== undefined);
+  return [...signs, ...rules, ...silentMarkRules(text)];
 }
 
 /** The ids of the letters, finals, vowels and rules that it takes to read a word or a line. */

@@ -25,7 +25,7 @@ export type ReadingRule =
   | 'r_geresh'
   | 'r_name';
 
-interface Sound {
+export interface Sound {
   ipa: string;
   rules: ReadingRule[];
 }
@@ -42,10 +42,9 @@ const CONSONANTS: Record<string, string> = {
 const WITH_DAGESH: Record<string, string> = { ב: 'b', כ: 'k', ך: 'k', פ: 'p' };
 /** The sounds of the marks from shva (U+05B0) to kubutz (U+05BB), in code order. */
 const MARK_SOUNDS = 'eeaoieeaaoou';
-const SEGOL = '\u05B6';
 const DOTTED_HE = `ה${MARK.dagesh}`;
 /** How a prayer book writes the Name. */
-const NAME = `י${MARK.shva}י${MARK.kamatz}`;
+export const NAME = `י${MARK.shva}י${MARK.kamatz}`;
 
 const sound = (ipa: string, ...rules: ReadingRule[]): Sound => ({ ipa, rules });
 const isBare = (unit: Unit | undefined, letter: string): boolean => unit?.consonant === letter && unit.vowel === '';
@@ -79,9 +78,11 @@ function vowelSounds({ consonant, vowel }: Unit, index: number, units: Unit[]): 
       return shvaSounds(index, units.length);
     case MARK.kamatz:
       return [sound('a'), sound('o', 'r_kamatz_o')];
+    case MARK.kamatzKatan:
+      return [sound('o', 'r_kamatz_o')];
     case MARK.holam:
       return [
-        consonant.startsWith('ש') || next?.consonant.endsWith('\u05C1') ? sound('o', 'r_holam_shin') : sound('o'),
+        consonant.startsWith('ש') || next?.consonant.endsWith(MARK.shinDot) ? sound('o', 'r_holam_shin') : sound('o'),
       ];
     case HOLAM_MALE:
       return [sound('o')];
@@ -95,13 +96,13 @@ function vowelSounds({ consonant, vowel }: Unit, index: number, units: Unit[]): 
 function bareYodSounds(vowelBefore: string, after: Unit[]): Sound[] {
   if (vowelBefore === MARK.hirik) return [sound('', 'r_hirik_yod')];
   if (vowelBefore === MARK.tsere) return [sound('j', 'r_tsere_yod'), sound('', 'r_tsere_yod')];
-  if (vowelBefore === SEGOL) return [sound('', 'r_tsere_yod')];
+  if (vowelBefore === MARK.segol) return [sound('', 'r_tsere_yod')];
   if (vowelBefore === MARK.kamatz && after.length === 1 && isBare(after[0], 'ו')) return [sound('', 'r_ending_av')];
   return after.length === 0 ? [sound('j', 'r_ending_ay')] : [];
 }
 
 /** Every way that Modern Hebrew reads one unit, the plainest first. Spelling alone can't settle shva or kamatz. */
-function unitSounds(unit: Unit, index: number, units: Unit[]): Sound[] {
+export function unitSounds(unit: Unit, index: number, units: Unit[]): Sound[] {
   const previous = units[index - 1];
   const endsWord = previous !== undefined && index === units.length - 1;
   if (unit.consonant === '') return [sound('u', 'r_first_shuruk')];

@@ -5,6 +5,7 @@ export const SHURUK = `ו${MARK.dagesh}`;
 export const MAQAF = '\u05BE';
 export const SOF_PASUK = '\u05C3';
 export const GERESH = '\u05F3';
+export const VOWEL_MARK = /[\u05B0-\u05BB\u05C7]/;
 /** Meteg and the chanting marks. */
 export const CHANT_MARK = /[\u0591-\u05AF\u05BD]/;
 
@@ -25,7 +26,7 @@ export function printedWords(text: string): string[] {
 
 /** Keeps only what is read: letters, points and geresh. */
 export function withoutExtras(text: string): string {
-  return text.replace(/[^\u05B0-\u05BC\u05C1\u05C2\u05D0-\u05EA\u05F3]/g, '');
+  return text.replace(/[^\u05B0-\u05BC\u05C1\u05C2\u05C7\u05D0-\u05EA\u05F3]/g, '');
 }
 
 /** Cuts one word. */
@@ -40,7 +41,7 @@ export function unitsOf(word: string): Unit[] {
     } else if (!previous && pointed === SHURUK) {
       units.push({ text, consonant: '', vowel: SHURUK });
     } else {
-      const vowel = /[\u05B0-\u05BB]/.exec(pointed)?.[0] ?? '';
+      const vowel = VOWEL_MARK.exec(pointed)?.[0] ?? '';
       units.push({ text, consonant: pointed.replace(vowel, ''), vowel });
     }
   }

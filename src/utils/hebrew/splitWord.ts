@@ -3,10 +3,10 @@ import { mustReadAs, type ReadUnit } from './readingRules';
 import { syllableClips } from './syllableClips';
 import { transliterate } from './transliteration';
 
-const hasVowel = ({ ipa }: { ipa: string }): boolean => /[aeiou]/.test(ipa);
+export const hasVowel = ({ ipa }: { ipa: string }): boolean => /[aeiou]/.test(ipa);
 
 /** Each vowel opens a syllable. A letter with none closes the one before, or at the start joins the one after. */
-function syllablesOf(units: ReadUnit[]): Omit<Tile, 'clips'>[] {
+export function syllablesOf(units: ReadUnit[]): Omit<Tile, 'clips'>[] {
   const syllables: Omit<Tile, 'clips'>[] = [];
   for (const unit of units) {
     const last = syllables.at(-1);

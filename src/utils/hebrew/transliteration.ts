@@ -52,3 +52,20 @@ export function clipName(ipa: string): string {
   const prefix = /[aeiou].*[aeiou]/.test(ipa) ? 'w' : 's';
   return `${prefix}_${respell(ipa).replaceAll(' ', '_')}.m4a`;
 }
+
+/** Joins syllables into one word's ipa. A word of one syllable shows no stress. */
+export function withStress(syllables: string[], fromEnd: number | null): string {
+  const stressed = fromEnd === null || syllables.length === 1 ? -1 : syllables.length - fromEnd;
+  return syllables
+    .map((syllable, index) => {
+      // Without it, a consonant would seem to open the next syllable, and not to close its own.
+      const onset = /^[aeiou]/.test(syllable) && /[^aeiou]$/.test(syllables[index - 1] ?? '') ? 'ʔ' : '';
+      return (index === stressed ? 'ˈ' : '') + onset + syllable;
+    })
+    .join('');
+}
+
+/** 1 is the last vowel. Null where no stress is marked. */
+export function stressFromEnd(ipa: string): number | null {
+  return ipa.split('ˈ')[1]?.match(/[aeiou]/g)?.length ?? null;
+}

@@ -1,0 +1,48 @@
+// Reads UTF-8 text on standard input, and prints a record for each of its Hebrew words.
+import { buffer } from 'node:stream/consumers';
+import { course } from '../src/services/catalogue/course';
+import { piecesOf } from '../src/utils/hebrew/pieces';
+import { readWord } from '../src/utils/hebrew/readWord';
+import { textProblem } from '../src/utils/hebrew/textProblem';
+
+function refuse(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return refuse(
+      'The input is not UTF-8 text. It may be in another encoding (UTF-16, which Windows calls Unicode, or ' +
+        'Windows-1255), or a document such as .docx. Save it as plain text in UTF-8.',
+    );
+  }
+}
+
+function recordOf(hebrew: string): object {
+  const reading = readWord(hebrew, course.glossary);
+  if (reading.source === 'unread') {
+    return { hebrew, transliteration: null, stressFromEnd: null, clips: [], reason: reading.reason };
+  }
+  const { transliteration, stressFromEnd, clips, source, otherReadings } = reading;
+  const others = otherReadings.map((other) => other.transliteration);
+  return { hebrew, transliteration, stressFromEnd, clips, source, otherReadings: others };
+}
+
+async function main(): Promise<void> {
+  const text = decode(await buffer(process.stdin));
+  const problem = textProblem(text);
+  if (problem) refuse(problem);
+  const words = piecesOf(text).filter(({ kind }) => kind === 'word');
+  console.log(
+    JSON.stringify(
+      words.map((word) => recordOf(word.text)),
+      null,
+      2,
+    ),
+  );
+}
+
+void main();

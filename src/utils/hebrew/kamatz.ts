@@ -1,0 +1,59 @@
+import { firstVerdict, type Patterns } from './wordShape';
+
+export interface KamatzVerdict {
+  isO: boolean;
+  isSure: boolean;
+}
+
+const A = { isO: false, isSure: true };
+const O = { isO: true, isSure: true };
+const LIKELY_A = { isO: false, isSure: false };
+const LIKELY_O = { isO: true, isSure: false };
+
+/**
+ * Kamatz is "o" in a closed syllable with no stress, and the spelling shows neither for certain.
+ * In these shapes _ is the kamatz in question, ! is that kamatz with a meteg or a chanting mark, and - is a maqaf.
+ */
+const PATTERNS: Patterns<KamatzVerdict> = [
+  ['Pk·?[_!]l-?$', O], // כָּל
+  ['P(?:q·?[_!]dāš|š·?[_!]rāš)(?:iym|[aāeē]y)', LIKELY_O], // קָדָשִׁים
+  ['^(?:wə|û)?(?:mē)?h[_!]Gŏ', A], // הָאֳנִיָּה
+  ['^(?:wə|û)?[bkl]·?[_!]Gŏ', LIKELY_A], // בָּאֳנִיָּה
+  ['[_!]Cŏ', O], // צָהֳרַיִם
+  ['!', A],
+
+  // At the end of a word
+  ['^wa[ytn]·āC_Cə?-?$', O], // וַיָּקָם
+  ['P(?:ḥ_q|ʿ_z|r_b|t·?_m)-$', LIKELY_O], // חָק־
+  ['^(?:w[aə])?(?:[ytlʾ]·?[iea]C[əăĕ]|C[əăĕ])C_[^ʾhyw]ə?-$', LIKELY_O], // יִשְׁמָר־
+  ['_Cə?-?$|_Cə(?:t·ə|ʾ)-?$', A],
+
+  // Before a dagesh
+  ['_C·(?:ā[hʾ]|ə)?-?$|b·?_t·', A], // לָמָּה, בָּתִּים
+  ['_[^ʾhy]·(?:ēn[ûi]|[ēe]y?kā|ānû|ān|iy-?$)', O], // חָנֵּנוּ, עָזִּי
+  ['_[^ʾhy]·', LIKELY_A],
+
+  // Before a shva
+  ['_yə|_Cəyāh$', A], // לַיְלָה in pause, הָיְתָה
+  ['b·?_rək[^·]|š·?_rət[^·]|ʿ_ləm(?:āʾ|ay|iyn|ēy)', A], // בָּרְכוּ, מְשָׁרְתָיו, עָלְמָא
+  ['^(?:wə|û)?(?:mē)?[hbkl]·?_rəC(?:iy|[āôûoē])C[^$]', A], // הָרְשָׁעִים
+  ['(?:mə|[ytn]·?ə|it?əC·?)C_[rʾ]ə', A], // מְפָרְשִׁים
+  ['_Cə(?:t·(?:ā|iy)|nû)-?$', A], // אָכָלְתָּ, נָתְנוּ
+  ['_CəCə|_Cə[bgdkpt]·', O], // קָדְשְׁךָ, קָרְבָּן
+  ['[yt]·?[ia]C[əă]C_Cək[āe]', O], // יִשְׁמָרְךָ
+  ['_Cək(?:ā|e[mn])-?$', A], // יָדְךָ
+  ['P(?:ḥ_kəm|ʿ_rəl|ʿ_ṣəm|ʿ_rəm|ṭ·?_həra|ḥ_rəb|y·?_zəm)āh-?$', LIKELY_O], // חָכְמָה
+  ['^(?:wə|û)?l[əi]C_CəCāh', O], // לְעָבְדָהּ
+  ['_CəCāh·-?$', LIKELY_O],
+  ['Pʾ_kəlāh-?$', LIKELY_A],
+  ['_CəC(?:āh-?$|û(?!t-?$))', A], // שָׁמְרָה, שָׁמְרוּ
+  ['^(?:w[aə])?[th]·?[iē]C_CəCiy-?$', A], // תִּשָּׁמְרִי
+  ['_CəC(?:ā|a)t(?:ô|āh|ək|ēn|ām|eh|an)', LIKELY_O],
+  ['_Cə', O], // קָדְשׁוֹ, זָכְרֵנוּ
+];
+
+/** `shape` has _ or ! in place of the kamatz. */
+export function kamatzVerdict(shape: string, isLoanword: boolean): KamatzVerdict {
+  const verdict = firstVerdict(shape, PATTERNS) ?? A;
+  return isLoanword && verdict.isO ? LIKELY_A : verdict;
+}

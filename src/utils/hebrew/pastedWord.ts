@@ -1,0 +1,82 @@
+import { MARK } from './hebrewText';
+import { withoutUnseen } from './pieces';
+import { CHANT_MARK, GERESH, VOWEL_MARK } from './spelling';
+
+/** A letter with all that was typed on it, in whatever order. */
+export interface TypedLetter {
+  letter: string;
+  vowels: string[];
+  dagesh: boolean;
+  /** Shin's or sin's dot, or empty. */
+  dot: string;
+  /** Meteg and chanting marks. */
+  chant: string;
+  geresh: boolean;
+}
+
+export interface PastedWord {
+  letters: TypedLetter[];
+  /** It has the stroke or the double stroke of an abbreviation. */
+  isShortened: boolean;
+  /** A maqaf or a hyphen joins it to the next word. */
+  isJoined: boolean;
+  /** A sof pasuk or a colon follows it. */
+  endsVerse: boolean;
+}
+
+const LIGATURES: Record<string, string> = { '\u05EF': 'יי', '\u05F0': 'וו', '\u05F1': 'וי', '\u05F2': 'יי' };
+const CLUSTER = /[\u05D0-\u05EA][^\u05D0-\u05EA]*/g;
+const TAKES_GERESH = 'גזצץ';
+/** Pointed words that are cut short with a stroke: "and so on". */
+const CUT_SHORT = /^ו?(?:כו|גו)$/;
+
+/** Plain letters and marks, with ' for every single stroke and " for every double one. */
+function plainForm(word: string): string {
+  return withoutUnseen(word)
+    .normalize('NFKD')
+    .replace(/[\u05EF-\u05F2]/g, (ligature) => LIGATURES[ligature] ?? ligature)
+    .replace(/[‘’\u05F3]/g, "'")
+    .replace(/[“”„\u05F4]|''/g, '"');
+}
+
+function typedLetter(cluster: string): TypedLetter {
+  const [letter = '', ...marks] = new Set(cluster);
+  return {
+    letter,
+    vowels: marks.filter((mark) => VOWEL_MARK.test(mark)),
+    dagesh: marks.includes(MARK.dagesh),
+    dot: letter === 'ש' ? (marks.find((mark) => mark === MARK.shinDot || mark === MARK.sinDot) ?? '') : '',
+    chant: marks.filter((mark) => CHANT_MARK.test(mark)).join(''),
+    geresh: marks.includes("'"),
+  };
+}
+
+export const lettersOnly = (letters: TypedLetter[]): string => letters.map(({ letter }) => letter).join('');
+
+/** Keyboards have no geresh, so an apostrophe after the last letter may stand for one, or may close a quotation. */
+function endsInGeresh(word: string, letters: TypedLetter[]): boolean {
+  if (/^[^\u05D0-\u05EA]*['‘’]/.test(word)) return false;
+  return (
+    word.includes(GERESH) ||
+    letters.length === 1 ||
+    letters.every(({ vowels }) => vowels.length === 0) ||
+    /[גז]$/.test(lettersOnly(letters)) ||
+    CUT_SHORT.test(lettersOnly(letters))
+  );
+}
+
+/** Takes one word piece apart. */
+export function parseWord(word: string): PastedWord {
+  const plain = plainForm(word);
+  const clusters = plain.match(CLUSTER) ?? [];
+  const letters = clusters.map(typedLetter);
+  const last = letters.at(-1);
+  const isShortened =
+    (clusters.at(-2) ?? '').includes('"') ||
+    letters.some(
+      (typed) =>
+        typed.geresh && !TAKES_GERESH.includes(typed.letter) && (typed !== last || endsInGeresh(word, letters)),
+    );
+  if (last && /[זגצץ]/.test(last.letter)) last.geresh &&= endsInGeresh(word, letters);
+  return { letters, isShortened, isJoined: /[-\u2010\u05BE]$/.test(plain), endsVerse: /[:\u05C3]/.test(plain) };
+}

@@ -1,0 +1,68 @@
+export interface Piece {
+  /** A word keeps its brackets, punctuation and maqaf. "Other" is a whole run of anything else, with its inner spaces. */
+  kind: 'word' | 'space' | 'other';
+  text: string;
+}
+
+/** Longer paragraphs are cut, so that a page never has to lay out much more than it shows. */
+const LONGEST_PARAGRAPH = 600;
+const LINE = /[^\r\n\u2028\u2029]+[\r\n\u2028\u2029]*|[\r\n\u2028\u2029]+/g;
+const TO_SENTENCE_END = /^[\s\S]*[.:!?\u05C3]\s+/;
+const TO_SPACE = /^[\s\S]*\s/;
+
+const LETTERS = '\\u05D0-\\u05F2\\uFB1D\\uFB1F-\\uFB28\\uFB2A-\\uFB4F';
+const MARKS = '\\u0591-\\u05BD\\u05BF\\u05C1\\u05C2\\u05C4\\u05C5\\u05C7\\uFB1E\\u0307\\u0323';
+/** Joiners, direction marks, the soft hyphen and the byte order mark. */
+const UNSEEN = '\\u00AD\\u034F\\u061C\\u200B-\\u200F\\u202A-\\u202E\\u2060\\u2066-\\u2069\\uFEFF';
+const QUOTES = '\'"‘’“”„\\u05F3\\u05F4';
+const WORD = new RegExp(
+  `[([{«${QUOTES}]{0,3}[${LETTERS}][${LETTERS}${MARKS}${UNSEEN}${QUOTES}]*` +
+    `[.,:;!?…)\\]}»\\u05C3${QUOTES}${UNSEEN}]*[-\\u2010\\u2011\\u05BE]?`,
+  'g',
+);
+const SEEN = new RegExp(`[^\\s${UNSEEN}](?:[\\s\\S]*[^\\s${UNSEEN}])?`);
+
+function cutShort(line: string): string[] {
+  const parts: string[] = [];
+  let rest = line;
+  while (rest.length > LONGEST_PARAGRAPH) {
+    const head = rest.slice(0, LONGEST_PARAGRAPH);
+    const length = (TO_SENTENCE_END.exec(head) ?? TO_SPACE.exec(head))?.[0].length ?? rest.search(/\s/) + 1;
+    if (length === 0 || rest.slice(length).trim() === '') break;
+    parts.push(rest.slice(0, length));
+    rest = rest.slice(length);
+  }
+  return [...parts, rest];
+}
+
+/** Each keeps the line ends that follow it, so that joined they give the text back. */
+export function paragraphsOf(text: string): string[] {
+  return (text.match(LINE) ?? []).flatMap(cutShort);
+}
+
+function piecesBetweenWords(gap: string): Piece[] {
+  const seen = SEEN.exec(gap);
+  const [start, other] = seen ? [seen.index, seen[0]] : [gap.length, ''];
+  return [
+    { kind: 'space', text: gap.slice(0, start) },
+    { kind: 'other', text: other },
+    { kind: 'space', text: gap.slice(start + other.length) },
+  ];
+}
+
+/** Reads no word, so it is cheap. Joined, the pieces give the paragraph back. */
+export function piecesOf(paragraph: string): Piece[] {
+  const pieces: Piece[] = [];
+  let end = 0;
+  for (const { 0: text, index } of paragraph.matchAll(WORD)) {
+    pieces.push(...piecesBetweenWords(paragraph.slice(end, index)), { kind: 'word', text });
+    end = index + text.length;
+  }
+  return [...pieces, ...piecesBetweenWords(paragraph.slice(end))].filter(({ text }) => text !== '');
+}
+
+const ANY_UNSEEN = new RegExp(`[${UNSEEN}]`, 'g');
+
+export function withoutUnseen(text: string): string {
+  return text.replace(ANY_UNSEEN, '');
+}

@@ -1,0 +1,148 @@
+import type { Tile } from '../course/course';
+import { MARK } from './hebrewText';
+import { markedStress } from './markedStress';
+import { parseWord, type PastedWord } from './pastedWord';
+import { silentMarkRules } from './prerequisites';
+import { readByRule, type RuleReading } from './readByRule';
+import { NAME, readAs, type ReadUnit } from './readingRules';
+import { MAQAF, SOF_PASUK, spellsTheName, unitsOf, withoutExtras } from './spelling';
+import { syllablesOf } from './splitWord';
+import { mendPointing, spellingOf } from './standardSpelling';
+import { stressByPattern } from './stressPatterns';
+import { syllableClips } from './syllableClips';
+import { readName, type NameReading } from './theName';
+import { clipName, stressFromEnd, transliterate, withStress } from './transliteration';
+import { LONGEST_WORD, pointingProblem, unread, type UnreadWord } from './unreadWord';
+
+interface CourseWord {
+  ipa: string;
+  meaning: string;
+  audioAsset?: string;
+}
+
+/** The course's words, by `withoutExtras` of their spelling. */
+export type Glossary = ReadonlyMap<string, CourseWord>;
+
+export interface OtherReading {
+  ipa: string;
+  transliteration: string;
+  /** Why, for the learner. */
+  note: string;
+}
+
+export interface WordReading {
+  source: 'course' | 'rule' | 'name';
+  /** With ˈ only where the stress is known. */
+  ipa: string;
+  transliteration: string;
+  /** 1 is the last vowel. Null where no stress is shown, as in a word of one syllable. */
+  stressFromEnd: number | null;
+  /** In standard spelling, without chanting marks or punctuation. The Name has none. */
+  tiles: Tile[];
+  /** Played in turn. */
+  clips: string[];
+  meaning?: string;
+  ruleIds: string[];
+  otherReadings: OtherReading[];
+}
+
+const ELOHIM = 'אֱלֹהִים';
+
+const said = (ipa: string): Pick<WordReading, 'ipa' | 'transliteration' | 'stressFromEnd'> => ({
+  ipa,
+  transliteration: transliterate(ipa),
+  stressFromEnd: stressFromEnd(ipa),
+});
+const ownClip = ({ ipa, audioAsset = clipName(ipa) }: CourseWord): string => audioAsset;
+const soundsOf = (units: ReadUnit[]): string[] => syllablesOf(units).map(({ ipa }) => ipa);
+
+function ruleIdsOf(rules: string[], word: PastedWord): string[] {
+  const marks = spellingOf(word.letters) + (word.isJoined ? MAQAF : '') + (word.endsVerse ? SOF_PASUK : '');
+  return [...new Set([...rules, ...silentMarkRules(marks)])];
+}
+
+function nameReading({ syllables, isElohim }: NameReading, word: PastedWord, glossary: Glossary): WordReading {
+  const ipa = withStress(syllables, 1);
+  const entry = glossary.get(isElohim ? ELOHIM : NAME);
+  const clips = entry?.ipa === ipa ? [ownClip(entry)] : syllables.flatMap((syllable) => syllableClips(syllable));
+  const ruleIds = ruleIdsOf(['r_name'], word);
+  return { source: 'name', ...said(ipa), tiles: [], clips, meaning: 'the name of God', ruleIds, otherReadings: [] };
+}
+
+function readingOf(units: ReadUnit[], ipa: string, word: PastedWord): WordReading {
+  const tiles = syllablesOf(units).map((syllable) => ({
+    hebrew: withoutExtras(syllable.hebrew),
+    ipa: syllable.ipa,
+    clips: syllableClips(syllable.ipa),
+  }));
+  const ruleIds = ruleIdsOf(
+    units.flatMap(({ rules }) => rules),
+    word,
+  );
+  return {
+    source: 'rule',
+    ...said(ipa),
+    tiles,
+    clips: tiles.flatMap(({ clips }) => clips),
+    ruleIds,
+    otherReadings: [],
+  };
+}
+
+/** Counted from the end. */
+function stressFromMarks(units: ReadUnit[], word: PastedWord): number | undefined {
+  const syllables = syllablesOf(units).map(({ hebrew }) => hebrew);
+  const index = markedStress(syllables, word);
+  if (index === undefined || syllables.length === 1) return undefined;
+  const endsInGlide = units.at(-1)?.rules.some((rule) => rule === 'r_patach_first' || rule === 'r_patach_alone');
+  return Math.max(syllables.length - index, endsInGlide ? 2 : 1);
+}
+
+/** Undefined if the course lacks the word, or if its marks show it to be another word with the same points. */
+function courseReading(spelling: string, word: PastedWord, glossary: Glossary): WordReading | undefined {
+  const entry = glossary.get(withoutExtras(spelling).replaceAll(MARK.kamatzKatan, MARK.kamatz));
+  const units = entry && readAs(spelling, transliterate(entry.ipa))?.flat();
+  if (!entry || !units) return undefined;
+  const marked = stressFromMarks(units, word);
+  const metegSaysA = units.some(
+    ({ text, rules }, index) =>
+      rules.includes('r_kamatz_o') && text.includes(MARK.meteg) && units[index + 1]?.vowel === MARK.shva,
+  );
+  if (metegSaysA || (marked !== undefined && marked !== stressFromEnd(entry.ipa))) return undefined;
+  return { ...readingOf(units, entry.ipa, word), source: 'course', clips: [ownClip(entry)], meaning: entry.meaning };
+}
+
+function doubtNote({ vowel, ipa }: ReadUnit): string {
+  if (vowel === MARK.kamatz) return `The spelling doesn’t show whether the kamatz is “a” or “o”.`;
+  return ipa.endsWith('e') ? 'Careful reading and prayer may say the shva.' : 'The shva may also be silent.';
+}
+
+function otherReadings({ units, doubts }: RuleReading): OtherReading[] {
+  return doubts.map(({ index, other }) => {
+    const ipa = withStress(soundsOf(units.map((unit, at) => (at === index ? other : unit))), null);
+    return { ipa, transliteration: transliterate(ipa), note: doubtNote(other) };
+  });
+}
+
+function ruleReading(spelling: string, word: PastedWord): WordReading | UnreadWord {
+  const reading = readByRule(unitsOf(spelling), word.isJoined);
+  if (!reading) return unread('tooFewVowels');
+  const stress = stressFromMarks(reading.units, word) ?? stressByPattern(reading.shape);
+  const ipa = withStress(soundsOf(reading.units), stress);
+  return { ...readingOf(reading.units, ipa, word), otherReadings: otherReadings(reading) };
+}
+
+/** Reads one word piece of any text: as the course reads it if it can, and otherwise by rule. */
+export function readWord(piece: string, glossary: Glossary): WordReading | UnreadWord {
+  if (piece.length > LONGEST_WORD) return unread('tooLong');
+  const word = parseWord(piece);
+  const name = readName(word);
+  if (name) return nameReading(name, word, glossary);
+  if (word.isShortened) return unread('abbreviation');
+  const letters = mendPointing(word.letters);
+  const spelling = spellingOf(letters);
+  if (spellsTheName(spellingOf(word.letters)) || spellsTheName(spelling)) return unread('holdsTheName');
+  return (
+    pointingProblem(word.letters, letters) ?? courseReading(spelling, word, glossary) ?? ruleReading(spelling, word)
+  );
+}
