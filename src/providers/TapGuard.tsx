@@ -7,8 +7,8 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import type { GestureResponderEvent, ViewProps } from 'react-native';
-import { isByTouch, onTouch } from '../services/platform/presses';
+import type { GestureResponderEvent } from 'react-native';
+import { isByTouch, ON_TOUCH } from '../services/platform/presses';
 import { TapRegion, TOGGLE_REPEAT_MS } from '../utils/TapRegion';
 
 const RegionContext = createContext<TapRegion | undefined>(undefined);
@@ -30,15 +30,14 @@ export function useUncovering(): void {
 type OnPress = (event: GestureResponderEvent) => void;
 
 /** The props that make a control ignore a touch which began before the learner could have seen it. */
-export function useTapGuard(
-  onPress: OnPress,
-  isToggle = false,
-): Pick<ViewProps, 'onTouchStart' | 'onPointerDown'> & { onPress: OnPress } {
+export function useTapGuard(onPress: OnPress, isToggle = false): { [ON_TOUCH]: () => void; onPress: OnPress } {
   const region = use(RegionContext);
   const touchedAt = useRef(-Infinity);
   const toggledAt = useRef(-Infinity);
   return {
-    ...onTouch(() => (touchedAt.current = performance.now())),
+    [ON_TOUCH]: () => {
+      touchedAt.current = performance.now();
+    },
     onPress: (event) => {
       if (isByTouch(event)) {
         const began = touchedAt.current;

@@ -1,9 +1,7 @@
-import type { GestureResponderEvent, ViewProps } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 
-/** A view's props for hearing of each touch that begins in it. */
-export function onTouch(listener: () => void): ViewProps {
-  return { onTouchStart: listener };
-}
+/** The prop by which a view hears of each touch that begins in it. */
+export const ON_TOUCH = 'onTouchStart';
 
 /** False for a press by a keyboard or a screen reader. */
 export function isByTouch(press: GestureResponderEvent | undefined): boolean {

@@ -1,10 +1,8 @@
-import type { GestureResponderEvent, ViewProps } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 
 // As presses.ts, for fingers, pens and mice alike.
 
-export function onTouch(listener: () => void): ViewProps {
-  return { onPointerDown: listener };
-}
+export const ON_TOUCH = 'onPointerDown';
 
 export function isByTouch(press: GestureResponderEvent | undefined): boolean {
   const click = press?.nativeEvent as PointerEvent | undefined;
