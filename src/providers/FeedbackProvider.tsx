@@ -33,7 +33,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state === 'background' && player.suspend());
+    const subscription = AppState.addEventListener('change', (state) => state === 'background' && player.release());
     return () => {
       subscription.remove();
       player.release();

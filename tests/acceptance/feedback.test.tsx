@@ -1,14 +1,17 @@
+import { notificationAsync } from 'expo-haptics';
 import { router, Slot } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { AppProviders } from '../../src/providers/AppProviders';
 import { useClipsOnShow, useFeedback } from '../../src/providers/FeedbackProvider';
+import { WAKE_MS } from '../../src/services/feedback/audio';
 import { CHIMES } from '../../src/services/feedback/clips';
 import type { Feedback } from '../../src/services/feedback/feedback';
 import { studyDay } from '../../src/utils/progress/studyDays';
 import { FRAME_MS, tapButton, wait } from '../support/app';
-import { device } from '../support/device';
+import { CLIP_MS, device } from '../support/device';
 
 const [BA, GA] = ['s_ba.m4a', 's_ga.m4a'];
+const SETTINGS = { theme: 'system', soundsOn: true, hapticsOn: true, handwrittenFirst: false };
 const UNAVAILABLE = 'Sound unavailable for this item';
 
 /** The app's providers around a screen that only hands over its feedback. */
@@ -33,11 +36,12 @@ async function open(tables = {}): Promise<Feedback> {
   return report.mock.lastCall[0];
 }
 
-test('hearing counts as studying, and showing a screen with sound does not', async () => {
+test('showing a screen with sound leaves the audio system alone, and only hearing counts as studying', async () => {
   const { speak } = await open();
+  expect(device).toMatchObject({ playerCount: 0, audioModeRequests: 0 });
   expect(device.storage.json('studyDays')).toBeNull();
   speak(BA);
-  await wait(FRAME_MS);
+  await wait(WAKE_MS + FRAME_MS);
   expect(device.heard).toEqual([BA]);
   expect(device.storage.json('studyDays')).toEqual([studyDay(new Date())]);
 });
@@ -46,7 +50,7 @@ test.each([
   [true, [CHIMES.wrong, BA, GA]],
   [false, [BA, GA]],
 ])('with sound effects %s, an answer is followed by its Hebrew', async (soundsOn, heard) => {
-  const { judge } = await open({ settings: { theme: 'system', soundsOn, hapticsOn: true, handwrittenFirst: false } });
+  const { judge } = await open({ settings: { ...SETTINGS, soundsOn } });
   const clip = jest.fn();
   judge(false, [BA, GA], { clip });
   await wait(2000);
@@ -72,7 +76,7 @@ test('hush stops the clip, and cancels the sequence', async () => {
   const { speak, hush } = await open();
   const [end, cancel] = [jest.fn(), jest.fn()];
   speak([BA, GA], { end, cancel });
-  await wait(100);
+  await wait(WAKE_MS + 100);
   hush();
   expect(cancel).toHaveBeenCalledTimes(1);
   await wait(FRAME_MS);
@@ -84,17 +88,80 @@ test('hush stops the clip, and cancels the sequence', async () => {
 
 test('sound stops in the background, and works again afterwards', async () => {
   const { speak } = await open();
-  const end = jest.fn();
-  speak([BA, GA], { end });
-  await wait(100);
+  const cancel = jest.fn();
+  speak([BA, GA], { cancel });
+  await wait(WAKE_MS + 100);
   act(() => device.moveApp('background'));
   expect(device).toMatchObject({ playing: undefined, isOutputAwake: false });
-  expect(end).toHaveBeenCalledTimes(1);
+  expect(cancel).toHaveBeenCalledTimes(1);
   await wait(2000);
   act(() => device.moveApp('active'));
+  expect(device).toMatchObject({ playing: undefined, isOutputAwake: false, playsAfterRelease: 0 });
   speak(BA);
   await wait(2000);
   expect(device.heard).toEqual([BA, BA]);
+});
+
+test('nothing starts in the background, or counts as studying', async () => {
+  const { speak, speakUnasked, judge } = await open();
+  act(() => device.moveApp('background'));
+  const cancel = jest.fn();
+  speak(BA, { cancel });
+  speakUnasked(BA, { cancel });
+  judge(true, [BA], { cancel });
+  await wait(2000);
+  act(() => device.moveApp('active'));
+  await wait(2000);
+  expect(cancel).toHaveBeenCalledTimes(3);
+  expect(device).toMatchObject({ heard: [], playerCount: 0 });
+  expect(device.storage.json('studyDays')).toBeNull();
+});
+
+test("while the learner can't listen, only what is tapped plays", async () => {
+  const { speak, speakUnasked, judge } = await open({ settings: { ...SETTINGS, cannotListen: true } });
+  const end = jest.fn();
+  speakUnasked(BA, { end });
+  judge(true, [BA], { end });
+  expect(end).toHaveBeenCalledTimes(2);
+  await wait(2000);
+  expect(device).toMatchObject({ heard: [], playerCount: 0 });
+  speak(GA);
+  await wait(2000);
+  expect(device.heard).toEqual([GA]);
+});
+
+test("a haptic is felt in the tap's own handler", async () => {
+  const { judge } = await open();
+  jest.mocked(notificationAsync).mockClear();
+  judge(true);
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+describe('a screen reader', () => {
+  test('speaks after the Hebrew, even if it was asked first and the clip is replaced', async () => {
+    const { announce, speak, speakUnasked } = await open();
+    announce('Which did you hear?');
+    speakUnasked(BA);
+    await wait(WAKE_MS + 100);
+    speak(GA);
+    await wait(CLIP_MS - 100);
+    expect(device).toMatchObject({ playing: GA, announced: [] });
+    await wait(200);
+    expect(device).toMatchObject({ playing: undefined, announced: ['Which did you hear?'] });
+  });
+
+  test('speaks at once in silence, and when the Hebrew is hushed', async () => {
+    const { announce, speak, hush } = await open();
+    announce('First');
+    await wait(1);
+    expect(device.announced).toEqual(['First']);
+    speak(BA);
+    announce('Second');
+    await wait(100);
+    hush();
+    await wait(1);
+    expect(device.announced).toEqual(['First', 'Second']);
+  });
 });
 
 describe('a message with an action', () => {

@@ -21,7 +21,8 @@ function listen() {
 
 function awakePlayer(speaker: Speaker = new DeviceSpeaker()) {
   const player = new ClipPlayer(speaker);
-  player.prepare([]);
+  player.play([CHIMES.right]);
+  player.cancel();
   return player;
 }
 
@@ -39,6 +40,37 @@ test('clips play in turn, with a gap between them', async () => {
   expect(device.playing).toBe(GA);
   await wait(CLIP_MS);
   expect(events).toEqual(['clip 0', 'clip 1', 'end']);
+});
+
+test('the parts of a syllable have no gap between them', async () => {
+  awakePlayer().play(['p_gu.m4a', 'c_sh.m4a', BA]);
+  await wait(CLIP_MS + 2 * FRAME_MS);
+  expect(device.playing).toBe('c_sh.m4a');
+  await wait(CLIP_MS + GAP_MS / 2);
+  expect(device.playing).toBeUndefined();
+});
+
+test('a speaker that can load ahead is told what comes next, and then what is on show', () => {
+  const prepare = jest.fn();
+  const player = new ClipPlayer({ ...speakerThat(() => undefined), prepare });
+  player.prepare([DA]);
+  player.play([BA, GA]);
+  expect(prepare.mock.calls).toEqual([[[DA]], [[GA, DA]]]);
+});
+
+describe('a text of 2,000 words plays to its end, on one player and one silence', () => {
+  const text = Array.from({ length: 2000 }, (_, index) => (index % 2 ? BA : GA));
+  const wordByWord = (player: ClipPlayer, index = 0) =>
+    player.play([text[index]], { end: () => index + 1 < text.length && wordByWord(player, index + 1) });
+
+  test.each([
+    ['as one sequence', (player: ClipPlayer) => player.play(text)],
+    ['word by word', wordByWord],
+  ])('%s', async (_, read) => {
+    read(new ClipPlayer(new DeviceSpeaker()));
+    await wait(text.length * (CLIP_MS + GAP_MS + FRAME_MS));
+    expect(device).toMatchObject({ heard: text, playerCount: 2 });
+  });
 });
 
 test('a broken or unknown clip is reported, and the rest still play', async () => {
@@ -73,7 +105,7 @@ test('a handler can start another sequence', async () => {
 
 test('every sequence ends or is cancelled once, and the last plays whole', async () => {
   const clips = fc.array(fc.constantFrom(BA, GA, DA, CHIMES.right), { maxLength: 3 });
-  const turn = fc.tuple(clips, fc.nat(1200), fc.constantFrom('cancel', 'suspend', undefined));
+  const turn = fc.tuple(clips, fc.nat(1200), fc.constantFrom('cancel', 'release', undefined));
   await fc.assert(
     fc.asyncProperty(fc.array(turn, { maxLength: 4 }), clips, async (turns, lastClips) => {
       device.reset();

@@ -1,12 +1,15 @@
+import { AppState } from 'react-native';
+import { runsOn } from '../../utils/hebrew/syllableClips';
 import { isChime, type ClipEnding, type Speaker } from './clips';
 
-/** Each clip also ends in about 140 ms of silence. */
+/** Each clip also ends in about 140 ms of silence. The parts of one syllable have neither. */
 export const GAP_MS = 120;
 /** A stalled download, or a phone call, leaves a clip with no ending. The longest lasts under two seconds. */
 export const CLIP_LIMIT_MS = 6000;
 /** Idle Bluetooth earbuds lose the start of a sound while they wake, so the output is kept busy between clips. */
 export const AWAKE_MS = 60_000;
 export const WAKE_MS = 400;
+const CLIPS_LOADED_AHEAD = 3;
 
 type Timer = ReturnType<typeof setTimeout>;
 
@@ -17,7 +20,7 @@ export interface SequenceHandlers {
   failure?: (index: number) => void;
   /** Nothing more will play, for any reason but being cancelled. */
   end?: () => void;
-  /** Comes in place of `end`, as another sequence or a cancellation takes over. */
+  /** Comes in place of `end`, if the sequence is replaced or hushed, or the app is out of sight. */
   cancel?: () => void;
 }
 
@@ -26,16 +29,24 @@ export class ClipPlayer {
   private sequence?: { clips: string[]; on: SequenceHandlers };
   private timer?: Timer;
   private sleepTimer?: Timer;
+  private onShow: string[] = [];
 
   constructor(private readonly speaker: Speaker) {}
 
+  get isPlaying(): boolean {
+    return this.sequence !== undefined;
+  }
+
   prepare(clips: string[]): void {
-    this.speaker.prepare?.(clips);
+    if (!this.speaker.prepare) return;
+    this.onShow = clips;
+    this.speaker.prepare(clips);
     this.keepAwake();
   }
 
   play(clips: string[], on: SequenceHandlers = {}): void {
     this.cancel();
+    if (AppState.currentState === 'background') return on.cancel?.();
     this.sequence = { clips, on };
     // A chime can spare its start, and wakes the earbuds for what follows.
     const mustWait = this.sleepTimer === undefined && clips[0] !== undefined && !isChime(clips[0]);
@@ -48,12 +59,7 @@ export class ClipPlayer {
     this.stop()?.cancel?.();
   }
 
-  /** Goes quiet while the app is idle or out of sight. The sequence ends, so that no screen is left waiting for it. */
-  suspend(): void {
-    this.finish();
-    this.release();
-  }
-
+  /** Goes quiet while the app is idle or out of sight. */
   release(): void {
     this.cancel();
     clearTimeout(this.sleepTimer);
@@ -62,9 +68,13 @@ export class ClipPlayer {
   }
 
   private keepAwake(): void {
-    clearTimeout(this.sleepTimer);
-    this.sleepTimer = setTimeout(() => this.suspend(), AWAKE_MS);
+    this.putOffSleep();
     this.speaker.keepAwake();
+  }
+
+  private putOffSleep(): void {
+    clearTimeout(this.sleepTimer);
+    this.sleepTimer = setTimeout(() => this.release(), AWAKE_MS);
   }
 
   private playFrom(index: number): void {
@@ -77,6 +87,7 @@ export class ClipPlayer {
       if (ending === 'failed') sequence.on.failure?.(index);
       if (this.sequence !== sequence) return;
       if (ending === 'refused' || index === sequence.clips.length - 1) this.finish();
+      else if (runsOn(clip)) this.playFrom(index + 1);
       else this.timer = setTimeout(() => this.playFrom(index + 1), GAP_MS);
     };
     sequence.on.clip?.(index);
@@ -85,7 +96,10 @@ export class ClipPlayer {
       this.speaker.stop();
       moveOn('failed');
     }, CLIP_LIMIT_MS);
+    this.putOffSleep();
     this.speaker.play(clip, moveOn);
+    const upcoming = sequence.clips.slice(index + 1, index + 1 + CLIPS_LOADED_AHEAD);
+    if (upcoming.length > 0) this.speaker.prepare?.([...upcoming, ...this.onShow]);
   }
 
   private finish(): void {

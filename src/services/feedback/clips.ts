@@ -8,7 +8,10 @@ export type ClipEnding = 'finished' | 'failed' | 'refused';
 
 /** Plays one clip at a time. A clip that is stopped or replaced reports no ending. */
 export interface Speaker {
-  /** Gets ready for clips that may be asked for soon, likeliest first. */
+  /**
+   * Gets ready for clips that may be asked for soon, likeliest first. A phone's speaker has none: on Android, making a
+   * player takes over the earbuds' buttons, and setting the audio mode turns the speakerphone on.
+   */
   prepare?: (clips: string[]) => void;
   /** Sends silence to the output until `release`, so that earbuds stay awake. */
   keepAwake: () => void;

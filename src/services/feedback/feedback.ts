@@ -1,7 +1,9 @@
+import type { Settings } from '../../utils/progress/userData';
 import { afterPaint } from '../platform/afterPaint';
 import type { ClipPlayer, SequenceHandlers } from './audio';
 import { CHIMES } from './clips';
 import { playHaptic, type Haptic } from './haptics';
+import { announce } from './screenReader';
 import { studied } from '../store/events';
 import type { OpenStore } from '../store/store';
 
@@ -11,11 +13,15 @@ export interface Message {
 }
 
 export interface Feedback {
-  /** Plays pronunciations in turn, whatever the settings. Hearing them counts as studying. */
+  /** Plays pronunciations in turn for a tap, whatever the settings. Hearing them counts as studying. */
   speak: (clips: string | string[], on?: SequenceHandlers) => void;
+  /** For speech that nobody tapped for. If the learner can't listen now, it ends at once. */
+  speakUnasked: Feedback['speak'];
   hush: () => void;
-  /** A haptic and a chime, as the settings allow, and then the Hebrew. `on` hears nothing of the chime. */
+  /** A haptic, a chime and then the Hebrew, each as the settings allow. `on` hears nothing of the chime. */
   judge: (correct: boolean, thenSay?: string[], on?: SequenceHandlers) => void;
+  /** Has a screen reader say `text` once the Hebrew has ended, so that neither talks over the other. */
+  announce: (text: string) => void;
   /** Gets ready for clips that may be asked for soon. */
   prepare: (clips: string[]) => void;
   tap: () => void;
@@ -27,8 +33,17 @@ export function createFeedback(
   player: ClipPlayer,
   show: (message: Message) => void,
 ): Feedback {
+  const settings = (): Settings => store.getState().settings;
+
   const haptic = (kind: Haptic): void => {
-    if (store.getState().settings.hapticsOn) afterPaint(() => playHaptic(kind));
+    if (settings().hapticsOn) playHaptic(kind);
+  };
+
+  const unannounced: string[] = [];
+  const announceIfQuiet = async (): Promise<void> => {
+    // The handler or commit that is running may yet start a clip.
+    await Promise.resolve();
+    if (!player.isPlaying) for (const text of unannounced.splice(0)) announce(text);
   };
 
   const play = (chimes: string[], speech: string[], on: SequenceHandlers = {}): void =>
@@ -39,20 +54,35 @@ export function createFeedback(
         show({ text: 'Sound unavailable for this item' });
         on.failure?.(index - chimes.length);
       },
-      end: on.end,
-      cancel: on.cancel,
+      end: () => {
+        on.end?.();
+        void announceIfQuiet();
+      },
+      cancel: () => {
+        on.cancel?.();
+        void announceIfQuiet();
+      },
     });
 
+  const speak: Feedback['speak'] = (clips, on) => {
+    play([], [clips].flat(), on);
+    if (player.isPlaying) afterPaint(() => store.dispatch(studied()));
+  };
+
   return {
-    speak: (clips, on) => {
-      play([], [clips].flat(), on);
-      afterPaint(() => store.dispatch(studied()));
-    },
+    speak,
+    speakUnasked: (clips, on) => speak(settings().cannotListen ? [] : clips, on),
     hush: () => player.cancel(),
     judge: (correct, thenSay = [], on) => {
       const verdict = correct ? 'right' : 'wrong';
+      const { soundsOn, cannotListen } = settings();
       haptic(verdict);
-      play(store.getState().settings.soundsOn ? [CHIMES[verdict]] : [], thenSay, on);
+      if (cannotListen) play([], [], on);
+      else play(soundsOn ? [CHIMES[verdict]] : [], thenSay, on);
+    },
+    announce: (text) => {
+      unannounced.push(text);
+      void announceIfQuiet();
     },
     prepare: (clips) => afterPaint(() => player.prepare(clips)),
     tap: () => haptic('tap'),

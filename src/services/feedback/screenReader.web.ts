@@ -1,5 +1,3 @@
-import { afterPaint } from '../platform/afterPaint';
-
 /** A live region is heard only if it was in the page before its text. */
 const SETTLE_MS = 150;
 const KEPT_MS = 5000;
@@ -9,11 +7,9 @@ export function announce(text: string): void {
   const region = document.createElement('div');
   region.setAttribute('aria-live', 'polite');
   region.style.cssText = 'position:fixed;top:0;width:1px;height:1px;overflow:hidden;clip-path:inset(50%)';
-  afterPaint(() => {
-    document.body.append(region);
-    setTimeout(() => (region.textContent = text), SETTLE_MS);
-    setTimeout(() => region.remove(), KEPT_MS);
-  });
+  document.body.append(region);
+  setTimeout(() => (region.textContent = text), SETTLE_MS);
+  setTimeout(() => region.remove(), KEPT_MS);
 }
 
 /** A browser doesn't tell, and react-native-web always answers yes. */

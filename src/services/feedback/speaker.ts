@@ -50,6 +50,8 @@ export class DeviceSpeaker implements Speaker {
     // A player that is only paused resumes when the app comes back to the front.
     for (const player of [this.player, this.silence]) {
       player?.pause();
+      // Android keeps a released player on its list, and tells it to play when the app returns.
+      player?.remove();
       player?.release();
     }
     this.player = this.silence = this.request = undefined;
