@@ -19,11 +19,21 @@ interface Props extends PropsWithChildren {
   message: string;
   cancelLabel: string;
   confirmLabel: string;
+  confirmTestID?: string;
   onCancel: () => void;
   onConfirm: () => void;
 }
 
-function Step({ title, message, cancelLabel, confirmLabel, onCancel, onConfirm, children }: Props): ReactElement {
+function Step({
+  title,
+  message,
+  cancelLabel,
+  confirmLabel,
+  confirmTestID,
+  onCancel,
+  onConfirm,
+  children,
+}: Props): ReactElement {
   return (
     <Fresh>
       <Scroller style={styles.step} contentContainerStyle={styles.content}>
@@ -34,7 +44,7 @@ function Step({ title, message, cancelLabel, confirmLabel, onCancel, onConfirm, 
         {children}
         <View style={styles.actions}>
           <Button label={cancelLabel} onPress={onCancel} style={styles.action} />
-          <Button kind="filled" label={confirmLabel} onPress={onConfirm} style={styles.action} />
+          <Button testID={confirmTestID} kind="filled" label={confirmLabel} onPress={onConfirm} style={styles.action} />
         </View>
       </Scroller>
     </Fresh>
