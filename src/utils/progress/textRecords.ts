@@ -7,8 +7,8 @@ export const ownTextSchema = v.object({ id: v.string(), title: v.string(), hebre
 
 export const readingSchema = v.object({
   textId: v.string(),
-  /** The word that the learner has reached, counted from zero. */
-  place: count,
+  /** Where the learner is, in UTF-16 units from the text's start. Null once it has been read to its end. */
+  place: v.nullable(count),
   /** The last time that it was read to its end. */
   finishedAt: v.nullable(time),
 });
