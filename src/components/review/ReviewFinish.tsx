@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { useNow } from '../../providers/useNow';
 import { describeSkill } from '../../services/catalogue/describeSkill';
-import { selectNextDue, selectStrongerSkills } from '../../services/store/reviewSelectors';
-import type { Schedule } from '../../utils/review/reviewRecords';
+import { selectNextDue } from '../../services/store/reviewSelectors';
+import type { Outcome } from '../../utils/exercise/grade';
+import type { DueWork } from '../../utils/review/dueWork';
+import { strongerSkills } from '../../utils/review/strongerSkills';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Heading } from '../common/Heading';
@@ -25,8 +27,8 @@ function useWhenToComeBack(): string {
   return days === 1 ? 'Come back tomorrow.' : `Come back in ${days} days.`;
 }
 
-export function ReviewFinish({ scheduleBefore }: { scheduleBefore: Schedule }): ReactElement {
-  const stronger = useAppSelector((state) => selectStrongerSkills(state, scheduleBefore));
+export function ReviewFinish({ work, outcomes }: { work: DueWork; outcomes: Outcome[] }): ReactElement {
+  const stronger = strongerSkills(work, outcomes);
   return (
     <Screen title="Review">
       <View testID="lesson-done" style={styles.finish}>

@@ -7,7 +7,7 @@ import { themedStyles } from '../../providers/ThemeProvider';
 import { useNow } from '../../providers/useNow';
 import { itemsByType } from '../../services/catalogue/catalogue';
 import { selectFinishedLessonCount } from '../../services/store/lessonSelectors';
-import { selectQuizTotals } from '../../services/store/selectors';
+import { selectQuizTotals, selectTotalAnswers } from '../../services/store/selectors';
 import { SECTIONS } from '../../utils/course/sections';
 import { daysInARow } from '../../utils/progress/studyDays';
 import { AppText } from '../common/AppText';
@@ -42,7 +42,8 @@ export function StatisticsScreen(): ReactElement {
   const styles = useStyles();
   const now = useNow();
   const lessonCount = useAppSelector(selectFinishedLessonCount);
-  const { quizzes, total } = useAppSelector(selectQuizTotals);
+  const { quizzes } = useAppSelector(selectQuizTotals);
+  const answers = useAppSelector(selectTotalAnswers);
   const studyDays = useAppSelector((state) => state.studyDays);
   const hasScores = useAppSelector((state) => Object.keys(state.bestScores).length > 0);
   return (
@@ -52,7 +53,7 @@ export function StatisticsScreen(): ReactElement {
           <Figure testID="stat-days-in-a-row" value={daysInARow(studyDays, now)} label="Days in a row" />
           <Figure testID="stat-lessons-finished" value={lessonCount} label="Lessons finished" />
           <Figure testID="stat-quizzes-taken" value={quizzes} label="Quizzes taken" />
-          <Figure testID="stat-total-answers" value={total} label="Total answers" />
+          <Figure testID="stat-total-answers" value={answers} label="Total answers" />
         </View>
         <NeedsPractice now={now} />
         <Panel title="Quizzes">
@@ -64,7 +65,6 @@ export function StatisticsScreen(): ReactElement {
             </EmptyState>
           )}
         </Panel>
-
         <Panel title="Course">
           {SECTIONS.map(({ id, title, itemType }) => (
             <View key={id} accessible>

@@ -36,6 +36,8 @@ export const answerRecorded = createAction('answerRecorded', (outcome: Outcome) 
   payload: { outcome, time: now(), day: today() },
 }));
 
+export const reviewFinished = createAction('reviewFinished', () => ({ payload: { day: today() } }));
+
 export const quizFinished = createAction<{ attempt: QuizAttempt; outcomes: Outcome[]; isNewBest: boolean }>(
   'quizFinished',
 );

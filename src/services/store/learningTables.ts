@@ -1,4 +1,3 @@
-import { createAction } from '@reduxjs/toolkit';
 import { itemKey, itemRef } from '../../utils/course/courseItem';
 import { skillsOfCard } from '../../utils/course/skills';
 import type { Outcome } from '../../utils/exercise/grade';
@@ -10,12 +9,9 @@ import { cardsAnswered, mixUpsAfter, scheduleAfter } from '../../utils/review/cr
 import { withMark, withoutMark, withSkillsMet } from '../../utils/review/schedule';
 import { findItem, findLesson } from '../catalogue/catalogue';
 import { course } from '../catalogue/course';
-import { today } from './clock';
-import { answerRecorded, learnedSet, quizFinished } from './events';
+import { answerRecorded, learnedSet, quizFinished, reviewFinished } from './events';
 import { lessonFinished } from './lessonEvents';
 import { table, type TableReducers } from './table';
-
-export const reviewFinished = createAction('reviewFinished', () => ({ payload: { day: today() } }));
 
 /** A quiz counts for the item that it asked, and for no other. */
 function quizAnswer({ item, correct }: Outcome): ItemAnswer[] {

@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { studyDay } from '../../utils/progress/studyDays';
-import { askableRecords, daysToNextReview, weakSpots } from '../../utils/review/dueWork';
-import type { History } from '../../utils/review/planReview';
+import { askableRecords, daysToNextReview, dueWork, weakSpots } from '../../utils/review/dueWork';
 import { course } from '../catalogue/course';
 import type { RootState } from './store';
 
@@ -11,6 +10,8 @@ const selectRecords = createSelector(
 );
 
 const selectToday = (_: RootState, now: Date): string => studyDay(now);
+
+export const selectDueWork = createSelector([selectRecords, selectToday], dueWork);
 
 /** In days from now: zero if something is due, and undefined if nothing is scheduled. */
 export const selectNextDue = createSelector([selectRecords, selectToday], daysToNextReview);
@@ -27,13 +28,3 @@ export function selectReviewStatus(state: RootState, now: Date): ReviewStatus {
 export const selectWeakSpots = createSelector([selectRecords, selectToday], weakSpots);
 
 export const selectIsReviewDue = (state: RootState, now: Date): boolean => selectReviewStatus(state, now) === 'due';
-
-export const selectDueWork = (state: RootState, now: Date): History => ({ ...state, today: studyDay(now) });
-
-export const selectStrongerSkills = createSelector(
-  [(_: RootState, before: RootState['schedule']) => before, selectRecords],
-  (before, { schedule }) =>
-    Object.entries(schedule).flatMap(([skill, { stability }]) =>
-      stability > (before[skill]?.stability ?? Infinity) ? skill : [],
-    ),
-);

@@ -1,7 +1,8 @@
 import { right, wrong } from '../../../tests/support/records';
-import { MAX_MIX_UPS, withMixUps } from './mixUps';
+import { isPairDue, MAX_MIX_UPS, withMixUps } from './mixUps';
 
-const after = (...outcomes) => outcomes.reduce(withMixUps, []);
+const [TODAY, TOMORROW] = ['2027-01-05', '2027-01-06'];
+const after = (...outcomes) => outcomes.reduce((mixUps, outcome) => withMixUps(mixUps, outcome, TODAY), []);
 const slip = wrong('c_dalet', 'c_resh');
 const toldApart = { ...right('c_resh'), toldApart: [{ skill: 'c_resh', takenFor: 'c_dalet' }] };
 
@@ -13,14 +14,25 @@ test('a miss with no rival is no mix-up', () => {
   expect(after(wrong('w_toda'))).toEqual([]);
 });
 
-test('a pair clears once it is told apart twice running', () => {
-  expect(after(slip, toldApart)).toHaveLength(1);
-  expect(after(slip, toldApart, slip, toldApart)).toHaveLength(1);
-  expect(after(slip, slip, toldApart, toldApart)).toEqual([]);
+test('a pair clears only when it is told apart on a later day', () => {
+  expect(after(slip, toldApart, toldApart, toldApart)).toHaveLength(1);
+  expect(withMixUps(after(slip), toldApart, TOMORROW)).toEqual([]);
+  expect(withMixUps(withMixUps(after(slip), slip, TOMORROW), toldApart, TOMORROW)).toHaveLength(1);
+});
+
+test('told apart on the day of its slip, a pair rests until the next', () => {
+  const [[fresh], [rested], [slippedAgain]] = [after(slip), after(slip, toldApart), after(slip, toldApart, slip)];
+  expect([fresh, rested, slippedAgain].map((mixUp) => isPairDue(mixUp, TODAY))).toEqual([true, false, true]);
+  expect(isPairDue(rested, TOMORROW)).toBe(true);
+});
+
+test('a pair from format 2, which has no day, is due and can clear at once', () => {
+  const old = { skill: 'c_dalet', takenFor: 'c_resh', slips: 2, timesToldApart: 1 };
+  expect([isPairDue(old, TODAY), withMixUps([old], toldApart, TODAY)]).toEqual([true, []]);
 });
 
 test('being right without the rival on offer clears nothing', () => {
-  expect(after(slip, right('c_dalet'), right('c_dalet'))).toEqual(after(slip));
+  expect(withMixUps(after(slip), right('c_dalet'), TOMORROW)).toEqual(after(slip));
 });
 
 test('a full list keeps the worst and the latest', () => {
