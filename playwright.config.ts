@@ -4,7 +4,11 @@ import { CHROMIUM } from './scripts/chromium';
 const PORT = Number(process.env.PORT ?? 8123);
 
 export default defineConfig({
-  testDir: 'tests/browser',
+  projects: [
+    { name: 'chromium', testDir: 'tests/browser' },
+    { name: 'webkit', testDir: 'tests/engines' },
+    { name: 'firefox', testDir: 'tests/engines' },
+  ],
   testMatch: '*.spec.ts',
   outputDir: 'build/browser-tests',
   fullyParallel: true,

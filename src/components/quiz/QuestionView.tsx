@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch } from '../../providers/storeHooks';
-import { announce } from '../../services/feedback/screenReader';
 import { answerQuestion } from '../../services/store/quizThunks';
 import { grade } from '../../utils/exercise/grade';
 import type { Option } from '../../utils/exercise/exercise';
@@ -21,7 +20,7 @@ interface Props {
 
 export function QuestionView({ type, index, question, chosenId, stage }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const { judge } = useFeedback();
+  const { judge, announce } = useFeedback();
   useClipsOnShow(question.kind === 'hear' ? question.said.clips : []);
 
   const choose = ({ id }: Option): void => {

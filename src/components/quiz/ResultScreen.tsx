@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { CORNER, SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { getItem } from '../../services/catalogue/catalogue';
-import { announce } from '../../services/feedback/screenReader';
 import type { FinishedQuiz } from '../../services/store/activeQuiz';
 import { startQuiz } from '../../services/store/quizThunks';
 import { itemKey } from '../../utils/course/courseItem';
@@ -26,6 +26,7 @@ export function ResultScreen({ quiz }: { quiz: FinishedQuiz }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const dispatch = useAppDispatch();
+  const { announce } = useFeedback();
   const { type, scope, correct, total, missedIds, finishedAt } = attempt;
   const [firstMissed] = missedIds;
   const progress = useAppSelector((state) => state.progress);

@@ -1,0 +1,92 @@
+import { test as base, expect } from '@playwright/test';
+import { Builder, By } from 'selenium-webdriver';
+import { DriverService } from 'selenium-webdriver/remote';
+import { FRESH_MS } from '../../src/utils/TapRegion';
+
+export { expect };
+
+/** Playwright drives only its own builds of these, so the installed ones are driven through WebDriver. */
+const ENGINES = {
+  webkit: {
+    driver: 'WebKitWebDriver',
+    capabilities: { browserName: 'MiniBrowser' },
+  },
+  firefox: {
+    driver: 'geckodriver',
+    capabilities: {
+      browserName: 'firefox',
+      'moz:firefoxOptions': { prefs: { 'widget.gtk.overlay-scrollbars.enabled': false } },
+    },
+  },
+};
+
+/** Runs in the page. Covered screens, the cards on either side and the next step stay in it, out of sight. */
+function shown(selector) {
+  return [...document.querySelectorAll(selector)].filter(
+    (element) => element.getClientRects().length > 0 && !element.closest('[aria-hidden=true]'),
+  );
+}
+
+function watchPage() {
+  Object.assign(window, { faults: [], played: [] });
+  addEventListener('error', ({ message }) => window.faults.push(message));
+  addEventListener('unhandledrejection', ({ reason }) => window.faults.push(String(reason)));
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    window.played.push(this.src);
+    return play.call(this);
+  };
+}
+
+function appOn(driver, baseURL) {
+  const all = (testID) => driver.executeScript(shown, `[data-testid="${testID}"]`);
+  const expectNoFaults = async () => expect(await driver.executeScript('return window.faults ?? []')).toEqual([]);
+  const first = async (testID) => {
+    await expect.poll(async () => (await all(testID)).length, testID).toBeGreaterThan(0);
+    return (await all(testID))[0];
+  };
+  const click = async (element) => {
+    await driver.executeScript('arguments[0].scrollIntoView({ block: "nearest" })', element);
+    await driver.sleep(FRESH_MS + 50);
+    await element.click();
+  };
+  return {
+    driver,
+    all,
+    first,
+    click,
+    expectNoFaults,
+    button: (name) => driver.findElement(By.xpath(`//button[contains(., "${name}")]`)),
+    has: async (testID) => (await all(testID)).length > 0,
+    text: async (testID) => driver.executeScript('return arguments[0].textContent', await first(testID)),
+    tap: async (testID) => click(await first(testID)),
+    async open(path) {
+      await expectNoFaults();
+      await driver.get(baseURL + path);
+      await driver.executeScript(watchPage);
+    },
+  };
+}
+
+/** `app` is the web build in a window 500 px wide, with scroll bars that take up room. An uncaught error fails the test. */
+export const test = base.extend({
+  app: async ({ baseURL }, run, { project, parallelIndex }) => {
+    const { driver: program, capabilities } = ENGINES[project.name];
+    const port = 4460 + parallelIndex;
+    const env = { ...process.env, GTK_OVERLAY_SCROLLING: '0' };
+    const service = new DriverService(program, { port, args: [`--port=${port}`], loopback: true, env });
+    const driver = await new Builder()
+      .usingServer(await service.start())
+      .withCapabilities(capabilities)
+      .build();
+    try {
+      await driver.manage().window().setRect({ width: 500, height: 800 });
+      const app = appOn(driver, baseURL);
+      await run(app);
+      await app.expectNoFaults();
+    } finally {
+      await driver.quit();
+      await service.kill();
+    }
+  },
+});
