@@ -28,6 +28,7 @@ export interface CourseSource {
   rules: RuleSource[];
   lines: LineSource[];
   loadTexts: () => TextSource[];
+  unseenWords: FormSource[];
   /** The ipa of syllables that no word has, for made-up near misses. */
   extraTiles: string[];
 }
@@ -73,7 +74,7 @@ function buildTiles(syllables: Syllable[], { words, extraTiles }: CourseSource):
   return [...new Set([...sounds, ...extraTiles])].map((ipa) => ({ ipa, audioAsset: clipName(ipa) }));
 }
 
-/** Rules, lines, texts and tiles are worked out on first use, to keep start-up quick. */
+/** Whatever has a getter is worked out on first use, to keep start-up quick. */
 export function buildCourse(source: CourseSource): Course {
   const letters = source.letters.map((letter, index) => buildLetter(letter, index, source.finalForms));
   const vowels = source.vowels.map((vowel, index) => ({
@@ -88,6 +89,9 @@ export function buildCourse(source: CourseSource): Course {
   const rules = once(() => source.rules.map((rule) => buildRule(rule, glossary())));
   const lines = once(() => source.lines.map((line) => buildLine(line, glossary())));
   const texts = once(() => source.loadTexts().map((text) => buildText(text, source.words, glossary)));
+  const unseenWords = once(() =>
+    source.unseenWords.map((word) => ({ ...word, transliteration: transliterate(word.ipa) })),
+  );
   const tiles = once(() => buildTiles(syllables, source));
   return {
     letters,
@@ -108,6 +112,9 @@ export function buildCourse(source: CourseSource): Course {
     },
     get glossary() {
       return glossary();
+    },
+    get unseenWords() {
+      return unseenWords();
     },
     get tiles() {
       return tiles();

@@ -5,7 +5,8 @@ import { clipName, transliterate } from '../hebrew/transliteration';
 /** A word that lines, rules or texts use, and that has no card of its own. */
 export type FormSource = Pick<WordForm, 'hebrew' | 'ipa' | 'meaning'>;
 export type LineSource = Pick<Line, 'id' | 'hebrew' | 'meaning' | 'unpointed'>;
-export type RuleSource = Omit<Rule, 'examples'> & { examples: string[] };
+/** An example is a spelling from the glossary, or stands in full if it is no word, or not the word's usual reading. */
+export type RuleSource = Omit<Rule, 'examples'> & { examples: (string | FormSource)[] };
 
 function buildForm(form: FormSource): WordForm {
   return { ...form, transliteration: transliterate(form.ipa), audioAsset: clipName(form.ipa) };
@@ -29,5 +30,10 @@ export function buildLine(line: LineSource, glossary: Glossary): Line {
 }
 
 export function buildRule(rule: RuleSource, glossary: Glossary): Rule {
-  return { ...rule, examples: rule.examples.map((example) => lookUp(example, glossary)) };
+  return {
+    ...rule,
+    examples: rule.examples.map((example) =>
+      typeof example === 'string' ? lookUp(example, glossary) : buildForm(example),
+    ),
+  };
 }

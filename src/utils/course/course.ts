@@ -24,6 +24,9 @@ export interface WordForm extends Spoken {
   meaning: string;
 }
 
+/** A real word that nothing else in the course shows. It has no clip, and is voiced by its syllables. */
+export type UnseenWord = Omit<WordForm, 'audioAsset'>;
+
 /** One way to read a letter, spoken with the vowel "a". Bet, kaf, pe and shin have two. */
 export interface Consonant extends Spoken {
   id: string;
@@ -101,7 +104,7 @@ export interface Category {
 export interface Word extends WordForm {
   id: string;
   categoryId: string;
-  /** The name of an icon in Fluent Emoji Flat. */
+  /** The name of an icon in Fluent Emoji Flat, or of two joined by `_`, the second drawn small in front. */
   picture?: string;
   note?: string;
   /** Meanings left off the card, which a quiz must not offer as wrong answers. */
@@ -181,6 +184,8 @@ export interface Course {
   /** In the order of the lessons that they follow. */
   texts: CourseText[];
   glossary: Glossary;
+  /** The last lesson draws its test from these. */
+  unseenWords: UnseenWord[];
   /** Every syllable sound that has a clip. */
   tiles: Spoken[];
 }

@@ -1,7 +1,17 @@
 import type { Course, Spoken } from './course';
 
 /** All that the course says with a clip of its own. Things that sound alike name the same clip. */
-export function spokenIn({ letters, finalForms, vowels, syllables, glossary, tiles }: Course): Spoken[] {
+export function spokenIn({ letters, finalForms, vowels, syllables, rules, glossary, tiles }: Course): Spoken[] {
   const consonants = letters.flatMap(({ sounds }) => sounds);
-  return [...letters, ...finalForms, ...vowels, ...syllables, ...consonants, ...glossary.values(), ...tiles];
+  const examples = rules.flatMap((rule) => rule.examples);
+  return [
+    ...letters,
+    ...finalForms,
+    ...vowels,
+    ...syllables,
+    ...consonants,
+    ...examples,
+    ...glossary.values(),
+    ...tiles,
+  ];
 }
