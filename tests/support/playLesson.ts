@@ -13,7 +13,7 @@ export async function answerStep(correct: boolean) {
   const isBuild = turn.kind === 'build';
   for (const place of answerPlaces(turn, correct))
     await press(screen.getAllByTestId(isBuild ? 'lesson-tile' : 'quiz-option')[place]);
-  if (isBuild) await tap('lesson-next');
+  if (isBuild || turn.kind === 'say') await tap('lesson-next');
   await settle();
 }
 
@@ -30,7 +30,7 @@ export async function playLesson(correct = true) {
     const { id, kind, exercise } = currentTurn();
     shown.push(id);
     if (exercise) await answerStep(correct);
-    if (kind === 'soundOut') await nextStep();
+    if (kind === 'soundOut' || kind === 'row') await nextStep();
     await nextStep();
   }
   return shown;

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../../providers/theme';
-import { themedStyles } from '../../providers/ThemeProvider';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { Tappable, type TappableProps } from './Tappable';
 import { boxStyle } from './boxStyle';
 import { fittedSize, HebrewText } from './HebrewText';
+import Icon from './Icon';
+import { VERDICT_ICONS, type Verdict } from '../exercise/verdict';
 
 const BORDER = 2;
 export const TILE_INSET = BORDER + SPACE.xs;
 
-export type TileLook = 'plain' | 'lit' | 'right' | 'wrong';
+export type TileLook = 'plain' | 'lit' | Verdict;
 
 interface Props extends Omit<TappableProps, 'children'> {
   hebrew: string;
@@ -26,11 +28,15 @@ export function tileSize(texts: string[], width: number, limit: number): number 
 /** A syllable or a word to tap. */
 export function TileButton({ hebrew, size, look = 'plain', style, ...rest }: Props): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
   return (
     <Tappable {...rest} style={[styles.tile, styles[look], style]}>
       <HebrewText size={size} color={look === 'lit' ? 'onAccent' : 'ink'}>
         {hebrew}
       </HebrewText>
+      {(look === 'right' || look === 'wrong') && (
+        <Icon name={VERDICT_ICONS[look]} color={colors[look]} size={16} placement={styles.mark} />
+      )}
     </Tappable>
   );
 }
@@ -56,4 +62,5 @@ const useStyles = themedStyles((colors) => ({
   lit: { borderColor: colors.accent, backgroundColor: colors.accent },
   right: { borderColor: colors.right, backgroundColor: colors.rightGround },
   wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },
+  mark: { position: 'absolute', top: 1, right: 1 },
 }));

@@ -4,12 +4,12 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE, TYPE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
 import type { Utterance } from '../../utils/exercise/exercise';
-import { AppText } from '../common/AppText';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { fittingScale, type Box } from './fitText';
+import { SaidReading } from './SaidReading';
 import { VERDICT_ICONS, type Verdict } from './verdict';
 
 const MAX_SIZE = 140;
@@ -45,20 +45,22 @@ export function AnswerReveal({ right, wrong, isHandwritten, box }: Props): React
   );
   return (
     <View style={[styles.sides, { minHeight: box.height }]}>
-      {sides.map(([verdict, { hebrew, reading, clips }]) => (
+      {sides.map(([verdict, said]) => (
         <Tappable
           key={verdict}
           testID={`lesson-hear-${verdict}`}
-          aria-label={`Play ${verdict === 'right' ? 'the answer' : 'what you chose'}, ${reading}`}
-          onPress={() => speak(clips)}
+          aria-label={`Play ${verdict === 'right' ? 'the answer' : 'what you chose'}, ${said.reading}`}
+          onPress={() => speak(said.clips)}
           style={[styles.side, { width }]}
         >
-          {isHandwritten ? <Handwriting hebrew={hebrew} size={size} /> : <HebrewText size={size}>{hebrew}</HebrewText>}
+          {isHandwritten ? (
+            <Handwriting hebrew={said.hebrew} size={size} />
+          ) : (
+            <HebrewText size={size}>{said.hebrew}</HebrewText>
+          )}
           <View style={styles.caption}>
             {wrong && <Icon name={VERDICT_ICONS[verdict]} color={colors[verdict]} size={ICON_SIZE} />}
-            <AppText color={wrong ? verdict : 'accent'} maxScale={maxScale}>
-              {reading}
-            </AppText>
+            <SaidReading said={said} variant="body" maxScale={maxScale} />
             <Icon name="volume-high" color={colors.accent} size={ICON_SIZE} />
           </View>
         </Tappable>

@@ -4,73 +4,73 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { Fresh } from '../../providers/TapGuard';
 import { CORNER, SPACE, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { optionsOf, type BuildExercise, type Option } from '../../utils/exercise/exercise';
+import { optionsOf, rightOptions, type Option } from '../../utils/exercise/exercise';
 import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
-import { ExerciseStage, type ExerciseStageProps } from './ExerciseStage';
+import { ExerciseStage, type AnswerViewProps } from './ExerciseStage';
 import type { Box } from './fitText';
-import type { Verdict } from './verdict';
 import { TILE_INSET, TileButton, TileRow, type TileLook } from '../common/TileButton';
 
 const MAX_TILE = 112;
 
 interface PieceProps extends Box {
   tile: Option;
-  /** Plain until it is placed. */
   look: TileLook;
   size: number;
+  isPlaced?: boolean;
   isUsed?: boolean;
-  onMove: (id: string) => void;
+  /** Without it the answer stands, and a tap says the tile. */
+  onMove?: (id: string) => void;
 }
 
-function Piece({ tile: { id, said }, look, size, isUsed, width, height, onMove }: PieceProps): ReactElement {
-  const { tap } = useFeedback();
-  const isPlaced = look !== 'plain';
+function Piece({ tile: { id, said }, look, size, isPlaced, isUsed, width, height, onMove }: PieceProps): ReactElement {
+  const { speak, tap } = useFeedback();
+  const press = (): void => {
+    if (!onMove) return speak(said.clips);
+    onMove(id);
+    tap();
+  };
+  const takeBack = isPlaced ? `Take back ${said.hebrew}` : undefined;
   return (
     <TileButton
       testID={isPlaced ? 'lesson-placed' : 'lesson-tile'}
-      aria-label={isPlaced ? `Take back ${said.hebrew}` : undefined}
+      aria-label={onMove ? takeBack : `Play ${said.hebrew}${look === 'plain' ? '' : `, ${look}`}`}
       hebrew={said.hebrew}
       size={size}
       look={look}
       disabled={isUsed}
-      onPress={() => {
-        onMove(id);
-        tap();
-      }}
+      onPress={press}
       style={{ width, height }}
     />
   );
 }
 
-interface Props extends ExerciseStageProps {
-  exercise: BuildExercise;
-  placedIds: string[];
-  /** Set once the word has been checked. */
-  verdict?: Verdict;
-  onMove: (id: string) => void;
-}
-
-/** Slots to fill from the right, and the tiles to fill them with. A tap places a tile, and a tap on it takes it back. */
-export function BuildView({ placedIds, verdict, onMove, ...framed }: Props): ReactElement {
+/**
+ * Slots to fill from the right, and the tiles to fill them with. A tap places a tile, and a tap on it takes it back.
+ * Once checked, the slots hold the right word, since tiles in a wrong order could spell anything.
+ */
+export function BuildView({ chosenIds, isAnswered, onTap, ...framed }: AnswerViewProps): ReactElement {
   const { exercise, stage } = framed;
-  const { options, rightIds } = exercise;
+  const { options } = exercise;
+  const rightTiles = rightOptions(exercise);
   const styles = useStyles();
   const { restWidth, isSplit } = stage;
 
-  const columns = Math.max(rightIds.length, options.length <= 4 ? options.length : Math.ceil(options.length / 2));
+  const columns = Math.max(rightTiles.length, options.length <= 4 ? options.length : Math.ceil(options.length / 2));
   const rows = 1 + Math.ceil(options.length / columns);
   const width = Math.min(MAX_TILE, Math.floor((restWidth + SPACE.s) / columns) - SPACE.s);
   const height = Math.max(TARGET, Math.min(width, (stage.height * (isSplit ? 1 : 0.45)) / rows - SPACE.m));
   const limit = (height - 2 * TILE_INSET) / HEBREW_LINE_HEIGHT + SPACE.xs;
   const size = Math.min(...options.map(({ said }) => fittedSize(said.hebrew, width - 2 * TILE_INSET, limit)));
 
-  const shape = { width, height, size, onMove };
-  const placed = optionsOf(exercise, placedIds);
+  const shape = { width, height, size, onMove: isAnswered ? undefined : onTap };
+  const chosen = optionsOf(exercise, chosenIds);
+  const placed = isAnswered ? rightTiles : chosen;
+  const misplaced = isAnswered ? chosen.filter(({ said }, slot) => said.hebrew !== rightTiles[slot]?.said.hebrew) : [];
   return (
     <ExerciseStage {...framed} answersHeight={rows * (height + SPACE.s)}>
-      <Fresh of={placedIds}>
+      <Fresh of={chosenIds}>
         <TileRow style={styles.slots}>
-          {rightIds.map((_, index) => {
+          {rightTiles.map((_, index) => {
             const tile = placed[index];
             if (!tile)
               return (
@@ -79,13 +79,21 @@ export function BuildView({ placedIds, verdict, onMove, ...framed }: Props): Rea
                   style={[styles.slot, index === placed.length && styles.nextSlot, { width, height }]}
                 />
               );
-            return <Piece key={`placed ${tile.id}`} tile={tile} look={verdict ?? 'lit'} {...shape} />;
+            return (
+              <Piece key={`placed ${tile.id}`} tile={tile} look={isAnswered ? 'right' : 'lit'} isPlaced {...shape} />
+            );
           })}
         </TileRow>
       </Fresh>
       <TileRow>
         {options.map((tile) => (
-          <Piece key={tile.id} tile={tile} look="plain" isUsed={placedIds.includes(tile.id)} {...shape} />
+          <Piece
+            key={tile.id}
+            tile={tile}
+            look={misplaced.includes(tile) ? 'wrong' : 'plain'}
+            isUsed={isAnswered ? !misplaced.includes(tile) : chosen.includes(tile)}
+            {...shape}
+          />
         ))}
       </TileRow>
     </ExerciseStage>

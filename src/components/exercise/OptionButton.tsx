@@ -15,10 +15,10 @@ interface Props {
   option: Option;
   grid: OptionGrid;
   verdict?: Verdict;
-  onChoose: (option: Option) => void;
+  onTap: (optionId: string) => void;
 }
 
-export function OptionButton({ option, grid, verdict, onChoose }: Props): ReactElement {
+export function OptionButton({ option, grid, verdict, onTap }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { hebrew, label, picture } = option.shows;
@@ -26,7 +26,7 @@ export function OptionButton({ option, grid, verdict, onChoose }: Props): ReactE
     <Tappable
       testID="quiz-option"
       aria-label={verdict && `${optionName(option)}, ${verdict} answer`}
-      onPress={() => onChoose(option)}
+      onPress={() => onTap(option.id)}
       style={[
         styles.option,
         picture !== undefined && styles.pictured,

@@ -1,8 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
+import { MaxScaleContext } from '../common/maxScale';
 import { ProgressBar } from '../common/ProgressBar';
 import { column, HeaderCount, Screen } from '../common/Screen';
+
+/** The row's height is fixed, which the stage counts on. */
+const COUNT_SCALE = 1.25;
 
 interface Props extends ComponentProps<typeof Screen> {
   name: 'quiz' | 'lesson';
@@ -13,16 +17,14 @@ interface Props extends ComponentProps<typeof Screen> {
 /** A screen that goes through a run of questions or steps, and shows how far. */
 export function RunScreen({ name, index, length, children, ...rest }: Props): ReactElement {
   return (
-    <Screen
-      {...rest}
-      trailing={
-        <View style={styles.count}>
-          <HeaderCount testID={`${name}-progress`}>{`${index + 1} / ${length}`}</HeaderCount>
-        </View>
-      }
-    >
+    <Screen {...rest}>
       <View style={styles.progress}>
-        <ProgressBar fraction={index / length} />
+        <View style={styles.bar}>
+          <ProgressBar fraction={index / length} />
+        </View>
+        <MaxScaleContext value={COUNT_SCALE}>
+          <HeaderCount testID={`${name}-progress`}>{`${index + 1} / ${length}`}</HeaderCount>
+        </MaxScaleContext>
       </View>
       {children}
     </Screen>
@@ -30,6 +32,6 @@ export function RunScreen({ name, index, length, children, ...rest }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  count: { marginRight: SPACE.m },
-  progress: { ...column, paddingBottom: SPACE.s },
+  progress: { ...column, flexDirection: 'row', alignItems: 'center', gap: SPACE.s, height: 20, marginTop: -SPACE.xs },
+  bar: { flex: 1 },
 });

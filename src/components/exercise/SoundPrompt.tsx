@@ -1,55 +1,66 @@
 import { useState, type ReactElement } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE, TARGET } from '../../providers/theme';
-import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import type { Utterance } from '../../utils/exercise/exercise';
-import { AppText } from '../common/AppText';
+import { themedStyles, useColors, useFontScale } from '../../providers/ThemeProvider';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
-import type { Box } from './fitText';
+import type { PromptProps } from './ExerciseStage';
+import { fittingScale } from './fitText';
+import { SaidReading } from './SaidReading';
+import { useCannotListen } from './useCannotListen';
 import { useOnArrival } from './useOnArrival';
 
 const MAX_SIDE = 128;
+const SMALL_ICON = 24;
+/** The border, the padding and the small speaker. */
+const AROUND_READING = 2 * (2 + SPACE.m) + SMALL_ICON + SPACE.s;
 
-interface Props {
-  said: Utterance;
-  box: Box;
-  showsReading?: boolean;
-}
-
-/** Plays at once and on each tap. If the clip fails, the reading stands in for it, so that nobody has to guess. */
-export function SoundPrompt({ said, box, showsReading }: Props): ReactElement {
+/** Plays at once and on each tap. Where it can't be heard, its reading stands in, so that nobody has to guess. */
+export function SoundPrompt({ exercise: { said }, box }: PromptProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { speak } = useFeedback();
+  const fontScale = useFontScale();
+  const { speak, speakUnasked } = useFeedback();
   const [hasFailed, setFailed] = useState(false);
-  const play = (): void => speak(said.clips, { failure: () => setFailed(true) });
-  useOnArrival(play);
-  const isWritten = hasFailed || showsReading;
+  const isWritten = useCannotListen() || hasFailed;
+  const on = { failure: () => setFailed(true) };
+  useOnArrival(() => speakUnasked(said.clips, on));
   const side = Math.max(TARGET, Math.min(MAX_SIDE, box.height - SPACE.s));
+  const room = { width: box.width - AROUND_READING, height: side };
   return (
     <Tappable
       testID="quiz-prompt"
-      aria-label={isWritten ? `${said.reading}. Play the sound again` : 'Play the sound again'}
-      onPress={play}
+      aria-label={isWritten ? `${said.reading}. Play the sound` : 'Play the sound again'}
+      onPress={() => speak(said.clips, on)}
       style={[
         styles.speaker,
         isWritten && styles.written,
         { minWidth: side, height: side, maxWidth: box.width, borderRadius: side / 2 },
       ]}
     >
-      {isWritten ? (
-        <AppText variant="title" color="onAccent" centered maxScale={1.3}>
-          {said.reading}
-        </AppText>
-      ) : (
-        <Icon name="volume-high" color={colors.onAccent} size={side / 2} />
+      {isWritten && (
+        <SaidReading
+          said={said}
+          variant="reading"
+          maxScale={fittingScale([said.reading], 'reading', room, fontScale)}
+        />
       )}
+      <Icon
+        name="volume-high"
+        color={isWritten ? colors.accent : colors.onAccent}
+        size={isWritten ? SMALL_ICON : side / 2}
+      />
     </Tappable>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  speaker: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accent },
-  written: { paddingHorizontal: SPACE.m },
+  speaker: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accent },
+  written: {
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.selected,
+  },
 }));

@@ -18,9 +18,11 @@ export function StageView({ stage: { isSplit, height, restWidth }, framed, child
     <Body style={styles.body}>
       <View style={[styles.stage, isSplit && styles.split, { minHeight: height }]}>
         {framed}
-        <View style={[styles.rest, isSplit && styles.beside]}>
-          <RoomContext value={restWidth}>{children}</RoomContext>
-        </View>
+        {children !== undefined && (
+          <View style={[styles.rest, isSplit && styles.beside]}>
+            <RoomContext value={restWidth}>{children}</RoomContext>
+          </View>
+        )}
       </View>
     </Body>
   );

@@ -4,7 +4,7 @@ import { useLayout } from '../common/useLayout';
 import type { Box } from './fitText';
 
 /** The header, the progress bar and the body's margins. */
-const CHROME_HEIGHT = 88;
+const CHROME_HEIGHT = 92;
 const FOOTER_HEIGHT = 73;
 /** Side by side, the options need more of the width than the prompt. */
 const FRAME_SHARE = 0.4;

@@ -8,7 +8,13 @@ export const VERDICT_ICONS = { right: 'check-circle', wrong: 'close-circle' } as
 /** What a child who reads no English goes by. */
 export const TASK_ICONS = { hear: 'ear-hearing', read: 'eye-outline', match: 'draw', build: 'puzzle-outline' } as const;
 
-export const optionName = ({ shows, said }: Option): string => shows.label ?? shows.hebrew ?? said.hebrew;
+export const optionName = ({ shows, said }: Option): string => shows.label ?? shows.hebrew ?? said.reading;
+
+/** How an option looks once the exercise is answered. */
+export function verdictOn(option: Option, exercise: Exercise, chosenIds: string[]): Verdict | undefined {
+  if (rightOptions(exercise).includes(option)) return 'right';
+  return chosenIds.includes(option.id) ? 'wrong' : undefined;
+}
 
 export function verdictLine(exercise: Exercise, correct: boolean): StatusLine {
   if (correct) return { text: 'Right!', icon: VERDICT_ICONS.right, color: 'right' };

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useClipsOnShow } from '../../providers/FeedbackProvider';
+import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { getWord } from '../../services/catalogue/catalogue';
-import { announce } from '../../services/feedback/screenReader';
 import { tilesOf } from '../../utils/hebrew/splitWord';
 import { Appear } from '../common/Appear';
 import { FRAME_INSET } from '../common/Frame';
@@ -11,7 +10,9 @@ import { StageFrame, StageView } from '../exercise/StageView';
 import { Status } from '../exercise/Status';
 import { useOnArrival } from '../exercise/useOnArrival';
 import { frameBox } from '../exercise/useStage';
-import { StepFooter, StepHelper, type StepProps } from './StepFooter';
+import { useCannotListen } from '../exercise/useCannotListen';
+import { RevealFooter } from './RevealFooter';
+import type { StepProps } from './StepFooter';
 import { Tiles } from '../common/SyllableTiles';
 import { tileSize } from '../common/TileButton';
 import { useReadAlong } from '../common/useReadAlong';
@@ -21,8 +22,15 @@ const MAX_WORD = 170;
 const MAX_TILE = 60;
 const INSTRUCTION = { text: 'Sound it out, from the right. Tap a tile for help.', icon: 'arrow-left' } as const;
 
+interface Props extends StepProps {
+  wordId: string;
+  isPassed: boolean;
+}
+
 /** A word and its syllables. Its reading and meaning wait until the learner has had a go. */
-export function SoundOutStep({ wordId, stage, onNext }: StepProps & { wordId: string }): ReactElement {
+export function SoundOutStep({ wordId, stage, isPassed, onNext }: Props): ReactElement {
+  const { announce } = useFeedback();
+  const cannotListen = useCannotListen();
   const word = getWord(wordId);
   const tiles = tilesOf(word);
   const wholeWord = tiles.length;
@@ -30,16 +38,20 @@ export function SoundOutStep({ wordId, stage, onNext }: StepProps & { wordId: st
   const { lit, say } = useReadAlong(sounds);
   useClipsOnShow(sounds.flat());
   const [heard, setHeard] = useState<number[]>([]);
-  const isRevealed = heard.includes(wholeWord);
+  const isRevealed = isPassed || heard.includes(wholeWord);
   useOnArrival(() => announce(INSTRUCTION.text));
 
+  const reveal = (): void => {
+    announce(`${word.transliteration}: ${word.meaning}`);
+    setHeard([wholeWord]);
+  };
   const hear = (parts: number[]): void => {
     const all = [...new Set([...heard, ...parts])];
     // The last tile that was still unheard leads on to the whole word.
     const completes = !isRevealed && tiles.every((_, index) => all.includes(index));
-    if (completes) announce(`${word.transliteration}: ${word.meaning}`);
-    setHeard(completes ? [...all, wholeWord] : all);
-    const saysWord = completes || parts.length === tiles.length;
+    if (completes) reveal();
+    else setHeard(all);
+    const saysWord = (completes && !cannotListen) || parts.length === tiles.length;
     // One syllable is the whole word already.
     say(saysWord && tiles.length > 1 ? [...parts, wholeWord] : parts);
   };
@@ -80,9 +92,7 @@ export function SoundOutStep({ wordId, stage, onNext }: StepProps & { wordId: st
           <Status line={INSTRUCTION} box={below} fontScale={fontScale} />
         )}
       </StageView>
-      <StepFooter {...(isRevealed ? { onPress: onNext } : { label: 'Hear it', icon: 'volume-high', onPress: hearAll })}>
-        {isRevealed && <StepHelper icon="volume-high" name="Listen" onPress={hearAll} />}
-      </StepFooter>
+      <RevealFooter isRevealed={isRevealed} onHear={hearAll} onShow={reveal} onNext={onNext} />
     </>
   );
 }

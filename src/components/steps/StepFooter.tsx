@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Fresh } from '../../providers/TapGuard';
 import { Button } from '../common/Button';
@@ -8,6 +8,9 @@ import type { Stage } from '../exercise/useStage';
 
 /** The footer is one row of fixed height, which the stage counts on. */
 const MAX_SCALE = 1.5;
+
+/** Goes to the step before, where there is one. */
+export const BackContext = createContext<(() => void) | undefined>(undefined);
 
 export interface StepProps {
   stage: Stage;
@@ -21,10 +24,12 @@ interface Props extends PropsWithChildren {
   onPress: () => void;
 }
 
-/** The one button that moves a step on, with any helpers beside it. */
+/** The one button that moves a step on, with the way back and any helpers beside it. */
 export function StepFooter({ label = 'Next', icon = 'arrow-right', children, ...rest }: Props): ReactElement {
+  const back = use(BackContext);
   return (
     <Footer style={styles.footer}>
+      {back && <Button testID="lesson-back" icon="arrow-left" aria-label="Previous step" onPress={back} />}
       {children}
       <Fresh key={label}>
         <Button
@@ -44,27 +49,14 @@ export function StepFooter({ label = 'Next', icon = 'arrow-right', children, ...
 interface HelperProps {
   icon: IconName;
   name: string;
-  /** Set on one that stays on. */
-  isOn?: boolean;
   onPress: () => void;
 }
 
-export function StepHelper({ icon, name, isOn, onPress }: HelperProps): ReactElement {
-  return (
-    <Button
-      kind={isOn ? 'done' : 'outlined'}
-      role={isOn === undefined ? 'button' : 'switch'}
-      aria-checked={isOn}
-      aria-label={name}
-      icon={icon}
-      onPress={onPress}
-      style={styles.helper}
-    />
-  );
+export function StepHelper({ icon, name, onPress }: HelperProps): ReactElement {
+  return <Button aria-label={name} icon={icon} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row' },
   next: { flex: 1, minHeight: 56, paddingHorizontal: 0 },
-  helper: { width: 56 },
 });

@@ -1,14 +1,13 @@
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
-import { announce } from '../../services/feedback/screenReader';
 import { useOnArrival } from '../exercise/useOnArrival';
 
 /** Says `clips` when a step appears, and tells a screen reader what it is. Returns a function that says them again. */
 export function useIntroduction(title: string, clips: string[]): () => void {
-  const { speak } = useFeedback();
+  const { speak, speakUnasked, announce } = useFeedback();
   useClipsOnShow(clips);
   useOnArrival(() => {
     announce(title);
-    speak(clips);
+    speakUnasked(clips);
   });
   return () => speak(clips);
 }

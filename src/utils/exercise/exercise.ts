@@ -59,7 +59,7 @@ export interface BuildExercise extends Asked {
 }
 
 /** Quizzes, lessons and review all ask these. */
-export type Exercise = ChoiceExercise | BuildExercise;
+export type Exercise = ChoiceExercise | SayExercise | BuildExercise;
 
 export function optionsOf({ options }: Exercise, ids: string[]): Option[] {
   return ids.flatMap((id) => options.filter((option) => option.id === id));

@@ -25,5 +25,6 @@ export type Step = { id: string } & (
   | { kind: 'soundOut'; wordId: string }
   | { kind: 'line'; lineId: string }
   | { kind: 'pair'; skills: [SkillId, SkillId] }
+  | RowStep
   | ExerciseStep
 );

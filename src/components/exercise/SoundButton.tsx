@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { SPACE } from '../../providers/theme';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import type { Option } from '../../utils/exercise/exercise';
+import { boxStyle } from '../common/boxStyle';
+import Icon from '../common/Icon';
+import { Tappable } from '../common/Tappable';
+import { SaidReading } from './SaidReading';
+import { MARK_SIZE, type SoundGrid } from './soundGrid';
+import { VERDICT_ICONS, type Verdict } from './verdict';
+
+interface Props {
+  option: Option;
+  /** Names it without giving its sound away. */
+  number: number;
+  grid: SoundGrid;
+  isPicked: boolean;
+  isWritten: boolean;
+  verdict?: Verdict;
+  onPress: (option: Option) => void;
+}
+
+export function SoundButton({ option, number, grid, isPicked, isWritten, verdict, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { isStacked, cell, speakerSize, maxScale } = grid;
+  const radio = isPicked ? 'radiobox-marked' : 'radiobox-blank';
+  return (
+    <Tappable
+      testID="quiz-option"
+      role="radio"
+      aria-checked={isPicked}
+      aria-label={[`Sound ${number}`, isWritten && option.said.reading, verdict && `${verdict} answer`]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(option)}
+      style={[styles.sound, isStacked && styles.row, isPicked && styles.picked, verdict && styles[verdict], cell]}
+    >
+      <Icon name="volume-high" color={colors.accent} size={speakerSize} />
+      {isWritten && <SaidReading said={option.said} variant="reading" maxScale={maxScale} />}
+      <Icon
+        name={verdict ? VERDICT_ICONS[verdict] : radio}
+        color={colors[verdict ?? (isPicked ? 'accent' : 'rule')]}
+        size={MARK_SIZE}
+        placement={isStacked ? styles.markInRow : styles.mark}
+      />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  sound: { ...boxStyle(colors), alignItems: 'center', justifyContent: 'center', borderWidth: 2 },
+  row: { flexDirection: 'row', gap: SPACE.s },
+  picked: { borderColor: colors.accent, backgroundColor: colors.selected },
+  right: { borderColor: colors.right, backgroundColor: colors.rightGround },
+  wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },
+  mark: { position: 'absolute', top: 2, right: 2 },
+  markInRow: { position: 'absolute', right: SPACE.s },
+}));

@@ -1,0 +1,69 @@
+import type { ComponentType } from 'react';
+import { withTileMoved, type Exercise } from '../../utils/exercise/exercise';
+import type { IconName } from '../common/Icon';
+import { BuildView } from './BuildView';
+import type { AnswerViewProps, PromptProps } from './ExerciseStage';
+import { OptionsView } from './OptionsView';
+import { HandwrittenPrompt, ReadPrompt, SayPrompt } from './PrintPrompts';
+import { SayView } from './SayView';
+import { SoundPrompt } from './SoundPrompt';
+
+interface Kind {
+  instruction: string;
+  /** What a child who reads no English goes by. */
+  icon: IconName;
+  Prompt: ComponentType<PromptProps>;
+  View: ComponentType<AnswerViewProps>;
+  /** Where an answer waits for Check: what a tap makes of it. Elsewhere the first tap answers. */
+  withTap?: (exercise: Exercise, chosenIds: string[], id: string) => string[];
+  /** The wrong option's Hebrew is shown beside the right one. Say's may be spelt like the prompt. */
+  showsWrongHebrew: boolean;
+  /** What to do after a miss. Without it, the right option is named. */
+  afterMiss?: string;
+}
+
+const COMPARE = 'Not quite. Tap each to hear it.';
+
+export const KINDS: Record<Exercise['kind'], Kind> = {
+  say: {
+    instruction: 'Say it aloud. Then find its sound.',
+    icon: 'account-voice',
+    Prompt: SayPrompt,
+    View: SayView,
+    withTap: (_exercise, _chosenIds, id) => [id],
+    showsWrongHebrew: false,
+    afterMiss: COMPARE,
+  },
+  hear: {
+    instruction: 'Tap what you hear.',
+    icon: 'ear-hearing',
+    Prompt: SoundPrompt,
+    View: OptionsView,
+    showsWrongHebrew: true,
+    afterMiss: COMPARE,
+  },
+  read: {
+    instruction: 'Read it. What does it mean?',
+    icon: 'eye-outline',
+    Prompt: ReadPrompt,
+    View: OptionsView,
+    showsWrongHebrew: true,
+  },
+  match: {
+    instruction: 'Find this letter in print.',
+    icon: 'draw',
+    Prompt: HandwrittenPrompt,
+    View: OptionsView,
+    showsWrongHebrew: true,
+    afterMiss: COMPARE,
+  },
+  build: {
+    instruction: 'Build what you hear.',
+    icon: 'puzzle-outline',
+    Prompt: SoundPrompt,
+    View: BuildView,
+    withTap: withTileMoved,
+    showsWrongHebrew: false,
+    afterMiss: 'Not quite. Here is how it goes.',
+  },
+};

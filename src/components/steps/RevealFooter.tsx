@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useCannotListen } from '../exercise/useCannotListen';
+import { StepFooter, StepHelper } from './StepFooter';
+
+interface Props {
+  isRevealed: boolean;
+  onHear: () => void;
+  /** Reveals in silence, for a learner who can't listen. */
+  onShow: () => void;
+  onNext: () => void;
+}
+
+/** For a step where the learner has a go first, and then finds out. */
+export function RevealFooter({ isRevealed, onHear, onShow, onNext }: Props): ReactElement {
+  const cannotListen = useCannotListen();
+  if (isRevealed)
+    return (
+      <StepFooter onPress={onNext}>
+        <StepHelper icon="volume-high" name="Listen" onPress={onHear} />
+      </StepFooter>
+    );
+  return cannotListen ? (
+    <StepFooter label="Show it" icon="eye-outline" onPress={onShow} />
+  ) : (
+    <StepFooter label="Hear it" icon="volume-high" onPress={onHear} />
+  );
+}
