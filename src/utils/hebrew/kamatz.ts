@@ -15,7 +15,7 @@ const LIKELY_O = { isO: true, isSure: false };
  * In these shapes _ is the kamatz in question, ! is that kamatz with a meteg or a chanting mark, and - is a maqaf.
  */
 const PATTERNS: Patterns<KamatzVerdict> = [
-  ['Pk·?[_!]l-?$', O], // כָּל
+  ['(?:P|^d·?ə)k·?[_!]l-?$', O], // כָּל
   ['P(?:q·?[_!]dāš|š·?[_!]rāš)(?:iym|[aāeē]y)', LIKELY_O], // קָדָשִׁים
   ['^(?:wə|û)?(?:mē)?h[_!]Gŏ', A], // הָאֳנִיָּה
   ['^(?:wə|û)?[bkl]·?[_!]Gŏ', LIKELY_A], // בָּאֳנִיָּה
@@ -30,22 +30,23 @@ const PATTERNS: Patterns<KamatzVerdict> = [
 
   // Before a dagesh
   ['_C·(?:ā[hʾ]|ə)?-?$|b·?_t·', A], // לָמָּה, בָּתִּים
-  ['_[^ʾhy]·(?:ēn[ûi]|[ēe]y?kā|ānû|ān|iy-?$)', O], // חָנֵּנוּ, עָזִּי
+  ['_[^ʾhy]·(?:ēn[ûi]|ək|[ēe]y?kā|ānû|ān|iy-?$)', O], // חָנֵּנוּ, עָזִּי
   ['_[^ʾhy]·', LIKELY_A],
 
   // Before a shva
   ['_yə|_Cəyāh$', A], // לַיְלָה in pause, הָיְתָה
   ['b·?_rək[^·]|š·?_rət[^·]|ʿ_ləm(?:āʾ|ay|iyn|ēy)', A], // בָּרְכוּ, מְשָׁרְתָיו, עָלְמָא
-  ['^(?:wə|û)?(?:mē)?[hbkl]·?_rəC(?:iy|[āôûoē])C[^$]', A], // הָרְשָׁעִים
+  ['^(?:wə|û)?(?:mē)?[hbkl]·?_rəC(?:iy|[āôûuo])C', A], // הָרְשָׁעִים
   ['(?:mə|[ytn]·?ə|it?əC·?)C_[rʾ]ə', A], // מְפָרְשִׁים
   ['_Cə(?:t·(?:ā|iy)|nû)-?$', A], // אָכָלְתָּ, נָתְנוּ
+  ['_tə[kn][^·]|Ph(?:iC·|ēC)_Cə|m·?_ʿəlāh|_CəCiyn$', A], // יִרְאָתְךָ, הִשָּׁמְדָם
   ['_CəCə|_Cə[bgdkpt]·', O], // קָדְשְׁךָ, קָרְבָּן
   ['[yt]·?[ia]C[əă]C_Cək[āe]', O], // יִשְׁמָרְךָ
   ['_Cək(?:ā|e[mn])-?$', A], // יָדְךָ
-  ['P(?:ḥ_kəm|ʿ_rəl|ʿ_ṣəm|ʿ_rəm|ṭ·?_həra|ḥ_rəb|y·?_zəm)āh-?$', LIKELY_O], // חָכְמָה
+  ['P(?:ḥ_kəm|ʿ_rəl|ʿ_ṣəm|ʿ_rəm|ḥ_rəb|y·?_zəm)āh-?$', LIKELY_O], // חָכְמָה
   ['^(?:wə|û)?l[əi]C_CəCāh', O], // לְעָבְדָהּ
   ['_CəCāh·-?$', LIKELY_O],
-  ['Pʾ_kəlāh-?$', LIKELY_A],
+  ['^(?:wə)?[ʾḥʿ]_CəCāh-?$', LIKELY_A], // אָכְלָה is "she ate", or "food"
   ['_CəC(?:āh-?$|û(?!t-?$))', A], // שָׁמְרָה, שָׁמְרוּ
   ['^(?:w[aə])?[th]·?[iē]C_CəCiy-?$', A], // תִּשָּׁמְרִי
   ['_CəC(?:ā|a)t(?:ô|āh|ək|ēn|ām|eh|an)', LIKELY_O],

@@ -47,6 +47,7 @@ export interface WordReading {
 }
 
 const ELOHIM = 'אֱלֹהִים';
+const NO_DOT_NOTE = 'The ש has no dot here, so it may be “sh” or “s”.';
 
 const said = (ipa: string): Pick<WordReading, 'ipa' | 'transliteration' | 'stressFromEnd'> => ({
   ipa,
@@ -124,12 +125,23 @@ function otherReadings({ units, doubts }: RuleReading): OtherReading[] {
   });
 }
 
-function ruleReading(spelling: string, word: PastedWord): WordReading | UnreadWord {
+function ruleReading(spelling: string, word: PastedWord): WordReading | undefined {
   const reading = readByRule(unitsOf(spelling), word.isJoined);
-  if (!reading) return unread('tooFewVowels');
+  if (!reading) return undefined;
   const stress = stressFromMarks(reading.units, word) ?? stressByPattern(reading.shape);
   const ipa = withStress(soundsOf(reading.units), stress);
   return { ...readingOf(reading.units, ipa, word), otherReadings: otherReadings(reading) };
+}
+
+/** A ש with no dot is likelier to be shin, and some books dot only sin. */
+function readEitherShin(asShin: string, asSin: string, word: PastedWord, glossary: Glossary): WordReading | undefined {
+  const known = courseReading(asShin, word, glossary) ?? courseReading(asSin, word, glossary);
+  if (known) return known;
+  const reading = ruleReading(asShin, word);
+  const other = asSin === asShin ? undefined : ruleReading(asSin, word);
+  if (!reading || !other) return reading;
+  const withSin = { ipa: other.ipa, transliteration: other.transliteration, note: NO_DOT_NOTE };
+  return { ...reading, otherReadings: [withSin, ...reading.otherReadings] };
 }
 
 /** Reads one word piece of any text: as the course reads it if it can, and otherwise by rule. */
@@ -143,6 +155,8 @@ export function readWord(piece: string, glossary: Glossary): WordReading | Unrea
   const spelling = spellingOf(letters);
   if (spellsTheName(spellingOf(word.letters)) || spellsTheName(spelling)) return unread('holdsTheName');
   return (
-    pointingProblem(word.letters, letters) ?? courseReading(spelling, word, glossary) ?? ruleReading(spelling, word)
+    pointingProblem(word.letters, letters) ??
+    readEitherShin(spelling, spellingOf(letters, MARK.sinDot), word, glossary) ??
+    unread('tooFewVowels')
   );
 }

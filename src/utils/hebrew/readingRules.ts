@@ -72,6 +72,8 @@ function vowelSounds({ consonant, vowel }: Unit, index: number, units: Unit[]): 
   const next = units[index + 1];
   switch (vowel) {
     case '':
+      // Some books print one dot for a holam and the shin after it.
+      if (next?.consonant === `ש${MARK.shinDot}`) return [sound('o', 'r_holam_shin')];
       // Inside a word, a consonant with no vowel takes a shva.
       return next ? [] : [sound('', 'r_closed_syllable')];
     case MARK.shva:

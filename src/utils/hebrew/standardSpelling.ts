@@ -62,6 +62,12 @@ const sharedDot: Mend = (typed, previous, [next, ...rest]) => {
   return (beforeShin && !mayBePrefix) || onSin ? [{ ...typed, vowels: [MARK.holam] }] : [typed];
 };
 
+/** Many fonts lose the holam of אֱלֹהִים against the lamed, and typists then leave it out. */
+const holamOfElohim: Mend = (typed, previous, [next]) =>
+  isBare(typed, 'ל') && previous?.letter === 'א' && has(previous, MARK.hatafSegol) && next?.letter === 'ה'
+    ? [{ ...typed, vowels: [MARK.holam] }]
+    : [typed];
+
 /** Two vowels under one letter stand for a yod that isn't written: יְרוּשָׁלִַם. */
 const unwrittenYod: Mend = (typed) => {
   const second = typed.vowels.find((vowel) => vowel === MARK.hirik || vowel === MARK.shva);
@@ -83,7 +89,7 @@ const needlessLetter: Mend = (typed, previous, after) => {
     'ויש'.includes(typed.letter) &&
     has(previous, MARK.patach, MARK.kamatz, ...(typed.letter === 'ו' ? [MARK.hirik, MARK.tsere, MARK.segol] : [])) &&
     typed.dot === '';
-  const repeatsVowel = typed.letter === 'ו' && has(previous, MARK.kubutz, MARK.kamatzKatan, '\u05B3');
+  const repeatsVowel = typed.letter === 'ו' && has(previous, MARK.kubutz, MARK.kamatzKatan, MARK.hatafKamatz);
   return isDoubled || repeatsVowel ? [] : [typed];
 };
 
@@ -105,6 +111,7 @@ const MENDS = [
   earlyHolam,
   needlessLetter,
   sharedDot,
+  holamOfElohim,
   unwrittenYod,
   vavForYod,
   missingMappiq,

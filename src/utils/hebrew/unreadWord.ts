@@ -32,11 +32,11 @@ export const unread = (reason: UnreadWord['reason']): UnreadWord => ({
 
 const isPointed = ({ letter, vowels, dagesh }: TypedLetter): boolean => vowels.length > 0 || (letter === 'ו' && dagesh);
 
-/** The course's rules would read these, but in a pasted word they are far likelier to be a vowel left out. */
+/** The course's rules would read some of these, but in a pasted word a vowel left out is far likelier. */
 function hasGap(units: Unit[]): boolean {
   const [beforeLast, last] = [units.at(-2), units.at(-1)];
   return (
-    units.slice(0, -1).some(({ consonant, vowel }) => consonant === 'ע' && vowel === '') ||
+    units.slice(0, -1).some(({ consonant, vowel }) => vowel === '' && consonant !== 'א' && consonant !== 'י') ||
     (units.length > 1 && units.every(({ vowel }) => vowel === '' || vowel === MARK.shva)) ||
     (beforeLast?.vowel === MARK.shva && last?.vowel === '' && /[ךהי]/.test(last.consonant))
   );

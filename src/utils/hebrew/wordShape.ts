@@ -60,21 +60,3 @@ export function fits(shape: string, pattern: string): boolean {
 export function firstVerdict<Verdict>(shape: string, patterns: Patterns<Verdict>): Verdict | undefined {
   return patterns.find(([pattern]) => fits(shape, pattern))?.[1];
 }
-
-/** Spellings that Hebrew's own words don't have. A loanword keeps its own stress and its own runs of consonants. */
-const FOREIGN = [
-  'j',
-  '^p[^·]',
-  '^CəCə',
-  'Cə[^ʾ]$',
-  '[āēôû]ʾ?[bp]·(?!$)',
-  'iy[bp]·',
-  '[aāeē]ʾC[aāeēiôûə]',
-  '[aāeēiô]y?[nsq]əṭ',
-  'ṭər',
-  '[āeēô]Cəyāh$',
-  'iyzəm',
-  '(?:[ôûeēā]|iy)C(?:[ôe]|iy)C(?:[ôāe]|iy)C[ôāeiə]',
-].join('|');
-
-export const isForeign = (shape: string): boolean => fits(shape, FOREIGN);
