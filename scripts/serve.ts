@@ -4,7 +4,7 @@ import sirv from 'sirv';
 
 /** Serves a web build on this machine only. Any address under `basePath` that is not a file gets index.html. */
 export function serve(folder: string, port = 0, basePath = ''): Promise<{ url: string; server: Server }> {
-  const files = sirv(folder, { single: true, dev: true });
+  const files = sirv(folder, { single: true, ignores: false, dev: true });
   const server = createServer((request, response) => {
     if (!request.url?.startsWith(`${basePath}/`)) return void response.writeHead(404).end();
     request.url = request.url.slice(basePath.length);

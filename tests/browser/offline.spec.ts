@@ -1,31 +1,10 @@
-import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { serve } from '../../scripts/serve';
-import { writeServiceWorker } from '../../scripts/web/offline';
-import { expect, shown, stored, tap, test as base } from './fixtures';
+import { readdirSync } from 'node:fs';
+import { expect, shown, stored, tap } from './fixtures';
 import { SCREENS } from './screens';
+import { expectOnNextLaunch, makeSecondBuild, test, untilUpdateWaits, visitOnce } from './sites';
 
 const filesOf = (folder: string) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((path) => /\.(m4a|png|ttf)$/.test(path));
-
-/** Gives a test servers of its own, which it can stop. */
-const test = base.extend({
-  host: async ({ context: _ }, run) => {
-    const stops = [];
-    await run(async (folder: string, basePath?: string) => {
-      const { url, server } = await serve(folder, 0, basePath);
-      stops.push(() => server.close().closeAllConnections());
-      return { url, stop: stops.at(-1) };
-    });
-    stops.forEach((stop) => stop());
-  },
-});
-test.use({ serviceWorkers: 'allow' });
-
-async function visitOnce(page, url: string) {
-  await page.goto(`${url}/settings`);
-  await expect(page.getByText('The whole course is on this device')).toBeVisible({ timeout: 60_000 });
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-}
 
 async function expectToHear(page) {
   await page.evaluate(() => {
@@ -69,51 +48,27 @@ test('after one visit, with the server gone, every screen opens and every file i
   await expectToHear(page);
 });
 
-test('a new version waits for the next launch, and keeps progress', async ({ page, context, host }, testInfo) => {
-  const folder = testInfo.outputPath('site');
-  cpSync('dist', folder, { recursive: true });
-  const { url, stop } = await host(folder);
+test('a new version waits for the next launch, and keeps progress', async ({ page, host, site }) => {
+  const { url, stop } = await host(site);
   await visitOnce(page, url);
   await page.goto(`${url}/item/letter/l_gimel`);
   await tap(shown(page, 'item-learned'));
   await expect.poll(() => stored(page, 'progress')).not.toBeNull();
   const progress = await stored(page, 'progress');
+
+  await makeSecondBuild(site);
   await page.goto(`${url}/`);
   await page.evaluate(() => (window.isSameLoad = true));
-
-  // The second build: other words in a script of another name, and the first's script gone.
-  const html = readFileSync(`${folder}/index.html`, 'utf8');
-  const [script] = html.match(/_expo[^"]*\.js/);
-  const nextScript = script.replace(/[0-9a-f]{32}/, '2'.repeat(32));
-  writeFileSync(
-    `${folder}/${nextScript}`,
-    readFileSync(`${folder}/${script}`, 'utf8').replaceAll('Install the app', 'Second build'),
-  );
-  writeFileSync(`${folder}/index.html`, html.replace(script, nextScript));
-  rmSync(`${folder}/${script}`);
-  await writeServiceWorker(folder);
-
-  await page.evaluate(async () => (await navigator.serviceWorker.ready).update());
-  await expect
-    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state), { timeout: 60_000 })
-    .toBe('installed');
+  await untilUpdateWaits(page);
   stop();
   expect(await page.evaluate(() => window.isSameLoad)).toBe(true);
   await page.goto(`${url}/settings`);
   await expect(page.getByRole('heading', { name: 'Install the app' })).toBeVisible();
 
-  await page.close();
-  // The browser hands over a moment after the last window has gone.
-  await expect(async () => {
-    const next = await context.newPage();
-    try {
-      await next.goto(`${url}/settings`);
-      await expect(next.getByRole('heading', { name: 'Second build' })).toBeVisible({ timeout: 3000 });
-      expect(await stored(next, 'progress')).toEqual(progress);
-    } finally {
-      await next.close();
-    }
-  }).toPass({ timeout: 30_000 });
+  await expectOnNextLaunch(page, url, async (next) => {
+    await expect(next.getByRole('heading', { name: 'Second build' })).toBeVisible({ timeout: 3000 });
+    expect(await stored(next, 'progress')).toEqual(progress);
+  });
 });
 
 test('under a sub-path it installs, keeps to its path and works offline', async ({ page, context, host }) => {

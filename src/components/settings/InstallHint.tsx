@@ -1,11 +1,13 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { browserInstallation, whenReadyOffline } from '../../services/platform/installation';
+import { browserInstallation, watchOfflineCopy } from '../../services/platform/installation';
 import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
 
 function OfflineStatus(): ReactElement {
   const [isReady, setIsReady] = useState(false);
-  useEffect(() => void whenReadyOffline().then(() => setIsReady(true)), []);
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? watchOfflineCopy(setIsReady) : undefined), [isFocused]);
   return (
     <AppText>
       {isReady
@@ -36,8 +38,8 @@ export function InstallHint(): ReactElement | null {
             Install or Add to Home screen in the browser’s menu.
           </AppText>
           <AppText variant="caption" color="fadedInk">
-            On an iPhone or iPad, tap Share, then Add to Home Screen. Do it early: there the installed app starts
-            afresh.
+            On an iPhone or iPad, tap Share, then Add to Home Screen. There the installed app starts afresh, so save a
+            copy here and restore it there.
           </AppText>
         </>
       )}

@@ -15,7 +15,8 @@ export function keepOnDevice(): () => void {
   return () => undefined;
 }
 
-/** Resolves once every file is on the device. */
-export function whenReadyOffline(): Promise<unknown> {
-  return Promise.resolve();
+/** Reports whether every file is on the device, now and as that changes. Returns a function that stops it. */
+export function watchOfflineCopy(report: (hasEveryFile: boolean) => void): () => void {
+  report(true);
+  return () => undefined;
 }

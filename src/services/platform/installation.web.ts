@@ -2,6 +2,9 @@ import type { Installation } from './installation';
 
 /** The first screen and the first tap come before the download. */
 const START_AFTER_MS = 2000;
+const FIRST_RETRY_MS = 2000;
+const MAX_RETRY_MS = 60_000;
+const WATCH_EVERY_MS = 2000;
 
 const canWorkOffline = (): boolean => 'serviceWorker' in navigator;
 
@@ -9,12 +12,35 @@ export function browserInstallation(): Installation {
   return { isInstalled: matchMedia('(display-mode: standalone)').matches, canWorkOffline: canWorkOffline() };
 }
 
+/** Resolves with whether the host's version is now installed. A failed attempt keeps the files that it got. */
+async function installLatest(): Promise<boolean> {
+  const registration = await navigator.serviceWorker.register(`${process.env.EXPO_BASE_URL ?? ''}/sw.js`);
+  if (!registration.installing) await registration.update();
+  const worker = registration.installing;
+  if (!worker) return true;
+  await new Promise((resolve) => worker.addEventListener('statechange', resolve));
+  return worker.state !== 'redundant';
+}
+
+/** Asking also has the worker fetch whatever the browser has cleared. */
+async function hasEveryFile(): Promise<boolean> {
+  const { active } = await navigator.serviceWorker.ready;
+  const { port1, port2 } = new MessageChannel();
+  active?.postMessage('hasEveryFile', [port2]);
+  return new Promise((resolve) => (port1.onmessage = ({ data }) => resolve(data)));
+}
+
+async function repeatUntilDone(attempt: () => Promise<boolean>): Promise<void> {
+  for (let pause = FIRST_RETRY_MS; !(await attempt().catch(() => false)); pause = Math.min(2 * pause, MAX_RETRY_MS))
+    await new Promise((resolve) => setTimeout(resolve, pause));
+}
+
 export function keepOnDevice(): () => void {
   const timer = setTimeout(() => {
     if (__DEV__ || !canWorkOffline()) return;
-    // Whatever the browser refuses is asked for again at the next launch.
     void Promise.allSettled([
-      navigator.serviceWorker.register(`${process.env.EXPO_BASE_URL ?? ''}/sw.js`),
+      repeatUntilDone(installLatest),
+      repeatUntilDone(hasEveryFile),
       // Firefox would ask the learner; the others decide in silence. WebKitGTK has no `storage`.
       !navigator.userAgent.includes('Firefox') && navigator.storage?.persist(),
     ]);
@@ -22,6 +48,9 @@ export function keepOnDevice(): () => void {
   return () => clearTimeout(timer);
 }
 
-export function whenReadyOffline(): Promise<unknown> {
-  return navigator.serviceWorker.ready;
+export function watchOfflineCopy(report: (hasEveryFile: boolean) => void): () => void {
+  const ask = (): void => void hasEveryFile().then(report);
+  ask();
+  const timer = setInterval(ask, WATCH_EVERY_MS);
+  return () => clearInterval(timer);
 }

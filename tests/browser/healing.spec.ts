@@ -1,0 +1,187 @@
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { build } from 'esbuild';
+import { getManifest } from 'workbox-build';
+import { writeServiceWorker } from '../../scripts/web/offline';
+import { expect, stored } from './fixtures';
+import {
+  allThere,
+  expectOnNextLaunch,
+  makeSecondBuild,
+  scriptOf,
+  test,
+  untilUpdateWaits,
+  visitOnce,
+  waitingWorker,
+} from './sites';
+
+const notAllThere = (page) => page.getByText('The course is not all on this device yet');
+const secondBuild = (page) => page.getByRole('heading', { name: 'Second build' });
+const fileOf = (site: string, name: RegExp) =>
+  readdirSync(site, { recursive: true, encoding: 'utf8' }).find((path) => name.test(path));
+const CLIP = /\.m4a$/;
+const sizeInApp = (page, path: string) =>
+  page.evaluate(async (url) => (await (await fetch(url)).blob()).size, `/${path}`);
+
+/** Takes a file off the host, or puts other contents in its place. Returns the way to put it back. */
+function withhold(site: string, path: string, standIn?: Buffer) {
+  const contents = readFileSync(`${site}/${path}`);
+  if (standIn) writeFileSync(`${site}/${path}`, standIn);
+  else rmSync(`${site}/${path}`);
+  return { size: contents.length, putBack: () => writeFileSync(`${site}/${path}`, contents) };
+}
+
+/** Resolves once the host has been asked for `path` that many times. */
+const untilAsked = (server, path: string, times: number) =>
+  new Promise<void>((resolve) =>
+    server.prependListener('request', ({ url }) => url === `/${path}` && (times -= 1) === 0 && resolve()),
+  );
+
+/** The worker as 0.2.0 made it, which checks nothing. */
+async function writeUncheckedWorker(folder: string) {
+  const { manifestEntries } = await getManifest({
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    globIgnores: ['sw.js', '404.html'],
+    maximumFileSizeToCacheInBytes: 5_000_000,
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+  });
+  const contents = `
+    import { clientsClaim } from 'workbox-core';
+    import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
+    import { NavigationRoute, registerRoute } from 'workbox-routing';
+    precacheAndRoute(${JSON.stringify(manifestEntries)});
+    registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
+    clientsClaim();`;
+  await build({ stdin: { contents, resolveDir: '.' }, outfile: `${folder}/sw.js`, bundle: true, minify: true });
+}
+
+for (const lacking of ['its script', 'its page'])
+  test(`an update without ${lacking} fails, leaves the old version, and is tried again`, async ({
+    page,
+    host,
+    site,
+  }) => {
+    const { url, server } = await host(site);
+    await visitOnce(page, url);
+    const oldPage = readFileSync(`${site}/index.html`);
+    await makeSecondBuild(site);
+    const path = lacking === 'its page' ? 'index.html' : scriptOf(site);
+    const { putBack } = withhold(site, path, lacking === 'its page' ? oldPage : undefined);
+    await Promise.all([untilAsked(server, path, 2), page.reload()]);
+    expect(await waitingWorker(page)).toBeUndefined();
+    await page.reload();
+    await expect(page.getByRole('heading', { name: 'Install the app' })).toBeVisible();
+
+    putBack();
+    await untilUpdateWaits(page);
+    await expectOnNextLaunch(page, url, (next) => expect(secondBuild(next)).toBeVisible({ timeout: 3000 }));
+  });
+
+test('while a clip is missing, Settings says so and nothing is kept in its place', async ({ page, host, site }) => {
+  const { url, server, stop } = await host(site);
+  const clip = fileOf(site, CLIP);
+  const { size, putBack } = withhold(site, clip);
+  await Promise.all([untilAsked(server, clip, 2), page.goto(`${url}/settings`)]);
+  await expect(notAllThere(page)).toBeVisible();
+  putBack();
+  await expect(allThere(page)).toBeVisible({ timeout: 30_000 });
+  stop();
+  expect(await sizeInApp(page, clip)).toBe(size);
+});
+
+test('a download that drops for 1.5 s resumes where it was', async ({ page, host, site }) => {
+  const { url, server } = await host(site);
+  const clips = [];
+  let droppedAt = 0;
+  server.prependListener('request', ({ url: path, socket }) => {
+    if (clips.length === 8) droppedAt ||= Date.now();
+    if (Date.now() < droppedAt + 1500) socket.destroy();
+    else if (path.endsWith('.m4a')) clips.push(path);
+  });
+  await visitOnce(page, url);
+  expect(droppedAt).toBeGreaterThan(0);
+  expect(clips.filter((path) => path === clips[0])).toHaveLength(1);
+});
+
+const clearCaches = (page) =>
+  page.evaluate(async () => Promise.all((await caches.keys()).map((name) => caches.delete(name))));
+
+test('a cleared cache refills, and until then Settings says so', async ({ page, host, site }) => {
+  const { url, stop } = await host(site);
+  await visitOnce(page, url);
+  const clip = fileOf(site, CLIP);
+  const { size, putBack } = withhold(site, clip);
+  await clearCaches(page);
+  await expect(notAllThere(page)).toBeVisible();
+
+  // A launch refills it too, with Settings closed.
+  await page.goto(`${url}/`);
+  putBack();
+  await expect
+    .poll(() => page.evaluate(async (path) => Boolean(await caches.match(path, { ignoreSearch: true })), `/${clip}`))
+    .toBe(true);
+  await visitOnce(page, url);
+  stop();
+  await page.reload();
+  expect(await sizeInApp(page, clip)).toBe(size);
+});
+
+test('a cache that is cleared as a new version comes out fills with that one', async ({ page, host, site }) => {
+  const { url, stop } = await host(site);
+  await visitOnce(page, url);
+  await page.goto('about:blank');
+  const storage = await page.context().newCDPSession(page);
+  await storage.send('Storage.clearDataForOrigin', { origin: url, storageTypes: 'cache_storage' });
+  await makeSecondBuild(site);
+  await page.goto(`${url}/`);
+  await expect(page.getByTestId('continue-card')).toBeVisible();
+  await visitOnce(page, url);
+  stop();
+  await page.reload();
+  await expect(secondBuild(page)).toBeVisible();
+});
+
+test.describe('a copy that 0.2.0 spoilt', () => {
+  /** Installs the unchecked worker while the host answers for one file with its page. */
+  async function spoil(page, url: string, site: string, path: string) {
+    await writeUncheckedWorker(site);
+    const withheld = withhold(site, path);
+    await page.goto(`${url}/metadata.json`);
+    await page.evaluate(async () => {
+      localStorage.setItem('studyDays', '["2027-01-04"]');
+      await navigator.serviceWorker.register('/sw.js');
+      await navigator.serviceWorker.ready;
+    });
+    withheld.putBack();
+    return withheld;
+  }
+
+  test('so that its script never runs opens by itself once this version is in', async ({
+    page,
+    context,
+    host,
+    site,
+  }) => {
+    const { url } = await host(site);
+    // The broken script's error is expected here.
+    context.removeAllListeners('weberror');
+    await spoil(page, url, site, scriptOf(site));
+    await Promise.all([page.waitForEvent('pageerror'), page.goto(`${url}/settings`)]);
+    await makeSecondBuild(site);
+    await page.reload();
+    await expect(secondBuild(page)).toBeVisible({ timeout: 30_000 });
+    expect(await stored(page, 'studyDays')).toEqual(['2027-01-04']);
+  });
+
+  test('in one clip runs on undisturbed, and has the clip at the next launch', async ({ page, host, site }) => {
+    const { url, stop } = await host(site);
+    const clip = fileOf(site, CLIP);
+    const { size } = await spoil(page, url, site, clip);
+    await writeServiceWorker(site);
+    await page.goto(`${url}/`);
+    await untilUpdateWaits(page);
+    stop();
+    expect(await sizeInApp(page, clip)).not.toBe(size);
+    await expectOnNextLaunch(page, url, async (next) => expect(await sizeInApp(next, clip)).toBe(size));
+  });
+});
