@@ -27,7 +27,7 @@ test('what version 0.1.0 stored opens whole, and gains only a schedule', async (
   expect(Object.fromEntries(device.storage.values)).toEqual({ ...asTexts(sample), schedule: expect.any(String) });
 });
 
-test('what version 0.2.0 stored opens whole and unchanged', async () => {
+test('what version 0.2.0 stored opens whole, and gains only a count of answers', async () => {
   jest.useFakeTimers({ now: new Date('2027-01-06T20:00:00Z') });
   await launch('/statistics', sampleV2);
   expect(['stat-lessons-finished', 'stat-quizzes-taken', 'stat-days-in-a-row'].map(text)).toEqual(['1', '252', '4']);
@@ -35,7 +35,7 @@ test('what version 0.2.0 stored opens whole and unchanged', async () => {
   expect([mixUp, miss]).toEqual([expect.stringMatching(/Dalet.*Resh/), expect.stringContaining('Final Pe')]);
   expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
   await relaunch('/settings');
-  expect(Object.fromEntries(device.storage.values)).toEqual(asTexts(sampleV2));
+  expect(Object.fromEntries(device.storage.values)).toEqual({ ...asTexts(sampleV2), practice: expect.any(String) });
 
   const state = (await openStore(device.storage)).store.getState();
   expect(state).toMatchObject(sampleV2);
@@ -132,7 +132,7 @@ test('Reset erases favorites when asked, and claims no success that it has not h
   await launch('/settings', { progress: learned('l_bet'), favorites: favorites('w_toda') });
   device.storage.failingWrites.add('favorites');
   await tapButton('Reset progress');
-  await press(screen.getByRole('checkbox', { name: 'Also erase favorites' }));
+  await press(screen.getByRole('checkbox', { name: 'Also erase favorites and my own texts' }));
   await tapButton('Continue');
   await tapButton('Reset');
   expect(screen.getByText(/could not be saved yet/)).toBeOnTheScreen();

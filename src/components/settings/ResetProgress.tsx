@@ -32,14 +32,14 @@ export function ResetProgress(): ReactElement {
     choose: {
       title: 'Reset progress?',
       message:
-        'This clears your lessons, reviews, learned marks, quiz results, study days and the place where you stopped.',
+        'This clears your lessons, reviews, learned marks, quiz results, study days and the places where you stopped. Your favorites and your own texts are kept, unless you erase them too.',
       cancelLabel: 'Cancel',
       confirmLabel: 'Continue',
       onConfirm: () => setStep('confirm'),
     },
     confirm: {
       title: 'Are you sure?',
-      message: `This can’t be undone. Your favorites will be ${includeFavorites ? 'erased too' : 'kept'}.`,
+      message: `This can’t be undone. Your favorites and your own texts will be ${includeFavorites ? 'erased too' : 'kept'}.`,
       cancelLabel: 'Cancel',
       confirmLabel: 'Reset',
       onConfirm: () => {
@@ -62,7 +62,7 @@ export function ResetProgress(): ReactElement {
               style={styles.checkbox}
             >
               <Icon name={includeFavorites ? 'checkbox-marked' : 'checkbox-blank-outline'} color={colors.accent} />
-              <AppText>Also erase favorites</AppText>
+              <AppText style={styles.label}>Also erase favorites and my own texts</AppText>
             </Tappable>
           )}
         </ConfirmDialog>
@@ -71,4 +71,7 @@ export function ResetProgress(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ checkbox: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m } });
+const styles = StyleSheet.create({
+  checkbox: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  label: { flex: 1 },
+});
