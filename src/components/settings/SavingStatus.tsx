@@ -12,7 +12,7 @@ export function SavingStatus(): ReactElement {
   const saving = useAppSelector((state) => state.storageStatus.saving);
   return (
     <AppText variant="caption" color={saving === 'working' ? 'fadedInk' : 'wrong'}>
-      {`${STATUSES[saving]} The app has no account and collects nothing.`}
+      {`${STATUSES[saving]} The app has no account and collects nothing. A copy in a file keeps your progress safe, and can move it to another device.`}
     </AppText>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '../common/AppText';
 import { Chips } from '../common/Chips';
 import { Panel } from '../common/Panel';
 import { Body, Screen } from '../common/Screen';
+import { Copies } from './Copies';
 import { InstallHint } from './InstallHint';
 import { ResetProgress } from './ResetProgress';
 import { SavingStatus } from './SavingStatus';
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactElement {
         </Panel>
         <Panel title="Your progress">
           <SavingStatus />
+          <Copies />
           <ResetProgress />
         </Panel>
         <InstallHint />

@@ -5,9 +5,10 @@ import { progressReset, tablesReloaded } from '../store/events';
 import { damageFound, savingChanged, type StorageStatus } from '../store/storageStatus';
 import { replay } from '../store/tables';
 import { isDamagedCopyOf, keepDamagedCopy } from './damagedCopies';
-import { readStored, type Stored, type StoredTable } from './readStored';
+import { readStored, readTables, textWith, type Reading, type Stored, type StoredTable } from './readStored';
 import type { Storage } from './Storage';
-import { commitWrites, finishWrites, type Writes } from './writeAhead';
+import { isUndoKey } from './undoCopy';
+import { commitWrites, finishWrites, WRITE_AHEAD_KEY, type Writes } from './writeAhead';
 
 export const RETRY_MS = 1000;
 const MAX_RETRY_MS = 30_000;
@@ -75,18 +76,60 @@ export class Saver {
     return this.sync();
   }
 
+  /** Every table as it would be saved now. This asks nothing of storage. */
+  texts(): Writes {
+    const state = this.store.getState();
+    const erased = this.erasedKeys();
+    const textOf = (key: TableKey): string | null =>
+      erased.includes(key) ? printTable(key, state[key]) : textWith(key, state[key], this.stored.tables[key]);
+    return Object.fromEntries(TABLE_KEYS.map((key) => [key, textOf(key)]));
+  }
+
+  /** A value that is no table. */
+  read(key: string): Promise<string | null> {
+    return this.storage.getItem(key);
+  }
+
+  /**
+   * Saves what is unsaved, and then makes the writes that `change` returns, all or none. Unlike an event, they reach
+   * the store only once they have landed. Resolves with whether they did.
+   */
+  async replace(change: () => Writes): Promise<boolean> {
+    const { takeTurn = (work) => work() } = this.options;
+    let hasLanded = false;
+    const attempt = async (): Promise<void> => {
+      if (this.isHalted()) return;
+      await takeTurn(async () => {
+        await this.saveInTurn();
+        const writes = change();
+        await this.swap(writes);
+        hasLanded = true;
+        const outdated = (await this.storage.getAllKeys()).filter((key) => isUndoKey(key) && !(key in writes));
+        if (outdated.length > 0) await this.storage.multiRemove(outdated);
+      });
+    };
+    // The pass that follows puts back whatever a failed attempt had written.
+    const pass = (): Promise<boolean> => this.runPass();
+    await (this.lastPass = this.lastPass.then(attempt).then(pass, pass));
+    return hasLanded;
+  }
+
   /** Ends the retries when the app is taken down. */
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.retry);
   }
 
+  /** On iOS, a write to any key makes a failed read permanent. */
+  private isHalted(): boolean {
+    return this.isStopped || this.store.getState().storageStatus.saving === 'paused';
+  }
+
   private async runPass(): Promise<boolean> {
     this.passIsWaiting = false;
     clearTimeout(this.retry);
+    if (this.isHalted()) return false;
     const { saving } = this.store.getState().storageStatus;
-    // On iOS, a write to any key makes a failed read permanent.
-    if (this.isStopped || saving === 'paused') return false;
 
     const isSaved = await this.save().then(
       () => true,
@@ -103,11 +146,12 @@ export class Saver {
     const { takeTurn } = this.options;
     if (takeTurn && !this.hasWork()) await this.catchUp();
     if (!this.hasWork()) return;
-    const work = async (): Promise<void> => {
-      if (takeTurn || this.isRewriting) await this.catchUp();
-      await this.write();
-    };
-    await (takeTurn ? takeTurn(work) : work());
+    await (takeTurn ? takeTurn(() => this.saveInTurn()) : this.saveInTurn());
+  }
+
+  private async saveInTurn(): Promise<void> {
+    if (this.options.takeTurn || this.isRewriting) await this.catchUp();
+    await this.write();
   }
 
   private hasWork(): boolean {
@@ -126,12 +170,36 @@ export class Saver {
 
   /** Starts again from what storage holds now, and replays the unsaved events on it. */
   private async catchUp(): Promise<void> {
-    const { stored, current, readFailed } = await readStored(this.storage, this.stored);
-    if (readFailed && !this.hasGivenUp) throw new Error('Storage could not be read.');
+    const reading = await readStored(this.storage, this.stored);
+    if (reading.readFailed && !this.hasGivenUp) throw new Error('Storage could not be read.');
+    this.adopt(reading);
+  }
+
+  private adopt({ stored, current }: Reading): void {
     const changed = TABLE_KEYS.filter((key) => stored.tables[key] !== this.stored.tables[key]);
     this.stored = stored;
     if (changed.length > 0) this.store.dispatch(tablesReloaded(replay(current, this.events)));
     if (changed.some((key) => stored.tables[key].damaged)) this.store.dispatch(damageFound());
+  }
+
+  /**
+   * The write-ahead record here holds the old texts, so they are what any reader finds until the last new one is in.
+   * With the new ones in it, a device could have room for the record and none to finish it.
+   */
+  private async swap(writes: Writes): Promise<void> {
+    const { storage, stored } = this;
+    const old: Writes = Object.fromEntries(TABLE_KEYS.map((key) => [key, stored.tables[key].text]));
+    const changes = Object.entries(writes).filter(([key, text]) => text !== old[key]);
+    const wayBack = Object.fromEntries(changes.map(([key]) => [key, old[key] ?? null]));
+    const reading = readTables({ ...old, ...writes }, stored);
+    await storage.setItem(WRITE_AHEAD_KEY, JSON.stringify(wayBack));
+    this.stored = { ...stored, unfinished: wayBack };
+    await finishWrites(storage, Object.fromEntries(changes)).catch(async (error: unknown) => {
+      // Makes room for the way back.
+      await storage.multiRemove(Object.keys(wayBack));
+      throw error;
+    });
+    this.adopt(reading);
   }
 
   private async write(): Promise<void> {
@@ -146,7 +214,7 @@ export class Saver {
     // Nothing is awaited from here to the commit, so it holds exactly these events.
     const eventCount = this.events.length;
     const erased = this.erasedKeys();
-    const copies = storedKeys.filter((name) => erased.some((key) => isDamagedCopyOf(name, key)));
+    const copies = storedKeys.filter((name) => isUndoKey(name) || erased.some((key) => isDamagedCopyOf(name, key)));
     const state = this.store.getState();
     const saved: Record<TableKey, StoredTable> = { ...tables };
     const writes: Writes = Object.fromEntries(copies.map((name) => [name, null]));

@@ -1,4 +1,4 @@
-import { parseTable, type Parsed } from '../../utils/progress/parseTable';
+import { parseTable, printTable, type Parsed } from '../../utils/progress/parseTable';
 import { studyDay } from '../../utils/progress/studyDays';
 import { EMPTY_TABLES, TABLE_KEYS, type TableKey, type Tables } from '../../utils/progress/userData';
 import { migrate, OLD_RESET_KEY, oldResetWrites } from './migrate';
@@ -41,15 +41,26 @@ function readTable(key: TableKey, text: string | null, readFailed: boolean, earl
   return parsed.damaged && earlier?.text ? { ...earlier, text, damaged: true } : { ...parsed, text };
 }
 
-/** The only reader, at launch and after it. What is unchanged since `earlier`, or can't be read now, is taken from it. */
+/** The text that holds `value`, and all else that `stored` had. */
+export function textWith(key: TableKey, value: Tables[TableKey], stored: StoredTable): string | null {
+  return value === stored.value && !stored.damaged ? stored.text : printTable(key, value, stored.unknown);
+}
+
+/** The only reader of tables, from storage or from a file. What is unchanged since `earlier` is taken from it. */
+export function readTables(texts: Writes, earlier?: Stored, readFailed = false): Reading {
+  const tables = Object.fromEntries(
+    TABLE_KEYS.map((key) => [key, readTable(key, texts[key] ?? null, readFailed, earlier?.tables[key])]),
+  ) as Stored['tables'];
+  const values = { ...EMPTY_TABLES, ...Object.fromEntries(TABLE_KEYS.map((key) => [key, tables[key].value])) };
+  const damagedKeys = TABLE_KEYS.filter((key) => tables[key].damaged);
+  return { stored: { tables }, current: migrate(values, studyDay(new Date()), damagedKeys), readFailed };
+}
+
+/** Reads storage, at launch and after it. What can't be read now is taken from `earlier`. */
 export async function readStored(storage: Storage, earlier?: Stored): Promise<Reading> {
   const { texts, readFailed } = await readTexts(storage);
   const found = parseWrites(texts[WRITE_AHEAD_KEY]) ?? oldResetWrites(texts[OLD_RESET_KEY]);
   const unfinished = found ?? (readFailed ? earlier?.unfinished : undefined);
-  const latest = { ...texts, ...unfinished };
-  const tables = Object.fromEntries(
-    TABLE_KEYS.map((key) => [key, readTable(key, latest[key] ?? null, readFailed, earlier?.tables[key])]),
-  ) as Stored['tables'];
-  const values = { ...EMPTY_TABLES, ...Object.fromEntries(TABLE_KEYS.map((key) => [key, tables[key].value])) };
-  return { stored: { tables, unfinished }, current: migrate(values, studyDay(new Date())), readFailed };
+  const reading = readTables({ ...texts, ...unfinished }, earlier, readFailed);
+  return { ...reading, stored: { ...reading.stored, unfinished } };
 }

@@ -10,6 +10,13 @@ export const WRITE_AHEAD_KEY = 'pendingWrites';
 /** The text for each key, or null to remove it. */
 export type Writes = Record<string, string | null>;
 
+/** Android can't read a value past about 2 MB. This leaves some of that for the tables to grow. */
+const MAX_RECORD_BYTES = 1_800_000;
+
+export function fitsOneRecord(writes: Writes): boolean {
+  return new TextEncoder().encode(JSON.stringify(writes)).length <= MAX_RECORD_BYTES;
+}
+
 const writesSchema = v.record(v.string(), v.nullable(v.string()));
 
 /** A damaged record holds no writes, and is still there to clear. */

@@ -73,6 +73,9 @@ export const tableReducers: TableReducers<TableKey> = {
   ),
 
   settings: table('settings', (on) => [on(settingsChanged, (settings, changes) => ({ ...settings, ...changes }))]),
+
+  // A restore reaches the store as another tab's save does.
+  lastRestore: table('lastRestore', () => []),
 };
 
 export function replay(tables: Tables, events: UnknownAction[]): Tables {

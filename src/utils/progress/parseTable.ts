@@ -5,6 +5,7 @@ import {
   EMPTY_TABLES,
   favoriteSchema,
   itemProgressSchema,
+  lastRestoreSchema,
   quizAttemptSchema,
   settingsSchema,
   studyDaySchema,
@@ -23,6 +24,8 @@ export interface Parsed<Value> {
   unknown?: UnknownRecords;
   /** Some or all of the text is in neither of the above. */
   damaged: boolean;
+  /** How many records that is, unless the text is no table at all. */
+  damagedCount?: number;
 }
 
 type Verdict = 'good' | 'unknown' | 'damaged';
@@ -41,10 +44,14 @@ function byVerdict<Part>(parts: Part[], judge: (part: Part) => Verdict): Record<
   return piles;
 }
 
+function damageOf({ length }: unknown[]): Pick<Parsed<unknown>, 'damaged' | 'damagedCount'> {
+  return { damaged: length > 0, damagedCount: length };
+}
+
 function goodElements<Element>(json: unknown, schema: v.GenericSchema<Element>): Parsed<Element[]> {
   if (!Array.isArray(json)) return { value: [], damaged: true };
   const { good, unknown, damaged } = byVerdict<Element>(json, (element) => verdictOn(element, schema));
-  return { value: good, unknown: unknown.length > 0 ? unknown : undefined, damaged: damaged.length > 0 };
+  return { value: good, unknown: unknown.length > 0 ? unknown : undefined, ...damageOf(damaged) };
 }
 
 function goodFields<Value extends object>(
@@ -59,7 +66,7 @@ function goodFields<Value extends object>(
   return {
     value: { ...defaults, ...Object.fromEntries(good) },
     unknown: unknown.length > 0 ? Object.fromEntries(unknown) : undefined,
-    damaged: damaged.length > 0,
+    ...damageOf(damaged),
   };
 }
 
@@ -80,14 +87,15 @@ const PARSERS: { [Key in TableKey]: (json: unknown) => Parsed<Tables[Key]> } = {
   readings: (json) => goodFields(json, {}, () => readingSchema),
   favorites: (json) => goodElements(json, favoriteSchema),
   continue: (json) => {
-    const { value, unknown, damaged } = goodElements([json], continuePointerSchema);
-    return { value: value[0] ?? null, unknown: unknown && (json as object), damaged };
+    const { value, unknown, ...damage } = goodElements([json], continuePointerSchema);
+    return { value: value[0] ?? null, unknown: unknown && (json as object), ...damage };
   },
   studyDays: (json) => {
-    const { value, damaged } = goodElements(json, studyDaySchema);
-    return { value: [...new Set(value)].sort(), damaged };
+    const { value, ...damage } = goodElements(json, studyDaySchema);
+    return { value: [...new Set(value)].sort(), ...damage };
   },
   settings: (json) => goodFields(json, EMPTY_TABLES.settings, fieldsOf(settingsSchema)),
+  lastRestore: (json) => goodFields(json, EMPTY_TABLES.lastRestore, fieldsOf(lastRestoreSchema)),
 };
 
 export function parseTable<Key extends TableKey>(key: Key, text: string | null): Parsed<Tables[Key]> {

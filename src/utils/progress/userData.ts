@@ -62,6 +62,13 @@ export const settingsSchema = v.object({
   cannotListen: v.boolean(),
 });
 
+export const lastRestoreSchema = v.object({
+  /** Null once it has been undone. */
+  restoredAt: v.nullable(time),
+  /** What the file held besides this version's tables. It is never shown, and goes into the next copy. */
+  laterTables: v.record(v.string(), v.unknown()),
+});
+
 export type ItemProgress = v.InferOutput<typeof itemProgressSchema>;
 export type Favorite = v.InferOutput<typeof favoriteSchema>;
 export type QuizAttempt = v.InferOutput<typeof quizAttemptSchema>;
@@ -84,6 +91,7 @@ export interface Tables {
   continue: ContinuePointer | null;
   studyDays: string[];
   settings: Settings;
+  lastRestore: v.InferOutput<typeof lastRestoreSchema>;
 }
 export type TableKey = keyof Tables;
 
@@ -101,6 +109,7 @@ export const EMPTY_TABLES: Tables = {
   continue: null,
   studyDays: [],
   settings: { theme: 'system', soundsOn: true, hapticsOn: true, handwrittenFirst: false, cannotListen: false },
+  lastRestore: { restoredAt: null, laterTables: {} },
 };
 
 export const TABLE_KEYS = Object.keys(EMPTY_TABLES) as TableKey[];
