@@ -17,10 +17,14 @@ import { lessonFinished, lessonStepReached } from './lessonEvents';
 import { learningTables } from './learningTables';
 import { lessonTables } from './lessonTables';
 import { table, type TableReducers } from './table';
-import { textPlaceReached, textTables } from './textTables';
+import { textFinished, textPlaceReached, textTables } from './textTables';
 
 function lessonPointer(_: unknown, { lessonId, time }: { lessonId: string; time: string }): ContinuePointer {
   return { screen: 'lesson', section: 'lessons', itemId: lessonId, updatedAt: time };
+}
+
+function textPointer(_: unknown, { textId, time }: { textId: string; time: string }): ContinuePointer {
+  return { screen: 'text', section: 'texts', itemId: textId, updatedAt: time };
 }
 
 const STUDY = [
@@ -32,6 +36,7 @@ const STUDY = [
   lessonStepReached,
   lessonFinished,
   textPlaceReached,
+  textFinished,
 ];
 
 export const tableReducers: TableReducers<TableKey> = {
@@ -60,12 +65,8 @@ export const tableReducers: TableReducers<TableKey> = {
     on(itemViewed, (_, { pointer }) => pointer),
     on(lessonStepReached, lessonPointer),
     on(lessonFinished, lessonPointer),
-    on(textPlaceReached, (_, { textId, time }) => ({
-      screen: 'text',
-      section: 'texts',
-      itemId: textId,
-      updatedAt: time,
-    })),
+    on(textPlaceReached, textPointer),
+    on(textFinished, textPointer),
   ]),
 
   studyDays: table('studyDays', (on) =>
