@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { MemoryStorage } from '../../../tests/support/MemoryStorage';
-import { attempt, ref, right, wrong } from '../../../tests/support/records';
+import { attempt, ref, right, TIME, wrong } from '../../../tests/support/records';
 import { EMPTY_TABLES, TABLE_KEYS } from '../../utils/progress/userData';
 import * as events from '../store/events';
 import * as lessonEvents from '../store/lessonEvents';
@@ -8,11 +8,14 @@ import { resetProgress } from '../store/resetProgress';
 import { saveAgain } from '../store/saveAgain';
 import { openStore } from '../store/store';
 import { replay } from '../store/tables';
+import * as textEvents from '../store/textTables';
 import { WRITE_AHEAD_KEY } from './writeAhead';
 
 const item = fc.constantFrom('l_aleph', 'l_bet', 'w_toda').map(ref);
 const outcome = fc.constantFrom({ ...right('c_dalet'), item: ref('l_dalet') }, wrong('c_dalet', 'c_resh'));
 const lessonId = fc.constantFrom('one', 'two');
+const textId = fc.constantFrom('first', 'second');
+const text = fc.record({ id: textId, title: fc.string(), hebrew: fc.string({ unit: 'binary' }) });
 const event = fc.oneof(
   fc.tuple(fc.constant('learnedSet'), item, fc.boolean()),
   fc.tuple(fc.constant('favoriteSet'), item, fc.boolean()),
@@ -30,12 +33,25 @@ const event = fc.oneof(
       outcomes: fc.array(outcome, { minLength: 1, maxLength: 3 }),
     }),
   ),
+  fc.tuple(fc.constant('reviewFinished')),
+  fc.tuple(fc.constant('textPlaceReached'), textId, fc.nat()),
+  fc.tuple(fc.constant('textFinished'), textId),
+  fc.tuple(fc.constant('ownTextSaved'), text),
+  fc.tuple(fc.constant('ownTextDeleted'), fc.record({ textId })),
+  fc.tuple(
+    fc.constant('ownTextRestored'),
+    text.map((old) => ({
+      text: { ...old, addedAt: TIME },
+      index: 0,
+      reading: { textId: old.id, place: 3, finishedAt: null },
+    })),
+  ),
   fc.tuple(fc.constant('settingsChanged'), fc.record({ theme: fc.constantFrom('light', 'dark') })),
 );
 const anyKey = fc.constantFrom(...TABLE_KEYS, WRITE_AHEAD_KEY);
 const finishWrites = fc.tuple(fc.constant('finishWrites'), fc.integer({ min: 1, max: 9 }), fc.nat());
 
-const actionOf = ([name, ...values]) => Reflect.get({ ...events, ...lessonEvents }, name)(...values);
+const actionOf = ([name, ...values]) => Reflect.get({ ...events, ...lessonEvents, ...textEvents }, name)(...values);
 const tablesOf = (state) => Object.fromEntries(TABLE_KEYS.map((key) => [key, state[key]]));
 // Timers are fake and stay still, so only the test decides when a retry runs.
 const flush = () => new Promise(jest.requireActual('node:timers').setImmediate);
@@ -173,11 +189,14 @@ test('however two tabs’ writes are delayed or fail, they agree in the end, and
     { weight: 2, arbitrary: finishWrites },
     fc.tuple(fc.constant('toggleFailure'), anyKey),
   );
-  const counts = ({ progress, mixUps, quizAttempts, lessons, schedule }) => ({
+  // What comes out the same in whichever order the tabs save.
+  const counts = ({ progress, mixUps, quizAttempts, lessons, schedule, practice }) => ({
+    allAnswers: practice.answers,
+    isScheduled: 'c_dalet' in schedule,
     answers: progress['letter:l_dalet']?.timesSeen,
     slips: mixUps[0]?.slips,
     scores: quizAttempts.map(({ correct }) => correct).sort(),
-    keys: Object.keys({ ...progress, ...lessons, ...schedule }).sort(),
+    keys: Object.keys({ ...progress, ...lessons }).sort(),
   });
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 30, size: 'max' }), async (steps) => {

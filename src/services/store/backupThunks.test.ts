@@ -66,6 +66,7 @@ describe('saving a copy', () => {
       app: 'hebrew-reading',
       savedAt: new Date().toISOString(),
       ...tables(),
+      ...sampleV2,
     });
   });
 
