@@ -14,15 +14,17 @@ export interface Outcome {
   toldApart: Slip[];
 }
 
-/** Twin tiles, as in דָּ דָּ, can stand in each other's place. */
-const face = (options: Option[]): string => JSON.stringify(options.map(({ shows }) => shows));
+/** Tiles go by their Hebrew, since twins, as in דָּ דָּ, can stand in each other's place. */
+function answerKey({ kind }: Exercise, options: Option[]): string {
+  return JSON.stringify(options.map(({ id, shows }) => (kind === 'build' ? shows.hebrew : id)));
+}
 
 /** `chosenIds` holds one option, or the tiles in the order that they were placed. */
 export function grade(exercise: Exercise, chosenIds: string[]): Outcome {
   const { item, skills, options } = exercise;
   const chosen = optionsOf(exercise, chosenIds);
   const slipsOf = (some: Option[]): Slip[] => some.flatMap((option) => option.slips);
-  if (face(chosen) !== face(rightOptions(exercise)))
+  if (answerKey(exercise, chosen) !== answerKey(exercise, rightOptions(exercise)))
     return { item, correct: false, passed: [], slips: slipsOf(chosen), toldApart: [] };
   return { item, correct: true, passed: skills, slips: [], toldApart: slipsOf(options) };
 }
