@@ -8,11 +8,23 @@ import { LICENCE_NAMES, redraw } from './redraw';
 const characterRange = (first: number, last: number): string =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, offset) => first + offset));
 
+/** The whole block, and the presentation forms. */
+const HEBREW = characterRange(0x591, 0x5f4) + characterRange(0xfb1d, 0xfb4f);
+/** Bibles put it between two vowels under one letter. Without it, a phone may draw that letter in another font. */
+const GRAPHEME_JOINER = '\u034F';
+/** A Latin accent that the subset leaves out. Emptied, it is a mark with no ink. */
+const SPARE_MARK = '\u030B';
+const STAND_INS = { [GRAPHEME_JOINER]: SPARE_MARK, '\u2011': '\u2010' };
+
 async function writeTextFonts(): Promise<void> {
-  // Latin-1, punctuation and all of Hebrew.
-  const printed = `◌${characterRange(0x20, 0xff)}${characterRange(0x2000, 0x206f)}${characterRange(0x591, 0x5f4)}`;
+  // Latin-1, punctuation with the joiners, the shekel, and a dot that some Bibles put over a letter.
+  const printed = `◌${characterRange(0x20, 0xff)}${characterRange(0x2000, 0x206f)}₪\u0307${GRAPHEME_JOINER}${HEBREW}`;
   for (const weight of ['print', 'printBold'] as const) {
-    const whole = await redraw(readFileSync(FONT_SOURCES[weight]), { '◌': carrier([297, 295], 250) });
+    const whole = await redraw(
+      readFileSync(FONT_SOURCES[weight]),
+      { '◌': carrier(297), [SPARE_MARK]: { outlines: [] } },
+      STAND_INS,
+    );
     writeFileSync(FONT_FILES[weight], await subsetFont(whole, printed, { preserveNameIds: LICENCE_NAMES }));
   }
   // Without "calt", Playpen keeps to one shape for each letter. Its "kern" is for the shapes that are replaced.
@@ -21,16 +33,18 @@ async function writeTextFonts(): Promise<void> {
     keepFeatures: ['ccmp', 'mark', 'mkmk'],
     preserveNameIds: LICENCE_NAMES,
   });
-  writeFileSync(FONT_FILES.cursive, await redraw(cursive, { ...SCHOOL_LETTERS, '◌': carrier([344, 290], 265) }));
+  writeFileSync(FONT_FILES.cursive, await redraw(cursive, { ...SCHOOL_LETTERS, '◌': carrier(344) }));
 }
 
 /** Each character's advance in ems, in whichever of the two hands has it wider. Marks take none, and are left out. */
 function writeAdvances(): void {
   const fonts = [FONT_FILES.print, FONT_FILES.cursive].map((path) => create(readFileSync(path)) as Font);
-  const advances = [...` ,.!?:◌־׃׳״${characterRange(0x5d0, 0x5ea)}`].map((character) => {
+  const characters = ` ,.!?:;"'-()[]◌${HEBREW}`;
+  const advances = [...characters].flatMap((character) => {
     const having = fonts.filter((font) => font.hasGlyphForCodePoint(character.charCodeAt(0)));
     const inEms = having.map((font) => font.glyphForCodePoint(character.charCodeAt(0)).advanceWidth / font.unitsPerEm);
-    return [character, Math.max(...inEms)];
+    const advance = /\p{Mark}/u.test(character) ? 0 : Math.max(0, ...inEms);
+    return advance > 0 ? [[character, advance]] : [];
   });
   writeFileSync('assets/fonts/advances.json', `${JSON.stringify(Object.fromEntries(advances), null, 2)}\n`);
 }

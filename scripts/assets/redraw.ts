@@ -3,7 +3,7 @@ import subsetFont from 'subset-font';
 import type { Point } from './penStroke';
 
 export interface Drawing {
-  outline: Point[];
+  outlines: Point[][];
   advance?: number;
   /** Where a mark's own anchor goes. The marks that attach as it does move with it. */
   anchors?: Record<string, Point>;
@@ -36,15 +36,27 @@ function int16s(values: number[]): Buffer {
   return Buffer.from(Int16Array.from(values).buffer).swap16();
 }
 
-/** A TrueType glyph of one contour. Its points are control points, which rounds the corners between them. */
-function encodeGlyph(outline: Point[]): Buffer {
-  const [xs, ys] = [outline.map(([x]) => x), outline.map(([, y]) => y)];
+/** A TrueType glyph. Each contour's points are control points, which rounds the corners between them. */
+function encodeGlyph(outlines: Point[][]): Buffer {
+  const points = outlines.flat();
+  if (points.length === 0) return Buffer.alloc(0);
+  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
   const steps = (values: number[]): number[] => values.map((value, index) => value - (values[index - 1] ?? 0));
+  const ends = outlines.map((_, index) => outlines.slice(0, index + 1).flat().length - 1);
   return Buffer.concat([
-    int16s([1, Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys), outline.length - 1, 0]),
-    Buffer.from(outline.map((_, index) => (index === 0 ? ON_CURVE | OVERLAPS : 0))),
+    int16s([outlines.length, Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys), ...ends, 0]),
+    Buffer.from(points.map((_, index) => (index === 0 ? ON_CURVE | OVERLAPS : 0))),
     int16s([...steps(xs), ...steps(ys)]),
   ]);
+}
+
+/** A "cmap" whose one subtable, of format 4, has a segment for each character. HarfBuzz will pack it. */
+function encodeCharacterMap(glyphIds: Map<number, number>): Buffer {
+  const codes = [...glyphIds.keys(), 0xffff].sort((a, b) => a - b);
+  const deltas = codes.map((code) => (glyphIds.get(code) ?? 0) - code);
+  const header = [4, 16 + 8 * codes.length, 0, 2 * codes.length, 0, 0, 0];
+  const forUnicodeAndWindows = [0, 2, 0, 3, 0, 20, 3, 1, 0, 20];
+  return int16s([...forUnicodeAndWindows, ...header, ...codes, 0, ...codes, ...deltas, ...codes.map(() => 0)]);
 }
 
 function covered({ glyphs, rangeRecords = [] }: Coverage): number[] {
@@ -83,8 +95,11 @@ function withTable(file: Buffer, tag: string, table: Buffer): Buffer {
   return longer;
 }
 
-/** A TrueType font with some characters drawn anew. All else stays, their anchors too unless a drawing moves them. */
-export function redraw(source: Buffer, drawings: Drawings): Promise<Buffer> {
+/**
+ * A TrueType font with some characters drawn anew. All else stays, their anchors too unless a drawing moves them.
+ * Each key of `standIns` is a character that the font lacks, and it gets the glyph of its value.
+ */
+export function redraw(source: Buffer, drawings: Drawings, standIns: Record<string, string> = {}): Promise<Buffer> {
   const font = create(source) as Font & Tables;
   const { glyf, head, hmtx, maxp } = font.directory.tables;
   const idOf = (character: string): number => font.glyphForCodePoint(character.charCodeAt(0)).id;
@@ -94,13 +109,17 @@ export function redraw(source: Buffer, drawings: Drawings): Promise<Buffer> {
     .map((end, id) => source.subarray(glyf.offset + (offsets[id] ?? 0), glyf.offset + end));
   const file = Buffer.from(source);
 
-  for (const [character, { outline, advance, anchors = {} }] of Object.entries(drawings)) {
+  for (const [character, { outlines, advance, anchors = {} }] of Object.entries(drawings)) {
     const id = idOf(character);
-    glyphs[id] = encodeGlyph(outline);
-    const leftBearing = Math.min(...outline.map(([x]) => x));
+    glyphs[id] = encodeGlyph(outlines);
+    const points = outlines.flat();
+    const leftBearing = points.length === 0 ? 0 : Math.min(...points.map(([x]) => x));
     int16s([advance ?? font.getGlyph(id).advanceWidth, leftBearing]).copy(file, hmtx.offset + 4 * id);
-    const mostPoints = maxp.offset + 6;
-    file.writeUInt16BE(Math.max(outline.length, file.readUInt16BE(mostPoints)), mostPoints);
+    // "maxp" holds the most points and the most contours that any glyph has.
+    [points.length, outlines.length].forEach((count, index) => {
+      const most = maxp.offset + 6 + 2 * index;
+      file.writeUInt16BE(Math.max(count, file.readUInt16BE(most)), most);
+    });
     for (const [mark, place] of Object.entries(anchors)) moveAnchor(file, markTables(font), id, idOf(mark), place);
   }
 
@@ -108,8 +127,13 @@ export function redraw(source: Buffer, drawings: Drawings): Promise<Buffer> {
   // The new "loca" has 32-bit offsets.
   file.writeInt16BE(1, head.offset + 50);
   const loca = Buffer.from(Uint32Array.from(starts).buffer).swap32();
+  const present = font.characterSet.filter((code) => code < 0xffff).map((code) => String.fromCharCode(code));
+  const characters = [...present, ...Object.keys(standIns)];
+  const cmap = encodeCharacterMap(new Map(characters.map((one) => [one.charCodeAt(0), idOf(standIns[one] ?? one)])));
+  const tables = Object.entries({ loca, cmap, glyf: Buffer.concat(glyphs) });
+  const redrawn = tables.reduce<Buffer>((longer, [tag, table]) => withTable(longer, tag, table), file);
   // HarfBuzz writes the file out afresh, aligned and with true checksums.
-  return subsetFont(withTable(withTable(file, 'loca', loca), 'glyf', Buffer.concat(glyphs)), '', {
+  return subsetFont(redrawn, '', {
     keepAllGlyphs: true,
     preserveNameIds: LICENCE_NAMES,
   });
