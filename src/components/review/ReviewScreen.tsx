@@ -10,6 +10,11 @@ import { planReview } from '../../utils/review/planReview';
 import { StepPlayer } from '../steps/StepPlayer';
 import { NothingDue, ReviewFinish } from './ReviewFinish';
 
+interface Answer {
+  outcome: Outcome;
+  chosenIds: string[];
+}
+
 /** A miss does not come back within a review, which stays short: the schedule makes it due again at once. */
 export function ReviewScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -20,15 +25,26 @@ export function ReviewScreen(): ReactElement {
     return { turns: turnsOf(plan, { seed: 0, missedStepIds: [] }), work: selectDueWork(state, new Date()) };
   });
   const [index, setIndex] = useState(0);
-  const [outcomes, setOutcomes] = useState<Outcome[]>([]);
+  const [answers, setAnswers] = useState<Record<string, Answer>>({});
+  const outcomes = Object.values(answers).map(({ outcome }) => outcome);
+  const turn = turns[index];
   if (turns.length === 0) return <NothingDue />;
-  if (index === turns.length) return <ReviewFinish work={work} outcomes={outcomes} />;
+  if (!turn) return <ReviewFinish work={work} outcomes={outcomes} />;
 
-  const answer = (outcome: Outcome): void => {
+  const answer = (outcome: Outcome, chosenIds: string[]): void => {
     dispatch(answerRecorded(outcome));
-    setOutcomes([...outcomes, outcome]);
+    setAnswers((earlier) => ({ ...earlier, [turn.id]: { outcome, chosenIds } }));
     // The day's work is done with the last answer, even if the line after it is left unread.
-    if (outcomes.length + 1 === turns.filter(({ step }) => step.kind === 'exercise').length) dispatch(reviewFinished());
+    if (turn === turns.findLast(({ step }) => step.kind === 'exercise')) dispatch(reviewFinished());
   };
-  return <StepPlayer title="Review" turns={turns} index={index} onAnswer={answer} onNext={() => setIndex(index + 1)} />;
+  return (
+    <StepPlayer
+      title="Review"
+      turns={turns}
+      index={index}
+      answers={answers}
+      onAnswer={answer}
+      onNext={() => setIndex(index + 1)}
+    />
+  );
 }
