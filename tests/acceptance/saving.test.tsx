@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 import { describeSkill } from '../../src/services/catalogue/describeSkill';
-import { selectContinue } from '../../src/services/store/lessonSelectors';
+import { selectContinue } from '../../src/services/store/continueTarget';
 import { openStore } from '../../src/services/store/store';
 import sample from '../fixtures/stored-v1.json';
 import sampleV2 from '../fixtures/stored-v2.json';

@@ -1,19 +1,22 @@
 import { screen } from 'expo-router/testing-library';
+import { StepPlayer } from '../../src/components/steps/StepPlayer';
 import { press, tap, wait } from './app';
-import { device } from './device';
-import { answerPlaces, turnAt } from './lessons';
+import { answerPlaces, drawn, isChecked, isRevealed } from './lessons';
 
-export const currentTurn = () => turnAt(device.storage.json('lessons'), device.storage.json('continue').itemId);
+/** The furthest turn of the open lesson or review. */
+export function currentTurn() {
+  const { turns, index } = screen.UNSAFE_getByType(StepPlayer).props;
+  return drawn(turns[index]);
+}
 
 /** Lets the step be saved. */
 const settle = () => wait(50);
 
 export async function answerStep(correct: boolean) {
   const turn = currentTurn();
-  const isBuild = turn.kind === 'build';
   for (const place of answerPlaces(turn, correct))
-    await press(screen.getAllByTestId(isBuild ? 'lesson-tile' : 'quiz-option')[place]);
-  if (isBuild || turn.kind === 'say') await tap('lesson-next');
+    await press(screen.getAllByTestId(turn.kind === 'build' ? 'lesson-tile' : 'quiz-option')[place]);
+  if (isChecked(turn)) await tap('lesson-next');
   await settle();
 }
 
@@ -22,16 +25,19 @@ export async function nextStep() {
   await settle();
 }
 
-/** Plays the open lesson to its finish, and gives the ids of the steps that it showed. */
-export async function playLesson(correct = true) {
+/** Does the step and moves on from it. */
+export async function playStep(correct = true) {
+  const turn = currentTurn();
+  if (turn.exercise) await answerStep(correct);
+  if (isRevealed(turn)) await nextStep();
+  await nextStep();
+  return turn;
+}
+
+/** Plays the open lesson or review to its finish, and gives the ids of the steps that it showed. */
+export async function playLesson(correct: boolean | ((turn) => boolean) = true) {
   const shown = [];
-  await settle();
-  while (!screen.queryByTestId('lesson-done')) {
-    const { id, kind, exercise } = currentTurn();
-    shown.push(id);
-    if (exercise) await answerStep(correct);
-    if (kind === 'soundOut' || kind === 'row') await nextStep();
-    await nextStep();
-  }
+  while (!screen.queryByTestId('lesson-done'))
+    shown.push((await playStep(typeof correct === 'function' ? correct(currentTurn()) : correct)).id);
   return shown;
 }

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
-import { themedStyles } from '../../providers/ThemeProvider';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { boxStyle } from './boxStyle';
 import { Handwriting } from './Handwriting';
 import { fittedSize, HebrewText } from './HebrewText';
+import Icon from './Icon';
 import { Picture } from './Picture';
 import { Tappable } from './Tappable';
 import { columnsFor, useLayout, useRoom } from './useLayout';
@@ -28,24 +29,27 @@ export interface ShelfEntry {
 interface Props {
   entries: ShelfEntry[];
   minWidth?: number;
+  /** The entry that the screen is saying. */
+  lit?: number;
 }
 
 /** Words or signs that speak when tapped. */
-export function WordShelf({ entries, minWidth = MIN_WIDTH }: Props): ReactElement {
+export function WordShelf({ entries, minWidth = MIN_WIDTH, lit }: Props): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
   const { speak } = useFeedback();
   const layout = useLayout();
   const { width } = columnsFor({ ...layout, contentWidth: useRoom() }, minWidth);
   return (
     <View style={styles.shelf}>
-      {entries.map(({ hebrew, name, clip, ipa, picture, isHandwritten }) => {
+      {entries.map(({ hebrew, name, clip, ipa, picture, isHandwritten }, index) => {
         const size = fittedSize(hebrew, width - SPACE.m, 34);
         return (
           <Tappable
-            key={hebrew + name}
+            key={index}
             aria-label={`Play ${hebrew}, ${name}`}
             onPress={() => speak(clip ?? [])}
-            style={[styles.entry, { width }]}
+            style={[styles.entry, index === lit && styles.lit, { width }]}
           >
             {picture && <Picture name={picture} size={PICTURE_SIZE} />}
             {isHandwritten ? (
@@ -57,6 +61,9 @@ export function WordShelf({ entries, minWidth = MIN_WIDTH }: Props): ReactElemen
             <AppText variant="caption" color="fadedInk" centered fitWidth={width - SPACE.m}>
               {name}
             </AppText>
+            {clip !== undefined && (
+              <Icon name="volume-high" color={colors.accent} size={18} placement={styles.speaker} />
+            )}
           </Tappable>
         );
       })}
@@ -73,4 +80,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: SPACE.s,
     paddingHorizontal: SPACE.xs,
   },
+  lit: { borderColor: colors.accent, backgroundColor: colors.selected },
+  speaker: { position: 'absolute', top: SPACE.xs, left: SPACE.xs },
 }));

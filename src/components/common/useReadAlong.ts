@@ -5,22 +5,24 @@ export interface ReadAlong {
   /** The part that is being said. */
   lit?: number;
   say: (indices: number[]) => void;
+  /** For speech that nobody tapped for. */
+  sayUnasked: ReadAlong['say'];
 }
 
 /** Says some of `parts` in turn, each by its clips, and lights each while it sounds. */
 export function useReadAlong(parts: string[][]): ReadAlong {
-  const { speak } = useFeedback();
+  const { speak, speakUnasked, hush } = useFeedback();
   const [lit, setLit] = useState<number>();
   const unlight = (): void => setLit(undefined);
-  return {
-    lit,
-    say: (indices) => {
-      const clips = indices.flatMap((index) => parts[index]?.map((clip) => ({ clip, index })) ?? []);
-      speak(
-        clips.map(({ clip }) => clip),
-        { clip: (position) => setLit(clips[position]?.index), end: unlight, cancel: unlight },
-      );
-      setLit(indices[0]);
-    },
+  const sayWith = (voice: typeof speak, indices: number[]): void => {
+    const clips = indices.flatMap((index) => parts[index]?.map((clip) => ({ clip, index })) ?? []);
+    // The last sequence puts its light out as it is cancelled, so that must come before this one's is lit.
+    hush();
+    setLit(clips[0]?.index);
+    voice(
+      clips.map(({ clip }) => clip),
+      { clip: (position) => setLit(clips[position]?.index), end: unlight, cancel: unlight },
+    );
   };
+  return { lit, say: (indices) => sayWith(speak, indices), sayUnasked: (indices) => sayWith(speakUnasked, indices) };
 }

@@ -1,42 +1,31 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
-import { itemsByType } from '../../services/catalogue/catalogue';
-import { SECTIONS } from '../../utils/course/sections';
-import { Button } from '../common/Button';
+import { selectNextLesson } from '../../services/store/lessonSelectors';
 import { Heading } from '../common/Heading';
-import { HebrewText } from '../common/HebrewText';
-import { Row } from '../common/Row';
 import { Body, Screen } from '../common/Screen';
+import { LessonRow } from '../lesson/LessonRow';
 import { Path } from '../lesson/Path';
-import { LearnedProgress } from './LearnedProgress';
+import { PathProgress } from '../lesson/PathProgress';
+import { ReadRow } from '../reader/ReadRow';
+import { LearnTiles } from './LearnTiles';
 import { PracticeLink } from './PracticeLink';
 
+/** The path is long, so it comes last, and its next lesson is repeated near the top. */
 export function LearnScreen(): ReactElement {
-  const sections = SECTIONS.map(({ id, itemType, title, summary, emblem }) => (
-    <Row
-      key={id}
-      title={title}
-      detail={summary}
-      leading={
-        <HebrewText size={42} color="accent">
-          {emblem}
-        </HebrewText>
-      }
-      onPress={() => router.navigate(`/section/${id}`)}
-    >
-      <LearnedProgress items={itemsByType[itemType]} />
-    </Row>
-  ));
+  const next = useAppSelector(selectNextLesson);
   return (
     <Screen title="Learn" isTab>
       <Body style={styles.list}>
-        <Path />
+        <ReadRow />
+        {next && <LessonRow lesson={next} />}
         <Heading>Look up and practice</Heading>
-        {sections}
+        <LearnTiles />
         <PracticeLink />
-        <Button icon="lightbulb-on-outline" label="Reading rules" onPress={() => router.navigate('/rules')} />
+        <Heading>The path</Heading>
+        <PathProgress />
+        <Path next={next} />
       </Body>
     </Screen>
   );

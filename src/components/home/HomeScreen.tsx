@@ -6,7 +6,8 @@ import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
 import { useNow } from '../../providers/useNow';
-import { selectContinue, selectNextLesson } from '../../services/store/lessonSelectors';
+import { selectContinue } from '../../services/store/continueTarget';
+import { selectNextLesson } from '../../services/store/lessonSelectors';
 import { selectIsReviewDue } from '../../services/store/reviewSelectors';
 import { Heading } from '../common/Heading';
 import Icon from '../common/Icon';
@@ -15,22 +16,7 @@ import { Body, Screen } from '../common/Screen';
 import { LessonRow } from '../lesson/LessonRow';
 import { ContinueCard } from './ContinueCard';
 import { HomeTiles } from './HomeTiles';
-
-function ReviewRow(): ReactElement | null {
-  const colors = useColors();
-  const now = useNow();
-  const isDue = useAppSelector((state) => selectIsReviewDue(state, now));
-  if (!isDue) return null;
-  return (
-    <Row
-      testID="review-start"
-      title="Review"
-      detail="Keep what you have learned"
-      leading={<Icon name="history" color={colors.accent} size={36} />}
-      onPress={() => router.navigate('/review')}
-    />
-  );
-}
+import { ReviewRow } from './ReviewRow';
 
 export function HomeScreen(): ReactElement {
   const target = useAppSelector(selectContinue, shallowEqual);

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { itemsByType } from '../../services/catalogue/catalogue';
-import { selectFavoriteItems, selectQuizTotals } from '../../services/store/selectors';
+import { selectFavoriteItems, selectQuizTotals, selectTotalAnswers } from '../../services/store/selectors';
 import type { RootState } from '../../services/store/store';
 import { SECTIONS } from '../../utils/course/sections';
 import { AppText } from '../common/AppText';
@@ -35,7 +35,7 @@ const SHORTCUTS: { title: string; open: () => void; icon: IconName; describe: De
     title: 'Statistics',
     open: () => router.navigate('/statistics'),
     icon: 'chart-box-outline',
-    describe: (state) => `${selectQuizTotals(state).total} answers`,
+    describe: (state) => `${selectTotalAnswers(state)} answers`,
   },
 ];
 

@@ -2,39 +2,62 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
+import { SPACE } from '../../providers/theme';
 import { course } from '../../services/catalogue/course';
-import { selectNextLesson } from '../../services/store/lessonSelectors';
+import { selectIsFinished, selectLessonAfter } from '../../services/store/lessonSelectors';
 import type { Lesson } from '../../utils/course/course';
 import { wordsGainedIn } from '../../utils/lesson/lessonScope';
+import { FINALE_PASS, isPass } from '../../utils/lesson/score';
+import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
-import { goHome } from '../navigation/navigation';
 import { Body, Screen } from '../common/Screen';
-import { Celebration } from './Celebration';
-import { lessonEmblem, lessonName, lessonNumber } from './lessonName';
-import { StepFooter, StepHelper } from '../steps/StepFooter';
 import { WordShelf } from '../common/WordShelf';
+import { goHome } from '../navigation/navigation';
+import { TextRow } from '../reader/TextRow';
+import { StepFooter, StepHelper } from '../steps/StepFooter';
+import { FinishCover } from './FinishCover';
+import { finishWords } from './finishWords';
+import { lessonEmblem, lessonName } from './lessonName';
+import { LessonRow } from './LessonRow';
+import type { Ending } from './useLessonRun';
 
-export function LessonFinish({ lesson }: { lesson: Lesson }): ReactElement {
-  // The last lesson can be played before the others.
-  const undone = useAppSelector(selectNextLesson);
-  const next = course.lessons[lessonNumber(lesson)] ?? (undone === lesson ? undefined : undone);
-  const words = wordsGainedIn(course, lesson);
+const HOME = <StepHelper icon="home" name="Home" onPress={goHome} />;
+
+const goOnTo = ({ id }: Lesson): void => router.replace(`/lesson/${id}`);
+
+interface Props extends Ending {
+  lesson: Lesson;
+  onAgain: () => void;
+}
+
+export function LessonFinish({ lesson, score, finale, onAgain }: Props): ReactElement {
+  const next = useAppSelector((state) => selectLessonAfter(state, lesson));
+  const completesPath = useAppSelector((state) =>
+    course.lessons.every((other) => other === lesson || selectIsFinished(state, other)),
+  );
+  const hasPassed = isPass(score);
+  const again = { label: 'Practice again', icon: 'refresh', onPress: onAgain } as const;
+  const onward = next
+    ? { label: 'Next lesson', onPress: () => goOnTo(next) }
+    : ({ label: 'Home', icon: 'home', onPress: goHome } as const);
+  const texts = course.texts.filter(({ afterLessonId }) => afterLessonId === lesson.id);
   return (
     <Screen title={lessonName(lesson)}>
       <View testID="lesson-done" style={styles.finish}>
-        <Body>
-          <Celebration
+        <Body style={styles.body}>
+          <FinishCover
             emblem={lessonEmblem(lesson)}
-            title={next ? 'Well done!' : 'You can read Hebrew!'}
-            message={
-              next
-                ? `${lessonName(lesson)} is finished. Next comes “${next.title}”.`
-                : 'You have finished the whole path.'
-            }
+            score={score}
+            {...finishWords({ score, finale, next, completesPath })}
           />
-          <Heading>Now you can read</Heading>
+          {!hasPassed && next && <LessonRow lesson={next} onOpen={goOnTo} />}
+          {hasPassed && finale.asked > 0 && finale.right < FINALE_PASS && <Button {...again} />}
+          {texts.map((text) => (
+            <TextRow key={text.id} text={text} detail={text.kind === 'story' ? 'Read the story' : 'Read this page'} />
+          ))}
+          <Heading>{hasPassed ? 'Now you can read' : 'Words to practice'}</Heading>
           <WordShelf
-            entries={words.map(({ hebrew, meaning, audioAsset, picture }) => ({
+            entries={wordsGainedIn(course, lesson).map(({ hebrew, meaning, audioAsset, picture }) => ({
               hebrew,
               name: meaning,
               clip: audioAsset,
@@ -42,16 +65,10 @@ export function LessonFinish({ lesson }: { lesson: Lesson }): ReactElement {
             }))}
           />
         </Body>
-        {next ? (
-          <StepFooter label="Next lesson" onPress={() => router.replace(`/lesson/${next.id}`)}>
-            <StepHelper icon="home" name="Home" onPress={goHome} />
-          </StepFooter>
-        ) : (
-          <StepFooter label="Home" icon="home" onPress={goHome} />
-        )}
+        <StepFooter {...(hasPassed ? onward : again)}>{(next || !hasPassed) && HOME}</StepFooter>
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ finish: { flex: 1 } });
+const styles = StyleSheet.create({ finish: { flex: 1 }, body: { gap: SPACE.s } });

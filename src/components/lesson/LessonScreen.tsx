@@ -1,18 +1,21 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { findLesson } from '../../services/catalogue/catalogue';
 import type { Lesson } from '../../utils/course/course';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { StepPlayer } from '../steps/StepPlayer';
 import { LessonFinish } from './LessonFinish';
 import { lessonName } from './lessonName';
-import { StepPlayer } from '../steps/StepPlayer';
 import { useLessonRun } from './useLessonRun';
 
-function LessonRun({ lesson }: { lesson: Lesson }): ReactElement {
+function LessonRun({ lesson, onAgain }: { lesson: Lesson; onAgain: () => void }): ReactElement {
   const run = useLessonRun(lesson);
-  return run ? <StepPlayer title={lessonName(lesson)} {...run} /> : <LessonFinish lesson={lesson} />;
+  if ('score' in run) return <LessonFinish lesson={lesson} {...run} onAgain={onAgain} />;
+  return <StepPlayer title={lessonName(lesson)} {...run} />;
 }
 
 export function LessonScreen({ lessonId }: { lessonId: string }): ReactElement {
+  const [runs, setRuns] = useState(0);
   const lesson = findLesson(lessonId);
-  return lesson ? <LessonRun key={lesson.id} lesson={lesson} /> : <NotFoundScreen />;
+  if (!lesson) return <NotFoundScreen />;
+  return <LessonRun key={`${lesson.id} ${runs}`} lesson={lesson} onAgain={() => setRuns(runs + 1)} />;
 }

@@ -5,6 +5,7 @@ import { useNow } from '../../providers/useNow';
 import { describeSkill } from '../../services/catalogue/describeSkill';
 import { selectNextDue } from '../../services/store/reviewSelectors';
 import type { Outcome } from '../../utils/exercise/grade';
+import { isPass } from '../../utils/lesson/score';
 import type { DueWork } from '../../utils/review/dueWork';
 import { strongerSkills } from '../../utils/review/strongerSkills';
 import { Button } from '../common/Button';
@@ -12,7 +13,8 @@ import { EmptyState } from '../common/EmptyState';
 import { Heading } from '../common/Heading';
 import { goHome } from '../navigation/navigation';
 import { Body, Screen } from '../common/Screen';
-import { Celebration } from '../lesson/Celebration';
+import { FinishCover } from '../lesson/FinishCover';
+import { NOT_YET } from '../lesson/finishWords';
 import { StepFooter } from '../steps/StepFooter';
 import { WordShelf } from '../common/WordShelf';
 
@@ -29,11 +31,17 @@ function useWhenToComeBack(): string {
 
 export function ReviewFinish({ work, outcomes }: { work: DueWork; outcomes: Outcome[] }): ReactElement {
   const stronger = strongerSkills(work, outcomes);
+  const score = { right: outcomes.filter(({ correct }) => correct).length, asked: outcomes.length };
   return (
     <Screen title="Review">
       <View testID="lesson-done" style={styles.finish}>
         <Body>
-          <Celebration emblem={EMBLEM} title="Review finished!" message={useWhenToComeBack()} />
+          <FinishCover
+            emblem={EMBLEM}
+            score={score}
+            title={isPass(score) ? 'Review finished!' : NOT_YET}
+            message={useWhenToComeBack()}
+          />
           <Heading>{stronger.length > 0 ? 'Stronger now' : 'Nothing is stronger yet. Each try helps.'}</Heading>
           <WordShelf entries={stronger.flatMap((skill) => describeSkill(skill) ?? [])} />
         </Body>

@@ -5,7 +5,7 @@ import { today } from '../../services/store/clock';
 import { answerRecorded, reviewFinished } from '../../services/store/events';
 import { selectDueWork } from '../../services/store/reviewSelectors';
 import type { Outcome } from '../../utils/exercise/grade';
-import { turnsOf } from '../../utils/lesson/lessonRun';
+import { turnsOf } from '../../utils/lesson/lessonTurns';
 import { planReview } from '../../utils/review/planReview';
 import { StepPlayer } from '../steps/StepPlayer';
 import { NothingDue, ReviewFinish } from './ReviewFinish';

@@ -19,7 +19,7 @@ export function MeetStep({ itemId, stage, onNext }: StepProps & { itemId: string
   const item = getItem(itemId);
   const { record } = item;
   const sounds = 'sounds' in record ? record.sounds : [];
-  const listen = useIntroduction(
+  const { listen } = useIntroduction(
     item.label,
     [record, ...sounds].map(({ audioAsset }) => audioAsset),
   );

@@ -21,7 +21,7 @@ const TITLE = 'Tell them apart';
 export function PairStep({ skills, stage, onNext }: StepProps & { skills: [SkillId, SkillId] }): ReactElement {
   const { speak } = useFeedback();
   const pair = skills.flatMap((skill) => describeSkill(skill) ?? []);
-  const listen = useIntroduction(
+  const { listen } = useIntroduction(
     TITLE,
     pair.flatMap(({ clip }) => clip ?? []),
   );

@@ -6,13 +6,13 @@ import { useIntroduction } from './useIntroduction';
 
 export function RuleStep({ ruleId, stage, onNext }: StepProps & { ruleId: string }): ReactElement {
   const rule = getRule(ruleId);
-  const listen = useIntroduction(
+  const { listen, lit } = useIntroduction(
     rule.title,
     rule.examples.map(({ audioAsset }) => audioAsset),
   );
   return (
     <>
-      <RuleCard rule={rule} stage={stage} />
+      <RuleCard rule={rule} stage={stage} lit={lit} />
       <StepFooter onPress={onNext}>
         <StepHelper icon="volume-high" name="Listen" onPress={listen} />
       </StepFooter>

@@ -1,7 +1,7 @@
 import { Activity, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Fresh } from '../../providers/TapGuard';
-import type { Turn } from '../../utils/lesson/lessonRun';
+import type { Turn } from '../../utils/lesson/lessonTurns';
 import { Button } from '../common/Button';
 import { useHushOnLeaving } from '../common/useHushOnLeaving';
 import { CannotListenSwitch } from '../exercise/CannotListenSwitch';
@@ -16,7 +16,7 @@ export interface Run {
   /** The furthest turn that has been reached. */
   index: number;
   /** By the id of their turn. */
-  answers?: Record<string, { chosenIds: string[] }>;
+  answers: Record<string, { chosenIds: string[] }>;
   /** Called once at most for each turn, and only for the furthest. */
   onAnswer: ExerciseProps['onAnswer'];
   onNext: () => void;
@@ -44,11 +44,11 @@ export function StepPlayer({ title, turns, index, answers, onAnswer, onNext }: R
           <Activity key={id} mode={ahead > 0 ? 'hidden' : 'visible'}>
             <View testID="lesson-step" collapsable={false} aria-hidden={ahead > 0} style={styles.step}>
               <Fresh>
-                <BackContext value={answers && shown + ahead > 0 ? back : undefined}>
+                <BackContext value={shown + ahead > 0 ? back : undefined}>
                   <StepView
                     step={step}
                     seed={seed}
-                    givenIds={answers?.[id]?.chosenIds}
+                    givenIds={answers[id]?.chosenIds}
                     isPassed={isPassed}
                     onAnswer={onAnswer}
                     onNext={isPassed ? forward : onNext}

@@ -2,13 +2,23 @@ import { createAction } from '@reduxjs/toolkit';
 import type { LessonPlace } from '../../utils/lesson/lessonRecords';
 import { now, today } from './clock';
 
+// `round` is the record's round when the run opened.
+
+/** Work in a lesson: an answer, or a step on. Opening one is none. */
 export const lessonStepReached = createAction(
   'lessonStepReached',
-  ({ lessonId, ...place }: LessonPlace & { lessonId: string }) => ({
-    payload: { lessonId, place, time: now(), day: today() },
+  ({ lessonId, round = 0, ...place }: LessonPlace & { lessonId: string; round?: number }) => ({
+    payload: { lessonId, round, place, time: now(), day: today() },
   }),
 );
 
-export const lessonFinished = createAction('lessonFinished', (lessonId: string) => ({
-  payload: { lessonId, time: now(), day: today() },
-}));
+/** A run has come to its end. Without a pass, the lesson is only tried. */
+export const lessonFinished = createAction(
+  'lessonFinished',
+  (lessonId: string, { round = 0, isPass = true }: { round?: number; isPass?: boolean } = {}) => ({
+    payload: { lessonId, round, isPass, time: now(), day: today() },
+  }),
+);
+
+/** Gives up a half-done run, so that the lesson opens at its start. */
+export const lessonRestarted = createAction<{ lessonId: string; round: number }>('lessonRestarted');

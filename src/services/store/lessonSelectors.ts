@@ -1,55 +1,70 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Lesson } from '../../utils/course/course';
-import type { CourseItem } from '../../utils/course/courseItem';
-import { findSection } from '../../utils/course/sections';
-import { findItem, findLesson, itemsByType } from '../catalogue/catalogue';
+import { findItem } from '../catalogue/catalogue';
 import { course } from '../catalogue/course';
 import { selectIsLearned } from './selectors';
 import type { RootState } from './store';
 
-type Learning = Pick<RootState, 'lessons' | 'progress'>;
+type Lessons = Pick<RootState, 'lessons'>;
+export type Learning = Pick<RootState, 'lessons' | 'progress'>;
 
-export function selectIsFinished({ lessons }: Pick<RootState, 'lessons'>, { id }: Lesson): boolean {
+export type LessonState = 'new' | 'begun' | 'tried' | 'finished' | 'passedOver';
+
+export function selectIsFinished({ lessons }: Lessons, { id }: Lesson): boolean {
   return Boolean(lessons[id]?.finishedAt);
 }
 
-/** A lesson whose signs were all learned from cards and quizzes is passed over, unless it has been begun. */
-function isToDo(state: Learning, lesson: Lesson): boolean {
-  if (state.lessons[lesson.id]) return !selectIsFinished(state, lesson);
-  const signs = lesson.teaches.flatMap((id) => findItem(id) ?? []);
-  return signs.length === 0 || !signs.every((sign) => selectIsLearned(state, sign));
+/** True of a finished lesson too, while it is being repeated. */
+export function selectIsUnderWay({ lessons }: Lessons, { id }: Lesson): boolean {
+  return Boolean(lessons[id]?.place);
 }
 
-/** Undefined at the end of the path. */
-export function selectNextLesson(state: Learning): Lesson | undefined {
-  return course.lessons.find((lesson) => isToDo(state, lesson));
+/** A rule has no card to mark, so a lesson that teaches one is never passed over. */
+function isAllLearned(state: Learning, { teaches }: Lesson): boolean {
+  const cards = teaches.map(findItem);
+  return cards.length > 0 && cards.every((card) => card !== undefined && selectIsLearned(state, card));
 }
 
-export function selectFinishedLessonCount(state: RootState): number {
+export function selectLessonState(state: Learning, lesson: Lesson): LessonState {
+  if (selectIsFinished(state, lesson)) return 'finished';
+  if (selectIsUnderWay(state, lesson)) return 'begun';
+  if (state.lessons[lesson.id]?.triedAt) return 'tried';
+  return isAllLearned(state, lesson) ? 'passedOver' : 'new';
+}
+
+export function selectFinishedLessonCount(state: Lessons): number {
   return course.lessons.filter((lesson) => selectIsFinished(state, lesson)).length;
 }
 
-/** "start" is for a new learner, and "again" for one with no lesson left. */
-export type ContinueTarget =
-  { kind: 'start' | 'step' | 'next' | 'again'; lesson: Lesson } | { kind: 'card' | 'wheels'; item: CourseItem };
-
-function lessonTarget(state: Learning, last: Lesson | undefined): ContinueTarget {
-  if (last && state.lessons[last.id]?.place) return { kind: 'step', lesson: last };
-  const later = last && course.lessons.slice(course.lessons.indexOf(last) + 1);
-  const next = later?.find((lesson) => isToDo(state, lesson)) ?? selectNextLesson(state);
-  if (next) return { kind: next === course.lessons[0] && !last ? 'start' : 'next', lesson: next };
-  return { kind: 'again', lesson: last ?? (course.lessons.at(-1) as Lesson) };
+export function selectLastWorkedLesson({ lessons }: Lessons): Lesson | undefined {
+  const workedAt = ({ id }: Lesson): string => lessons[id]?.workedAt ?? lessons[id]?.finishedAt ?? '';
+  const worked = course.lessons.filter(({ id }) => lessons[id]);
+  return worked.reduce((last, lesson) => (last && workedAt(last) > workedAt(lesson) ? last : lesson), worked[0]);
 }
 
-/** Where the learner last was. An item that is gone gives way to its section's first unlearned one. */
-export const selectContinue = createSelector(
-  [(state: RootState) => state.continue, (state: RootState) => state.lessons, (state: RootState) => state.progress],
-  (pointer, lessons, progress): ContinueTarget => {
+function firstToDo(state: Learning, from: number): Lesson | undefined {
+  return course.lessons.slice(from).find((lesson) => ['new', 'begun'].includes(selectLessonState(state, lesson)));
+}
+
+/** The first that is new or begun, from `lesson` on. Without one, from the start. */
+export function selectLessonFrom(state: Learning, lesson: Lesson | undefined): Lesson | undefined {
+  return firstToDo(state, lesson ? course.lessons.indexOf(lesson) : 0);
+}
+
+export function selectLessonAfter(state: Learning, lesson: Lesson): Lesson | undefined {
+  return firstToDo(state, course.lessons.indexOf(lesson) + 1);
+}
+
+/** Onward from the last one worked on; then one that was left out; then one that was only tried. */
+export const selectNextLesson = createSelector(
+  [(state: Learning) => state.lessons, (state: Learning) => state.progress],
+  (lessons, progress): Lesson | undefined => {
     const state = { lessons, progress };
-    if (!pointer || pointer.screen === 'lesson') return lessonTarget(state, findLesson(pointer?.itemId ?? ''));
-    const items: CourseItem[] = itemsByType[findSection(pointer.section)?.itemType ?? 'letter'];
-    const item = findItem(pointer.itemId) ?? items.find((each) => !selectIsLearned(state, each)) ?? items[0];
-    if (!item) return lessonTarget(state, undefined);
-    return { kind: pointer.screen === 'syllablePractice' && item.itemType === 'syllable' ? 'wheels' : 'card', item };
+    return (
+      selectLessonFrom(state, selectLastWorkedLesson(state)) ??
+      firstToDo(state, 0) ??
+      course.lessons.find((lesson) => selectLessonState(state, lesson) === 'tried')
+    );
   },
 );
+

@@ -1,20 +1,37 @@
 import * as v from 'valibot';
-import { time } from '../progress/fields';
+import { count, time } from '../progress/fields';
 
 // Part of the stored format. See docs/stored-format.md before changing a schema.
+
+const answerSchema = v.object({
+  chosenIds: v.array(v.string()),
+  /** The cards of the signs and rules that it got wrong. */
+  missedCardIds: v.array(v.string()),
+});
 
 const lessonPlaceSchema = v.object({
   /** Plans the same lesson again. */
   seed: v.number(),
+  /** A hash of that plan, which shows when an update has given the seed another meaning. */
+  plan: v.optional(v.number()),
+  /** The furthest step reached, and how many came before it. */
   stepId: v.string(),
+  stepsPassed: v.optional(count),
   missedStepIds: v.array(v.string()),
-  /** The step has had its first try, which is the only one that counts. */
+  answers: v.optional(v.record(v.string(), answerSchema)),
+  /** Unused, but 0.2.0 in another tab would take a record without it for damaged. */
   isTried: v.boolean(),
 });
 
 export const lessonRecordSchema = v.object({
   lessonId: v.string(),
+  /** The first time that it ended with a pass. */
   finishedAt: v.nullable(time),
+  /** The first time that it ended without one. */
+  triedAt: v.optional(time),
+  workedAt: v.optional(time),
+  /** Goes up whenever a run ends or is given up, so that a tab which still shows that run can't bring it back. */
+  round: v.optional(count),
   place: v.nullable(lessonPlaceSchema),
 });
 

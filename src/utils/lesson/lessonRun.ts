@@ -1,44 +1,51 @@
-import type { Step } from './step';
+import type { Course } from '../course/course';
+import { cardOfSkill } from '../course/skills';
+import type { Outcome } from '../exercise/grade';
 import type { LessonPlace } from './lessonRecords';
+import { turnsOf } from './lessonTurns';
+import type { Step } from './step';
 
-/** Steps between a miss and its return: enough that the answer is read again, and not just remembered. */
-const RETRY_GAP = 3;
-
-/** A step, as one run of a lesson reaches it. */
-export interface Turn {
-  id: string;
-  step: Step;
-  /** Draws its exercise, so that reopening the step shows the same one. */
-  seed: number;
-  isRetry: boolean;
+function hashOf(plan: Step[]): number {
+  const text = JSON.stringify(plan.map((step) => [step.id, step.kind === 'exercise' && step.prompt]));
+  return [...text].reduce((hash, character) => (Math.imul(hash, 31) + character.charCodeAt(0)) | 0, 0);
 }
 
-/** The plan, with each missed step coming back once. */
-export function turnsOf(plan: Step[], { seed, missedStepIds }: Pick<LessonPlace, 'seed' | 'missedStepIds'>): Turn[] {
-  const retries = plan.flatMap((step, index) => {
-    const turn = { id: `${step.id}:again`, step, seed: seed - index - 1, isRetry: true };
-    return missedStepIds.includes(step.id) ? { turn, after: Math.min(index + RETRY_GAP, plan.length - 1) } : [];
-  });
-  return plan.flatMap((step, index) => [
-    { id: step.id, step, seed: seed + index + 1, isRetry: false },
-    ...retries.flatMap(({ turn, after }) => (after === index ? turn : [])),
-  ]);
+export function startOf(plan: Step[], seed: number): LessonPlace {
+  const stepId = plan[0]?.id ?? '';
+  return { seed, plan: hashOf(plan), stepId, stepsPassed: 0, missedStepIds: [], answers: {}, isTried: false };
 }
 
-/** The saved place, or the start if there is none or the lesson no longer has its step. */
-export function openingPlace(plan: Step[], seed: number, saved?: LessonPlace | null): LessonPlace {
-  if (saved && turnsOf(plan, saved).some(({ id }) => id === saved.stepId)) return saved;
-  return { seed, stepId: plan[0]?.id ?? '', missedStepIds: [], isTried: false };
+/** False once an update has changed the plan, or taken the step away. */
+export function canResume(plan: Step[], saved: LessonPlace): boolean {
+  return saved.plan === hashOf(plan) && turnsOf(plan, saved).some(({ id }) => id === saved.stepId);
 }
 
-export function placeOnceTried(place: LessonPlace, correct: boolean): LessonPlace {
-  const { stepId, missedStepIds } = place;
-  return { ...place, isTried: true, missedStepIds: correct ? missedStepIds : [...missedStepIds, stepId] };
+/** A word's meaning has a card too, but it is no sign, and no step can show it. */
+function missedCards(course: Course, { slips }: Outcome): string[] {
+  const cardIds = slips.flatMap(({ skill }) => cardOfSkill(course, skill) ?? []);
+  return [...new Set(cardIds)].filter((cardId) => !course.words.some(({ id }) => id === cardId));
 }
 
-/** Undefined after the last step. A miss that comes back has had its first try, the only one that counts. */
+/** An answer already given stands. */
+export function placeOnceAnswered(
+  course: Course,
+  place: LessonPlace,
+  outcome: Outcome,
+  chosenIds: string[],
+): LessonPlace {
+  const { stepId, missedStepIds, answers } = place;
+  if (answers?.[stepId]) return place;
+  return {
+    ...place,
+    missedStepIds: outcome.correct ? missedStepIds : [...missedStepIds, stepId],
+    answers: { ...answers, [stepId]: { chosenIds, missedCardIds: missedCards(course, outcome) } },
+  };
+}
+
+/** Undefined after the last step. */
 export function placeAfter(plan: Step[], place: LessonPlace): LessonPlace | undefined {
   const turns = turnsOf(plan, place);
-  const next = turns[turns.findIndex(({ id }) => id === place.stepId) + 1];
-  return next && { ...place, stepId: next.id, isTried: next.isRetry };
+  const stepsPassed = turns.findIndex(({ id }) => id === place.stepId) + 1;
+  const next = turns[stepsPassed];
+  return next && { ...place, stepId: next.id, stepsPassed };
 }
