@@ -29,7 +29,7 @@ async function writeTextFonts(): Promise<void> {
   }
   // Without "calt", Playpen keeps to one shape for each letter. Its "kern" is for the shapes that are replaced.
   const hebrew = `${characterRange(0x5b0, 0x5ea)}׳״`;
-  const cursive = await subsetFont(readFileSync(FONT_SOURCES.cursive), ` ,.!?◌${hebrew}`, {
+  const cursive = await subsetFont(readFileSync(FONT_SOURCES.cursive), ` ,.!?:"◌${hebrew}`, {
     keepFeatures: ['ccmp', 'mark', 'mkmk'],
     preserveNameIds: LICENCE_NAMES,
   });

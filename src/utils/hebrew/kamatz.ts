@@ -47,6 +47,7 @@ const PATTERNS: Patterns<KamatzVerdict> = [
   ['^(?:wə|û)?l[əi]C_CəCāh', O], // לְעָבְדָהּ
   ['_CəCāh·-?$', LIKELY_O],
   ['^(?:wə)?[ʾḥʿ]_CəCāh-?$', LIKELY_A], // אָכְלָה is "she ate", or "food"
+  ['_CəCāʾ-?$', LIKELY_A], // סָבְתָא
   ['_CəC(?:āh-?$|û(?!t-?$))', A], // שָׁמְרָה, שָׁמְרוּ
   ['^(?:w[aə])?[th]·?[iē]C_CəCiy-?$', A], // תִּשָּׁמְרִי
   ['_CəC(?:ā|a)t(?:ô|āh|ək|ēn|ām|eh|an)', LIKELY_O],

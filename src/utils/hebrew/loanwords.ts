@@ -22,7 +22,7 @@ export const isForeign = (shape: string): boolean => fits(shape, FOREIGN) && !fi
 /** Spellings that are far commoner in loanwords and names than in Hebrew's own words. */
 const UNUSUAL = [
   '^p[^·]|p·$', // פָלָאפֶל, טֶלֶסְקוֹפּ
-  '(?:[ôûā]|iy)s$|[nṭ]iyq$|CəCə?$', // חוּמוּס, מַסְטִיק, קוֹבַּלְט
+  '(?:[ôûā]|iy)s$|[nṭ]iyq$|Cə[^ʾt]ə?$', // חוּמוּס, מַסְטִיק, קוֹבַּלְט
   'V.*əy(?:[ôû](?![nt])|āh)|ayəC[ôāi]', // תּוּלְיוּם, נַיְלוֹן
   '^[^mnhytʾwbkl]·?(?:[ôû]Cā|iyC[āē])C$', // גּוּלָשׁ
   '^[^hwbklm]·?[āē][^ʾhḥʿr·](?:V|iy)CV', // קָנָדָה

@@ -1,6 +1,6 @@
 import { MARK } from './hebrewText';
 import { withoutUnseen } from './pieces';
-import { CHANT_MARK, GERESH, VOWEL_MARK } from './spelling';
+import { CHANT_MARK, GERESH, SOF_PASUK, VOWEL_MARK } from './spelling';
 
 /** A letter with all that was typed on it, in whatever order. */
 export interface TypedLetter {
@@ -20,13 +20,13 @@ export interface PastedWord {
   isShortened: boolean;
   /** A maqaf or a hyphen joins it to the next word. */
   isJoined: boolean;
-  /** A sof pasuk or a colon follows it. */
+  /** A sof pasuk follows it, or a colon that stands for one, as it does after a meteg or a chanting mark. */
   endsVerse: boolean;
 }
 
 const LIGATURES: Record<string, string> = { '\u05EF': 'יי', '\u05F0': 'וו', '\u05F1': 'וי', '\u05F2': 'יי' };
 const CLUSTER = /[\u05D0-\u05EA][^\u05D0-\u05EA]*/g;
-const TAKES_GERESH = 'גזצץ';
+export const TAKES_GERESH = 'גזצץ';
 /** Pointed words that are cut short with a stroke: "and so on". */
 const CUT_SHORT = /^ו?(?:כו|גו)$/;
 
@@ -77,6 +77,11 @@ export function parseWord(word: string): PastedWord {
       (typed) =>
         typed.geresh && !TAKES_GERESH.includes(typed.letter) && (typed !== last || endsInGeresh(word, letters)),
     );
-  if (last && /[זגצץ]/.test(last.letter)) last.geresh &&= endsInGeresh(word, letters);
-  return { letters, isShortened, isJoined: /[-\u2010\u05BE]$/.test(plain), endsVerse: /[:\u05C3]/.test(plain) };
+  if (last && TAKES_GERESH.includes(last.letter)) last.geresh &&= endsInGeresh(word, letters);
+  return {
+    letters,
+    isShortened,
+    isJoined: /[-\u2010\u05BE]$/.test(plain),
+    endsVerse: plain.includes(SOF_PASUK) || (plain.includes(':') && CHANT_MARK.test(plain)),
+  };
 }

@@ -1,4 +1,4 @@
-import type { Tile } from '../course/course';
+import type { Glossary, Tile } from '../course/course';
 import { MARK } from './hebrewText';
 import { markedStress } from './markedStress';
 import { parseWord, type PastedWord } from './pastedWord';
@@ -11,17 +11,8 @@ import { mendPointing, spellingOf } from './standardSpelling';
 import { stressByPattern } from './stressPatterns';
 import { syllableClips } from './syllableClips';
 import { readName, type NameReading } from './theName';
-import { clipName, stressFromEnd, transliterate, withStress } from './transliteration';
+import { stressFromEnd, transliterate, withStress } from './transliteration';
 import { LONGEST_WORD, pointingProblem, unread, type UnreadWord } from './unreadWord';
-
-interface CourseWord {
-  ipa: string;
-  meaning: string;
-  audioAsset?: string;
-}
-
-/** The course's words, by `withoutExtras` of their spelling. */
-export type Glossary = ReadonlyMap<string, CourseWord>;
 
 export interface OtherReading {
   ipa: string;
@@ -54,7 +45,6 @@ const said = (ipa: string): Pick<WordReading, 'ipa' | 'transliteration' | 'stres
   transliteration: transliterate(ipa),
   stressFromEnd: stressFromEnd(ipa),
 });
-const ownClip = ({ ipa, audioAsset = clipName(ipa) }: CourseWord): string => audioAsset;
 const soundsOf = (units: ReadUnit[]): string[] => syllablesOf(units).map(({ ipa }) => ipa);
 
 function ruleIdsOf(rules: string[], word: PastedWord): string[] {
@@ -65,7 +55,7 @@ function ruleIdsOf(rules: string[], word: PastedWord): string[] {
 function nameReading({ syllables, isElohim }: NameReading, word: PastedWord, glossary: Glossary): WordReading {
   const ipa = withStress(syllables, 1);
   const entry = glossary.get(isElohim ? ELOHIM : NAME);
-  const clips = entry?.ipa === ipa ? [ownClip(entry)] : syllables.flatMap((syllable) => syllableClips(syllable));
+  const clips = entry?.ipa === ipa ? [entry.audioAsset] : syllables.flatMap((syllable) => syllableClips(syllable));
   const ruleIds = ruleIdsOf(['r_name'], word);
   return { source: 'name', ...said(ipa), tiles: [], clips, meaning: 'the name of God', ruleIds, otherReadings: [] };
 }
@@ -102,7 +92,7 @@ function stressFromMarks(units: ReadUnit[], word: PastedWord): number | undefine
 /** Undefined if the course lacks the word, or if its marks show it to be another word with the same points. */
 function courseReading(spelling: string, word: PastedWord, glossary: Glossary): WordReading | undefined {
   const entry = glossary.get(withoutExtras(spelling).replaceAll(MARK.kamatzKatan, MARK.kamatz));
-  const units = entry && readAs(spelling, transliterate(entry.ipa))?.flat();
+  const units = entry && readAs(spelling, entry.transliteration)?.flat();
   if (!entry || !units) return undefined;
   const marked = stressFromMarks(units, word);
   const metegSaysA = units.some(
@@ -110,11 +100,11 @@ function courseReading(spelling: string, word: PastedWord, glossary: Glossary): 
       rules.includes('r_kamatz_o') && text.includes(MARK.meteg) && units[index + 1]?.vowel === MARK.shva,
   );
   if (metegSaysA || (marked !== undefined && marked !== stressFromEnd(entry.ipa))) return undefined;
-  return { ...readingOf(units, entry.ipa, word), source: 'course', clips: [ownClip(entry)], meaning: entry.meaning };
+  return { ...readingOf(units, entry.ipa, word), source: 'course', clips: [entry.audioAsset], meaning: entry.meaning };
 }
 
 function doubtNote({ vowel, ipa }: ReadUnit): string {
-  if (vowel === MARK.kamatz) return `The spelling doesn’t show whether the kamatz is “a” or “o”.`;
+  if (vowel === MARK.kamatz) return 'The spelling doesn’t show whether the kamatz is “a” or “o”.';
   return ipa.endsWith('e') ? 'Careful reading and prayer may say the shva.' : 'The shva may also be silent.';
 }
 
@@ -133,15 +123,11 @@ function ruleReading(spelling: string, word: PastedWord): WordReading | undefine
   return { ...readingOf(reading.units, ipa, word), otherReadings: otherReadings(reading) };
 }
 
-/** A ש with no dot is likelier to be shin, and some books dot only sin. */
-function readEitherShin(asShin: string, asSin: string, word: PastedWord, glossary: Glossary): WordReading | undefined {
-  const known = courseReading(asShin, word, glossary) ?? courseReading(asSin, word, glossary);
-  if (known) return known;
-  const reading = ruleReading(asShin, word);
-  const other = asSin === asShin ? undefined : ruleReading(asSin, word);
-  if (!reading || !other) return reading;
-  const withSin = { ipa: other.ipa, transliteration: other.transliteration, note: NO_DOT_NOTE };
-  return { ...reading, otherReadings: [withSin, ...reading.otherReadings] };
+/** A ש with no dot is likelier to be shin, unless the course has the word only with sin. */
+function eitherShin(asShin: WordReading, asSin: WordReading): WordReading {
+  const [main, other] = asSin.source === 'course' && asShin.source !== 'course' ? [asSin, asShin] : [asShin, asSin];
+  const { ipa, transliteration } = other;
+  return { ...main, otherReadings: [{ ipa, transliteration, note: NO_DOT_NOTE }, ...main.otherReadings] };
 }
 
 /** Reads one word piece of any text: as the course reads it if it can, and otherwise by rule. */
@@ -152,11 +138,11 @@ export function readWord(piece: string, glossary: Glossary): WordReading | Unrea
   if (name) return nameReading(name, word, glossary);
   if (word.isShortened) return unread('abbreviation');
   const letters = mendPointing(word.letters);
-  const spelling = spellingOf(letters);
-  if (spellsTheName(spellingOf(word.letters)) || spellsTheName(spelling)) return unread('holdsTheName');
-  return (
-    pointingProblem(word.letters, letters) ??
-    readEitherShin(spelling, spellingOf(letters, MARK.sinDot), word, glossary) ??
-    unread('tooFewVowels')
-  );
+  if (spellsTheName(spellingOf(word.letters)) || spellsTheName(spellingOf(letters))) return unread('holdsTheName');
+  const problem = pointingProblem(word.letters, letters);
+  if (problem) return problem;
+  const spellings = new Set([spellingOf(letters), spellingOf(letters, MARK.sinDot)]);
+  const [asShin, asSin] = [...spellings].map((one) => courseReading(one, word, glossary) ?? ruleReading(one, word));
+  if (!asShin) return unread('tooFewVowels');
+  return asSin ? eitherShin(asShin, asSin) : asShin;
 }

@@ -31,12 +31,12 @@ const PATTERNS: Patterns<ShvaVerdict> = [
   ['^(?:(?:wə)?še)?b·?_|^d·?_(?:kål|qud)', SAID], // בְּיוֹם
   ['^k·?_(?:še|[ykqgḥ]|C[aiue]C[·ə]|CeCe|Ca[ḥh])', SAID], // כְּשֶׁ, כְּמַלְאָךְ
   ['^t·?_C(?:[au].·|[aā][rʾhḥʿ][ēăə]|[ôo].ē|(?:iy|û).ēn)', SAID], // תְּבַקֵּשׁ
-  ['^(?:wə)?mil·_', USUALLY_SILENT], // מִלְּפָנֶיךָ
+  ['^(?:wə|û)?mi!?l·_|[lm]·_kā$', USUALLY_SILENT], // מִלְּפָנֶיךָ, מִמְּךָ
   ['^way·?_|^wa!y_', USUALLY_SAID], // וַיְהִי
   [`${START}[wylmnr]·_`, SAID], // הַמְּלָכִים
   ['^(?:wə|û)?(?:[hbkl]·?a!?)(?:y_(?!lāh|tāh)|l_wiy|m_C(?:[aouô]|āC[ēăə]))', SAID], // הַמְבֹרָךְ
   ['^(?:wə|û)?(?:mē)?[hbkl]·?ā!?r_(?!k[^·])C(?:iy|[āôûuo])C', USUALLY_SAID], // הָרְשָׁעִים
-  ['^û!?C_[ʾhʿ]', USUALLY_SAID], // וּרְאֵה
+  ['^û!?(?:[ylmn]_|C_[ʾhʿ])', USUALLY_SAID], // וּמְחַכֶּה, וּרְאֵה
   ['^C_', USUALLY_SILENT], // שְׁמַע
 
   ['_[bgdkpt]·|[ḥʿʾh]_', SILENT], // מִשְׁפָּט

@@ -1,5 +1,5 @@
 import { MARK } from './hebrewText';
-import { lettersOnly, type TypedLetter } from './pastedWord';
+import { lettersOnly, TAKES_GERESH, type TypedLetter } from './pastedWord';
 import { GERESH } from './spelling';
 
 /** Rewrites one letter, perhaps changing the one before it. It returns the letters that take its place. */
@@ -137,7 +137,7 @@ export function spellingOf(letters: TypedLetter[], plainShin: string = MARK.shin
         dagesh ? MARK.dagesh : '',
         letter === 'ש' ? dot || plainShin : '',
         chant,
-        geresh && 'גזצץ'.includes(letter) ? GERESH : '',
+        geresh && TAKES_GERESH.includes(letter) ? GERESH : '',
       ].join(''),
     )
     .join('')

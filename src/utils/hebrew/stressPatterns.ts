@@ -12,10 +12,13 @@ const LOANWORD: Patterns<number | null> = [
 
 const NATIVE: Patterns<number | null> = [
   // Common words that the patterns would get wrong
-  ['P(?:ʾēl·(?:eh|û)|h·?ēm·āh|[lš]·?ām·āh|s·?elāh|ʾān·?ā[ʾh]|ʾāt·āh|k·?ākāh|ḥāliylāh|məʾûmāh)$', NEXT_TO_LAST],
+  [
+    'P(?:ʾēl·(?:eh|û)|h·?ēm·āh|[lš]·?ām·āh|s·?elāh|ʾān·?ā[ʾh]|ʾāt·āh|k·?ākāh|ḥāliylāh|məʾûmāh|(?:ʾim·|[ʾs]·?ab·|s·?ābət)āʾ)$',
+    NEXT_TO_LAST,
+  ],
   ['P(?:l·?[aā]yəl|(?:l·?ə)?m·?[aā]ʿəl|l·?əm[aā]ṭ·|ʾ[aā]rəṣ|qēdəm|negəb·|ḥûṣ|p·?əniym)āh$', NEXT_TO_LAST],
   ['P(?:ʾaḥa[trd]|wāʿed|b·?aʿad|ʾānokiy|š·?ēniy|b·?ābel|b·?arəzel|k·?arəmel)$', LAST],
-  ['P(?:ʾel·āʾ|(?:ʾ|ʾăp)iy?l·û|hēn·āh|m·?aṭ·āh|y·?ām·āh|lāmāh|ḥēṣiy|m·?iyšehû|m·?aš·ehû)$', UNKNOWN],
+  ['P(?:ʾel·āʾ|(?:ʾ|ʾăp)iy?l·û|hēn·āh|m·?aṭ·āh|y·?ām·āh|lāmāh|ʾēypoh|ḥēṣiy|m·?iyšehû|m·?aš·ehû)$', UNKNOWN],
 
   // Endings
   ['(?:^Cə|[ăĕŏ])CVC?ə?$', LAST], // אֲשֶׁר, וְאֶת: a shva or a hataf is never stressed
