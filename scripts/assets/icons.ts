@@ -10,7 +10,7 @@ const INTERFACE_ICONS = `arrow-left book-open-page-variant book-open-page-varian
   cog-outline help-box help-box-outline home home-outline play radiobox-blank radiobox-marked star star-outline swap-vertical
   arrow-right book-open-variant chevron-down draw ear-hearing ear-hearing-off eye-outline history lightbulb-on-outline puzzle-outline translate
   image-off-outline trash-can-outline content-save-outline folder-open-outline pause pencil-outline plus account-voice refresh text-box-outline
-  trophy view-grid-outline volume-high`.split(/\s+/);
+  gesture-tap trophy view-grid-outline volume-high`.split(/\s+/);
 
 export async function writeIcons(): Promise<void> {
   const all: Record<string, number> = JSON.parse(

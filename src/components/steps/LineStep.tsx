@@ -1,89 +1,88 @@
 import { useState, type ReactElement } from 'react';
-import { useClipsOnShow } from '../../providers/FeedbackProvider';
-import { SPACE } from '../../providers/theme';
-import { themedStyles } from '../../providers/ThemeProvider';
+import { StyleSheet } from 'react-native';
+import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { getLine } from '../../services/catalogue/catalogue';
-import { announce } from '../../services/feedback/screenReader';
-import type { WordForm } from '../../utils/course/course';
-import { Appear } from '../common/Appear';
-import { FRAME_INSET } from '../common/Frame';
-import { fittedSize, HebrewText } from '../common/HebrewText';
-import { Tappable } from '../common/Tappable';
-import { StageFrame, StageView } from '../exercise/StageView';
-import { Status, type StatusLine } from '../exercise/Status';
+import { boxParagraphs, wordsIn, type BoxParagraph } from '../../utils/reader/boxes';
+import { heightOf, typeset } from '../../utils/reader/typeset';
+import { AppText } from '../common/AppText';
+import { FOOTER_HEIGHT } from '../common/Screen';
+import { Scroller } from '../common/Scroller';
+import { Reading } from '../course/Reading';
 import { useOnArrival } from '../exercise/useOnArrival';
+import { lineHeightFor, Lines } from '../reader/Lines';
+import { Spread, useSpread, type SpreadSizes } from '../reader/Spread';
+import { useGuide, useGuideState } from '../reader/useGuide';
+import { Hint, WordHelp } from '../reader/WordHelp';
 import { StepFooter, StepHelper, type StepProps } from './StepFooter';
-import { useReadAlong } from '../common/useReadAlong';
 
-const MAX_SIZE = 76;
-const MIN_SIZE = 34;
-const INSTRUCTION: StatusLine = { text: 'Read it aloud. Tap a word for help.', icon: 'book-open-variant' };
+const SIZES = [72, 60, 52, 46, 40, 36, 32];
+const LEAST_SIZE = 28;
+/** In ems: a line holds about two words. */
+const LEAST_WIDTH = 6;
+/** A lesson's progress bar and its taller footer, which the reader lacks. */
+const LESSON_CHROME = 32;
+const INSTRUCTION = 'Read it aloud. Tap a word for help.';
 
-/** A line to read. Each word says itself and its meaning when tapped. */
-export function LineStep({ lineId, stage, onNext }: StepProps & { lineId: string }): ReactElement {
-  const styles = useStyles();
-  const { words, meaning, transliteration } = getLine(lineId);
-  const { lit, say } = useReadAlong(words.map(({ audioAsset }) => [audioAsset]));
+/** The largest size at which all of the line is seen. */
+function sizeFor(paragraphs: BoxParagraph[], { textWidth, textHeight }: SpreadSizes): number {
+  const fits = (size: number): boolean =>
+    textWidth / size >= LEAST_WIDTH &&
+    heightOf(typeset(paragraphs, textWidth / size)) * lineHeightFor(size) <= textHeight;
+  return SIZES.find(fits) ?? LEAST_SIZE;
+}
+
+/** A line to read, on the reader's page and with its help. */
+export function LineStep({ lineId, onNext }: StepProps & { lineId: string }): ReactElement {
+  const { hebrew, words, meaning } = getLine(lineId);
+  const { announce } = useFeedback();
+  const spread = useSpread();
+  const guide = useGuide();
+  const isListening = useGuideState(guide, (state) => state.isListening);
+  const [showsTranslation, setShowsTranslation] = useState(false);
   useClipsOnShow(words.map(({ audioAsset }) => audioAsset));
-  const [status, setStatus] = useState(INSTRUCTION);
-  useOnArrival(() => announce(INSTRUCTION.text));
+  useOnArrival(() => announce(INSTRUCTION));
 
-  const explain = (reading: string, sense: string): void => {
-    setStatus({ text: `${reading}\n“${sense}”`, icon: 'translate', color: 'ink' });
-    announce(sense);
+  const paragraphs = boxParagraphs(hebrew);
+  const chrome = LESSON_CHROME + (spread.isSplit ? FOOTER_HEIGHT : 0);
+  const size = sizeFor(paragraphs, { ...spread, textHeight: spread.textHeight - chrome });
+  const translate = (): void => {
+    guide.clear();
+    setShowsTranslation(true);
+    announce(meaning);
   };
-  const tapWord = (word: WordForm, index: number): void => {
-    say([index]);
-    explain(word.transliteration, word.meaning);
-  };
-
-  // A line needs the width, so on a sideways phone too its help stands below it.
-  const column = { ...stage, isSplit: false };
-  const width = stage.width - 2 * FRAME_INSET;
-  const limit = Math.max(MIN_SIZE, Math.min(MAX_SIZE, stage.height * 0.11, width / 5));
-  const size = Math.min(...words.map(({ hebrew }) => fittedSize(hebrew, width, limit)));
-  const help = { width: stage.width, height: Math.max(48, stage.height * 0.2) };
   return (
     <>
-      <StageView
-        stage={column}
-        framed={
-          <StageFrame stage={column}>
-            <Appear style={styles.line}>
-              {words.map((word, index) => (
-                <Tappable
-                  key={index}
-                  testID="line-word"
-                  onPress={() => tapWord(word, index)}
-                  style={[styles.word, index === lit && styles.lit]}
-                >
-                  <HebrewText size={size} color={index === lit ? 'accent' : 'ink'}>
-                    {word.hebrew}
-                  </HebrewText>
-                </Tappable>
-              ))}
-            </Appear>
-          </StageFrame>
+      <Spread
+        help={
+          <WordHelp guide={guide} width={spread.helpWidth}>
+            {showsTranslation ? (
+              <>
+                <Reading ipa={words.map(({ ipa }) => ipa).join(' ')} />
+                <AppText centered>{`“${meaning}”`}</AppText>
+              </>
+            ) : (
+              <Hint>{INSTRUCTION}</Hint>
+            )}
+          </WordHelp>
         }
       >
-        <Status line={status} box={help} fontScale={stage.fontScale} />
-      </StageView>
+        <Scroller style={styles.area} contentContainerStyle={[styles.page, { width: spread.textWidth }]}>
+          <Lines lines={typeset(paragraphs, spread.textWidth / size)} size={size} guide={guide} isCentered />
+        </Scroller>
+      </Spread>
       <StepFooter onPress={onNext}>
-        <StepHelper icon="volume-high" name="Listen" onPress={() => say(words.map((_, index) => index))} />
-        <StepHelper icon="translate" name="Show the translation" onPress={() => explain(transliteration, meaning)} />
+        <StepHelper
+          icon={isListening ? 'pause' : 'volume-high'}
+          name={isListening ? 'Pause' : 'Listen'}
+          onPress={() => (isListening ? guide.pause() : guide.listen(wordsIn(paragraphs)))}
+        />
+        <StepHelper icon="translate" name="Show the translation" onPress={translate} />
       </StepFooter>
     </>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  line: {
-    flexDirection: 'row-reverse',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    rowGap: SPACE.xs,
-    maxWidth: '100%',
-  },
-  word: { alignItems: 'center', justifyContent: 'center' },
-  lit: { backgroundColor: colors.selected },
-}));
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  page: { flexGrow: 1, alignSelf: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,1 @@
+export { TextFormScreen as default } from '../../src/components/reader/TextFormScreen';

@@ -1,0 +1,131 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFeedback } from '../../providers/FeedbackProvider';
+import { Fresh } from '../../providers/TapGuard';
+import { SPACE } from '../../providers/theme';
+import { useColors } from '../../providers/ThemeProvider';
+import { findRule } from '../../services/catalogue/catalogue';
+import type { Rule, Tile } from '../../utils/course/course';
+import type { WordReading } from '../../utils/hebrew/readWord';
+import { AppText } from '../common/AppText';
+import Icon from '../common/Icon';
+import { barScale, MaxScaleContext, RoomContext } from '../common/maxScale';
+import { Scroller } from '../common/Scroller';
+import { Tiles } from '../common/SyllableTiles';
+import { Tappable } from '../common/Tappable';
+import { tileSize } from '../common/TileButton';
+import { useLayout, useRoom } from '../common/useLayout';
+import { useReadAlong } from '../common/useReadAlong';
+import { Reading } from '../course/Reading';
+import type { Guide } from './Guide';
+import { useGuideState } from './useGuide';
+
+/** Tiles that would be smaller than the least go on to a second row. */
+const TILE_SIZE = { least: 24, usual: 32 };
+
+function WordTiles({ tiles }: { tiles: Tile[] }): ReactElement {
+  const { height, fontScale } = useLayout();
+  const { lit, say } = useReadAlong(tiles.map(({ clips }) => clips));
+  const texts = tiles.map(({ hebrew }) => hebrew);
+  const size = tileSize(texts, useRoom(), TILE_SIZE.usual * Math.max(1, Math.min(fontScale, barScale(height))));
+  return <Tiles tiles={tiles} size={Math.max(TILE_SIZE.least, size)} lit={lit} onPress={(index) => say([index])} />;
+}
+
+function RuleLink({ rule }: { rule: Rule }): ReactElement {
+  return (
+    <Tappable role="link" onPress={() => router.navigate(`/rule/${rule.id}`)} style={styles.rule}>
+      <AppText variant="caption" color="accent" centered style={styles.link}>
+        {rule.title}
+      </AppText>
+    </Tappable>
+  );
+}
+
+function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
+  const { ipa, transliteration, tiles, clips, meaning, otherReadings, ruleIds } = reading;
+  const colors = useColors();
+  const { speak } = useFeedback();
+  return (
+    <>
+      {tiles.length > 0 && <WordTiles tiles={tiles} />}
+      <View style={styles.row}>
+        <Tappable aria-label={`Play ${transliteration}`} onPress={() => speak(clips)} style={styles.reading}>
+          <Icon name="volume-high" color={colors.accent} size={20} />
+          <Reading ipa={ipa} />
+        </Tappable>
+        {meaning !== undefined && <AppText centered>{`“${meaning}”`}</AppText>}
+        {otherReadings.map((other) => (
+          <AppText key={other.ipa} variant="reading" color="accent" centered>
+            {`or ${other.transliteration}`}
+          </AppText>
+        ))}
+      </View>
+      {[...new Set(otherReadings.map(({ note }) => note))].map((note) => (
+        <AppText key={note} variant="caption" color="fadedInk" centered>
+          {note}
+        </AppText>
+      ))}
+      <View style={styles.row}>
+        {ruleIds
+          .flatMap((id) => findRule(id) ?? [])
+          .map((rule) => (
+            <RuleLink key={rule.id} rule={rule} />
+          ))}
+      </View>
+    </>
+  );
+}
+
+/**
+ * The room that is kept for help, so that help never covers a word or moves the page.
+ * It shows its children until a word is tapped.
+ */
+export function WordHelp({ guide, width, children }: PropsWithChildren<{ guide: Guide; width: number }>): ReactElement {
+  const { height } = useLayout();
+  const help = useGuideState(guide, (state) => state.help);
+  const place = useGuideState(guide, (state) => state.help && state.word?.place);
+  return (
+    <MaxScaleContext value={barScale(height)}>
+      <RoomContext value={width}>
+        <Fresh key={place}>
+          <Scroller
+            testID={help && 'word-help'}
+            style={styles.area}
+            contentContainerStyle={[styles.content, { width }, !help && styles.waiting]}
+          >
+            {help?.source === 'unread' ? (
+              <AppText centered>{help.message}</AppText>
+            ) : help ? (
+              <ReadingHelp reading={help} />
+            ) : (
+              children
+            )}
+          </Scroller>
+        </Fresh>
+      </RoomContext>
+    </MaxScaleContext>
+  );
+}
+
+/** What to do, with an icon for a child who reads no English. */
+export function Hint({ children }: { children: string }): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.hint}>
+      <Icon name="gesture-tap" color={colors.fadedInk} />
+      <AppText color="fadedInk">{children}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  content: { flexGrow: 1, alignSelf: 'center', paddingTop: SPACE.s },
+  waiting: { justifyContent: 'center', gap: SPACE.xs, paddingBottom: SPACE.s },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: SPACE.m },
+  reading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+  rule: { justifyContent: 'center', maxWidth: '100%' },
+  link: { textDecorationLine: 'underline' },
+  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.s },
+});

@@ -1,0 +1,92 @@
+import printWidths from '../../../assets/fonts/print-widths.json';
+import { paragraphsOf, piecesOf } from '../hebrew/pieces';
+
+export interface PageWord {
+  /** Where it starts in its text. No two words on a screen share one. */
+  place: number;
+  /** As it was typed, with its punctuation. */
+  text: string;
+}
+
+/** A word, or something that is no Hebrew word, as it is drawn. */
+export interface Box {
+  place: number;
+  text: string;
+  word?: PageWord;
+  /** Its size, against the page's. */
+  scale: number;
+  /** The text's, in ems of the page's size. */
+  width: number;
+  /** No space parts it from the box before, as after a maqaf. */
+  touches: boolean;
+}
+
+export interface BoxParagraph {
+  boxes: Box[];
+  endsInBlankLine: boolean;
+}
+
+/** English and verse numbers are smaller than the Hebrew. */
+const OTHER_SCALE = 0.7;
+const WIDTHS: Partial<Record<number, number>> = printWidths;
+/** Accents, joiners, variation selectors and skin tones. */
+const ADDS_NO_WIDTH = /[\u0300-\u036F\u200B-\u200D\uFE00-\uFE0F\uFEFF]|\uD83C[\uDFFB-\uDFFF]/;
+/** For what a system font draws: generous for other alphabets, and for emoji and the symbols from U+2000 on. */
+const FOREIGN_WIDTH = { letter: 1, symbol: 1.4 };
+/** The page sets the direction itself, and one of these inside a word would turn its parts around. */
+const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+const BLANK_LINE = /\n\s*\n|\r\r/;
+
+/** In ems. Kerning can only make it narrower. */
+export function widthOf(text: string): number {
+  let width = 0;
+  for (const character of text) {
+    const code = character.codePointAt(0) ?? 0;
+    width += WIDTHS[code] ?? (ADDS_NO_WIDTH.test(character) ? 0 : FOREIGN_WIDTH[code < 0x2000 ? 'letter' : 'symbol']);
+  }
+  return width;
+}
+
+function boxOf(place: number, typed: string, touches: boolean, word?: PageWord): Box {
+  const text = typed.replace(DIRECTION_MARKS, '');
+  const scale = word ? 1 : OTHER_SCALE;
+  return { place, text, word, scale, width: widthOf(text) * scale, touches };
+}
+
+/** Cuts a text that begins at the place `start`. It reads no word. */
+export function boxParagraphs(text: string, start = 0): BoxParagraph[] {
+  let place = start;
+  return paragraphsOf(text)
+    .map((paragraph) => {
+      const boxes: Box[] = [];
+      let touches = false;
+      for (const { kind, text: piece } of piecesOf(paragraph)) {
+        if (kind === 'word') boxes.push(boxOf(place, piece, touches, { place, text: piece }));
+        if (kind === 'other') {
+          for (const { 0: part, index } of piece.matchAll(/\S+/g))
+            boxes.push(boxOf(place + index, part, touches && index === 0));
+        }
+        touches = kind !== 'space';
+        place += piece.length;
+      }
+      return { boxes, endsInBlankLine: BLANK_LINE.test(paragraph) };
+    })
+    .filter(({ boxes }) => boxes.length > 0);
+}
+
+/** The same words, drawn as they are spelled in `spelling`. */
+export function respelled(paragraphs: BoxParagraph[], spelling: string): BoxParagraph[] {
+  const others = wordsIn(boxParagraphs(spelling));
+  const words = wordsIn(paragraphs);
+  return paragraphs.map((paragraph) => ({
+    ...paragraph,
+    boxes: paragraph.boxes.map((box) => {
+      const other = box.word && others[words.indexOf(box.word)];
+      return other ? boxOf(box.place, other.text, box.touches, box.word) : box;
+    }),
+  }));
+}
+
+export function wordsIn(paragraphs: BoxParagraph[]): PageWord[] {
+  return paragraphs.flatMap(({ boxes }) => boxes.flatMap(({ word }) => word ?? []));
+}
