@@ -49,7 +49,7 @@ test('in a browser with too little room, a restore changes nothing', async ({ pa
   await page.goto('/settings');
   const before = await everything(page);
   await restore(page, JSON.stringify({ app: 'hebrew-reading', ...sample }));
-  await expect(page.getByText('Nothing has changed').first()).toBeVisible();
+  await expect(page.getByTestId('backup-failure')).toContainText('free space');
   await expect(page.getByRole('switch', { name: 'Show handwritten form first' })).not.toBeChecked();
   expect(
     JSON.stringify(Object.entries(await everything(page)).sort()) === JSON.stringify(Object.entries(before).sort()),

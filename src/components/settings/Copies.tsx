@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { useNow } from '../../providers/useNow';
-import { announce } from '../../services/feedback/screenReader';
 import { pickCopy, readUndoCopy, restoreCopy, saveCopy } from '../../services/store/backupThunks';
 import { daysBetween, studyDay } from '../../utils/progress/studyDays';
 import { AppText } from '../common/AppText';
@@ -12,36 +12,38 @@ import { RestoreDialog, type RestoreOffer } from './RestoreDialog';
 /** Any later, an Undo would be likelier to lose work than to save it. */
 const UNDO_DAYS = 7;
 
-const DONE = { restore: 'The copy has been restored.', undo: 'Your progress is as it was before the restore.' };
+const DONE = {
+  restore: 'The copy has been restored. You can undo this here for a week.',
+  undo: 'Your progress is as it was before the restore.',
+};
 
-interface Report {
-  text: string;
-  isFailure: boolean;
-}
-
-/** Saves a copy and restores one. What came of it stays on the page, since a passing message could take Undo with it. */
+/** Saves a copy and restores one. Undo is a button that stays and asks, where a stray tap could lose or press a message's. */
 export function Copies(): ReactElement {
   const dispatch = useAppDispatch();
+  const { tell } = useFeedback();
   const isPaused = useAppSelector((state) => state.storageStatus.saving === 'paused');
   const restoredAt = useAppSelector((state) => state.lastRestore.restoredAt);
   const today = studyDay(useNow());
   const [offer, setOffer] = useState<RestoreOffer>();
-  const [report, setReport] = useState<Report>();
+  const [failure, setFailure] = useState<string>();
 
-  const say = (text: string, isFailure = false): void => {
-    setReport({ text, isFailure });
-    announce(text);
+  // The message is seen however the page is scrolled, and the line under the buttons stays to be read.
+  const fail = (text: string): void => {
+    setFailure(text);
+    tell(text);
   };
-  const refuse = (refusal: Refusal): void => say(`${REFUSALS[refusal]} Nothing has changed.`, true);
+  const refuse = (refusal: Refusal): void => fail(`${REFUSALS[refusal]} Nothing has changed.`);
 
-  const save = (): void =>
-    void dispatch(saveCopy()).then(
-      (name) => say(`The copy is called ${name}.${isPaused ? ' It lacks whatever the app could not read.' : ''}`),
-      () => say('The copy could not be made. Check that this device has free space, and try again.', true),
+  const save = (): void => {
+    setFailure(undefined);
+    dispatch(saveCopy()).then(
+      (name) => tell(`The copy is called ${name}.${isPaused ? ' It lacks whatever the app could not read.' : ''}`),
+      () => fail('The copy could not be made. Check that this device has free space, and try again.'),
     );
+  };
 
   const pick = async (): Promise<void> => {
-    setReport(undefined);
+    setFailure(undefined);
     const backup = await pickCopy();
     if (typeof backup === 'string') refuse(backup);
     else if (backup) setOffer({ kind: 'restore', backup });
@@ -55,8 +57,9 @@ export function Copies(): ReactElement {
 
   const restore = async ({ kind, backup }: RestoreOffer): Promise<void> => {
     setOffer(undefined);
+    setFailure(undefined);
     const outcome = await dispatch(restoreCopy(backup, kind));
-    if (outcome === 'done') say(DONE[kind]);
+    if (outcome === 'done') tell(DONE[kind]);
     else refuse(outcome);
   };
 
@@ -64,7 +67,11 @@ export function Copies(): ReactElement {
     <>
       <Button testID="backup-save" icon="content-save-outline" label="Save a copy" onPress={save} />
       <Button testID="backup-restore" icon="folder-open-outline" label="Restore a copy" onPress={() => void pick()} />
-      {report && <AppText color={report.isFailure ? 'wrong' : 'ink'}>{report.text}</AppText>}
+      {failure !== undefined && (
+        <AppText testID="backup-failure" color="wrong">
+          {failure}
+        </AppText>
+      )}
       {restoredAt !== null && daysBetween(studyDay(new Date(restoredAt)), today) <= UNDO_DAYS && (
         <Button
           testID="backup-undo"
