@@ -74,7 +74,7 @@ test('after a year away, 12 questions and a line are the day’s work', async ()
 test('a review ends with what got stronger and when to come back', async () => {
   await launch('/review', { schedule: due('h_l_bet') });
   await play(rightAnswer);
-  expect(screen.getByText('Well remembered!')).toBeVisible();
+  expect(screen.getByText('Review finished!')).toBeVisible();
   expect(screen.getByText('Handwritten Bet')).toBeVisible();
   expect(screen.getByText(/^Come back in \d+ days\.$/)).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { selectReviewStatus, selectWeakSpots } from '../../src/services/store/re
 import { openStore } from '../../src/services/store/store';
 import { grade } from '../../src/utils/exercise/grade';
 import { planLesson } from '../../src/utils/lesson/planLesson';
+import { isPass } from '../../src/utils/lesson/score';
 import { seededRandom } from '../../src/utils/random';
 import { planReview } from '../../src/utils/review/planReview';
 import { MemoryStorage } from './MemoryStorage';
@@ -44,7 +45,9 @@ export class Pupil {
 
   takeLesson(lesson, answer) {
     const taken = this.play(planLesson(course, lesson, this.random), answer);
-    this.store.dispatch(lessonFinished(lesson.id));
+    const score = { right: taken.outcomes.filter(({ correct }) => correct).length, asked: taken.outcomes.length };
+    const round = this.state.lessons[lesson.id]?.round;
+    this.store.dispatch(lessonFinished(lesson.id, { round, isPass: isPass(score) }));
     return taken;
   }
 

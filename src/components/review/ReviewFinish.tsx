@@ -4,10 +4,11 @@ import { useAppSelector } from '../../providers/storeHooks';
 import { useNow } from '../../providers/useNow';
 import { describeSkill } from '../../services/catalogue/describeSkill';
 import { selectNextDue } from '../../services/store/reviewSelectors';
+import type { SkillId } from '../../utils/course/skills';
 import type { Outcome } from '../../utils/exercise/grade';
 import { isPass } from '../../utils/lesson/score';
 import type { DueWork } from '../../utils/review/dueWork';
-import { strongerSkills } from '../../utils/review/strongerSkills';
+import { missedSkills, strongerSkills } from '../../utils/review/reviewResult';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Heading } from '../common/Heading';
@@ -25,12 +26,21 @@ function useWhenToComeBack(): string {
   const now = useNow();
   const days = useAppSelector((state) => selectNextDue(state, now));
   if (days === undefined) return 'Take a lesson, and what you learn will come back here.';
-  if (days === 0) return 'Come back tomorrow, or sooner if you like: there is more to practice.';
+  if (days === 0) return 'That is enough for today. Come back tomorrow.';
   return days === 1 ? 'Come back tomorrow.' : `Come back in ${days} days.`;
 }
 
+function SkillShelf({ title, skills }: { title: string; skills: SkillId[] }): ReactElement | null {
+  if (skills.length === 0) return null;
+  return (
+    <>
+      <Heading>{title}</Heading>
+      <WordShelf entries={skills.flatMap((skill) => describeSkill(skill) ?? [])} />
+    </>
+  );
+}
+
 export function ReviewFinish({ work, outcomes }: { work: DueWork; outcomes: Outcome[] }): ReactElement {
-  const stronger = strongerSkills(work, outcomes);
   const score = { right: outcomes.filter(({ correct }) => correct).length, asked: outcomes.length };
   return (
     <Screen title="Review">
@@ -42,8 +52,8 @@ export function ReviewFinish({ work, outcomes }: { work: DueWork; outcomes: Outc
             title={isPass(score) ? 'Review finished!' : NOT_YET}
             message={useWhenToComeBack()}
           />
-          <Heading>{stronger.length > 0 ? 'Stronger now' : 'Nothing is stronger yet. Each try helps.'}</Heading>
-          <WordShelf entries={stronger.flatMap((skill) => describeSkill(skill) ?? [])} />
+          <SkillShelf title="Stronger now" skills={strongerSkills(work, outcomes)} />
+          <SkillShelf title="To practice" skills={missedSkills(outcomes)} />
         </Body>
         <StepFooter label="Home" icon="home" onPress={goHome} />
       </View>

@@ -10,6 +10,8 @@ export interface SkillDescription {
   name: string;
   /** A rule's is its first example. */
   clip: string | undefined;
+  /** Of a word's meaning. */
+  picture?: string;
   /** The card or rule that teaches it. */
   href: Href;
 }
@@ -37,6 +39,7 @@ export function describeSkill(skill: SkillId): SkillDescription | undefined {
     isHandwritten,
     name: isHandwritten ? `Handwritten ${item.label}` : (sound?.name ?? item.label),
     clip: (sound ?? item.record).audioAsset,
+    picture: item.itemType === 'word' ? item.record.picture : undefined,
     href: `/item/${item.itemType}/${item.itemId}`,
   };
 }

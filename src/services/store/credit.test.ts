@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { Pupil } from '../../../tests/support/Pupil';
 import { ref, right, rightAnswer, wrong, wrongAnswer } from '../../../tests/support/records';
 import { QUIZ_TYPES } from '../../utils/quiz/quiz';
-import { strongerSkills } from '../../utils/review/strongerSkills';
+import { strongerSkills } from '../../utils/review/reviewResult';
 import { course } from '../catalogue/course';
 import { today } from './clock';
 import { answerRecorded, learnedSet } from './events';

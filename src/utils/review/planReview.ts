@@ -8,6 +8,7 @@ import type { Tables } from '../progress/userData';
 import { pick, type Random } from '../random';
 import { askSkill, findSkill } from './askSkill';
 import { askableRecords, dueWork } from './dueWork';
+import { lessonsTaken } from './lessonsTaken';
 import type { MixUp } from './reviewRecords';
 
 /** What a learner has done, up to today. */
@@ -71,13 +72,10 @@ class Questions {
   }
 }
 
-const finishedLessons = (course: Course, { lessons }: History): Course['lessons'] =>
-  course.lessons.filter(({ id }) => lessons[id]?.finishedAt);
-
 /** Lessons are counted too, as a rule with no exercise is known and not scheduled. */
 function knownFrom(course: Course, history: History): Known {
   const scheduled = Object.keys(history.schedule).flatMap((skill) => cardOfSkill(course, skill) ?? []);
-  const taught = finishedLessons(course, history).flatMap(({ teaches }) => teaches);
+  const taught = lessonsTaken(course, history.lessons).flatMap(({ lesson }) => lesson.teaches);
   return { course, ids: new Set([...scheduled, ...taught]) };
 }
 
@@ -86,12 +84,12 @@ function isShortLine({ words, hebrew }: Line): boolean {
   return words.length >= 2 && words.length <= 6 && hebrew.split('"').length % 2 === 1;
 }
 
-/** Of one story that was read to its end, or with none yet, of the finished lessons. */
+/** Of one story that was read to its end, or with none yet, of the lessons taken. */
 function linesRead(course: Course, history: History, random: Random): string[] {
   const stories = course.texts.filter(({ id, kind }) => kind === 'story' && history.readings[id]?.finishedAt);
   const lines = stories.length > 0 ? linesOf(pick(stories, random)).filter(isShortLine) : [];
   if (lines.length > 0) return lines.map(({ id }) => id);
-  return finishedLessons(course, history).flatMap(({ lineIds }) => lineIds);
+  return lessonsTaken(course, history.lessons).flatMap(({ lesson }) => lesson.lineIds);
 }
 
 function rivalOf(skill: SkillId, mixUps: MixUp[]): SkillId | undefined {

@@ -3,6 +3,7 @@ import { handwritingSkill, skillsOfCard, type SkillId } from '../course/skills';
 import { skillsTaughtBy } from '../lesson/lessonScope';
 import { studyDay } from '../progress/studyDays';
 import type { Tables } from '../progress/userData';
+import { lessonsTaken } from './lessonsTaken';
 import type { Schedule } from './reviewRecords';
 import { withMark, withMisses, withSkillsMet } from './schedule';
 
@@ -17,9 +18,8 @@ function fromOtherTables(course: Course, { progress, lessons, quizAttempts, mixU
   for (const { itemId, learned, learnedAt } of items) {
     if (learned) schedule = withMark(schedule, itemId, skillsOfCard(course, itemId), dayOf(learnedAt));
   }
-  for (const lesson of course.lessons) {
-    const finishedAt = lessons[lesson.id]?.finishedAt;
-    if (finishedAt) schedule = withSkillsMet(schedule, skillsTaughtBy(course, lesson), dayOf(finishedAt));
+  for (const { lesson, takenAt } of lessonsTaken(course, lessons)) {
+    schedule = withSkillsMet(schedule, skillsTaughtBy(course, lesson), dayOf(takenAt));
   }
   for (const { itemId, timesSeen, timesCorrect, correctStreak } of items) {
     if (timesSeen > 0) schedule = withSkillsMet(schedule, inPrint(itemId), today);
@@ -31,7 +31,7 @@ function fromOtherTables(course: Course, { progress, lessons, quizAttempts, mixU
 }
 
 /**
- * The schedule, with every skill that it lacks and that the other tables tell of: what was learned, taught by a finished
+ * The schedule, with every skill that it lacks and that the other tables tell of: what was learned, taught by a
  * lesson, or answered. What was missed and not answered rightly since is due.
  */
 export function rebuiltSchedule(course: Course, tables: Tables, today: string): Schedule {
