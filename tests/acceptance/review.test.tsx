@@ -1,10 +1,9 @@
 import { act, screen } from 'expo-router/testing-library';
 import { course } from '../../src/services/catalogue/course';
-import * as planning from '../../src/utils/review/planReview';
-import { launch, press, relaunch, tap, text, textOf, wait } from '../support/app';
+import { launch, press, relaunch, tap, text, textOf } from '../support/app';
 import { device } from '../support/device';
-import { playLesson } from '../support/playLesson';
-import { rightAnswer, tenYears, TIME, wrongAnswer } from '../support/records';
+import { currentTurn, nextStep, playLesson, playStep } from '../support/playLesson';
+import { tenYears, TIME } from '../support/records';
 
 const DAY_MS = 86_400_000;
 const due = (...skills) =>
@@ -14,31 +13,7 @@ const due = (...skills) =>
 const [{ id: lessonId }] = course.lessons;
 const lessons = { [lessonId]: { lessonId, finishedAt: TIME, place: null } };
 
-let planReview;
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-05T20:00:00Z') });
-  planReview = jest.spyOn(planning, 'planReview');
-});
-afterEach(() => planReview.mockRestore());
-
-const plan = () => planReview.mock.results.at(-1).value;
-
-async function answer(step, choose) {
-  const exercise = step.draw();
-  const controls = () => screen.getAllByTestId(exercise.kind === 'build' ? 'lesson-tile' : 'quiz-option');
-  for (const id of choose(exercise, Math.random))
-    await press(controls()[exercise.options.findIndex((option) => option.id === id)]);
-  if (exercise.kind === 'build' || exercise.kind === 'say') await tap('lesson-next');
-  await wait(50);
-}
-
-async function play(choose, steps = plan()) {
-  for (const step of steps) {
-    if (step.kind === 'exercise') await answer(step, choose);
-    await tap('lesson-next');
-  }
-}
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-05T20:00:00Z') }));
 
 test('Review shows only once something is due, also in an app that was left open', async () => {
   await launch();
@@ -62,7 +37,7 @@ test('with nothing due, the review’s address has a way home', async () => {
 test('after a year away, 12 questions and a line are the day’s work', async () => {
   await launch('/', { ...tenYears('2026-01-05'), quizAttempts: [] });
   await tap('review-start');
-  await play(rightAnswer, plan().slice(0, -1));
+  while (currentTurn().kind !== 'line') await playStep();
   expect(screen.getAllByTestId('text-word').length).toBeGreaterThan(1);
   await tap('lesson-next');
   expect(text('lesson-done')).toMatch(/12 of 12/);
@@ -73,7 +48,7 @@ test('after a year away, 12 questions and a line are the day’s work', async ()
 
 test('a review ends with what got stronger and when to come back', async () => {
   await launch('/review', { schedule: due('h_l_bet') });
-  await play(rightAnswer);
+  await playLesson();
   expect(screen.getByText('Review finished!')).toBeVisible();
   expect(screen.getByText('Handwritten Bet')).toBeVisible();
   expect(screen.getByText(/^Come back in \d+ days\.$/)).toBeVisible();
@@ -81,9 +56,11 @@ test('a review ends with what got stronger and when to come back', async () => {
 
 test('a review that was all wrong ends with no praise', async () => {
   await launch('/review', { schedule: due('h_l_bet', 'c_bet', 'v_kamatz', 'w_aba'), lessons });
-  await play(wrongAnswer);
+  await playLesson(false);
   expect(text('lesson-done')).toMatch(/0 of \d/);
   expect(text('lesson-done')).not.toMatch(/!|Stronger/);
+  expect(screen.queryByTestId('finish-stars')).toBeNull();
+  expect(text('lesson-done')).toMatch(/To practice.*Handwritten Bet/);
 });
 
 test('a pair that was mixed up is shown side by side, and then each is asked against the other', async () => {
@@ -93,7 +70,7 @@ test('a pair that was mixed up is shown side by side, and then each is asked aga
   });
   expect(text('lesson-pair')).toBe('דDaletרResh');
   expect(screen.getByText(/has a sharp corner/)).toBeVisible();
-  await play(rightAnswer);
+  await playLesson();
   expect(screen.getAllByRole('button').map(textOf)).toEqual(expect.arrayContaining(['דDalet', 'רResh']));
   await relaunch('/statistics');
   expect(screen.queryByText('Needs practice')).toBeNull();
@@ -101,10 +78,11 @@ test('a pair that was mixed up is shown side by side, and then each is asked aga
 
 test('going back to a question leaves its answer standing', async () => {
   await launch('/review', { schedule: due('h_l_aleph', 'h_l_bet') });
-  const [first, second] = plan();
-  await play(wrongAnswer, [first]);
+  await playStep(false);
   await tap('lesson-back');
-  await play(rightAnswer, [first, second]);
+  for (const option of screen.getAllByTestId('quiz-option')) await press(option);
+  await nextStep();
+  await playLesson();
   expect(text('lesson-done')).toMatch(/1 of 2/);
   await relaunch('/statistics');
   expect(text('stat-total-answers')).toBe('2');
@@ -112,7 +90,7 @@ test('going back to a question leaves its answer standing', async () => {
 
 test('the answers of a review that is cut short are kept, and it is not the day’s review', async () => {
   await launch('/review', { schedule: due('h_l_aleph', 'h_l_bet') });
-  await play(rightAnswer, plan().slice(0, 1));
+  await playStep();
   await relaunch();
   const days = Object.values(device.storage.json('schedule')).map(({ practisedOn }) => practisedOn);
   expect(days.sort()).toEqual(['2027-01-01', '2027-01-05']);

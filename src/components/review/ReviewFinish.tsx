@@ -5,9 +5,7 @@ import { useNow } from '../../providers/useNow';
 import { describeSkill } from '../../services/catalogue/describeSkill';
 import { selectNextDue } from '../../services/store/reviewSelectors';
 import type { SkillId } from '../../utils/course/skills';
-import type { Outcome } from '../../utils/exercise/grade';
 import { isPass } from '../../utils/lesson/score';
-import type { DueWork } from '../../utils/review/dueWork';
 import { missedSkills, strongerSkills } from '../../utils/review/reviewResult';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -18,6 +16,7 @@ import { FinishCover } from '../lesson/FinishCover';
 import { NOT_YET } from '../lesson/finishWords';
 import { StepFooter } from '../steps/StepFooter';
 import { WordShelf } from '../common/WordShelf';
+import type { ReviewResult } from './useReviewRun';
 
 /** "Again". */
 const EMBLEM = 'שׁוּב';
@@ -40,7 +39,7 @@ function SkillShelf({ title, skills }: { title: string; skills: SkillId[] }): Re
   );
 }
 
-export function ReviewFinish({ work, outcomes }: { work: DueWork; outcomes: Outcome[] }): ReactElement {
+export function ReviewFinish({ work, outcomes }: ReviewResult): ReactElement {
   const score = { right: outcomes.filter(({ correct }) => correct).length, asked: outcomes.length };
   return (
     <Screen title="Review">
