@@ -70,14 +70,15 @@ export function cardOfSkill(skill) {
   return consonants.find(({ id }) => `c_${id}` === skill)?.letter.id ?? skill.replace(/^h_/, '');
 }
 
-const isWholeText = (exercise) => exercise.kind === 'read' || exercise.item?.itemType !== 'syllable';
+const isWholeText = ({ kind, item, said }) =>
+  kind !== 'match' && item?.itemType !== 'syllable' && signsIn(said.hebrew).length > 1;
 
-/** The signs and rules that an exercise shows, in its prompt or in any option, and that `met` lacks. */
+/** The signs and rules that an exercise shows, in its prompt or in any option that is not a sound, and that `met` lacks. */
 export function unmetIn(exercise, met) {
-  const texts = [exercise.said, ...exercise.options.map(({ said }) => said)];
+  const texts = [exercise.said, ...(exercise.kind === 'say' ? [] : exercise.options.map(({ said }) => said))];
   return texts.flatMap((said, index) => {
     // A letter, a lone syllable and a tile are read by their cards alone.
-    const hasRules = exercise.kind === 'build' ? index === 0 : exercise.kind !== 'match' && isWholeText(exercise);
+    const hasRules = exercise.kind === 'build' && index > 0 ? false : isWholeText(exercise);
     const rules = hasRules ? prerequisitesOf({ hebrew: said.hebrew, transliteration: said.reading }) : [];
     return [...cardsIn(said.hebrew), ...rules].filter((id) => !met.has(id)).map((id) => `${said.hebrew} needs ${id}`);
   });
@@ -109,6 +110,10 @@ export function soundAlikesIn(exercise) {
       .filter(passes)
       .map((text) => `${text} for ${right}`);
   }
+  // A word read without its rule keeps its spelling.
+  const readings = exercise.options.map(({ said }) => said.reading);
+  if (exercise.skills.some((skill) => skill.startsWith('r_')))
+    return readings.filter((reading, index) => readings.indexOf(reading) < index);
   const texts = exercise.options.map(({ said }) => said.hebrew);
   const pairs = texts.flatMap((text, index) => texts.slice(0, index).map((other) => [text, other]));
   return pairs

@@ -40,13 +40,28 @@ export const GUESSERS = {
   'fewest letters': best((text) => -letters(text).length),
 };
 
+const soundsOf = (reading) => reading.replaceAll("'", '');
+// Two readings start alike if they agree up to the consonant that opens the second syllable.
+const firstSyllable = (reading) =>
+  /^[^aeiou]*[aeiou](?:[^aeiou]*$|(?:[ks]h|ts|[^aeiou])(?=(?![hs])[^aeiou]))?/.exec(reading)[0];
+
+/** The same for Say, whose options are sounds. */
+export const SOUND_GUESSERS = {
+  'reads only the first syllable': reading((sound) => firstSyllable(soundsOf(sound))),
+  'reads only the consonants': reading((sound) => soundsOf(sound).replace(/[aeiou]/g, '')),
+  'reads only the vowels': reading((sound) => sound.replace(/[^aeiou]/g, '')),
+  'picks the sound most like the others': GUESSERS['most like the others'],
+  'picks the sound least like the others': GUESSERS['least like the others'],
+};
+
 export function expectedScore(guesser, exercises) {
-  const chances = exercises.map(({ options, said }) => {
+  const chances = exercises.map(({ kind, options, said }) => {
+    const face = (text) => (kind === 'say' ? text.reading : text.hebrew);
     const left = guesser(
-      options.map(({ shows }) => shows.hebrew),
-      said.hebrew,
+      options.map((option) => face(option.said)),
+      face(said),
     );
-    return left.includes(said.hebrew) ? 1 / left.length : 0;
+    return left.includes(face(said)) ? 1 / left.length : 0;
   });
   return chances.reduce((sum, chance) => sum + chance, 0) / chances.length;
 }

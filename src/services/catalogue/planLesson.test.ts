@@ -1,52 +1,16 @@
-import { audioFiles } from '../../../assets/audioFiles';
-import {
-  buildable,
-  cardOfSkill,
-  cardsIn,
-  signsIn,
-  skillOf,
-  soundAlikesIn,
-  unmetIn,
-} from '../../../tests/support/examiner';
-import { expectedScore, GUESSERS, PART_READERS } from '../../../tests/support/guessers';
-import { rightOptions } from '../../utils/exercise/exercise';
-import { grade } from '../../utils/exercise/grade';
-import { skillsTaughtBy, wordsGainedIn } from '../../utils/lesson/lessonScope';
-import { looksAlike } from '../../utils/hebrew/lookAlikes';
+import { cardOfSkill, cardsIn } from '../../../tests/support/examiner';
+import { faults, figure, paths, runs, wordOf, wrongOptions } from '../../../tests/support/playPath';
 import { prerequisitesOf } from '../../utils/hebrew/prerequisites';
+import { skillsTaughtBy, wordsGainedIn } from '../../utils/lesson/lessonScope';
 import { planLesson } from '../../utils/lesson/planLesson';
 import { seededRandom } from '../../utils/random';
 import { course } from './course';
 
-const SEEDS = Array.from({ length: Number(process.env.LESSON_SEEDS ?? 6) }, (_, index) => index + 1);
-
-/** The whole path with no miss, noting at each step what has been met. */
-function playPath(seed) {
-  const random = seededRandom(seed);
-  let met = new Set();
-  return course.lessons.map((lesson) => {
-    const steps = planLesson(course, lesson, random).map((step) => {
-      if (step.kind === 'meet' || step.kind === 'rule') met = new Set([...met, step.itemId ?? step.ruleId]);
-      return { ...step, met, name: `${lesson.id} ${step.id}`, exercise: step.draw?.(random) };
-    });
-    return { lesson, steps, exercises: steps.flatMap(({ exercise }) => exercise ?? []) };
-  });
-}
-
-const paths = SEEDS.map(playPath);
-const runs = paths.flat();
-const asked = runs.flatMap(({ steps }) => steps.filter(({ exercise }) => exercise));
-const ofKind = (kind) => asked.map(({ exercise }) => exercise).filter((exercise) => exercise.kind === kind);
-const faults = (check) => asked.flatMap((step) => check(step.exercise, step).map((fault) => `${step.name}: ${fault}`));
-const wrongOptions = (exercise) => exercise.options.filter((option) => !rightOptions(exercise).includes(option));
 const isSign = (id) => !id.startsWith('r_');
 const triesOn = (id, exercises) => exercises.filter(({ skills }) => skills.map(cardOfSkill).includes(id)).length;
-const wordOf = (id) => course.words.find((word) => word.id === id);
-
-function figure(name, share) {
-  if (process.env.FIGURES) process.stdout.write(`${name}: ${(100 * share).toFixed(1)}%\n`);
-  return share;
-}
+const fromLesson = (number) => paths.flatMap((path) => path.slice(number - 1));
+// No two of its vowels differ in sound, so no option can tell them apart.
+const UNTESTED_AT_FIRST = ['v_kamatz', 'v_patach'];
 
 describe('the order of a lesson', () => {
   it('starts with Aleph, and shows the first word within 11 taps of a new install', () => {
@@ -68,7 +32,7 @@ describe('the order of a lesson', () => {
     }
   });
 
-  it('teaches in the listed order, sounds out each word once it can be read, and ends with the lines', () => {
+  it('teaches in the listed order, sounds out each word once it can be read, and ends with a row and the lines', () => {
     for (const { lesson, steps } of runs) {
       const words = steps.filter(({ wordId }) => wordId);
       expect(steps.flatMap(({ itemId, ruleId }) => itemId ?? ruleId ?? [])).toEqual(lesson.teaches);
@@ -76,7 +40,8 @@ describe('the order of a lesson', () => {
       expect(words.flatMap(({ wordId, met }) => prerequisitesOf(wordOf(wordId)).filter((id) => !met.has(id)))).toEqual(
         [],
       );
-      expect(steps.slice(steps.length - lesson.lineIds.length).map(({ lineId }) => lineId)).toEqual(lesson.lineIds);
+      const ending = steps.filter(({ isFinale }) => !isFinale).slice(-lesson.lineIds.length - 1);
+      expect(ending.map(({ kind, lineId }) => lineId ?? kind)).toEqual(['row', ...lesson.lineIds]);
     }
   });
 
@@ -90,24 +55,57 @@ describe('the order of a lesson', () => {
   it('is the same for one seed, and asks a missed step about the same thing again', () => {
     for (const lesson of course.lessons) {
       const subjects = (optionSeed) =>
-        planLesson(course, lesson, seededRandom(7)).map(({ id, draw }) => {
-          // A rule and a final are asked through any text that has them, and a sign with no word in any syllable.
-          const item = /:[rf]_/.test(id) ? undefined : draw?.(seededRandom(optionSeed)).item;
-          return [id, item?.itemType === 'syllable' && !id.includes('syllable') ? undefined : item];
-        });
+        planLesson(course, lesson, seededRandom(7)).map(({ id, draw }) => [id, draw?.(seededRandom(optionSeed)).said]);
       expect(subjects(1)).toEqual(subjects(2));
     }
   });
 
-  it('follows the course when lessons change places', () => {
-    const [first, second, third, fourth, ...rest] = course.lessons;
-    const bare = (lesson) => ({ ...lesson, teaches: lesson.teaches.filter(isSign), wordIds: [second.wordIds[0]] });
-    const lessons = [first, second, bare(fourth), bare(third), ...rest];
-    const met = new Set(lessons.slice(0, 3).flatMap(({ teaches }) => teaches));
-    const steps = planLesson({ ...course, lessons }, lessons[2], seededRandom(1));
-    const exercises = steps.flatMap(({ draw }) => draw?.(seededRandom(1)) ?? []);
-    expect(exercises.length).toBeGreaterThan(8);
-    expect(exercises.flatMap((exercise) => unmetIn(exercise, met))).toEqual([]);
+  it('never asks one prompt twice running', () => {
+    for (const { lesson, exercises } of runs) {
+      const repeats = exercises.filter(({ said }, index) => said.reading === exercises[index - 1]?.said.reading);
+      expect(repeats.map(({ said }) => `${lesson.id} ${said.reading}`)).toEqual([]);
+    }
+  });
+
+  it('asks a letter in print before it asks its handwriting', () => {
+    for (const path of paths) {
+      const cards = path.flatMap(({ exercises }) => exercises).map(({ kind, said }) => [kind, cardsIn(said.hebrew)]);
+      const firstKinds = [...course.letters, ...course.finalForms].map(
+        ({ id }) => cards.find(([, own]) => own.includes(id))[0],
+      );
+      expect(firstKinds).not.toContain('match');
+    }
+  });
+
+  it('shows no word before it is sounded out', () => {
+    const early = runs.flatMap(({ steps }) =>
+      steps.flatMap(({ wordId, name }, index) => {
+        const earlier = steps.slice(0, index).flatMap(({ shown }) => shown);
+        return wordId && earlier.includes(wordOf(wordId).hebrew) ? name : [];
+      }),
+    );
+    expect(early).toEqual([]);
+  });
+
+  it('has a row of six known syllables, with no sound twice running', () => {
+    for (const { syllables, met } of runs.map(({ steps }) => steps.find(({ kind }) => kind === 'row'))) {
+      expect(new Set(syllables.map(({ hebrew }) => hebrew)).size).toBe(6);
+      expect(syllables.flatMap(({ hebrew }) => cardsIn(hebrew)).filter((id) => !met.has(id))).toEqual([]);
+      expect(syllables.filter(({ reading }, index) => reading === syllables[index - 1]?.reading)).toEqual([]);
+    }
+  });
+
+  it('ends the path, and no other lesson, with twelve real words by Say that no lesson has shown', () => {
+    const real = course.unseenWords.map(({ hebrew }) => hebrew);
+    for (const path of paths) {
+      const steps = path.flatMap((run) => run.steps);
+      const finale = steps.filter(({ isFinale }) => isFinale);
+      expect(finale).toEqual(steps.slice(-12));
+      for (const { exercise, wasShown } of finale) {
+        expect([exercise.kind, wasShown(exercise.said.hebrew)]).toEqual(['say', false]);
+        expect(real).toContain(exercise.said.hebrew);
+      }
+    }
   });
 });
 
@@ -116,7 +114,10 @@ describe('what a lesson asks', () => {
     const short = paths.flatMap((path) =>
       path.flatMap(({ lesson, exercises }, index) => {
         const later = path.slice(index + 1).flatMap((run) => run.exercises);
-        return lesson.teaches.filter((id) => isSign(id) && (triesOn(id, exercises) < 4 || triesOn(id, later) === 0));
+        return lesson.teaches.filter(
+          (id) =>
+            isSign(id) && ((triesOn(id, exercises) < 4 && !UNTESTED_AT_FIRST.includes(id)) || triesOn(id, later) === 0),
+        );
       }),
     );
     expect(short).toEqual([]);
@@ -125,17 +126,55 @@ describe('what a lesson asks', () => {
   it('asks every sound, handwriting and rule that it hands to review', () => {
     for (const { lesson, exercises } of runs) {
       const handed = skillsTaughtBy(course, lesson).filter((skill) => !lesson.wordIds.includes(skill));
-      expect(exercises.flatMap(({ skills }) => skills)).toEqual(expect.arrayContaining(handed));
-      expect([...new Set(handed.map(cardOfSkill))]).toEqual(lesson.teaches);
+      expect(exercises.flatMap(({ skills }) => skills)).toEqual(
+        expect.arrayContaining(handed.filter((skill) => !UNTESTED_AT_FIRST.includes(skill))),
+      );
+      expect([...new Set(handed.map(cardOfSkill))].filter(isSign)).toEqual(lesson.teaches.filter(isSign));
     }
   });
 
-  it('uses all four exercises, after the first lesson', () => {
-    for (const { lesson, exercises } of paths.flatMap((path) => path.slice(1)))
-      expect([lesson.id, ...new Set(exercises.map(({ kind }) => kind).sort())]).toEqual([
-        lesson.id,
-        ...['build', 'hear', 'match', 'read'],
-      ]);
+  it('is Say a third of the time or more, from the second lesson', () => {
+    const shares = fromLesson(2).map(
+      ({ exercises }) => exercises.filter(({ kind }) => kind === 'say').length / exercises.length,
+    );
+    expect(figure('Say, in the run with least', Math.min(...shares))).toBeGreaterThanOrEqual(1 / 3);
+  });
+
+  it('mostly has the learner say what has not been shown before, from the fourth lesson', () => {
+    const isUnseen = ({ exercise, wasShown }) => !wasShown(exercise.said.hebrew);
+    const shareIn = (some) => {
+      const says = some.flatMap(({ steps }) => steps.filter(({ exercise }) => exercise?.kind === 'say'));
+      return says.filter(isUnseen).length / says.length;
+    };
+    const byLesson = course.lessons.slice(3).map((lesson) => shareIn(runs.filter((run) => run.lesson === lesson)));
+    figure('Say, unseen', shareIn(fromLesson(4)));
+    expect(figure('Say, unseen, in the lesson with least', Math.min(...byLesson))).toBeGreaterThanOrEqual(0.5);
+  });
+
+  it('uses four kinds of exercise or more', () => {
+    const plain = runs.filter(({ exercises }) => new Set(exercises.map(({ kind }) => kind)).size < 4);
+    expect(plain.map(({ lesson }) => lesson.id)).toEqual([]);
+  });
+
+  it('asks a meaning only once its word is sounded out, by pictures of words that were', () => {
+    const untaught = ({ kind, options }, { met }) =>
+      kind === 'read' ? options.filter(({ id, shows }) => !met.has(id) || !shows.picture).map(({ id }) => id) : [];
+    expect(faults(untaught)).toEqual([]);
+  });
+
+  it('has English on an option only beside a picture', () => {
+    expect(faults(({ options }) => options.filter(({ shows }) => shows.label && !shows.picture))).toEqual([]);
+  });
+
+  it('counts only what a wrong option stands against, and a word only in Read', () => {
+    const unopposed = (exercise) => {
+      const opposed = wrongOptions(exercise).flatMap(({ slips }) => slips.map(({ skill }) => skill));
+      return [
+        ...exercise.skills.filter((skill) => !opposed.includes(skill)),
+        ...opposed.filter((skill) => skill.startsWith('w_') !== (exercise.kind === 'read')),
+      ];
+    };
+    expect(faults(unopposed)).toEqual([]);
   });
 
   it('counts only signs that the right answer holds', () => {
@@ -149,99 +188,5 @@ describe('what a lesson asks', () => {
     expect(new Set(gained.flat()).size).toBe(course.words.length);
     for (const [index, { wordIds }] of course.lessons.entries())
       expect(gained[index].slice(0, wordIds.length)).toEqual(wordIds);
-  });
-});
-
-describe('options', () => {
-  it('never come before their signs and rules', () => {
-    expect(faults((exercise, { met }) => unmetIn(exercise, met))).toEqual([]);
-  });
-
-  it('never sound like the right one or like each other', () => {
-    expect(faults(soundAlikesIn)).toEqual([]);
-  });
-
-  it('have one right answer, a wrong one, and a clip for all that they say', () => {
-    for (const { exercise } of asked) {
-      expect(grade(exercise, exercise.rightIds ?? [exercise.rightId]).correct).toBe(true);
-      expect(wrongOptions(exercise).length).toBeGreaterThan(0);
-      expect(new Set(exercise.options.map(({ id }) => id)).size).toBe(exercise.options.length);
-    }
-    const clips = ({ said, options }) => [said, ...options.map((option) => option.said)].flatMap(({ clips }) => clips);
-    expect(faults((exercise) => clips(exercise).filter((clip) => !(clip in audioFiles)))).toEqual([]);
-  });
-
-  it('are spelled as Hebrew is', () => {
-    const misspelling =
-      /[ךםןףץ][\u05B0-\u05BC]*[א-ת]|[כמנפצ]\u05B0?$|[^אהחע][\u05B1-\u05B3]|[אחער][\u05B0-\u05BB]?\u05BC/;
-    const madeUp = (exercise) =>
-      exercise.kind === 'hear' ? wrongOptions(exercise).map(({ said }) => said.hebrew) : [];
-    const isWrong = (text) => text !== text.normalize('NFC') || (text.length > 3 && misspelling.test(text));
-    expect(faults((exercise) => madeUp(exercise).filter(isWrong))).toEqual([]);
-  });
-
-  it('never spell the Name, however the tiles are laid', () => {
-    const texts = (exercise) =>
-      exercise.kind === 'build' ? buildable(exercise) : wrongOptions(exercise).map(({ said }) => said.hebrew);
-    const isName = (text) => /יהוה|^יה$|^יי$/.test(text.replace(/[^א-ת]/g, ''));
-    expect(faults((exercise) => texts(exercise).filter(isName))).toEqual([]);
-  });
-
-  it('name exactly the signs in which they differ, and their word', () => {
-    // A letter with no sound of its own comes and goes with the vowel before it.
-    const sounded = (text) =>
-      signsIn(text)
-        .filter(({ consonant, vowel }) => vowel !== '' || !'אהי'.includes(consonant))
-        .flatMap(({ consonant, vowel }) => [consonant, consonant === 'ך' && vowel === '\u05B0' ? '' : vowel]);
-    const nearMisses = ofKind('hear').filter(({ options }) => options.some(({ slips }) => slips[0]?.takenFor));
-    expect(nearMisses.length / ofKind('hear').length).toBeGreaterThan(0.95);
-    for (const exercise of nearMisses) {
-      const right = sounded(exercise.said.hebrew);
-      for (const { said, slips } of wrongOptions(exercise)) {
-        const differences = sounded(said.hebrew).flatMap((sign, index) =>
-          sign === right[index] ? [] : `${skillOf(right[index])} ${skillOf(sign)}`,
-        );
-        const named = slips.filter(({ takenFor }) => takenFor).map(({ skill, takenFor }) => `${skill} ${takenFor}`);
-        expect([said.hebrew, ...named.sort()]).toEqual([said.hebrew, ...differences.sort()]);
-        if (exercise.item?.itemType === 'word') expect(slips).toContainEqual({ skill: exercise.item.itemId });
-      }
-    }
-  });
-
-  it('in Read all have pictures, and share no picture or meaning', () => {
-    for (const { options } of ofKind('read')) {
-      const words = options.map(({ id }) => wordOf(id));
-      const meanings = words.flatMap(({ meaning, alsoMeans = [] }) => [
-        ...new Set([...meaning.split(' / '), ...alsoMeans]),
-      ]);
-      expect(new Set(options.flatMap(({ shows }) => shows.picture ?? [])).size).toBe(options.length);
-      expect(meanings).toEqual([...new Set(meanings)]);
-      expect(options.filter(({ shows }) => shows.hebrew)).toEqual([]);
-    }
-  });
-
-  it('in Read mostly start alike, and in Match mostly hold a look-alike', () => {
-    const share = (exercises, isHard) =>
-      exercises.filter((exercise) =>
-        wrongOptions(exercise).some(({ said }) => isHard(said.hebrew, exercise.said.hebrew)),
-      ).length / exercises.length;
-    expect(share(ofKind('read'), (wrong, right) => wrong[0] === right[0])).toBeGreaterThan(0.75);
-    expect(share(ofKind('match'), looksAlike)).toBeGreaterThan(0.5);
-  });
-});
-
-describe('four-option Hear', () => {
-  const squares = ofKind('hear').filter(({ options }) => options.length === 4);
-
-  it('is most of Hear', () => {
-    expect(figure('four options', squares.length / ofKind('hear').length)).toBeGreaterThan(0.85);
-  });
-
-  it.each(Object.keys(PART_READERS))('gives at most 60%% for reading only %s', (name) => {
-    expect(figure(name, expectedScore(PART_READERS[name], squares))).toBeLessThanOrEqual(0.6);
-  });
-
-  it.each(Object.keys(GUESSERS))('gives at most 35%% for picking the option that is %s', (name) => {
-    expect(figure(name, expectedScore(GUESSERS[name], squares))).toBeLessThanOrEqual(0.35);
   });
 });

@@ -1,7 +1,7 @@
 import { drawQuiz } from '../../../tests/support/drawQuiz';
 import { grade } from '../../utils/exercise/grade';
 import { QUIZ_ITEM_TYPES, QUIZ_TYPES } from '../../utils/quiz/quiz';
-import { seededRandom } from '../../utils/random';
+import { sample, seededRandom } from '../../utils/random';
 import { findCategoryDeck, findItem, itemsByType } from './catalogue';
 
 const QUESTIONS = 10_000;
@@ -105,14 +105,31 @@ test('handwriting is asked by its chance, in the letters and finals quizzes only
   expect(handwritten).toEqual([5, 0, 0, 5, 0, 0]);
 });
 
-test('“bi” for בָּ is a slip of the kamatz, and the bet was read', () => {
+test('“bi” for בָּ is a slip of the kamatz alone', () => {
   const question = quizzes('syllables', [findItem('s_bet_kamatz')], 30)
     .flat()
     .find(({ options }) => options.some(({ shows }) => shows.label === 'bi'));
   const chosen = question.options.find(({ shows }) => shows.label === 'bi');
   expect(grade(question, [chosen.id])).toMatchObject({
     correct: false,
-    passed: ['c_bet'],
+
     slips: [{ skill: 'v_kamatz', takenFor: 'v_hirik' }],
   });
+});
+
+test('no sounds quiz plays one sound twice running, however small its pool', () => {
+  const signs = poolOf('sounds');
+  const pools = [
+    ['l_aleph', 'l_bet', 'v_kamatz', 'v_patach'].map(findItem),
+    ['l_aleph', 'l_ayin', 'v_kamatz', 'v_patach', 'v_hataf_patach'].map(findItem),
+    ['v_tsere', 'v_segol', 'v_shva', 'v_hataf_segol'].map(findItem),
+    ...Array.from({ length: 60 }, (_, seed) => sample(signs, 4 + (seed % 9), seededRandom(seed))),
+  ];
+  for (const pool of pools) {
+    for (const questions of quizzes('sounds', pool, 100)) {
+      const clips = questions.map(({ said }) => said.clips.join());
+      expect(clips.filter((clip, index) => clip === clips[index - 1])).toEqual([]);
+      expect(questions).toHaveLength(Math.min(10, pool.length));
+    }
+  }
 });

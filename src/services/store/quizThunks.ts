@@ -5,6 +5,7 @@ import { MIN_POOL, type QuizScope, type QuizType } from '../../utils/quiz/quiz';
 import { percent } from '../../utils/quiz/scoring';
 import { afterPaint } from '../platform/afterPaint';
 import { itemsByType } from '../catalogue/catalogue';
+import { course } from '../catalogue/course';
 import { newId } from '../platform/newId';
 import { currentIndex, isLocked, questionAdvanced, questionAnswered, quizClosed, quizStarted } from './activeQuiz';
 import { quizFinished, studied } from './events';
@@ -15,6 +16,7 @@ function quizSource(state: RootState, type: QuizType, scope: QuizScope): QuizSou
   return {
     type,
     pool: selectQuizPool(state, type, scope),
+    course,
     items: itemsByType,
     handwritingChance: (item) => (state.settings.handwrittenFirst ? 1 : Number(selectIsLearned(state, item)) / 2),
   };

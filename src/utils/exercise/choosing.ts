@@ -32,3 +32,17 @@ export function gather<Item>(
   }
   return gathered;
 }
+
+/**
+ * The items in their order, but for those that move so that no key comes twice running, where that can be helped.
+ * `lastKey` is that of whatever stands before them.
+ */
+export function spreadOut<Item>(items: readonly Item[], keyOf: (item: Item) => string, lastKey?: string): Item[] {
+  const keys = items.map(keyOf);
+  const isCrowded = (key: string): boolean => keys.filter((other) => other === key).length * 2 > keys.length;
+  const free = keys.filter((key) => key !== lastKey);
+  const key = free.find(isCrowded) ?? free[0] ?? keys[0];
+  if (key === undefined) return [];
+  const rest = [...items];
+  return [...rest.splice(keys.indexOf(key), 1), ...spreadOut(rest, keyOf, key)];
+}

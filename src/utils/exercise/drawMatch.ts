@@ -4,9 +4,10 @@ import { looksAlike } from '../hebrew/lookAlikes';
 import type { Random } from '../random';
 import { handwritingSkill, type SkillId } from '../course/skills';
 import { gather, preferring, shuffled } from './choosing';
+import { soundAlike } from './fairness';
 import type { Known } from './known';
-import { choice, MOST_WRONG_OPTIONS, spelling } from './options';
-import { signsOfItem, soundAlike } from './signs';
+import { MOST_WRONG_OPTIONS, oneAmong, spelling } from './options';
+import { signsOfItem } from './signs';
 
 export type Written = Letter | FinalForm;
 
@@ -22,8 +23,8 @@ const isClose = ({ glyph: first }: Written, { glyph: second }: Written): boolean
 export function drawMatch(
   { course, ids }: Known,
   right: Written,
-  rival: SkillId | undefined,
   random: Random,
+  rival?: SkillId,
 ): ChoiceExercise | undefined {
   const isRival = ({ id }: Written): boolean => handwritingSkill(id) === rival;
   const ownSigns = signsOfItem(course, right.id);
@@ -44,5 +45,5 @@ export function drawMatch(
       id === right.id ? [] : [{ skill: handwritingSkill(right.id), takenFor: handwritingSkill(id) }],
     );
   const itemType = 'baseLetterId' in right ? 'finalForm' : 'letter';
-  return choice('match', { itemType, itemId: right.id }, option(right), wrong.map(option), random);
+  return { kind: 'match', item: { itemType, itemId: right.id }, ...oneAmong(option(right), wrong.map(option), random) };
 }

@@ -1,67 +1,29 @@
 import type { Word } from '../course/course';
-import type { ChoiceExercise, Option } from './exercise';
 import type { Random } from '../random';
 import { gather, preferring, shuffled } from './choosing';
-import { canRead, type Known, type Text } from './known';
-import { choice, MOST_WRONG_OPTIONS, spelling, utteranceOf, wordItem, type Subject } from './options';
+import type { ChoiceExercise, Option } from './exercise';
+import { meanAlike, picturedAlike, roughSound } from './fairness';
+import type { Known } from './known';
+import { MOST_WRONG_OPTIONS, oneAmong, utteranceOf, wordItem } from './options';
 
-const meaningsOf = ({ meaning, alsoMeans = [] }: Word): string[] => [...meaning.split(' / '), ...alsoMeans];
+const areDistinct = (first: Word, second: Word): boolean =>
+  roughSound(first.transliteration) !== roughSound(second.transliteration) &&
+  !picturedAlike(first, second) &&
+  !meanAlike(first, second);
 
-/** Blurs whatever can be heard in two ways: kamatz and "o", "e" and "ey", a shva, and a dropped "h". */
-const roughSound = ({ transliteration }: Text): string =>
-  transliteration.replace(/([ks]h)|h|'|ey?/g, '$1').replaceAll('o', 'a');
-
-function areDistinct(first: Word, second: Word): boolean {
-  return (
-    first.hebrew !== second.hebrew &&
-    roughSound(first) !== roughSound(second) &&
-    (!first.picture || first.picture !== second.picture) &&
-    !meaningsOf(first).some((meaning) => meaningsOf(second).includes(meaning))
+/** A word in print, among pictures. All are of known words, or the one familiar picture would give itself away. */
+export function drawRead({ course, ids }: Known, right: Word, random: Random): ChoiceExercise | undefined {
+  const pictured = course.words.filter(({ id, picture }) => picture && ids.has(id));
+  const startsAlike = ({ hebrew }: Word): boolean => hebrew.charAt(0) === right.hebrew.charAt(0);
+  const wrong = gather(preferring(shuffled(pictured, random), startsAlike), MOST_WRONG_OPTIONS, (word, others) =>
+    [right, ...others].every((other) => areDistinct(word, other)),
   );
-}
-
-/** The course's words in random order, but first those that start as `text` does. */
-function closestFirst({ course }: Known, { hebrew }: Text, random: Random): Word[] {
-  return preferring(shuffled(course.words, random), (word) => word.hebrew.charAt(0) === hebrew.charAt(0));
-}
-
-/** A word in print, among meanings. Every option has a picture or none has. Undefined if no other word will do. */
-export function drawRead(known: Known, right: Word, random: Random): ChoiceExercise | undefined {
-  const hasPictures = right.picture !== undefined;
-  const wrong = gather(
-    closestFirst(known, right, random),
-    MOST_WRONG_OPTIONS,
-    (word, others) =>
-      (!hasPictures || word.picture !== undefined) &&
-      canRead(known, word) &&
-      [right, ...others].every((other) => areDistinct(word, other)),
-  );
-  if (wrong.length === 0) return undefined;
+  if (!right.picture || wrong.length === 0) return undefined;
   const option = (word: Word): Option => ({
     id: word.id,
     said: utteranceOf(word),
-    shows: { label: word.meaning, picture: hasPictures ? word.picture : undefined },
+    shows: { label: word.meaning, picture: word.picture },
     slips: word === right ? [] : [{ skill: right.id }],
   });
-  return choice('read', wordItem(right), option(right), wrong.map(option), random);
-}
-
-const MOST_OTHER_WORDS = 2;
-
-/** For what has no near miss: it is spoken, among other words. Undefined if no other can be read. */
-export function drawAmongWords(known: Known, subject: Subject, random: Random): ChoiceExercise | undefined {
-  const { text, item, skills } = subject;
-  const wrong = gather(
-    closestFirst(known, text, random),
-    MOST_OTHER_WORDS,
-    (word, others) =>
-      canRead(known, word) && [text, ...others].every((other) => roughSound(other) !== roughSound(word)),
-  );
-  if (wrong.length === 0) return undefined;
-  const option = (word: Word): Option =>
-    spelling(
-      utteranceOf(word),
-      skills.map((skill) => ({ skill })),
-    );
-  return choice('hear', item, spelling(utteranceOf(text), []), wrong.map(option), random);
+  return { kind: 'read', item: wordItem(right), ...oneAmong(option(right), wrong.map(option), random) };
 }

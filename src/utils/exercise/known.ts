@@ -5,7 +5,7 @@ import { perRecord } from '../perRecord';
 import { HOLAM_MALE } from '../hebrew/spelling';
 import { signsOf, type Sign } from './signs';
 
-/** What a learner has met by one step: the ids of letters, finals, vowels and rules. */
+/** What a learner has met by one step: the ids of letters, finals, vowels and rules, and of words with their meanings. */
 export interface Known {
   course: Course;
   ids: ReadonlySet<string>;
@@ -27,9 +27,6 @@ export const knownSigns = perRecord(({ course, ids }: Known): Sign[] =>
   signsOf(course).filter(({ itemId }) => ids.has(itemId)),
 );
 
-export const knownOfRole = (known: Known, role: Sign['role']): Sign[] =>
-  knownSigns(known).filter((sign) => sign.role === role);
-
 export const prerequisitesIn = perRecord((text: Spelling) => prerequisitesOf(text));
 
 /** Text that surely holds the sign. Vav and holam each have more than one use. */
@@ -50,7 +47,7 @@ const unmetSigns = perRecord(({ course, ids }: Known): RegExp => {
 });
 
 /** A quick look, which turns most unreadable words down, and no readable one. */
-export const mayRead = (known: Known, { hebrew }: Spelling): boolean => !unmetSigns(known).test(hebrew);
+const mayRead = (known: Known, { hebrew }: Spelling): boolean => !unmetSigns(known).test(hebrew);
 
 export function canRead(known: Known, text: Spelling): boolean {
   return mayRead(known, text) && prerequisitesIn(text).every((id) => known.ids.has(id));

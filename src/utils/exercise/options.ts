@@ -1,25 +1,20 @@
 import type { Word } from '../course/course';
 import type { ItemRef } from '../course/courseItem';
-import type { ChoiceExercise, Option, Slip, Utterance } from './exercise';
-import type { Random } from '../random';
 import type { SkillId } from '../course/skills';
+import { syllableClips } from '../hebrew/syllableClips';
+import { syllableSounds, transliterate } from '../hebrew/transliteration';
+import type { Random } from '../random';
 import { shuffled } from './choosing';
-import type { Text } from './known';
+import type { ChoiceExercise, Option, Slip, Utterance } from './exercise';
+import type { Cell } from './grid';
 
 export const MOST_WRONG_OPTIONS = 3;
 
-/** What is asked, and the skills that any wrong answer to it shows to be weak. */
-export interface Subject {
-  text: Text;
-  item?: ItemRef;
-  skills: SkillId[];
-}
-
 export const wordItem = ({ id }: Word): ItemRef => ({ itemType: 'word', itemId: id });
-export const wordSubject = (word: Word): Subject => ({ text: word, item: wordItem(word), skills: [word.id] });
 
-export function utteranceOf({ hebrew, transliteration, ipa, audioAsset }: Text): Utterance {
-  return { hebrew, reading: transliteration, ipa, clips: [audioAsset] };
+export function utteranceOf({ hebrew, ipa, audioAsset }: Cell): Utterance {
+  const clips = audioAsset ? [audioAsset] : syllableSounds(ipa).flatMap((syllable) => syllableClips(syllable));
+  return { hebrew, reading: transliterate(ipa), ipa, clips };
 }
 
 /** An option that shows its Hebrew. */
@@ -28,17 +23,12 @@ export function spelling(said: Utterance, slips: Slip[]): Option {
 }
 
 /** What it takes to turn every wrong option down. */
-export function skillsAgainst(wrong: Option[]): SkillId[] {
-  return [...new Set(wrong.flatMap(({ slips }) => slips.map(({ skill }) => skill)))];
+export function skillsAgainst(options: Option[]): SkillId[] {
+  return [...new Set(options.flatMap(({ slips }) => slips.map(({ skill }) => skill)))];
 }
 
-export function choice(
-  kind: ChoiceExercise['kind'],
-  item: ItemRef | undefined,
-  right: Option,
-  wrong: Option[],
-  random: Random,
-): ChoiceExercise {
+/** What every exercise with one right option holds. */
+export function oneAmong(right: Option, wrong: Option[], random: Random): Omit<ChoiceExercise, 'kind' | 'item'> {
   const options = shuffled([right, ...wrong], random);
-  return { kind, item, skills: skillsAgainst(wrong), said: right.said, options, rightId: right.id };
+  return { skills: skillsAgainst(wrong), said: right.said, options, rightId: right.id };
 }

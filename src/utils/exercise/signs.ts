@@ -1,10 +1,7 @@
 import type { Course, Syllable } from '../course/course';
 import { MARK } from '../hebrew/hebrewText';
-import { looksAlike } from '../hebrew/lookAlikes';
 import { perRecord } from '../perRecord';
-import type { Random } from '../random';
 import { consonantSkill, type SkillId } from '../course/skills';
-import { preferring, shuffled } from './choosing';
 
 /** One thing that is read as one sound. Bet's card has two: בּ and ב. */
 export interface Sign {
@@ -50,21 +47,12 @@ export function signsOfItem(course: Course, itemId: string): Sign[] {
   return signsOf(course).filter((sign) => sign.itemId === itemId);
 }
 
-export function soundAlike(first: Sign, second: Sign): boolean {
-  return first.sounds.some((sound) => second.sounds.includes(sound));
-}
+const signsBySkill = perRecord((course: Course) => new Map(signsOf(course).map((sign) => [sign.skill, sign])));
+
+export const findSign = (course: Course, skill: SkillId): Sign | undefined => signsBySkill(course).get(skill);
 
 /** Holam male and shuruk are written with a letter, and the other vowels with marks alone. */
 export const hasVav = (vowel: Sign): boolean => vowel.text.startsWith('ו');
-
-const LOOK_ALIKE_SHARE = 0.6;
-
-/** In random order, but more often than not with those first that look like `sign`. */
-export function hardestFirst(others: Sign[], sign: Sign, random: Random): Sign[] {
-  const mixed = shuffled(others, random);
-  if (sign.role === 'vowel' || random() >= LOOK_ALIKE_SHARE) return mixed;
-  return preferring(mixed, (other) => other.itemId === sign.itemId || looksAlike(other.text, sign.text));
-}
 
 const syllablesByParts = perRecord(
   ({ syllables }: Course) =>

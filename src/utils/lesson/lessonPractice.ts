@@ -1,103 +1,150 @@
 import type { Lesson } from '../course/course';
-import { preferring, shuffled } from '../exercise/choosing';
-import type { WordExercise } from '../exercise/drawWord';
+import { firstOf, preferring, shuffled, spreadOut } from '../exercise/choosing';
 import { knownSigns, type Known } from '../exercise/known';
-import { signsOfItem } from '../exercise/signs';
-import type { ExercisePlanner, PlannedExercise, WordSource } from './ExercisePlanner';
-import { lessonsBefore } from './lessonScope';
-import type { Random } from '../random';
+import { signsOfItem, type Sign } from '../exercise/signs';
+import { drillSpots, drillSpotsAfter, hasExercise } from '../exercise/spots';
+import type { ExercisePlanner, Planned } from './ExercisePlanner';
+import { askDrill, askHandwriting, askRule, askSyllable, askWord } from './lessonAsks';
+import { lessonsBefore, listedWords } from './lessonScope';
 
 const TRIES_ON_A_NEW_SIGN = 4;
+const SAY_SHARE = 0.4;
 
-type Ask = () => PlannedExercise | undefined;
+type Ask = () => Planned | undefined;
 
-/** What each new sign is still owed: every sound of it, its handwriting, and then words until it has had its tries. */
-function onNewSigns(known: Known, lesson: Lesson, questions: ExercisePlanner): PlannedExercise[] {
-  const signs = lesson.teaches.flatMap((id) => signsOfItem(known.course, id));
-  const itemIds = [...new Set(signs.map(({ itemId }) => itemId))];
-  const isOwed = (itemId: string): boolean => questions.triesOn(itemId) < TRIES_ON_A_NEW_SIGN;
-  const vowelIds = signs.filter(({ role }) => role === 'vowel').map(({ itemId }) => itemId);
-  const asks: Ask[] = [
-    ...signs.map(
-      (sign) => () =>
-        questions.has('syllable', sign.skill) ? undefined : questions.syllable(known, sign, vowelIds.filter(isOwed)),
-    ),
-    ...itemIds.map((id) => () => (questions.has('match', id) ? undefined : questions.match(known, id))),
-    ...(['hear', 'build', 'hear'] as const).flatMap((form) =>
-      itemIds.map((id) => () => (isOwed(id) ? questions.wordWith(known, id, form) : undefined)),
-    ),
-  ];
-  return asks.flatMap((ask) => ask() ?? []);
-}
+/** What a lesson's practice could ask. Each list has the most needed first. */
+function asksOf(known: Known, lesson: Lesson, planner: ExercisePlanner): Record<'owed' | 'says' | 'extras', Ask[]> {
+  const { course } = known;
+  const { random } = planner;
+  const before = lessonsBefore(course, lesson);
+  const signs = lesson.teaches.flatMap((id) => signsOfItem(course, id));
+  const recent = (before.at(-1)?.teaches ?? []).flatMap((id) => signsOfItem(course, id));
+  const earlier = preferring(
+    shuffled(knownSigns(known), random).filter((sign) => !signs.includes(sign)),
+    (sign) => recent.includes(sign),
+  );
+  const listed = shuffled(listedWords(course, lesson), random);
+  // A word that some lesson sounds out is left for that lesson.
+  const onThePath = new Set(course.lessons.flatMap(({ wordIds }) => wordIds));
+  const unlisted = shuffled(
+    course.words.filter(({ id }) => !onThePath.has(id)),
+    random,
+  );
+  // The first lesson's rule is in every closed syllable, and needs no more asking.
+  const rules = shuffled(
+    before
+      .slice(1)
+      .flatMap(({ teaches }) => teaches)
+      .filter(hasExercise),
+    random,
+  );
 
-/** What fills the rest of a lesson, the most needed first. */
-function extras(known: Known, lesson: Lesson, questions: ExercisePlanner, random: Random): Ask[] {
-  const earlier = shuffled(knownSigns(known), random).filter(({ itemId }) => !lesson.teaches.includes(itemId));
-  const lastTaught = lessonsBefore(known.course, lesson).at(-1)?.teaches ?? [];
-  const recentFirst = preferring(earlier, ({ itemId }) => lastTaught.includes(itemId));
-  const unasked = (): typeof earlier => recentFirst.filter(({ itemId }) => questions.triesOn(itemId) === 0);
-  const earlierSign: Ask = () => {
-    const [sign, ...rest] = unasked();
-    return (
-      sign &&
-      questions.syllable(
-        known,
-        sign,
-        rest.map(({ itemId }) => itemId),
-      )
+  const tries = ({ itemId }: Sign): number => planner.triesOn(known, itemId);
+  const untested = (some: Sign[]): Sign[] => some.filter(({ skill }) => !planner.hasTested(skill));
+  const leastTried = (some: Sign[]): Sign[] => [...some].sort((a, b) => tries(a) - tries(b));
+  const syllable = (kind: 'hear' | 'say', sign: Sign): Planned | undefined =>
+    askSyllable(
+      planner,
+      known,
+      kind,
+      sign,
+      [...untested(recent), ...leastTried(signs).slice(0, 1)].map(({ skill }) => skill),
     );
-  };
-  const recentSign: Ask = () => (lastTaught.includes(unasked()[0]?.itemId ?? '') ? earlierSign() : undefined);
-  const earlierHandwriting: Ask = () => {
-    const sign = earlier.find(({ role, itemId }) => role !== 'vowel' && !questions.has('match', itemId));
-    return sign && questions.match(known, sign.itemId);
-  };
-  const word =
-    (form: WordExercise, from: WordSource): Ask =>
+
+  const oneMoreTry =
+    (sign: Sign): Ask =>
     () =>
-      questions.word(known, form, from);
-  return [
-    word('read', 'listed'),
-    ...lastTaught.map(() => recentSign),
-    word('read', 'listed'),
-    word('build', 'listed'),
-    word('hear', 'others'),
-    word('read', 'others'),
-    earlierHandwriting,
-    earlierSign,
-    word('build', 'others'),
-    word('read', 'listed'),
-    word('hear', 'listed'),
-    earlierSign,
-    word('read', 'others'),
-  ];
+      tries(sign) >= TRIES_ON_A_NEW_SIGN
+        ? undefined
+        : (askDrill(planner, known, drillSpots(known, sign.skill), sign.role !== 'vowel') ??
+          syllable('hear', sign) ??
+          syllable('say', sign));
+  const drill = (some: Sign[]): Planned | undefined =>
+    firstOf(some, ({ skill }) => askDrill(planner, known, drillSpots(known, skill)));
+  const newDrill: Ask = () =>
+    drill(leastTried(signs)) ?? askDrill(planner, known, drillSpotsAfter(known, lesson.teaches));
+  const earlierDrill: Ask = () => drill(untested(earlier));
+  const newWord: Ask = () => askWord(planner, known, 'say', unlisted);
+  const earlierRule: Ask = () => firstOf(rules, (id) => askRule(planner, known, id));
+  const saidSyllable: Ask = () => firstOf([...leastTried(signs), ...earlier], (sign) => syllable('say', sign));
+  const earlierSign: Ask = () => firstOf(untested(earlier), (sign) => syllable('hear', sign));
+  const recentSign =
+    (sign: Sign): Ask =>
+    () =>
+      tries(sign) > 0 ? undefined : syllable('hear', sign);
+  // Any lesson can be opened first, so it asks the meanings of its own words only.
+  const read: Ask = () => planner.ask('read', known, listed, 'word');
+  const build: Ask = () => planner.ask('build', known, listed, 'word');
+  const hear =
+    (words: typeof listed): Ask =>
+    () =>
+      askWord(planner, known, 'hear', words);
+  const earlierHandwriting: Ask = () => firstOf(earlier, ({ itemId }) => askHandwriting(planner, known, itemId));
+
+  return {
+    owed: [
+      ...signs.map((sign) => () => (planner.hasTested(sign.skill) ? undefined : syllable('hear', sign))),
+      ...signs.map(
+        ({ itemId }) =>
+          () =>
+            askHandwriting(planner, known, itemId),
+      ),
+      ...Array.from({ length: TRIES_ON_A_NEW_SIGN - 1 }, () => signs.map(oneMoreTry)).flat(),
+    ],
+    says: [
+      newWord,
+      newDrill,
+      earlierDrill,
+      newDrill,
+      newWord,
+      earlierRule,
+      newDrill,
+      earlierDrill,
+      newDrill,
+      earlierDrill,
+      earlierDrill,
+      saidSyllable,
+      saidSyllable,
+      saidSyllable,
+    ],
+    extras: [
+      read,
+      build,
+      ...recent.map(recentSign),
+      hear(listed),
+      read,
+      earlierHandwriting,
+      () =>
+        askWord(
+          planner,
+          known,
+          'hear',
+          unlisted.filter((word) => !planner.hasShown(word)),
+        ),
+      earlierSign,
+      build,
+      read,
+      earlierSign,
+      hear(listed),
+    ],
+  };
 }
 
-/** In random order, with no form twice running where that can be helped. */
-function spreadOut(questions: PlannedExercise[], random: Random): PlannedExercise[] {
-  const left = shuffled(questions, random);
-  const ordered: PlannedExercise[] = [];
-  while (left.length > 0) {
-    const countOf = ({ form }: PlannedExercise): number => left.filter((other) => other.form === form).length;
-    const others = left.filter(({ form }) => form !== ordered.at(-1)?.form);
-    const next = others.find((question) => countOf(question) * 2 > left.length) ?? others[0] ?? left[0];
-    ordered.push(...left.splice(next ? left.indexOf(next) : 0, 1));
-  }
-  return ordered;
-}
-
-/** A lesson's practice: whatever its new signs are owed, and then earlier signs and words until `room` is full. */
-export function planPractice(
-  known: Known,
-  lesson: Lesson,
-  questions: ExercisePlanner,
-  room: number,
-  random: Random,
-): PlannedExercise[] {
-  const practice = onNewSigns(known, lesson, questions);
-  for (const ask of extras(known, lesson, questions, random)) {
-    const question = practice.length < room ? ask() : undefined;
-    if (question) practice.push(question);
-  }
-  return spreadOut(practice, random);
+/** What the new signs are owed, then Say up to its share, then words and earlier signs until `room` is full. */
+export function planPractice(known: Known, lesson: Lesson, planner: ExercisePlanner, room: number): Planned[] {
+  const { lastPrompt, random } = planner;
+  const { owed, says, extras } = asksOf(known, lesson, planner);
+  const wantedSays = Math.ceil((planner.count() + room) * SAY_SHARE);
+  const practice: Planned[] = [];
+  const askWhile = (asks: Ask[], isWanted: () => boolean): void => {
+    for (const ask of asks) {
+      const planned = practice.length < room && isWanted() ? ask() : undefined;
+      if (planned) practice.push(planned);
+    }
+  };
+  askWhile(owed, () => true);
+  askWhile(says, () => planner.count('say') < wantedSays);
+  askWhile(extras, () => true);
+  const varied = spreadOut(shuffled(practice, random), ({ asks }) => asks);
+  return spreadOut(varied, ({ prompt }) => prompt, lastPrompt);
 }

@@ -1,7 +1,8 @@
 import type { Course, Lesson, Word } from '../course/course';
 import { canRead, knowing, type Known } from '../exercise/known';
 import { signsOfItem } from '../exercise/signs';
-import { handwritingSkill, type SkillId } from '../course/skills';
+import { hasExercise } from '../exercise/spots';
+import { skillsOfCard, type SkillId } from '../course/skills';
 
 export function lessonsBefore({ lessons }: Course, lesson: Lesson): Lesson[] {
   return lessons.slice(
@@ -12,18 +13,14 @@ export function lessonsBefore({ lessons }: Course, lesson: Lesson): Lesson[] {
 
 /** Goes by the path, not by the learner's progress, since any lesson can be opened. */
 export function knownBefore(course: Course, lesson: Lesson): Known {
-  return { course, ids: new Set(lessonsBefore(course, lesson).flatMap(({ teaches }) => teaches)) };
+  const ids = lessonsBefore(course, lesson).flatMap(({ teaches, wordIds }) => [...teaches, ...wordIds]);
+  return { course, ids: new Set(ids) };
 }
 
-/** What finishing it hands to review: its signs, their handwriting, its rules and its listed words. */
+/** What finishing it hands to review: its signs, their handwriting, its rules that have an exercise, and its words. */
 export function skillsTaughtBy(course: Course, { teaches, wordIds }: Lesson): SkillId[] {
-  const skills = teaches.flatMap((id) => {
-    const signs = signsOfItem(course, id);
-    if (signs.length === 0) return [id];
-    const isVowel = signs.some(({ role }) => role === 'vowel');
-    return [...signs.map(({ skill }) => skill), ...(isVowel ? [] : [handwritingSkill(id)])];
-  });
-  return [...skills, ...wordIds];
+  const cards = teaches.filter((id) => hasExercise(id) || signsOfItem(course, id).length > 0);
+  return [...cards.flatMap((id) => skillsOfCard(course, id)), ...wordIds];
 }
 
 /** Its listed words, then every other word that it makes readable. */

@@ -8,7 +8,7 @@ export interface RowStep {
   syllables: Utterance[];
 }
 
-interface ExerciseStep {
+export interface ExerciseStep {
   kind: 'exercise';
   /** Called when the step is reached, so that a miss comes back with its options drawn anew. */
   draw: (random: Random) => Exercise;

@@ -1,156 +1,126 @@
-import type { Course, Rule, Word } from '../course/course';
-import { borrowing } from '../exercise/borrowing';
-import { drawClosed } from '../exercise/drawClosed';
-import { drawMatch, writtenIn, type Written } from '../exercise/drawMatch';
-import { drawSyllable, pairOf, partnersOf, rivalsOf } from '../exercise/drawSyllable';
-import { drawRule, drawWord, type WordExercise } from '../exercise/drawWord';
-import { knowing, prerequisitesIn, type Known } from '../exercise/known';
-import { signsInPathOrder, signsOf, soundAlike, type Sign } from '../exercise/signs';
-import { canEndWord } from '../exercise/swaps';
-import { firstOf } from '../exercise/choosing';
+import type { Course, Word } from '../course/course';
+import { cardOfSkill, handwritingSkill, type SkillId } from '../course/skills';
+import { firstOf, preferring, shuffled } from '../exercise/choosing';
+import { drawExercise } from '../exercise/drawExercise';
+import { writtenIn } from '../exercise/drawMatch';
 import type { Exercise } from '../exercise/exercise';
-import { perRecord } from '../perRecord';
-import { pick, type Random } from '../random';
-import { handwritingSkill, type SkillId } from '../course/skills';
+import { soundAlike } from '../exercise/fairness';
+import { NO_SKILL, type Spot } from '../exercise/grid';
+import { knowing, knownSigns, type Known } from '../exercise/known';
+import { findSign, type Sign } from '../exercise/signs';
+import { drillSpots, gridsOfLoneSigns, hasExercise, ruleSpots, spotsIn, wordSpots } from '../exercise/spots';
+import type { Random } from '../random';
 
-/** What a skill id stands for. */
-export type Skill =
-  | { kind: 'sign'; sign: Sign }
-  | { kind: 'handwriting'; written: Written }
-  | { kind: 'word'; word: Word }
-  | { kind: 'rule'; rule: Rule };
-
-const skillsButRules = perRecord(
-  (course: Course) =>
-    new Map<SkillId, Skill>([
-      ...signsOf(course).map((sign) => [sign.skill, { kind: 'sign', sign }] as const),
-      ...writtenIn(course).map((written) => [handwritingSkill(written.id), { kind: 'handwriting', written }] as const),
-      ...course.words.map((word) => [word.id, { kind: 'word', word }] as const),
-    ]),
-);
-
-/** Undefined for an id that another version of the course stored. */
-export function findSkill(course: Course, id: SkillId): Skill | undefined {
-  const skill = skillsButRules(course).get(id);
-  const rule = skill ? undefined : course.rules.find((each) => each.id === id);
-  return rule ? { kind: 'rule', rule } : skill;
+export interface Wishes {
+  /** To be on offer. `canTellApart` must hold. */
+  rival?: SkillId;
+  /** Other skills that are due, most urgent first. */
+  wanted: SkillId[];
 }
 
-/** The card that a learner with this skill has met. A word brings none, as its signs are scheduled on their own. */
-export function itemIdOf(course: Course, id: SkillId): string {
-  const skill = skillsButRules(course).get(id);
-  if (skill?.kind === 'sign') return skill.sign.itemId;
-  return skill?.kind === 'handwriting' ? skill.written.id : id;
+const SAY_SHARE = 0.5;
+
+const isHandwriting = (skill: SkillId): boolean => skill.startsWith(handwritingSkill(''));
+const isRule = (skill: SkillId): boolean => skill.startsWith('r_');
+
+/** False for an id that another version of the course stored, and for a rule with no exercise. */
+export function canAsk(course: Course, skill: SkillId): boolean {
+  return isRule(skill) ? hasExercise(skill) : cardOfSkill(course, skill) !== undefined;
 }
 
-const hasFinal = (...signs: Sign[]): boolean => signs.some(({ role }) => role === 'final');
+const partnerIn = ({ row, column, aim }: Spot): SkillId => (row === aim ? column : row);
 
-function sharedPartners(course: Course, sign: Sign, rival: Sign = sign): Sign[] {
-  return partnersOf(course, rival, partnersOf(course, sign, signsInPathOrder(course)));
+/** The syllables that hold `sign`, and could hold `rival` in its place. */
+function loneSpots(course: Course, sign: Sign, rival: Sign = sign): Spot[] {
+  return gridsOfLoneSigns(course, sign, rival).flatMap((grid) => {
+    const shared = spotsIn(grid, rival.skill).map(partnerIn);
+    return spotsIn(grid, sign.skill).filter((spot) => shared.includes(partnerIn(spot)));
+  });
 }
 
 /** Whether an exercise can offer one against the other. ט and ת, which sound the same, can't be. */
 export function canTellApart(course: Course, skill: SkillId, takenFor: SkillId): boolean {
-  const [first, second] = [skill, takenFor].map((id) => skillsButRules(course).get(id));
-  if (first === second) return false;
-  if (first?.kind !== 'sign' || second?.kind !== 'sign')
-    return first?.kind === 'handwriting' && second?.kind === 'handwriting';
-  if (soundAlike(first.sign, second.sign)) return false;
-  if (hasFinal(first.sign, second.sign)) return canEndWord(first.sign) && canEndWord(second.sign);
-  return first.sign.role === second.sign.role && sharedPartners(course, first.sign, second.sign).length > 0;
+  const [first, second] = [findSign(course, skill), findSign(course, takenFor)];
+  if (first && second) return !soundAlike(first, second) && loneSpots(course, first, second).length > 0;
+  return skill !== takenFor && [skill, takenFor].every((id) => isHandwriting(id) && canAsk(course, id));
 }
 
-/** One question of a review. */
-export interface Asking {
-  /** Other skills that it is sure to test. */
-  alsoTests: SkillId[];
-  draw: (random: Random) => Exercise;
-}
-
-export interface Wishes {
-  /** To be on offer. `canTellApart` must hold. */
-  rival?: Skill;
-  /** Other skills that are due, weakest first. */
-  wanted: SkillId[];
-  /** Its last answer was wrong. */
-  isMissed: boolean;
-}
-
-function askClosed(known: Known, sign: Sign, rival: Sign | undefined): Asking {
-  const hasKaf = [sign, rival].some((each) => each?.text === 'ך');
-  const needed = prerequisitesIn(
-    hasKaf ? { hebrew: 'אַךְ', transliteration: 'akh' } : { hebrew: 'אַם', transliteration: 'am' },
-  );
-  const own = knowing(known, rival ? [sign.itemId, rival.itemId] : [sign.itemId]);
-  return {
-    alsoTests: [],
-    draw: (random) =>
-      drawClosed(own, sign, rival?.skill, random) ??
-      borrowing(
-        own,
-        needed.filter((id) => !id.startsWith('f_')),
-        (wider) => drawClosed(wider, sign, rival?.skill, random),
-      ),
-  };
-}
-
-function askSyllable(known: Known, sign: Sign, rival: Sign | undefined, wanted: SkillId[], random: Random): Asking {
-  const { course } = known;
-  const possible = sharedPartners(course, sign, rival);
-  const partners = possible.filter(({ itemId }) => known.ids.has(itemId));
-  const due = firstOf(wanted, (id) => partners.find(({ skill }) => skill === id));
-  const partner = due ?? pick(partners.length > 0 ? partners : possible.slice(0, 1), random);
-  const own = knowing(
-    known,
-    [sign, partner, rival ?? sign].map(({ itemId }) => itemId),
-  );
-  // The first lesson has no second vowel sound, and asks its vowels through their consonants.
-  const isAsInFirstLesson = sign.role === 'vowel' && course.lessons[0]?.teaches.every((id) => known.ids.has(id));
-  const tests = (exercise: Exercise, { skill }: Sign): boolean =>
-    exercise.options.some(({ slips }) => slips.some((slip) => slip.skill === skill));
-  return {
-    alsoTests: partnersOf(course, sign, rivalsOf(own, partner)).length > 0 ? [partner.skill] : [],
-    draw: (drawRandom) =>
-      borrowing(own, [], (wider) => {
-        const exercise = drawSyllable(wider, pairOf(sign, partner), rival, drawRandom);
-        return tests(exercise, sign) || (isAsInFirstLesson && exercise.options.length > 1) ? exercise : undefined;
-      }),
-  };
-}
+const cardsOf = (course: Course, skills: SkillId[]): string[] =>
+  skills.filter((skill) => skill !== NO_SKILL).flatMap((skill) => cardOfSkill(course, skill) ?? []);
 
 /**
- * Sounding out alone passes Hear and Build, so only Read shows that a word is remembered. A word just missed is asked
- * by sound, so that a child who can't read its meaning is not stuck on it.
+ * Progress from before there were lessons can be a single card. Where what is known makes no exercise, the first card
+ * on the path that makes one is borrowed.
  */
-function askWord(known: Known, word: Word, { wanted, isMissed }: Wishes, random: Random): Asking {
-  const form = isMissed ? pick<WordExercise>(['hear', 'build'], random) : 'read';
-  return { alsoTests: [], draw: (drawRandom) => drawWord(known, word, form, { wanted }, drawRandom) };
+function borrowing(known: Known, draw: (known: Known) => Exercise | undefined): Exercise | undefined {
+  const path = (): string[] => known.course.lessons.flatMap(({ teaches, wordIds }) => [...teaches, ...wordIds]);
+  return draw(known) ?? firstOf(path(), (id) => (known.ids.has(id) ? undefined : draw(knowing(known, [id]))));
 }
 
-function askHandwriting(known: Known, written: Written, rival: Written | undefined): Asking {
-  return {
-    alsoTests: [],
-    draw: (random) =>
-      borrowing(known, [written.id, (rival ?? written).id], (wider) =>
-        drawMatch(wider, written, rival && handwritingSkill(rival.id), random),
-      ),
-  };
+/** The first of the spots that borrow least. `sides` are the rows and columns that must be known for it. */
+function askSpot(
+  known: Known,
+  spots: Spot[],
+  sides: (spot: Spot) => SkillId[],
+  draw: (known: Known, spot: Spot) => Exercise | undefined,
+): Exercise | undefined {
+  const ranked = spots
+    .map((spot) => {
+      const needs = [...spot.grid.needs, ...cardsOf(known.course, sides(spot))];
+      return { spot, unmet: needs.filter((id) => !known.ids.has(id)) };
+    })
+    .sort((a, b) => a.unmet.length - b.unmet.length);
+  const ask = (wider: Known): Exercise | undefined =>
+    firstOf(ranked, ({ spot, unmet }) =>
+      unmet.length === ranked[0]?.unmet.length ? draw(knowing(wider, unmet), spot) : undefined,
+    );
+  return borrowing(known, ask);
 }
 
-export function askSkill(known: Known, skill: Skill, wishes: Wishes, random: Random): Asking {
-  const { rival, wanted } = wishes;
-  switch (skill.kind) {
-    case 'sign': {
-      const other = rival?.kind === 'sign' ? rival.sign : undefined;
-      return hasFinal(skill.sign, other ?? skill.sign)
-        ? askClosed(known, skill.sign, other)
-        : askSyllable(known, skill.sign, other, wanted, random);
-    }
-    case 'handwriting':
-      return askHandwriting(known, skill.written, rival?.kind === 'handwriting' ? rival.written : undefined);
-    case 'word':
-      return askWord(known, skill.word, wishes, random);
-    case 'rule':
-      return { alsoTests: [], draw: (drawRandom) => drawRule(known, skill.rule, skill.rule.examples, drawRandom) };
-  }
+/** In a made-up word, or in a syllable where that puts a rival on offer or serves a second skill. */
+function askSign(known: Known, sign: Sign, { rival, wanted }: Wishes, random: Random): Exercise | undefined {
+  const { course } = known;
+  // After the first lesson no other vowel sound is known. Say can offer one without showing its sign.
+  const hasKnownRival = knownSigns(known).some((other) => other.role === sign.role && !soundAlike(other, sign));
+  const kind = !hasKnownRival || random() < SAY_SHARE ? 'say' : 'hear';
+  const lone = shuffled(loneSpots(course, sign, rival ? findSign(course, rival) : undefined), random);
+  const partner = wanted.find((skill) => lone.some((spot) => partnerIn(spot) === skill));
+  const drills = kind === 'say' && !rival && !partner ? shuffled(drillSpots(known, sign.skill), random) : [];
+  const spots = [...drills, ...preferring(lone, (spot) => partnerIn(spot) === partner)];
+  return askSpot(
+    known,
+    spots,
+    ({ row, column }) => [row, column],
+    (wider, spot) => drawExercise(kind, wider, spot, random, rival),
+  );
+}
+
+function askBySay(known: Known, spots: Spot[], random: Random): Exercise | undefined {
+  const sides = ({ grid }: Spot): SkillId[] => [...grid.rows, ...grid.columns.slice(0, grid.rows.length > 1 ? 2 : 3)];
+  return askSpot(known, spots, sides, (wider, spot) => drawExercise('say', wider, spot, random));
+}
+
+/** By its picture, which a child who reads no English can do too. With none, it is only read aloud. */
+function askWord(known: Known, word: Word, random: Random): Exercise | undefined {
+  if (!word.picture) return askBySay(known, wordSpots(word), random);
+  return borrowing(known, (wider) => drawExercise('read', wider, word, random));
+}
+
+function drawFor(known: Known, skill: SkillId, wishes: Wishes, random: Random): Exercise | undefined {
+  const { course } = known;
+  const sign = findSign(course, skill);
+  if (sign) return askSign(known, sign, wishes, random);
+  if (isRule(skill)) return askBySay(known, shuffled(ruleSpots(course, skill), random), random);
+  const written = writtenIn(course).find(({ id }) => handwritingSkill(id) === skill);
+  if (written) return borrowing(known, (wider) => drawExercise('match', wider, written, random, wishes.rival));
+  const word = course.words.find(({ id }) => id === skill);
+  return word && askWord(known, word, random);
+}
+
+/** One question on a skill that `canAsk` allows. It tests that skill, unless it is a word with no picture. */
+export function askSkill(known: Known, skill: SkillId, wishes: Wishes, random: Random): Exercise {
+  const own = knowing(known, cardsOf(known.course, [skill, wishes.rival ?? NO_SKILL]));
+  const exercise = drawFor(own, skill, wishes, random);
+  if (!exercise) throw new Error(`No exercise can be made of ${skill}.`);
+  return exercise;
 }

@@ -2,7 +2,7 @@ import type { Course } from '../course/course';
 import type { SkillId } from '../course/skills';
 import type { Slip } from '../exercise/exercise';
 import { daysBetween } from '../progress/studyDays';
-import { canTellApart, findSkill } from './askSkill';
+import { canAsk, canTellApart } from './askSkill';
 import { isPairDue, worstFirst } from './mixUps';
 import type { MixUp, Schedule, SkillRecord } from './reviewRecords';
 import { dueDate, isMissed } from './schedule';
@@ -22,7 +22,7 @@ export interface DueWork {
 /** Storage can hold skills of another version, and rules that have no exercise. They would be due for ever. */
 export function askableRecords(course: Course, schedule: Schedule, mixUps: MixUp[]): Records {
   return {
-    schedule: Object.fromEntries(Object.entries(schedule).filter(([skill]) => findSkill(course, skill))),
+    schedule: Object.fromEntries(Object.entries(schedule).filter(([skill]) => canAsk(course, skill))),
     mixUps: mixUps.filter(({ skill, takenFor }) => canTellApart(course, skill, takenFor)),
   };
 }

@@ -1,12 +1,12 @@
 import { linesOf } from '../course/buildTexts';
 import type { Course, Line } from '../course/course';
 import { cardOfSkill, type SkillId } from '../course/skills';
-import type { Exercise } from '../exercise/exercise';
+import { promptOf, type Exercise } from '../exercise/exercise';
 import type { Known } from '../exercise/known';
 import type { Step } from '../lesson/step';
 import type { Tables } from '../progress/userData';
 import { pick, type Random } from '../random';
-import { askSkill, findSkill } from './askSkill';
+import { askSkill } from './askSkill';
 import { askableRecords, dueWork } from './dueWork';
 import { lessonsTaken } from './lessonsTaken';
 import type { MixUp } from './reviewRecords';
@@ -52,7 +52,7 @@ class Questions {
   add(skill: SkillId, rival: SkillId | undefined): boolean {
     const exercise = this.draw(skill, rival);
     if (!exercise) return false;
-    this.prompts.push(exercise.said.hebrew);
+    this.prompts.push(promptOf(exercise));
     this.wanted = this.wanted.filter((other) => other !== skill && !exercise.skills.includes(other));
     this.steps.push({ id: `ask:${this.count}:${skill}`, kind: 'exercise', draw: () => exercise });
     return true;
@@ -62,11 +62,8 @@ class Questions {
     for (let draws = 0; draws < DRAWS_FOR_A_NEW_PROMPT; draws += 1) {
       // A wanted partner would lead to the same prompt again.
       const wanted = draws === 0 ? this.wanted.filter((other) => other !== skill) : [];
-      const [asked, against] = [skill, rival ?? ''].map((id) => findSkill(this.known.course, id));
-      if (!asked) break;
-      const wishes = { rival: against, wanted, isMissed: false };
-      const exercise = askSkill(this.known, asked, wishes, this.random).draw(this.random);
-      if (exercise.said.hebrew !== this.prompts.at(-1)) return exercise;
+      const exercise = askSkill(this.known, skill, { rival, wanted }, this.random);
+      if (promptOf(exercise) !== this.prompts.at(-1)) return exercise;
     }
     return undefined;
   }

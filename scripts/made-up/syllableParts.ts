@@ -1,6 +1,6 @@
-import type { Course } from '../course/course';
-import { MARK } from '../hebrew/hebrewText';
-import { signsOf, type Sign } from './signs';
+import type { Course } from '../../src/utils/course/course';
+import { MARK } from '../../src/utils/hebrew/hebrewText';
+import { signsOf, type Sign } from '../../src/utils/exercise/signs';
 
 /** A written syllable, cut at the places where one sign can be swapped for another. */
 export interface Parts {

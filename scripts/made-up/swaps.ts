@@ -1,5 +1,6 @@
-import { MARK } from '../hebrew/hebrewText';
-import { hasVav, soundAlike, type Sign } from './signs';
+import { MARK } from '../../src/utils/hebrew/hebrewText';
+import { soundAlike } from '../../src/utils/exercise/fairness';
+import { hasVav, type Sign } from '../../src/utils/exercise/signs';
 import { canClose, type Parts } from './syllableParts';
 
 export const SLOTS = ['onset', 'vowel', 'coda'] as const;
@@ -15,7 +16,7 @@ export interface Position {
 
 const FINAL_FORMS_OF = 'כמנפצ';
 const TAKE_NO_DAGESH = 'אהוחער';
-const SOFT = ['ב', 'כ', 'פ'];
+export const SOFT = ['ב', 'כ', 'פ'];
 /** Before another consonant, speech turns each of a pair into the other: סָבְתָא is said "safta". */
 const VOICING_PAIRS = ['vf', 'ɡk', 'dt', 'zs'];
 const SEGOL = '\u05B6';
@@ -75,7 +76,5 @@ const SWAPS = { onset: withOnset, vowel: withVowel, coda: withCoda };
 /** The syllable with another sign in one slot. Undefined if it could sound the same, or Hebrew would not spell it so. */
 export function swap(parts: Parts, slot: Slot, sign: Sign, position: Position): Parts | undefined {
   const old = parts[slot];
-  // Only in its own word is a kamatz read "o".
-  if (slot !== 'vowel' && parts.vowelSound !== parts.vowel.sound) return undefined;
   return old && !soundAlike(old, sign) ? SWAPS[slot](parts, sign, position) : undefined;
 }

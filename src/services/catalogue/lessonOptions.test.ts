@@ -1,0 +1,178 @@
+import { audioFiles } from '../../../assets/audioFiles';
+import { buildable, cardsIn, signsIn, skillOf, soundAlikesIn, unmetIn } from '../../../tests/support/examiner';
+import { expectedScore, GUESSERS, PART_READERS, SOUND_GUESSERS } from '../../../tests/support/guessers';
+import { asked, faults, figure, ofKind, paths, wordOf, wrongOptions } from '../../../tests/support/playPath';
+import { saidBy } from '../../utils/exercise/exercise';
+import { PICTURED_ALIKE } from '../../utils/exercise/fairness';
+import { grade } from '../../utils/exercise/grade';
+import { looksAlike } from '../../utils/hebrew/lookAlikes';
+
+describe('options', () => {
+  it('never come before their signs and rules', () => {
+    expect(faults((exercise, { met }) => unmetIn(exercise, met))).toEqual([]);
+    const cards = ({ options }) => options.flatMap(({ said }) => cardsIn(said.hebrew));
+    expect(faults((exercise, { met }) => cards(exercise).filter((id) => !met.has(id)))).toEqual([]);
+  });
+
+  it('never sound like the right one or like each other', () => {
+    expect(faults(soundAlikesIn)).toEqual([]);
+  });
+
+  it('have one right answer, a wrong one, and a clip for all that they say', () => {
+    for (const { exercise } of asked) {
+      expect(grade(exercise, exercise.rightIds ?? [exercise.rightId]).correct).toBe(true);
+      expect(wrongOptions(exercise).length).toBeGreaterThan(0);
+      expect(new Set(exercise.options.map(({ id }) => id)).size).toBe(exercise.options.length);
+    }
+    const clips = ({ said, options }) => [said, ...options.map((option) => option.said)].flatMap(({ clips }) => clips);
+    expect(faults((exercise) => clips(exercise).filter((clip) => !(clip in audioFiles)))).toEqual([]);
+  });
+
+  it('are spelled as Hebrew is', () => {
+    const misspelling =
+      /[ךםןףץ][\u05B0-\u05BC]*[א-ת]|[כמנפצ]\u05B0?$|[^אהחע][\u05B1-\u05B3]|[אחער][\u05B0-\u05BB]?\u05BC/;
+    const madeUp = (exercise) =>
+      exercise.kind === 'hear' ? wrongOptions(exercise).map(({ said }) => said.hebrew) : [];
+    const isWrong = (text) => text !== text.normalize('NFC') || (text.length > 3 && misspelling.test(text));
+    expect(faults((exercise) => madeUp(exercise).filter(isWrong))).toEqual([]);
+  });
+
+  it('never spell the Name, however the tiles are laid', () => {
+    const texts = (exercise) =>
+      exercise.kind === 'build' ? buildable(exercise) : wrongOptions(exercise).map(({ said }) => said.hebrew);
+    const isName = (text) => /יהוה|^יה$|^יי$/.test(text.replace(/[^א-ת]/g, ''));
+    expect(faults((exercise) => texts(exercise).filter(isName))).toEqual([]);
+  });
+
+  it('name exactly the signs in which they differ', () => {
+    // A letter with no sound of its own comes and goes with the vowel before it.
+    const sounded = (text) =>
+      signsIn(text)
+        .filter(({ consonant, vowel }) => vowel !== '' || !'אהי'.includes(consonant))
+        .flatMap(({ consonant, vowel }) => [consonant, consonant === 'ך' && vowel === '\u05B0' ? '' : vowel]);
+    const nearMisses = ofKind('hear').filter(({ said }) => signsIn(said.hebrew)[0].vowel !== '');
+    for (const exercise of nearMisses) {
+      const right = sounded(exercise.said.hebrew);
+      for (const { said, slips } of wrongOptions(exercise)) {
+        const differences = sounded(said.hebrew).flatMap((sign, index) =>
+          sign === right[index] ? [] : `${skillOf(right[index])} ${skillOf(sign)}`,
+        );
+        const named = slips.filter(({ takenFor }) => takenFor).map(({ skill, takenFor }) => `${skill} ${takenFor}`);
+        expect([said.hebrew, ...named.sort()]).toEqual([said.hebrew, ...differences.sort()]);
+      }
+    }
+  });
+
+  it('in Read all have pictures, and share no picture or meaning', () => {
+    for (const { options } of ofKind('read')) {
+      const words = options.map(({ id }) => wordOf(id));
+      const meanings = words.flatMap(({ meaning, alsoMeans = [] }) => [
+        ...new Set([...meaning.split(' / '), ...alsoMeans]),
+      ]);
+      expect(new Set(options.flatMap(({ shows }) => shows.picture ?? [])).size).toBe(options.length);
+      expect(meanings).toEqual([...new Set(meanings)]);
+      expect(options.filter(({ shows }) => shows.hebrew)).toEqual([]);
+    }
+  });
+
+  it('in Read never hold two pictures that look alike, such as mom and dad', () => {
+    const groups = [['w_aba', 'w_ima'], ...PICTURED_ALIKE];
+    const alike = ({ options }) => groups.filter((group) => options.filter(({ id }) => group.includes(id)).length > 1);
+    expect(faults(alike)).toEqual([]);
+    expect(PICTURED_ALIKE.flat().filter((id) => !wordOf(id))).toEqual([]);
+  });
+
+  it('in Read often start alike, and in Match mostly hold a look-alike', () => {
+    const share = (exercises, isHard) =>
+      exercises.filter((exercise) =>
+        wrongOptions(exercise).some(({ said }) => isHard(said.hebrew, exercise.said.hebrew)),
+      ).length / exercises.length;
+    expect(
+      figure(
+        'Read, starts alike',
+        share(ofKind('read'), (wrong, right) => wrong[0] === right[0]),
+      ),
+    ).toBeGreaterThan(0.5);
+    expect(share(ofKind('match'), looksAlike)).toBeGreaterThan(0.5);
+  });
+});
+
+describe('four-option Hear', () => {
+  const squares = ofKind('hear').filter(({ options }) => options.length === 4);
+
+  it('is most of Hear', () => {
+    expect(figure('four options', squares.length / ofKind('hear').length)).toBeGreaterThan(0.85);
+  });
+
+  it.each(Object.keys(PART_READERS))('gives at most 60%% for reading only %s', (name) => {
+    expect(figure(name, expectedScore(PART_READERS[name], squares))).toBeLessThanOrEqual(0.6);
+  });
+
+  it.each(Object.keys(GUESSERS))('gives at most 35%% for picking the option that is %s', (name) => {
+    expect(figure(name, expectedScore(GUESSERS[name], squares))).toBeLessThanOrEqual(0.35);
+  });
+});
+
+describe('Say', () => {
+  const says = paths
+    .flatMap((path) => path.slice(1))
+    .flatMap(({ exercises }) => exercises.filter(({ kind }) => kind === 'say'));
+
+  it('has three sounds, and shows none of them', () => {
+    expect(ofKind('say').filter(({ options }) => options.length !== 3)).toEqual([]);
+    expect(says.flatMap(({ options }) => options.flatMap(({ shows }) => Object.values(shows)))).toEqual([]);
+  });
+
+  it('voices all three from whole syllables, or all three from parts', () => {
+    const isMixed = ({ options }) => {
+      const syllables = options.map(({ said }) => said.reading.match(/[aeiou]/g).length);
+      const clips = options.map(({ said }) => said.clips);
+      const areWhole = clips.every((own, index) => own.length === syllables[index]);
+      const hasWholeClosed = clips.flat().some((clip) => /^s_.*[^aeiou]\./.test(clip));
+      return clips.flat().some((clip) => clip.startsWith('w_')) || (hasWholeClosed && !areWhole);
+    };
+    expect(says.filter(isMixed)).toEqual([]);
+    expect(says.filter(({ options }) => new Set(options.map(({ said }) => said.clips.join())).size < 3)).toEqual([]);
+  });
+
+  it.each([
+    ['reads only the first syllable', 0.6],
+    ['reads only the consonants', 0.6],
+    ['reads only the vowels', 0.85],
+    ['picks the sound most like the others', 0.4],
+    ['picks the sound least like the others', 0.4],
+  ])('is passed by one who %s at most %d of the time', (name, most) => {
+    expect(figure(`Say, ${name}`, expectedScore(SOUND_GUESSERS[name], says))).toBeLessThanOrEqual(most);
+  });
+
+  // What a learner who lacks the rule makes of the right reading. Written out here, apart from what makes the list.
+  const WITHOUT_RULE = {
+    r_closed_syllable: (right, wrong) => wrong === `${right}a`,
+    r_patach_first: (right, wrong) => wrong === right.replace(/'akh$/, 'kha'),
+    r_silent_shva: (right, wrong) => wrong !== right && wrong.replace(/[e']/g, '') === right.replace(/[e']/g, ''),
+    r_first_shuruk: (right, wrong) => wrong === `v${right}`,
+    r_kamatz_o: (right, wrong) => wrong === right.replace('o', 'a'),
+    r_ending_av: (right, wrong) => wrong === right.replace(/av$/, 'ayv'),
+    r_vav_vo: (right, wrong) => wrong.replace("'", '') === right.replace('vo', 'o'),
+    r_geresh: (right, wrong) => wrong === right.replace('j', 'g').replace('zh', 'z').replace('ch', 'ts'),
+  };
+
+  it('asks every rule, and offers the word as it is read without the rule', () => {
+    const rulesIn = ({ skills }) => skills.filter((skill) => skill.startsWith('r_'));
+    const passable = (exercise) =>
+      rulesIn(exercise).filter((rule) => {
+        const taken = wrongOptions(exercise).find(({ said }) =>
+          WITHOUT_RULE[rule](exercise.said.reading, said.reading),
+        );
+        return exercise.kind !== 'say' || grade(exercise, [taken?.id]).slips[0]?.skill !== rule;
+      });
+    expect(faults(passable)).toEqual([]);
+    expect(new Set(asked.flatMap(({ exercise }) => rulesIn(exercise)))).toEqual(new Set(Object.keys(WITHOUT_RULE)));
+  });
+});
+
+it('Build never reads tiles back as a word', () => {
+  const builds = ofKind('build');
+  expect(builds.length).toBeGreaterThan(0);
+  expect(builds.flatMap((exercise) => saidBy(exercise, [...exercise.rightIds].reverse()) ?? [])).toEqual([]);
+});
