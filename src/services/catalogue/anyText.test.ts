@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readdirSync } from 'node:fs';
 import { paragraphsOf, piecesOf } from '../../utils/hebrew/pieces';
 import { readWord } from '../../utils/hebrew/readWord';

@@ -46,7 +46,7 @@ const PATTERNS: Patterns<KamatzVerdict> = [
   ['P(?:ḥ_kəm|ʿ_rəl|ʿ_ṣəm|ʿ_rəm|ḥ_rəb|y·?_zəm)āh-?$', LIKELY_O], // חָכְמָה
   ['^(?:wə|û)?l[əi]C_CəCāh', O], // לְעָבְדָהּ
   ['_CəCāh·-?$', LIKELY_O],
-  ['^(?:wə)?[ʾḥʿ]_CəCāh-?$', LIKELY_A], // אָכְלָה is "she ate", or "food"
+  ['P(?:ʾ_kəl|ḥ_CəC)āh-?$', LIKELY_A], // אָכְלָה is "she ate", or "food"
   ['_CəCāʾ-?$', LIKELY_A], // סָבְתָא
   ['_CəC(?:āh-?$|û(?!t-?$))', A], // שָׁמְרָה, שָׁמְרוּ
   ['^(?:w[aə])?[th]·?[iē]C_CəCiy-?$', A], // תִּשָּׁמְרִי

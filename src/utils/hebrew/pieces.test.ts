@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { paragraphsOf, piecesOf } from './pieces';
 
 const cut = (text) =>

@@ -42,6 +42,7 @@ describe('shva', () =>
     ['זְמַן', 'zman / zeman'],
     ['בְּרָכָה', 'braKHA / berakha'],
     ['כּוֹתְבִים', 'kotVIM / kotevim'],
+    ['גְּבוּרָתְךָ', 'gvuratKHA / gevuratekha'],
     ['מִמְּךָ', 'mimKHA / mimekha'],
     ['וַיְדַבֵּר', 'vayedaBER / vaydaber'],
   ]));
@@ -60,6 +61,7 @@ describe('kamatz', () =>
     ['וַיָּקָם', 'vaYAkom'],
     ['יִשְׁמָר־', 'yishMOR / yishmar'],
     ['בָּתִּים', 'baTIM'],
+    ['עָמְדָה', 'amDA / ameda'],
     ['שָׁמְרוּ', 'shamRU / shameru'],
     ['יָדְךָ', 'yadKHA / yadekha'],
     ['בָּרְכֵנוּ', 'barKHEnu / barekhenu'],
@@ -86,6 +88,8 @@ describe('stress by pattern', () =>
     ['כָּתַבְתִּי', 'kaTAVti'],
     ['הִגִּידוּ', 'hiGIdu'],
     ['הַקְשִׁיבָה', 'hakSHIva'],
+    ['וַיְהִי', 'vayeHI / vayhi'],
+    ['יִהְיוּ', 'yihYU'],
     ['וּמֶלֶךְ', 'uMElekh'],
     ['בִּיּוֹלוֹגְיָה', 'biyoLOGya'],
   ]));

@@ -1,25 +1,19 @@
 import type { Glossary, Tile } from '../course/course';
 import { MARK } from './hebrewText';
 import { markedStress } from './markedStress';
+import { otherReadings, type OtherReading } from './otherReadings';
 import { parseWord, type PastedWord } from './pastedWord';
 import { silentMarkRules } from './prerequisites';
-import { readByRule, type RuleReading } from './readByRule';
+import { readByRule } from './readByRule';
 import { NAME, readAs, type ReadUnit } from './readingRules';
 import { MAQAF, SOF_PASUK, spellsTheName, unitsOf, withoutExtras } from './spelling';
-import { syllablesOf } from './splitWord';
+import { syllablesOf, wordIpa } from './splitWord';
 import { mendPointing, spellingOf } from './standardSpelling';
 import { stressByPattern } from './stressPatterns';
 import { syllableClips } from './syllableClips';
 import { readName, type NameReading } from './theName';
 import { stressFromEnd, transliterate, withStress } from './transliteration';
 import { LONGEST_WORD, pointingProblem, unread, type UnreadWord } from './unreadWord';
-
-export interface OtherReading {
-  ipa: string;
-  transliteration: string;
-  /** Why, for the learner. */
-  note: string;
-}
 
 export interface WordReading {
   source: 'course' | 'rule' | 'name';
@@ -45,7 +39,6 @@ const said = (ipa: string): Pick<WordReading, 'ipa' | 'transliteration' | 'stres
   transliteration: transliterate(ipa),
   stressFromEnd: stressFromEnd(ipa),
 });
-const soundsOf = (units: ReadUnit[]): string[] => syllablesOf(units).map(({ ipa }) => ipa);
 
 function ruleIdsOf(rules: string[], word: PastedWord): string[] {
   const marks = spellingOf(word.letters) + (word.isJoined ? MAQAF : '') + (word.endsVerse ? SOF_PASUK : '');
@@ -103,23 +96,11 @@ function courseReading(spelling: string, word: PastedWord, glossary: Glossary): 
   return { ...readingOf(units, entry.ipa, word), source: 'course', clips: [entry.audioAsset], meaning: entry.meaning };
 }
 
-function doubtNote({ vowel, ipa }: ReadUnit): string {
-  if (vowel === MARK.kamatz) return 'The spelling doesn’t show whether the kamatz is “a” or “o”.';
-  return ipa.endsWith('e') ? 'Careful reading and prayer may say the shva.' : 'The shva may also be silent.';
-}
-
-function otherReadings({ units, doubts }: RuleReading): OtherReading[] {
-  return doubts.map(({ index, other }) => {
-    const ipa = withStress(soundsOf(units.map((unit, at) => (at === index ? other : unit))), null);
-    return { ipa, transliteration: transliterate(ipa), note: doubtNote(other) };
-  });
-}
-
 function ruleReading(spelling: string, word: PastedWord): WordReading | undefined {
   const reading = readByRule(unitsOf(spelling), word.isJoined);
   if (!reading) return undefined;
   const stress = stressFromMarks(reading.units, word) ?? stressByPattern(reading.shape);
-  const ipa = withStress(soundsOf(reading.units), stress);
+  const ipa = wordIpa(reading.units, stress);
   return { ...readingOf(reading.units, ipa, word), otherReadings: otherReadings(reading) };
 }
 

@@ -25,7 +25,7 @@ export type ReadingRule =
   | 'r_geresh'
   | 'r_name';
 
-export interface Sound {
+interface Sound {
   ipa: string;
   rules: ReadingRule[];
 }

@@ -1,9 +1,9 @@
 import type { Tile } from '../course/course';
 import { mustReadAs, type ReadUnit } from './readingRules';
 import { syllableClips } from './syllableClips';
-import { transliterate } from './transliteration';
+import { transliterate, withStress } from './transliteration';
 
-export const hasVowel = ({ ipa }: { ipa: string }): boolean => /[aeiou]/.test(ipa);
+const hasVowel = ({ ipa }: { ipa: string }): boolean => /[aeiou]/.test(ipa);
 
 /** Each vowel opens a syllable. A letter with none closes the one before, or at the start joins the one after. */
 export function syllablesOf(units: ReadUnit[]): Omit<Tile, 'clips'>[] {
@@ -18,6 +18,14 @@ export function syllablesOf(units: ReadUnit[]): Omit<Tile, 'clips'>[] {
     }
   }
   return syllables;
+}
+
+/** One word's ipa, with its stress counted from the end. */
+export function wordIpa(units: ReadUnit[], stress: number | null): string {
+  return withStress(
+    syllablesOf(units).map(({ ipa }) => ipa),
+    stress,
+  );
 }
 
 /** The syllables of pointed text that is read as `transliteration`. Joined, they give the text back. */
