@@ -3,6 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
 import { carrier, SCHOOL_LETTERS } from './drawings';
 import { FONT_FILES, FONT_SOURCES } from './fontSources';
+import { writePrintWidths } from './printWidths';
 import { LICENCE_NAMES, redraw } from './redraw';
 
 const characterRange = (first: number, last: number): string =>
@@ -52,4 +53,5 @@ function writeAdvances(): void {
 export async function writeFonts(): Promise<void> {
   await writeTextFonts();
   writeAdvances();
+  writePrintWidths();
 }

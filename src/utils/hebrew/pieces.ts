@@ -4,11 +4,7 @@ export interface Piece {
   text: string;
 }
 
-/** Longer paragraphs are cut, so that a page never has to lay out much more than it shows. */
-const LONGEST_PARAGRAPH = 600;
 const LINE = /[^\r\n\u2028\u2029]+[\r\n\u2028\u2029]*|[\r\n\u2028\u2029]+/g;
-const TO_SENTENCE_END = /^[\s\S]*[.:!?\u05C3]\s+/;
-const TO_SPACE = /^[\s\S]*\s/;
 
 const LETTERS = '\\u05D0-\\u05F2\\uFB1D\\uFB1F-\\uFB28\\uFB2A-\\uFB4F';
 const MARKS = '\\u0591-\\u05BD\\u05BF\\u05C1\\u05C2\\u05C4\\u05C5\\u05C7\\uFB1E\\u0307\\u0323';
@@ -22,22 +18,9 @@ const WORD = new RegExp(
 );
 const SEEN = new RegExp(`[^\\s${UNSEEN}](?:[\\s\\S]*[^\\s${UNSEEN}])?`);
 
-function cutShort(line: string): string[] {
-  const parts: string[] = [];
-  let rest = line;
-  while (rest.length > LONGEST_PARAGRAPH) {
-    const head = rest.slice(0, LONGEST_PARAGRAPH);
-    const length = (TO_SENTENCE_END.exec(head) ?? TO_SPACE.exec(head))?.[0].length ?? rest.search(/\s/) + 1;
-    if (length === 0 || rest.slice(length).trim() === '') break;
-    parts.push(rest.slice(0, length));
-    rest = rest.slice(length);
-  }
-  return [...parts, rest];
-}
-
 /** Each keeps the line ends that follow it, so that joined they give the text back. */
 export function paragraphsOf(text: string): string[] {
-  return (text.match(LINE) ?? []).flatMap(cutShort);
+  return text.match(LINE) ?? [];
 }
 
 function piecesBetweenWords(gap: string): Piece[] {
