@@ -1,5 +1,4 @@
 import { categories } from '../../../assets/content/categories';
-import extraTiles from '../../../assets/content/extra-tiles.json';
 import finalForms from '../../../assets/content/final-forms.json';
 import type forms from '../../../assets/content/forms.json';
 import lessons from '../../../assets/content/lessons.json';
@@ -28,5 +27,4 @@ export const course: Course = buildCourse({
   lines,
   loadTexts: (): typeof texts => require('../../../assets/content/texts.json'),
   unseenWords,
-  extraTiles,
 });

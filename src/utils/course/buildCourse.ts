@@ -3,7 +3,7 @@ import { buildLine, buildRule, glossaryOf, type FormSource, type LineSource, typ
 import { buildText, type TextSource } from './buildTexts';
 import { pointConsonant } from '../hebrew/hebrewText';
 import { once } from '../once';
-import { clipName, syllableSounds, transliterate } from '../hebrew/transliteration';
+import { clipName, transliterate } from '../hebrew/transliteration';
 
 type LetterSource = Omit<Letter, 'order' | 'transliteration' | 'sounds' | 'finalFormId'> & {
   consonants: Pick<Consonant, 'id' | 'name' | 'glyph' | 'phoneme'>[];
@@ -29,8 +29,6 @@ export interface CourseSource {
   lines: LineSource[];
   loadTexts: () => TextSource[];
   unseenWords: FormSource[];
-  /** The ipa of syllables that no word has, for made-up near misses. */
-  extraTiles: string[];
 }
 
 /** Takes the consonant's spelling ready made, since this runs for every syllable at start-up. */
@@ -69,11 +67,6 @@ function buildSyllables(letter: Letter, consonant: Consonant, vowels: Vowel[], p
     }));
 }
 
-function buildTiles(syllables: Syllable[], { words, extraTiles }: CourseSource): Spoken[] {
-  const sounds = [...syllables.map(({ ipa }) => ipa), ...words.flatMap(({ ipa }) => syllableSounds(ipa))];
-  return [...new Set([...sounds, ...extraTiles])].map((ipa) => ({ ipa, audioAsset: clipName(ipa) }));
-}
-
 /** Whatever has a getter is worked out on first use, to keep start-up quick. */
 export function buildCourse(source: CourseSource): Course {
   const letters = source.letters.map((letter, index) => buildLetter(letter, index, source.finalForms));
@@ -92,7 +85,6 @@ export function buildCourse(source: CourseSource): Course {
   const unseenWords = once(() =>
     source.unseenWords.map((word) => ({ ...word, transliteration: transliterate(word.ipa) })),
   );
-  const tiles = once(() => buildTiles(syllables, source));
   return {
     letters,
     finalForms: source.finalForms,
@@ -115,9 +107,6 @@ export function buildCourse(source: CourseSource): Course {
     },
     get unseenWords() {
       return unseenWords();
-    },
-    get tiles() {
-      return tiles();
     },
   };
 }

@@ -186,6 +186,4 @@ export interface Course {
   glossary: Glossary;
   /** The last lesson draws its test from these. */
   unseenWords: UnseenWord[];
-  /** Every syllable sound that has a clip. */
-  tiles: Spoken[];
 }
