@@ -5,9 +5,6 @@ export type Verdict = 'right' | 'wrong';
 
 export const VERDICT_ICONS = { right: 'check-circle', wrong: 'close-circle' } as const;
 
-/** What a child who reads no English goes by. */
-export const TASK_ICONS = { hear: 'ear-hearing', read: 'eye-outline', match: 'draw', build: 'puzzle-outline' } as const;
-
 export const optionName = ({ shows, said }: Option): string => shows.label ?? shows.hebrew ?? said.reading;
 
 /** How an option looks once the exercise is answered. */

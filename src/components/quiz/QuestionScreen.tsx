@@ -8,6 +8,7 @@ import { ADVANCE_MS } from '../../utils/quiz/quiz';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Footer } from '../common/Screen';
+import { CannotListenSwitch } from '../exercise/CannotListenSwitch';
 import { RunScreen } from '../exercise/RunScreen';
 import { useStage } from '../exercise/useStage';
 import { QuestionView } from './QuestionView';
@@ -41,6 +42,7 @@ export function QuestionScreen({ quiz }: { quiz: RunningQuiz }): ReactElement {
       title={QUIZ_TEXT[type].title}
       index={index}
       length={asked.length}
+      trailing={type === 'sounds' && <CannotListenSwitch />}
       leading={<Button testID="quiz-exit" kind="plain" icon="close" aria-label="Exit quiz" onPress={askToLeave} />}
     >
       <Fresh key={index}>

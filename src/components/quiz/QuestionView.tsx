@@ -3,9 +3,8 @@ import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch } from '../../providers/storeHooks';
 import { answerQuestion } from '../../services/store/quizThunks';
 import { grade } from '../../utils/exercise/grade';
-import type { Option } from '../../utils/exercise/exercise';
 import type { QuizQuestion, QuizType } from '../../utils/quiz/quiz';
-import { ChoiceView } from '../exercise/ChoiceView';
+import { ExerciseView } from '../exercise/ExerciseView';
 import type { Stage } from '../exercise/useStage';
 import { verdictLine } from '../exercise/verdict';
 import { instruction } from './quizText';
@@ -23,7 +22,7 @@ export function QuestionView({ type, index, question, chosenId, stage }: Props):
   const { judge, announce } = useFeedback();
   useClipsOnShow(question.kind === 'hear' ? question.said.clips : []);
 
-  const choose = ({ id }: Option): void => {
+  const choose = (id: string): void => {
     if (!dispatch(answerQuestion(index, id))) return;
     const { correct } = grade(question, [id]);
     judge(correct);
@@ -31,16 +30,17 @@ export function QuestionView({ type, index, question, chosenId, stage }: Props):
   };
 
   return (
-    <ChoiceView
+    <ExerciseView
       exercise={question}
       stage={stage}
-      chosenId={chosenId}
+      chosenIds={chosenId === undefined ? [] : [chosenId]}
+      isAnswered={chosenId !== undefined}
       status={
         chosenId === undefined
           ? instruction(type, question)
           : verdictLine(question, grade(question, [chosenId]).correct)
       }
-      onChoose={choose}
+      onTap={choose}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ItemType } from '../../utils/course/course';
 import type { QuizQuestion, QuizType } from '../../utils/quiz/quiz';
+import { KINDS } from '../exercise/kinds';
 import type { StatusLine } from '../exercise/Status';
-import { TASK_ICONS } from '../exercise/verdict';
 
 export const QUIZ_TEXT: Record<QuizType, { title: string; summary: string; pool: string }> = {
   letters: { title: 'Letter recognition', summary: 'See a letter, pick its name', pool: 'letters' },
@@ -26,5 +26,5 @@ function asking(type: QuizType, itemType: ItemType): string {
 }
 
 export function instruction(type: QuizType, { kind, item }: QuizQuestion): StatusLine {
-  return { text: asking(type, item.itemType), icon: TASK_ICONS[kind] };
+  return { text: asking(type, item.itemType), icon: KINDS[kind].icon };
 }
