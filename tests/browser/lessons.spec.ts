@@ -1,32 +1,54 @@
 import { course } from '../../src/services/catalogue/course';
-import { expect, stored, tap, test } from './fixtures';
+import { stoppedAt, wholePath } from '../support/lessons';
+import { expect, seed, shown, stored, tap, test } from './fixtures';
 import { hiddenChoices, layoutFaults, reportTextScale, scaleText } from './layout';
-import { click, currentTurn, playLesson } from './playLesson';
+import { answerStep, click, currentTurn, playLesson } from './playLesson';
 
 const [FIRST] = course.lessons;
 
 test('a newcomer plays the first lesson by touch, through a reload', async ({ page }) => {
   await page.goto('/');
   await tap(page.getByText('Start with Aleph'));
-  await expect(page.getByTestId('item-glyph')).toHaveText('א');
-  const first = await currentTurn(page, FIRST.id);
-  await tap(page.getByTestId('lesson-next'));
-  await currentTurn(page, FIRST.id, first.id);
+  await expect(shown(page, 'item-glyph')).toHaveText('א');
+  await tap(shown(page, 'lesson-next'));
+  await currentTurn(page, FIRST.id);
   await page.reload();
   await expect(page.getByTestId('lesson-progress')).toHaveText(/^2 \//);
+  await tap(shown(page, 'lesson-back'));
+  await expect(shown(page, 'item-glyph')).toHaveText('א');
+  await tap(shown(page, 'lesson-next'));
   await playLesson(page, FIRST.id, { press: tap });
   await tap(page.getByRole('button', { name: 'Home' }));
   await expect(page.getByTestId('continue-card')).toContainText('Lesson 2');
 });
 
-for (const { width, height, scale } of [
-  { width: 320, height: 568, scale: 1 },
-  { width: 320, height: 568, scale: 2 },
-  { width: 568, height: 320, scale: 2 },
+test('a stale tab takes no place back, and its answer does not count again', async ({ page, context }) => {
+  const turn = wholePath().find(({ exercise }) => exercise);
+  await seed(page, stoppedAt(turn));
+  const stale = await context.newPage();
+  for (const tab of [stale, page]) {
+    await tab.goto(`/lesson/${FIRST.id}`);
+    await shown(tab, 'lesson-step').waitFor();
+  }
+  await playLesson(page, FIRST.id, { steps: 8 });
+  await currentTurn(page, FIRST.id);
+  const saved = () => Promise.all(['lessons', 'practice'].map((key) => stored(page, key)));
+  const [before, pointer] = [await saved(), await stored(page, 'continue')];
+
+  await stale.bringToFront();
+  await answerStep(stale, turn, false);
+  await click(shown(stale, 'lesson-next'));
+  await expect.poll(() => stored(page, 'continue')).not.toEqual(pointer);
+  expect(await saved()).toEqual(before);
+});
+
+for (const { width, height, scale, isRight } of [
+  { width: 320, height: 568, scale: 1, isRight: true },
+  { width: 320, height: 568, scale: 2, isRight: false },
+  { width: 568, height: 320, scale: 2, isRight: true },
 ]) {
-  test(`the whole path plays, and every step holds at ${width} x ${height} and ${scale * 100}% text`, async ({
-    page,
-  }) => {
+  const how = `${isRight ? 'right' : 'all wrong'}, and every step holds at ${width} x ${height} and ${scale * 100}% text`;
+  test(`the whole path plays ${how}`, async ({ page }) => {
     test.setTimeout(900_000);
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ reducedMotion: 'reduce' });
@@ -37,12 +59,20 @@ for (const { width, height, scale } of [
     };
     await page.goto('/');
     await click(page.getByTestId('continue-card'));
-    for (const { id } of course.lessons) {
-      await expect(page).toHaveURL(`/lesson/${id}`);
-      await playLesson(page, id, { look, isRight: (index) => index % 7 !== scale + 2 });
-      await click(page.getByTestId('lesson-next'));
+    for (const lesson of course.lessons) {
+      const isLast = lesson === course.lessons.at(-1);
+      await expect(page).toHaveURL(`/lesson/${lesson.id}`);
+      await playLesson(page, lesson.id, { look, isRight });
+      const praise = isLast ? 'You can read Hebrew!' : 'Well done!';
+      await expect(page.getByRole('heading', { name: isRight ? praise : 'This takes practice' })).toBeVisible();
+      if (isLast) await click(page.getByRole('button', { name: 'Home' }));
+      else await click(shown(page, isRight ? 'lesson-next' : 'next-lesson'));
     }
-    await expect(page.getByText(`${course.lessons.length} / ${course.lessons.length} lessons`)).toBeVisible();
+    await expect(page.getByTestId('continue-card')).toContainText('Read a story');
+    const count = (table, isCounted) =>
+      stored(page, table).then((records) => Object.values(records).filter(isCounted).length);
+    expect(await count('lessons', ({ finishedAt }) => finishedAt)).toBe(isRight ? course.lessons.length : 0);
+    expect((await count('progress', ({ learned }) => learned)) > 0).toBe(isRight);
     expect(await stored(page, 'quizAttempts')).toBeNull();
   });
 }

@@ -21,16 +21,16 @@ export async function answerStep(page, turn, correct: boolean, press = click) {
   await expect(shown(page, 'lesson-hear-right')).toBeVisible();
 }
 
-/** Plays the open lesson to its finish. `look` is called on each step, and again once it is answered or revealed. */
+/** Plays the open lesson to its finish, or for so many `steps`. `look` is called on each step, and again once it is answered or revealed. */
 export async function playLesson(
   page,
   lessonId: string,
-  { isRight = () => true, look = async () => {}, press = click },
+  { isRight = true, steps = Infinity, look = async () => {}, press = click },
 ) {
-  for (let index = 0; !(await page.getByTestId('lesson-done').isVisible()); index += 1) {
+  for (let index = 0; index < steps && !(await page.getByTestId('lesson-done').isVisible()); index += 1) {
     const turn = await currentTurn(page, lessonId);
     await look(turn.id);
-    if (turn.exercise) await answerStep(page, turn, isRight(index), press);
+    if (turn.exercise) await answerStep(page, turn, isRight, press);
     if (isRevealed(turn)) await press(shown(page, 'lesson-next'));
     if (turn.exercise || isRevealed(turn)) await look(`${turn.id}, after`);
     const progress = await shown(page, 'lesson-progress').textContent();

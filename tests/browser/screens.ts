@@ -1,6 +1,7 @@
+import { course } from '../../src/services/catalogue/course';
 import { stoppedAt, wholePath } from '../support/lessons';
-import { attempts, favorites, learned } from '../support/records';
-import { finishQuiz, seed, startQuiz, tap } from './fixtures';
+import { attempts, favorites, learned, TIME } from '../support/records';
+import { finishQuiz, seed, shown, startQuiz, tap } from './fixtures';
 import { answerStep, click } from './playLesson';
 
 const SOME_PROGRESS = {
@@ -10,15 +11,35 @@ const SOME_PROGRESS = {
 };
 
 const PATH = wholePath();
-const clickNext = (page) => click(page.getByTestId('lesson-next'));
+const clickNext = (page) => click(shown(page, 'lesson-next'));
 
 /** The last step of the path that `isWanted`, and what to do there. */
-function step(isWanted, act?) {
+function step(isWanted, act?, tables = {}) {
   const turn = PATH.findLast(isWanted);
-  return [`/lesson/${turn.lesson.id}`, act && ((page) => act(page, turn)), stoppedAt(turn)];
+  return [`/lesson/${turn.lesson.id}`, act && ((page) => act(page, turn)), { ...stoppedAt(turn), ...tables }];
 }
 const ofKind = (wanted) => (turn) => turn.kind === wanted;
 const miss = (page, turn) => answerStep(page, turn, false);
+const CANNOT_LISTEN = { settings: { cannotListen: true } };
+
+const endOf = (lesson) => (turn) => turn === PATH.findLast((last) => last.lesson === lesson);
+
+/** A finish with a story, after a run in which every first try was a miss. */
+function triedLesson() {
+  const turn = PATH.find(endOf(course.lessons[5]));
+  const missed = PATH.filter(({ lesson }) => lesson === turn.lesson).map(({ id }) => id);
+  return [`/lesson/${turn.lesson.id}`, clickNext, stoppedAt(turn, missed)];
+}
+
+const ended = ({ id }, ending) => ({ [id]: { lessonId: id, finishedAt: null, place: null, ...ending } });
+const EVERY_STATE = {
+  progress: learned('l_lamed', 'l_tav'),
+  lessons: {
+    ...ended(course.lessons[0], { finishedAt: TIME }),
+    ...ended(course.lessons[1], { triedAt: TIME }),
+    ...stoppedAt(PATH.findLast(({ lesson }) => lesson === course.lessons[2])).lessons,
+  },
+};
 
 const due = (...skills) => ({
   schedule: Object.fromEntries(
@@ -32,7 +53,7 @@ const MIXED_UP = {
 
 async function finishReview(page) {
   while (!(await page.getByTestId('lesson-done').isVisible())) {
-    await click(page.getByTestId('quiz-option').getByText('ב', { exact: true }));
+    await click(shown(page, 'quiz-option').getByText('ב', { exact: true }));
     await clickNext(page);
   }
 }
@@ -41,20 +62,30 @@ async function finishReview(page) {
 export const SCREENS = {
   home: ['/'],
   newHome: ['/', undefined, {}],
+  storyHome: ['/', undefined, { lessons: ended(course.lessons.at(-1), { finishedAt: TIME }) }],
   learn: ['/learn'],
+  path: ['/learn', (page) => page.getByText('The path').evaluate((heading) => heading.scrollIntoView()), EVERY_STATE],
+  restart: ['/learn', (page) => click(page.getByRole('button', { name: /afresh/ })), EVERY_STATE],
   meet: step(({ id }) => id === 'meet:l_shin'),
   meetVowel: step(({ id }) => id === 'meet:v_kamatz'),
   ruleStep: step(ofKind('rule')),
+  direction: step(({ id }) => id === 'rule:r_right_to_left'),
   soundOut: step(({ id }) => id === 'word:w_aba'),
   soundedOut: step(({ id }) => id === 'word:w_aba', clickNext),
+  say: step(ofKind('say'), (page) => click(shown(page, 'quiz-option').first())),
+  missaid: step(ofKind('say'), miss),
+  sayUnheard: step(ofKind('say'), undefined, CANNOT_LISTEN),
   hear: step(ofKind('hear')),
+  hearUnheard: step(ofKind('hear'), undefined, CANNOT_LISTEN),
   misheard: step(ofKind('hear'), miss),
   read: step(({ exercise }) => exercise?.options[0].shows.picture),
   match: step(ofKind('match')),
   build: step(ofKind('build')),
   misbuilt: step(ofKind('build'), miss),
+  row: step(ofKind('row'), (page) => click(shown(page, 'row-syllable').first())),
   line: step(ofKind('line'), (page) => click(page.getByRole('button', { name: 'Show the translation' }))),
-  lessonDone: step(({ kind, lesson }) => kind === 'line' && lesson.teaches.includes('l_resh'), clickNext),
+  lessonDone: step(endOf(course.lessons[8]), clickNext),
+  lessonTried: triedLesson(),
   pair: ['/review', undefined, MIXED_UP],
   reviewDone: ['/review', finishReview, due('h_l_bet')],
   rules: ['/rules'],
