@@ -1,23 +1,39 @@
 import { router, type Href } from 'expo-router';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { itemsByType } from '../../services/catalogue/catalogue';
+import { selectLearnedCount } from '../../services/store/selectors';
+import type { CourseItem } from '../../utils/course/courseItem';
 import { SECTIONS } from '../../utils/course/sections';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
 import { HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
 import { RoomContext } from '../common/maxScale';
+import { ProgressBar } from '../common/ProgressBar';
 import { Tappable } from '../common/Tappable';
 import { columnsFor, useLayout } from '../common/useLayout';
-import { LearnedProgress } from './LearnedProgress';
 
 const EMBLEM_SIZE = 28;
-const MIN_WIDTH = 70;
-/** Those with which the six tiles fill their rows. */
-const COLUMN_COUNTS = [6, 3, 2];
+/** Column counts with which the six tiles fill their rows, and the width that a tile then needs. */
+const GRIDS = [
+  { columns: 6, minWidth: 90 },
+  { columns: 3, minWidth: 80 },
+  { columns: 2, minWidth: 60 },
+];
+
+function LearnedCount({ items }: { items: CourseItem[] }): ReactElement {
+  const learned = useAppSelector((state) => selectLearnedCount(state, items));
+  return (
+    <>
+      <AppText variant="caption" color="fadedInk" centered>{`${learned} / ${items.length}`}</AppText>
+      <ProgressBar fraction={learned / items.length} />
+    </>
+  );
+}
 
 interface TileProps extends PropsWithChildren {
   title: string;
@@ -46,8 +62,7 @@ export function LearnTiles(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const layout = useLayout();
-  const fitting = columnsFor(layout, layout.contentWidth > 500 ? 90 : MIN_WIDTH).count;
-  const columns = COLUMN_COUNTS.find((count) => count <= fitting) ?? 1;
+  const columns = GRIDS.find((grid) => columnsFor(layout, grid.minWidth).count >= grid.columns)?.columns ?? 1;
   const width = Math.floor((layout.contentWidth + SPACE.s) / columns) - SPACE.s;
   return (
     <View style={styles.tiles}>
@@ -63,7 +78,7 @@ export function LearnTiles(): ReactElement {
             </HebrewText>
           }
         >
-          <LearnedProgress items={itemsByType[itemType]} />
+          <LearnedCount items={itemsByType[itemType]} />
         </Tile>
       ))}
       <Tile
@@ -78,8 +93,8 @@ export function LearnTiles(): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  tile: { ...boxStyle(colors), alignItems: 'center', paddingHorizontal: SPACE.xs, paddingBottom: SPACE.s },
+  tile: { ...boxStyle(colors), alignItems: 'center', paddingBottom: SPACE.s },
   emblem: { height: EMBLEM_SIZE * HEBREW_LINE_HEIGHT, justifyContent: 'center' },
   title: { flexGrow: 1 },
-  count: { alignSelf: 'stretch', paddingHorizontal: SPACE.xs },
+  count: { alignSelf: 'stretch', gap: 2, paddingHorizontal: SPACE.s },
 }));

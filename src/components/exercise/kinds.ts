@@ -10,6 +10,8 @@ import { SoundPrompt } from './SoundPrompt';
 
 interface Kind {
   instruction: string;
+  /** In its place, for a learner who can't listen now. */
+  silentInstruction?: string;
   /** What a child who reads no English goes by. */
   icon: IconName;
   Prompt: ComponentType<PromptProps>;
@@ -27,6 +29,7 @@ const COMPARE = 'Not quite. Tap each to hear it.';
 export const KINDS: Record<Exercise['kind'], Kind> = {
   say: {
     instruction: 'Say it aloud. Then find its sound.',
+    silentInstruction: 'Read it. Then find its sound.',
     icon: 'account-voice',
     Prompt: SayPrompt,
     View: SayView,
@@ -36,6 +39,7 @@ export const KINDS: Record<Exercise['kind'], Kind> = {
   },
   hear: {
     instruction: 'Tap what you hear.',
+    silentInstruction: 'Find it in Hebrew.',
     icon: 'ear-hearing',
     Prompt: SoundPrompt,
     View: OptionsView,
@@ -59,11 +63,12 @@ export const KINDS: Record<Exercise['kind'], Kind> = {
   },
   build: {
     instruction: 'Build what you hear.',
+    silentInstruction: 'Build it in Hebrew.',
     icon: 'puzzle-outline',
     Prompt: SoundPrompt,
     View: BuildView,
     withTap: withTileMoved,
     showsWrongHebrew: false,
-    afterMiss: 'Not quite. Here is how it goes.',
+    afterMiss: 'Not quite. It goes like this.',
   },
 };

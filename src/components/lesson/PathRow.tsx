@@ -21,7 +21,7 @@ const AROUND_WORDS = 2 + 4 * SPACE.s + EMBLEM_WIDTH + ICON_SIZE;
 
 const STATES: Record<LessonState, { word: string; icon: IconName; color: ColorName }> = {
   new: { word: 'New', icon: 'chevron-right', color: 'rule' },
-  begun: { word: 'Begun', icon: 'pause', color: 'accent' },
+  begun: { word: 'Begun', icon: 'play', color: 'accent' },
   tried: { word: 'Tried', icon: 'history', color: 'accent' },
   finished: { word: 'Finished', icon: 'check-circle', color: 'right' },
   passedOver: { word: 'Passed over', icon: 'check', color: 'fadedInk' },

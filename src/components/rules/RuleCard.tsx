@@ -43,9 +43,11 @@ export function RuleCard({ rule, stage, lit }: Props): ReactElement {
         </StageFrame>
       }
     >
-      <Explanation title={title} text={explanation}>
-        <WordShelf entries={entries} minWidth={EXAMPLE_WIDTH} lit={lit} />
-      </Explanation>
+      <Explanation
+        title={title}
+        text={explanation}
+        lead={<WordShelf entries={entries} minWidth={EXAMPLE_WIDTH} lit={lit} />}
+      />
     </StageView>
   );
 }

@@ -8,13 +8,14 @@ import { ExerciseView } from '../exercise/ExerciseView';
 import type { Box } from '../exercise/fitText';
 import { KINDS } from '../exercise/kinds';
 import type { StatusLine } from '../exercise/Status';
+import { useCannotListen } from '../exercise/useCannotListen';
 import { useOnArrival } from '../exercise/useOnArrival';
 import { verdictLine } from '../exercise/verdict';
 import { StepFooter, type StepProps } from './StepFooter';
 
-function statusOf(exercise: Exercise, outcome: Outcome | undefined): StatusLine {
-  const { instruction, icon, afterMiss } = KINDS[exercise.kind];
-  if (!outcome) return { text: instruction, icon };
+function statusOf(exercise: Exercise, outcome: Outcome | undefined, cannotListen: boolean): StatusLine {
+  const { instruction, silentInstruction = instruction, icon, afterMiss } = KINDS[exercise.kind];
+  if (!outcome) return { text: cannotListen ? silentInstruction : instruction, icon };
   const verdict = verdictLine(exercise, outcome.correct);
   return outcome.correct ? verdict : { ...verdict, text: afterMiss ?? verdict.text };
 }
@@ -39,7 +40,8 @@ export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: 
     isAnswered: givenIds !== undefined,
   });
   const outcome = isAnswered ? grade(exercise, chosenIds) : undefined;
-  const status = statusOf(exercise, outcome);
+  const cannotListen = useCannotListen();
+  const status = statusOf(exercise, outcome, cannotListen);
 
   const { kind, said, options } = exercise;
   const { withTap, showsWrongHebrew } = KINDS[kind];
