@@ -8,7 +8,6 @@ import { useColors } from '../../providers/ThemeProvider';
 import { useNow } from '../../providers/useNow';
 import { selectContinue } from '../../services/store/continueTarget';
 import { selectNextLesson } from '../../services/store/lessonSelectors';
-import { selectIsReviewDue } from '../../services/store/reviewSelectors';
 import { Heading } from '../common/Heading';
 import Icon from '../common/Icon';
 import { Row } from '../common/Row';
