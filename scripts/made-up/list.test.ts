@@ -4,7 +4,7 @@ import { spotsIn, wordSpots } from '../../src/utils/exercise/spots';
 import { asked, runs } from '../../tests/support/playPath';
 import { entriesOf } from './entries';
 import { readsDecently } from './rows';
-import { isDecent } from './screen';
+import { holdsAName, isDecent } from './screen';
 
 // Where one of these fails after a change to the course or to excluded.txt, run `npx tsx scripts/made-up/main.ts`.
 
@@ -62,7 +62,7 @@ it('fits the course as it now stands', () => {
     const firsts = gridsIn(madeUp.words[word.id] ?? []).map((grid) => spotsIn(grid)[0].cell);
     return (
       firsts.some(({ hebrew, ipa }) => hebrew !== word.hebrew || ipa !== word.ipa) ||
-      (!word.picture && wordSpots(word).length === 0)
+      (!word.picture && !holdsAName(word.hebrew) && wordSpots(word).length === 0)
     );
   };
   expect(course.words.filter(isStale)).toEqual([]);
@@ -70,5 +70,7 @@ it('fits the course as it now stands', () => {
 });
 
 it('has none of the words that near misses have been known to make', () => {
-  expect(entries.filter((entry) => /nazi|natsi|satan|semen|shit|fak|kha ?ra\b|^אֵל\t|\tel$/.test(entry))).toEqual([]);
+  expect(entries.filter((entry) => /nazi|natsi|satan|semen|shit|fak|kha ?ra\b|^אֵל\t|\tel$|yisra/.test(entry))).toEqual(
+    [],
+  );
 });

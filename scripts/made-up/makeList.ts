@@ -10,6 +10,7 @@ import { layoutOf } from './nearMisses';
 import { ranked } from './ranking';
 import { primerRow } from './rows';
 import { packedRuleGrid, WITHOUT_RULE } from './ruleTables';
+import { holdsAName } from './screen';
 import { packedSpares } from './spares';
 import { needsOf, pack, type Table } from './table';
 import { lineOf, squareOf } from './wordTables';
@@ -47,7 +48,7 @@ function gridsOfWord(word: Word): string[] {
     if (line && line.cells.length > (lines[0]?.cells.length ?? 0)) lines.unshift(line);
   }
   // Review has no other way to ask a word that has no picture.
-  if (!word.picture) required(lines[0], `near miss of ${word.hebrew}`);
+  if (!word.picture && !holdsAName(word.hebrew)) required(lines[0], `near miss of ${word.hebrew}`);
   return lines.map((line) => pack(line));
 }
 

@@ -10,7 +10,7 @@ import { readWord } from '../../src/utils/hebrew/readWord';
 import { tilesOf } from '../../src/utils/hebrew/splitWord';
 import { transliterate } from '../../src/utils/hebrew/transliteration';
 import { chanceOf, ranked } from './ranking';
-import { isDecent, lettersOf } from './screen';
+import { holdsAName, isDecent, lettersOf } from './screen';
 import { SLOTS, swap, type Slot } from './swaps';
 import { partsOf, soundOf, spellingOf, type Parts } from './syllableParts';
 
@@ -53,7 +53,7 @@ export function layoutOf(text: Cell): Layout {
       parts: partsOf(course, { hebrew, ipa }),
     };
   });
-  const places = tiles.flatMap(({ parts }, tile) =>
+  const places = (holdsAName(text.hebrew) ? [] : tiles).flatMap(({ parts }, tile) =>
     SLOTS.flatMap((slot) => (parts?.[slot] ? [{ tile, slot, sign: parts[slot] }] : [])),
   );
   return { text, tiles, places: ranked(places, ({ tile, slot }) => text.hebrew + tile + slot) };

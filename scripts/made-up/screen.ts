@@ -16,10 +16,13 @@ const LETTERS = listOf(`
 /** By sound, since any spelling of these is the same aloud. */
 const SOUNDS = listOf(`
   el eli ela eloa eloha elohim shaday adonay yahu yahave yehova hashem ala alla satan shed yeshu lilit baal
-  zayin zain zona zonot ziyun khara takhat kus kusit pot pin tsitsi pipi kaki kaka bulbul homo kush kushi natsi dafuk mefager
+  zayin zain zona zonot ziyun khara takhat kus kusit pot pin tsitsi pipi kaki kaka bulbul homo kush kushi shet shat natsi dafuk mefager
   seks zevel kalba manyak shmok tusik yashvan ones anas sheten nod tsoa ars mamzer goy shiksa tipesh debil met mavet retsakh
   shoa khamas arom erva`);
 const FEWEST_LETTERS_TO_COUNT_INSIDE = 4;
+
+/** A word that ends in a name of God, as יִשְׂרָאֵל does, is never varied. */
+export const holdsAName = (hebrew: string): boolean => hebrew.endsWith('אֵל');
 
 export const lettersOf = (hebrew: string): string => hebrew.replace(/\u05BE/g, ' ').replace(/[^\u05D0-\u05EA ]/g, '');
 const plain = (reading: string): string => reading.replace(/['’-]/g, '');
@@ -28,7 +31,7 @@ const excluded = readFileSync(path.join(__dirname, 'excluded.txt'), 'utf8')
   .split('\n')
   .map((line) => line.replace(/#.*/, '').trim())
   .filter(Boolean)
-  .map((entry) => (/[a-z]/.test(entry) ? plain(entry) : lettersOf(entry)));
+  .map((entry) => (/[a-z]/.test(entry) ? plain(entry).replaceAll(' ', '') : lettersOf(entry)));
 const barred = new Set([...LETTERS, ...SOUNDS, ...excluded]);
 
 interface Text {
@@ -39,7 +42,7 @@ interface Text {
 /** Whether it is, as a whole, something that the app must not show or say. */
 export function isBarred({ hebrew, ipa }: Text): boolean {
   const [letters, reading] = [lettersOf(hebrew), plain(transliterate(ipa))];
-  const sounds = [reading, ...reading.split(' ')];
+  const sounds = [reading.replaceAll(' ', ''), ...reading.split(' ')];
   return (
     THE_NAME.test(letters) ||
     [letters, ...letters.split(' '), ...sounds].some((text) => barred.has(text)) ||
@@ -49,11 +52,11 @@ export function isBarred({ hebrew, ipa }: Text): boolean {
 
 function rudePartsOf(ipa: string): string[] {
   const reading = plain(transliterate(ipa));
-  // An open syllable is on a card of its own.
+  // Made-up words are voiced by syllables, so each is heard alone. An open one is on a card of its own.
   const closed = syllableSounds(ipa).filter((syllable) => !/[aeiou]$/.test(syllable));
   return [
     ...rudeEnglishInside(reading),
-    ...closed.map(transliterate).filter(isRudeInEnglish),
+    ...closed.map(transliterate).filter((syllable) => SOUNDS.includes(syllable) || isRudeInEnglish(syllable)),
     ...SOUNDS.filter((sound) => sound.length >= FEWEST_LETTERS_TO_COUNT_INSIDE && reading.includes(sound)),
   ];
 }

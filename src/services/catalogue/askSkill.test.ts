@@ -10,7 +10,9 @@ import { course } from './course';
 
 const taughtBy = (lessons) => lessons.flatMap((lesson) => skillsTaughtBy(course, lesson));
 const cardsOf = (lessons) => lessons.flatMap(({ teaches, wordIds }) => [...teaches, ...wordIds]);
-const everySkill = [...new Set([...taughtBy(course.lessons), ...course.words.map(({ id }) => id)])];
+const everySkill = [...new Set([...taughtBy(course.lessons), ...course.words.map(({ id }) => id)])].filter(
+  (skill) => skill !== 'w_yisrael',
+);
 const everyCard = [...cardsOf(course.lessons), ...course.words.map(({ id }) => id)];
 const wordOf = (skill) => course.words.find(({ id }) => id === skill);
 
@@ -26,7 +28,7 @@ const borrowedBy = (exercise, cards) =>
 it('asks whatever a lesson hands over, fairly and from known signs', () => {
   for (const [index, lesson] of course.lessons.entries()) {
     const cards = cardsOf(course.lessons.slice(0, index + 1));
-    for (const skill of skillsTaughtBy(course, lesson)) {
+    for (const skill of skillsTaughtBy(course, lesson).filter((each) => everySkill.includes(each))) {
       for (const seed of [1, 2, 3]) {
         const exercise = ask(cards, skill, seed);
         const unfair = [...borrowedBy(exercise, cards), ...soundAlikesIn(exercise)];
@@ -104,9 +106,8 @@ it.each([
   expect(canTellApart(course, skill, takenFor)).toBe(false);
 });
 
-it('can ask no rule without an exercise, and no skill that the course lacks', () => {
-  expect(['r_kamatz_o', 'r_stress', 'r_name', 'w_gone', 'c_vet'].filter((skill) => canAsk(course, skill))).toEqual([
-    'r_kamatz_o',
-    'c_vet',
-  ]);
+it('can ask no rule or word without an exercise, and no skill that the course lacks', () => {
+  expect(
+    ['r_kamatz_o', 'r_stress', 'r_name', 'w_gone', 'w_yisrael', 'c_vet'].filter((skill) => canAsk(course, skill)),
+  ).toEqual(['r_kamatz_o', 'c_vet']);
 });

@@ -1,4 +1,4 @@
-import type { Lesson } from '../course/course';
+import type { Lesson, Word } from '../course/course';
 import { firstOf, preferring, shuffled, spreadOut } from '../exercise/choosing';
 import { knownSigns, type Known } from '../exercise/known';
 import { signsOfItem, type Sign } from '../exercise/signs';
@@ -42,14 +42,9 @@ function asksOf(known: Known, lesson: Lesson, planner: ExercisePlanner): Record<
   const tries = ({ itemId }: Sign): number => planner.triesOn(known, itemId);
   const untested = (some: Sign[]): Sign[] => some.filter(({ skill }) => !planner.hasTested(skill));
   const leastTried = (some: Sign[]): Sign[] => [...some].sort((a, b) => tries(a) - tries(b));
+  const partners = (): string[] => [...untested(recent), ...leastTried(signs).slice(0, 1)].map(({ skill }) => skill);
   const syllable = (kind: 'hear' | 'say', sign: Sign): Planned | undefined =>
-    askSyllable(
-      planner,
-      known,
-      kind,
-      sign,
-      [...untested(recent), ...leastTried(signs).slice(0, 1)].map(({ skill }) => skill),
-    );
+    askSyllable(planner, known, kind, sign, partners());
 
   const oneMoreTry =
     (sign: Sign): Ask =>
@@ -75,10 +70,9 @@ function asksOf(known: Known, lesson: Lesson, planner: ExercisePlanner): Record<
   // Any lesson can be opened first, so it asks the meanings of its own words only.
   const read: Ask = () => planner.ask('read', known, listed, 'word');
   const build: Ask = () => planner.ask('build', known, listed, 'word');
-  const hear =
-    (words: typeof listed): Ask =>
-    () =>
-      askWord(planner, known, 'hear', words);
+  const hearListed: Ask = () => askWord(planner, known, 'hear', listed);
+  const unshown = (): Word[] => unlisted.filter((word) => !planner.hasShown(word));
+  const hearUnlisted: Ask = () => askWord(planner, known, 'hear', unshown());
   const earlierHandwriting: Ask = () => firstOf(earlier, ({ itemId }) => askHandwriting(planner, known, itemId));
 
   return {
@@ -111,21 +105,15 @@ function asksOf(known: Known, lesson: Lesson, planner: ExercisePlanner): Record<
       read,
       build,
       ...recent.map(recentSign),
-      hear(listed),
+      hearListed,
       read,
       earlierHandwriting,
-      () =>
-        askWord(
-          planner,
-          known,
-          'hear',
-          unlisted.filter((word) => !planner.hasShown(word)),
-        ),
+      hearUnlisted,
       earlierSign,
       build,
       read,
       earlierSign,
-      hear(listed),
+      hearListed,
     ],
   };
 }

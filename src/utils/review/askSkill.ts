@@ -7,6 +7,7 @@ import type { Exercise } from '../exercise/exercise';
 import { soundAlike } from '../exercise/fairness';
 import { NO_SKILL, type Spot } from '../exercise/grid';
 import { knowing, knownSigns, type Known } from '../exercise/known';
+import { madeUp } from '../exercise/madeUp';
 import { findSign, type Sign } from '../exercise/signs';
 import { drillSpots, gridsOfLoneSigns, hasExercise, ruleSpots, spotsIn, wordSpots } from '../exercise/spots';
 import type { Random } from '../random';
@@ -23,9 +24,14 @@ const SAY_SHARE = 0.5;
 const isHandwriting = (skill: SkillId): boolean => skill.startsWith(handwritingSkill(''));
 const isRule = (skill: SkillId): boolean => skill.startsWith('r_');
 
-/** False for an id that another version of the course stored, and for a rule with no exercise. */
+/** Read needs a picture, and Say needs near misses, which a word that holds a name of God doesn't get. */
+const isUnaskableWord = ({ words }: Course, skill: SkillId): boolean =>
+  madeUp.words[skill]?.length === 0 && !words.find(({ id }) => id === skill)?.picture;
+
+/** False for an id that another version of the course stored, and for a rule or a word with no exercise. */
 export function canAsk(course: Course, skill: SkillId): boolean {
-  return isRule(skill) ? hasExercise(skill) : cardOfSkill(course, skill) !== undefined;
+  if (isRule(skill)) return hasExercise(skill);
+  return cardOfSkill(course, skill) !== undefined && !isUnaskableWord(course, skill);
 }
 
 const partnerIn = ({ row, column, aim }: Spot): SkillId => (row === aim ? column : row);
