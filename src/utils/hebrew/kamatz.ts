@@ -19,7 +19,7 @@ const PATTERNS: Patterns<KamatzVerdict> = [
   ['P(?:q·?[_!]dāš|š·?[_!]rāš)(?:iym|[aāeē]y)', LIKELY_O], // קָדָשִׁים
   ['^(?:wə|û)?(?:mē)?h[_!]Gŏ', A], // הָאֳנִיָּה
   ['^(?:wə|û)?[bkl]·?[_!]Gŏ', LIKELY_A], // בָּאֳנִיָּה
-  ['[_!]Cŏ', O], // צָהֳרַיִם
+  ['[_!]Cŏ', LIKELY_O], // צָהֳרַיִם
   ['!', A],
 
   // At the end of a word
@@ -43,7 +43,7 @@ const PATTERNS: Patterns<KamatzVerdict> = [
   ['_CəCə|_Cə[bgdkpt]·', O], // קָדְשְׁךָ, קָרְבָּן
   ['[yt]·?[ia]C[əă]C_Cək[āe]', O], // יִשְׁמָרְךָ
   ['_Cək(?:ā|e[mn])-?$', A], // יָדְךָ
-  ['P(?:ḥ_kəm|ʿ_rəl|ʿ_ṣəm|ʿ_rəm|ḥ_rəb|y·?_zəm)āh-?$', LIKELY_O], // חָכְמָה
+  ['P(?:ḥ_kəm|ʿ_rəl|ʿ_ṣəm|ʿ_rəm|ḥ_rəb|y·?_zəm|ʾ_pən)āh-?$', LIKELY_O], // חָכְמָה
   ['^(?:wə|û)?l[əi]C_CəCāh', O], // לְעָבְדָהּ
   ['_CəCāh·-?$', LIKELY_O],
   ['P(?:ʾ_kəl|ḥ_CəC)āh-?$', LIKELY_A], // אָכְלָה is "she ate", or "food"

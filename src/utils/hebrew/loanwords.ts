@@ -6,11 +6,11 @@ const NATIVE_SIGN = '[ʿśăĕŏ]';
 /** Spellings that Hebrew's own words don't have. */
 const FOREIGN = [
   'j', // ג׳ ז׳ צ׳
-  '^CəCə', // סְטְרָטֶגְיָה
+  '(?:^|ə)CəCə|əCəy[ûô]', // סְטְרָטֶגְיָה
   '(?:[ēôû]|iy|āʾ)[bp]·(?![eaē]|$)', // a hard ב or פ after a long vowel
   '.(?:[ôû]|iy)Cə(?:[bdgp]·|Cə)', // a long vowel in a closed syllable
   '(?:[^·]|[^w]·)[aā]ʾ[bgpqṣrlmsṭ]', // aleph for "a"
-  '(?:[eēô]|iy|ʾa)[nsq]əṭ|[əe]ṭər', // אֶלֶקְטְרוֹן
+  '(?:[eēô]|iy|ʾa)[nsq]əṭ|āsəṭ|[əe]ṭər', // אֶלֶקְטְרוֹן
   '(?:[āeēôû]|iy|V.*a)C(?:əC)?əyāh$', // רוּסְיָה
   'iyzəm', // אוֹפְּטִימִיזְם
   '.(?:[ôûeēā]|iy)C(?:[ôe]|iy)C(?:[ôāe]|iy)[^k][ôāei]', // a run of open syllables that are never shortened
@@ -27,6 +27,8 @@ const UNUSUAL = [
   '^[^mnhytʾwbkl]·?(?:[ôû]Cā|iyC[āē])C$', // גּוּלָשׁ
   '^[^hwbklm]·?[āē][^ʾhḥʿr·](?:V|iy)CV', // קָנָדָה
   '(?:iyn|[aā]nəd·|ān)iyt$', // הוֹלַנְדִּית
+  '(?:[āeēô]|iy)C(?:[āeēô]|iy)C(?:əC)?iy·āh$', // בָּטָרִיָּה
+  'V.*Cə(?:C(?:[ôû]|iy)){2}Cāh$', // מַנְדּוֹלִינָה
   '[aā]ʾy$', // בּוֹנְסַאי
 ].join('|');
 

@@ -34,7 +34,7 @@ const PATTERNS: Patterns<ShvaVerdict> = [
   ['^(?:wə|û)?mi!?l·_|[lm]·_kā$', USUALLY_SILENT], // מִלְּפָנֶיךָ, מִמְּךָ
   ['^way·?_|^wa!y_', USUALLY_SAID], // וַיְהִי
   [`${START}[wylmnr]·_`, SAID], // הַמְּלָכִים
-  ['^(?:wə|û)?(?:[hbkl]·?a!?)(?:y_(?!lāh|tāh)|l_wiy|m_C(?:[aouô]|āC[ēăə]))', SAID], // הַמְבֹרָךְ
+  ['^(?:wə|û)?(?:[hbkl]·?a!?)(?:y_(?!lāh|tāh)|l_wiy|m_C(?:[au]|[oô]C[āēəa]|āC[ēăə]))', SAID], // הַמְבֹרָךְ
   ['^(?:wə|û)?(?:mē)?[hbkl]·?ā!?r_(?!k[^·])C(?:iy|[āôûuo])C', USUALLY_SAID], // הָרְשָׁעִים
   ['^û!?(?:[ylmn]_|C_[ʾhʿ])', USUALLY_SAID], // וּמְחַכֶּה, וּרְאֵה
   ['^C_', USUALLY_SILENT], // שְׁמַע
