@@ -51,7 +51,8 @@ const PATTERNS: Patterns<KamatzVerdict> = [
   ['_CəC(?:āh-?$|û(?!t-?$))', A], // שָׁמְרָה, שָׁמְרוּ
   ['^(?:w[aə])?[th]·?[iē]C_CəCiy-?$', A], // תִּשָּׁמְרִי
   ['_CəC(?:ā|a)t(?:ô|āh|ək|ēn|ām|eh|an)', LIKELY_O],
-  ['_Cə', O], // קָדְשׁוֹ, זָכְרֵנוּ
+  ['P(?:Cə)?C_Cə', O], // קָדְשׁוֹ, זָכְרֵנוּ
+  ['_Cə', LIKELY_O], // צִפָּרְנַיִם, but also many loanwords
 ];
 
 /** `shape` has _ or ! in place of the kamatz. */

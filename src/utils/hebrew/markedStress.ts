@@ -2,7 +2,7 @@ import { MARK } from './hebrewText';
 import type { PastedWord } from './pastedWord';
 
 /** The chanting marks that sit on the stressed syllable, and yetiv, which only a word stressed on its first can take. */
-const ON_THE_STRESS = /[\u0591\u0593-\u0597\u059A-\u059C\u059E\u059F\u05A1-\u05A8\u05AA\u05AC]/;
+export const ON_THE_STRESS = /[\u0591\u0593-\u0597\u059A-\u059C\u059E\u059F\u05A1-\u05A8\u05AA\u05AC]/;
 /** Segolta, zarqa, pashta and the telishas keep to a word's edge. Some books repeat them on the stress. */
 const AT_THE_END = /[\u0592\u0598\u0599\u05A9\u05AE]/;
 const TELISHA_GEDOLA = '\u05A0';

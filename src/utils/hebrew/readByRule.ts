@@ -1,6 +1,7 @@
 import { MARK } from './hebrewText';
 import { kamatzVerdict } from './kamatz';
 import { isForeign } from './loanwords';
+import { ON_THE_STRESS } from './markedStress';
 import { unitSounds, type ReadUnit } from './readingRules';
 import { shvaVerdict } from './shva';
 import { CHANT_MARK, type Unit } from './spelling';
@@ -20,8 +21,8 @@ interface Choice {
   isSure: boolean;
 }
 
-/** A meteg, or a chanting mark other than those that keep to the edge of a word. */
-const OPENING_MARK = /[\u0591\u0593-\u0597\u059B\u059C\u059E\u059F\u05A1-\u05A8\u05AA\u05AC\u05BD]/;
+/** A kamatz with a meteg or with the stress is "a". */
+const isMarked = (text: string): boolean => text.includes(MARK.meteg) || ON_THE_STRESS.test(text);
 
 const withVowel = (shapes: UnitShape[], at: number, vowel: string): UnitShape[] =>
   shapes.map((shape, index) => (index === at ? { ...shape, vowel } : shape));
@@ -38,7 +39,7 @@ export function readByRule(units: Unit[], isJoined: boolean): RuleReading | unde
   const isLoanword = isForeign(joinShape(written)) && !units.some(({ text }) => CHANT_MARK.test(text));
   const kamatzes = units.map(({ vowel, text }, index): Choice | undefined => {
     if (vowel !== MARK.kamatz) return undefined;
-    const shape = joinShape(withVowel(written, index, OPENING_MARK.test(text) ? '!' : '_')) + (isJoined ? '-' : '');
+    const shape = joinShape(withVowel(written, index, isMarked(text) ? '!' : '_')) + (isJoined ? '-' : '');
     const { isO, isSure } = kamatzVerdict(shape, isLoanword);
     return { takesSecond: isO, isSure };
   });

@@ -51,15 +51,17 @@ const earlyHolam: Mend = (typed, previous, after) => {
   return [{ ...typed, vowels: [MARK.holam] }];
 };
 
-/** One dot for a holam and for the shin beside it: משֶׁה, שׂנֵא. A first letter that may be a bare prefix is left alone. */
+/** On a first letter a missing vowel is likelier, unless the word is shaped like משֶׁה or ישֵׁב and has no prefix. */
+const startsWithHolam = ({ letter }: TypedLetter, shin: TypedLetter, rest: TypedLetter[]): boolean =>
+  has(shin, MARK.segol, MARK.tsere, MARK.shva) && (!'אובכלה'.includes(letter) || letter + lettersOnly(rest) === 'בת');
+
+/** One dot for a holam and for the ש beside it: משֶׁה, שׂנֵא. */
 const sharedDot: Mend = (typed, previous, [next, ...rest]) => {
   if (!next || !isBare(typed) || isShuruk(typed) || next.letter === 'ו') return [typed];
-  const mayBePrefix =
-    !previous && 'ובכלה'.includes(typed.letter) && !(next.letter === 'ש' && has(next, MARK.segol) && rest.length === 1);
   const beforeShin =
-    next.dot === MARK.shinDot && !next.dagesh && (wantsVowel(typed) || (!previous && typed.letter === 'י'));
+    next.dot === MARK.shinDot && !next.dagesh && (previous ? wantsVowel(typed) : startsWithHolam(typed, next, rest));
   const onSin = typed.dot === MARK.sinDot && (next.vowels.length > 0 || next.letter === 'א');
-  return (beforeShin && !mayBePrefix) || onSin ? [{ ...typed, vowels: [MARK.holam] }] : [typed];
+  return beforeShin || onSin ? [{ ...typed, vowels: [MARK.holam] }] : [typed];
 };
 
 /** Many fonts lose the holam of אֱלֹהִים against the lamed, and typists then leave it out. */

@@ -36,6 +36,7 @@ const isPointed = ({ letter, vowels, dagesh }: TypedLetter): boolean => vowels.l
 function hasGap(units: Unit[]): boolean {
   const [beforeLast, last] = [units.at(-2), units.at(-1)];
   return (
+    units[0]?.vowel === '' ||
     units.slice(0, -1).some(({ consonant, vowel }) => vowel === '' && consonant !== 'א' && consonant !== 'י') ||
     (units.length > 1 && units.every(({ vowel }) => vowel === '' || vowel === MARK.shva)) ||
     (beforeLast?.vowel === MARK.shva && last?.vowel === '' && /[ךהי]/.test(last.consonant))
