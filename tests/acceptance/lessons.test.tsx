@@ -41,6 +41,7 @@ test('a word is silent and unexplained until the learner has had a go, and then 
 test('tapping every tile leads on to the whole word', async () => {
   await openStep(({ id }) => id === 'word:w_aba');
   await press(screen.getAllByTestId('syllable-tile')[0]);
+  await wait(SPEECH_MS);
   expect(screen.queryByText('dad')).toBeNull();
   await press(screen.getAllByTestId('syllable-tile')[1]);
   await wait(SPEECH_MS);
@@ -53,6 +54,7 @@ test('a line says its words in turn, and keeps its translation until asked', asy
   const { words, meaning } = course.lines.find(({ id }) => id === step.lineId);
   expect(screen.queryByText(meaning, { exact: false })).toBeNull();
   await press(screen.getAllByTestId('text-word')[1]);
+  await wait(SPEECH_MS);
   expect(screen.getByText(words[1].meaning, { exact: false })).toBeVisible();
   await tapButton('Listen');
   await wait(SPEECH_MS);
@@ -147,7 +149,8 @@ test('a placed tile can be taken back, and a second tap on a tile places nothing
 
 test('the rule on stress shows it in bold, and Settings names the pronunciation', async () => {
   await launch('/rule/r_stress');
-  expect(screen.getByText('dam')).toHaveStyle({ fontFamily: FONT.printBold });
+  expect(screen.getByText('da')).toHaveStyle({ fontFamily: FONT.printBold });
+  expect(screen.getByText('aga')).not.toHaveStyle({ fontFamily: FONT.printBold });
   await relaunch('/settings');
   expect(screen.getByText(/everyday Israeli pronunciation/)).toBeVisible();
 });

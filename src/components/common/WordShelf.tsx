@@ -62,7 +62,7 @@ export function WordShelf({ entries, minWidth = MIN_WIDTH, lit }: Props): ReactE
               {name}
             </AppText>
             {clip !== undefined && (
-              <Icon name="volume-high" color={colors.accent} size={18} placement={styles.speaker} />
+              <Icon name="volume-high" color={colors.accent} size={16} placement={styles.speaker} />
             )}
           </Tappable>
         );
@@ -77,9 +77,11 @@ const useStyles = themedStyles((colors) => ({
     ...boxStyle(colors),
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACE.s,
+    // Keeps a tall letter clear of the speaker.
+    paddingTop: SPACE.m,
+    paddingBottom: SPACE.s,
     paddingHorizontal: SPACE.xs,
   },
   lit: { borderColor: colors.accent, backgroundColor: colors.selected },
-  speaker: { position: 'absolute', top: SPACE.xs, left: SPACE.xs },
+  speaker: { position: 'absolute', top: 2, left: 2 },
 }));

@@ -6,7 +6,7 @@ import { boxStyle } from '../common/boxStyle';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { SaidReading } from './SaidReading';
-import { MARK_SIZE, type SoundGrid } from './soundGrid';
+import type { SoundGrid } from './soundGrid';
 import { VERDICT_ICONS, type Verdict } from './verdict';
 
 interface Props {
@@ -34,14 +34,18 @@ export function SoundButton({ option, number, grid, isPicked, isWritten, verdict
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress(option)}
-      style={[styles.sound, isStacked && styles.row, isPicked && styles.picked, verdict && styles[verdict], cell]}
+      style={[styles.sound, isPicked && styles.picked, verdict && styles[verdict], cell]}
     >
-      <Icon name="volume-high" color={colors.accent} size={speakerSize} />
+      <Icon
+        name="volume-high"
+        color={colors.accent}
+        size={speakerSize}
+        placement={isStacked && isWritten ? styles.speakerInRow : undefined}
+      />
       {isWritten && <SaidReading said={option.said} variant="reading" maxScale={maxScale} />}
       <Icon
         name={verdict ? VERDICT_ICONS[verdict] : radio}
         color={colors[verdict ?? (isPicked ? 'accent' : 'rule')]}
-        size={MARK_SIZE}
         placement={isStacked ? styles.markInRow : styles.mark}
       />
     </Tappable>
@@ -50,10 +54,10 @@ export function SoundButton({ option, number, grid, isPicked, isWritten, verdict
 
 const useStyles = themedStyles((colors) => ({
   sound: { ...boxStyle(colors), alignItems: 'center', justifyContent: 'center', borderWidth: 2 },
-  row: { flexDirection: 'row', gap: SPACE.s },
   picked: { borderColor: colors.accent, backgroundColor: colors.selected },
   right: { borderColor: colors.right, backgroundColor: colors.rightGround },
   wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },
   mark: { position: 'absolute', top: 2, right: 2 },
+  speakerInRow: { position: 'absolute', left: SPACE.s },
   markInRow: { position: 'absolute', right: SPACE.s },
 }));

@@ -3,8 +3,6 @@ import type { Option } from '../../utils/exercise/exercise';
 import { fitsBox, fittingScale, type Box } from './fitText';
 import type { Stage } from './useStage';
 
-/** The mark that shows which sound is picked, and then which was right. */
-export const MARK_SIZE = 24;
 const INSET = 2 + SPACE.xs;
 const MAX_SPEAKER = 72;
 const TALLEST = { column: 180, row: 72 };
@@ -41,7 +39,7 @@ export function soundGrid(options: Option[], { restWidth, height, isSplit, fontS
   const share = (height * (isSplit ? 1 : SHARE.rows) + SPACE.s) / count - SPACE.s;
   const row = { width: restWidth, height: Math.floor(Math.max(TARGET, Math.min(TALLEST.row, share))) };
   const speakerSize = row.height * 0.7;
-  const besideSpeaker = { width: row.width - speakerSize - 2 * (MARK_SIZE + SPACE.l), height: row.height - 4 };
+  const besideSpeaker = { width: row.width - 2 * (speakerSize + SPACE.m), height: row.height - 4 };
   return {
     isStacked: true,
     cell: row,

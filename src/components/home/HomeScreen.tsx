@@ -1,16 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
-import { useColors } from '../../providers/ThemeProvider';
-import { useNow } from '../../providers/useNow';
 import { selectContinue } from '../../services/store/continueTarget';
 import { selectNextLesson } from '../../services/store/lessonSelectors';
 import { Heading } from '../common/Heading';
-import Icon from '../common/Icon';
-import { Row } from '../common/Row';
 import { Body, Screen } from '../common/Screen';
 import { LessonRow } from '../lesson/LessonRow';
 import { ContinueCard } from './ContinueCard';

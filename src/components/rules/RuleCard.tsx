@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
+import { SPACE } from '../../providers/theme';
 import type { Rule } from '../../utils/course/course';
 import { Appear } from '../common/Appear';
 import { FRAME_INSET } from '../common/Frame';
 import { fittedSize, HebrewText } from '../common/HebrewText';
+import { longestWordWidth } from '../common/textWidth';
 import { StageFrame, StageView } from '../exercise/StageView';
 import type { Stage } from '../exercise/useStage';
 import { Explanation } from '../steps/Explanation';
 import { WordShelf } from '../common/WordShelf';
 import { ReadingArrow } from './ReadingArrow';
 
-const EXAMPLE_WIDTH = 136;
+/** Three share a row where their words allow, so that a small screen still shows the explanation. */
+const EXAMPLE_WIDTH = { two: 136, three: 88 };
 
 const RIGHT_TO_LEFT = 'r_right_to_left';
 
@@ -29,6 +32,12 @@ export function RuleCard({ rule, stage, lit }: Props): ReactElement {
     name: meaning,
     clip: audioAsset,
   }));
+  const minWidth = Math.max(
+    examples.length % 3 === 0 ? EXAMPLE_WIDTH.three : EXAMPLE_WIDTH.two,
+    ...examples.map(
+      ({ transliteration, meaning }) => longestWordWidth(`${transliteration} ${meaning}`, 'body') + SPACE.l,
+    ),
+  );
   return (
     <StageView
       stage={stage}
@@ -46,7 +55,7 @@ export function RuleCard({ rule, stage, lit }: Props): ReactElement {
       <Explanation
         title={title}
         text={explanation}
-        lead={<WordShelf entries={entries} minWidth={EXAMPLE_WIDTH} lit={lit} />}
+        lead={<WordShelf entries={entries} minWidth={minWidth} lit={lit} />}
       />
     </StageView>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { rightOptions, saidBy, type Exercise } from '../../utils/exercise/exercise';
 import { grade, type Outcome } from '../../utils/exercise/grade';
@@ -14,8 +14,11 @@ import { verdictLine } from '../exercise/verdict';
 import { StepFooter, type StepProps } from './StepFooter';
 
 function statusOf(exercise: Exercise, outcome: Outcome | undefined, cannotListen: boolean): StatusLine {
-  const { instruction, silentInstruction = instruction, icon, afterMiss } = KINDS[exercise.kind];
-  if (!outcome) return { text: cannotListen ? silentInstruction : instruction, icon };
+  const { instruction, silentInstruction, icon, afterMiss } = KINDS[exercise.kind];
+  if (!outcome)
+    return cannotListen && silentInstruction
+      ? { text: silentInstruction, icon: 'eye-outline' }
+      : { text: instruction, icon };
   const verdict = verdictLine(exercise, outcome.correct);
   return outcome.correct ? verdict : { ...verdict, text: afterMiss ?? verdict.text };
 }
@@ -48,8 +51,11 @@ export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: 
   useClipsOnShow([...(kind === 'say' ? options.flatMap((option) => option.said.clips) : []), ...said.clips]);
   useOnArrival(() => announce(status.text));
 
+  // Not state, so that two fingers at once give one answer, and the options that it leaves alone are not redrawn.
+  const isLocked = useRef(isAnswered);
   const answer = (ids: string[]): void => {
-    if (isAnswered) return;
+    if (isLocked.current) return;
+    isLocked.current = true;
     const graded = grade(exercise, ids);
     setAnswer({ chosenIds: ids, isAnswered: true });
     judge(graded.correct, said.clips);

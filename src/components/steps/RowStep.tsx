@@ -18,7 +18,7 @@ import { RevealFooter } from './RevealFooter';
 import type { StepProps } from './StepFooter';
 
 const MAX_SIZE = 96;
-const INSTRUCTION: StatusLine = { text: 'Read them aloud, from the right.', icon: 'arrow-left' };
+const INSTRUCTION: StatusLine = { text: 'Read aloud, from the right.', icon: 'arrow-left' };
 
 interface Props extends StepProps {
   syllables: Utterance[];
@@ -42,7 +42,11 @@ export function RowStep({ syllables, stage, isPassed, onNext }: Props): ReactEle
 
   // The row needs the width, so on a sideways phone too its frame takes the whole stage.
   const column = { ...stage, isSplit: false, frameWidth: stage.width };
-  const { prompt, status } = useFrameParts(column, 0);
+  const parts = useFrameParts(column, 0);
+  // There the instruction takes one line, and the syllables get the other.
+  const spare = stage.isSplit ? TYPE.body.lineHeight : 0;
+  const prompt = { ...parts.prompt, height: parts.prompt.height + spare };
+  const status = { ...parts.status, height: parts.status.height - spare };
   const rows = prompt.width > 1.5 * prompt.height ? 1 : 2;
   const width = Math.floor((stage.width - 2 * FRAME_INSET) / Math.ceil(syllables.length / rows));
   const readings = syllables.map(({ reading }) => reading);
