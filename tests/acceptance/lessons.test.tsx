@@ -94,6 +94,14 @@ test('Say is silent, a tap plays and picks a sound, and only Check answers', asy
   expect(screen.getByText('Right!')).toBeVisible();
 });
 
+test('a word asked by Say shows its meaning once it is answered', async () => {
+  const { exercise } = await openStep((turn) => turn.kind === 'say' && turn.exercise.item?.itemType === 'word');
+  const meaning = `“${course.words.find(({ id }) => id === exercise.item.itemId).meaning}”`;
+  expect(screen.queryByText(meaning)).toBeNull();
+  await answerStep(false);
+  expect(screen.getByText(meaning)).toBeVisible();
+});
+
 test.each(['say', 'hear', 'read', 'match'])('a missed %s exercise waits, and plays both answers', async (kind) => {
   const turn = await openStep(ofKind(kind));
   const { said, options } = turn.exercise;

@@ -73,7 +73,7 @@ export const SCREENS = {
   soundOut: step(({ id }) => id === 'word:w_aba'),
   soundedOut: step(({ id }) => id === 'word:w_aba', clickNext),
   say: step(ofKind('say'), (page) => click(shown(page, 'quiz-option').first())),
-  missaid: step(ofKind('say'), miss),
+  missaid: step(({ kind, exercise }) => kind === 'say' && exercise.item?.itemType === 'word', miss),
   sayUnheard: step(ofKind('say'), undefined, CANNOT_LISTEN),
   hear: step(ofKind('hear')),
   hearUnheard: step(ofKind('hear'), undefined, CANNOT_LISTEN),

@@ -4,11 +4,12 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE, TYPE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
 import type { Utterance } from '../../utils/exercise/exercise';
+import { AppText } from '../common/AppText';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
-import { fittingScale, type Box } from './fitText';
+import { fitsBox, fittingScale, type Box } from './fitText';
 import { SaidReading } from './SaidReading';
 import { VERDICT_ICONS, type Verdict } from './verdict';
 
@@ -19,12 +20,14 @@ interface Props {
   right: Utterance;
   /** What was chosen in its place. */
   wrong?: Utterance;
+  /** Of a word that is shown alone. */
+  meaning?: string;
   isHandwritten: boolean;
   box: Box;
 }
 
 /** The right Hebrew, and after a miss the learner's own beside it. Each plays when tapped. */
-export function AnswerReveal({ right, wrong, isHandwritten, box }: Props): ReactElement {
+export function AnswerReveal({ right, wrong, meaning, isHandwritten, box }: Props): ReactElement {
   const colors = useColors();
   const { speak } = useFeedback();
   const sides: [Verdict, Utterance][] = wrong
@@ -34,22 +37,20 @@ export function AnswerReveal({ right, wrong, isHandwritten, box }: Props): React
       ]
     : [['right', right]];
   const width = box.width / sides.length;
-  const caption = { width: width - 2 * (ICON_SIZE + SPACE.xs), height: Math.max(TYPE.body.lineHeight, box.height / 4) };
+  const captions = sides.map(([, { reading }]) => (meaning === undefined ? reading : `${reading} “${meaning}”`));
+  const line = { width: width - 2 * (ICON_SIZE + SPACE.xs), height: TYPE.body.lineHeight };
+  const lines = meaning === undefined || captions.every((text) => fitsBox(text, 'body', line, 1)) ? 1 : 2;
+  const caption = { ...line, height: Math.max(lines * line.height, box.height / 4) };
   const limit = Math.min(MAX_SIZE, width / HEBREW_LINE_HEIGHT, (box.height - caption.height) / HEBREW_LINE_HEIGHT);
   const size = Math.min(...sides.map(([, { hebrew }]) => fittedSize(hebrew, width, limit)));
-  const maxScale = fittingScale(
-    sides.map(([, { reading }]) => reading),
-    'body',
-    caption,
-    2,
-  );
+  const maxScale = fittingScale(captions, 'body', caption, 2);
   return (
     <View style={[styles.sides, { minHeight: box.height }]}>
-      {sides.map(([verdict, said]) => (
+      {sides.map(([verdict, said], index) => (
         <Tappable
           key={verdict}
           testID={`lesson-hear-${verdict}`}
-          aria-label={`Play ${verdict === 'right' ? 'the answer' : 'what you chose'}, ${said.reading}`}
+          aria-label={`Play ${verdict === 'right' ? 'the answer' : 'what you chose'}, ${captions[index]}`}
           onPress={() => speak(said.clips)}
           style={[styles.side, { width }]}
         >
@@ -62,6 +63,7 @@ export function AnswerReveal({ right, wrong, isHandwritten, box }: Props): React
             {wrong && <Icon name={VERDICT_ICONS[verdict]} color={colors[verdict]} size={ICON_SIZE} />}
             <SaidReading said={said} variant="body" maxScale={maxScale} />
             <Icon name="volume-high" color={colors.accent} size={ICON_SIZE} />
+            {meaning !== undefined && <AppText centered maxScale={maxScale}>{`“${meaning}”`}</AppText>}
           </View>
         </Tappable>
       ))}

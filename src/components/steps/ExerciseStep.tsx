@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
+import { getWord } from '../../services/catalogue/catalogue';
 import { rightOptions, saidBy, type Exercise } from '../../utils/exercise/exercise';
 import { grade, type Outcome } from '../../utils/exercise/grade';
 import { seededRandom, type Random } from '../../utils/random';
@@ -46,7 +47,7 @@ export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: 
   const cannotListen = useCannotListen();
   const status = statusOf(exercise, outcome, cannotListen);
 
-  const { kind, said, options } = exercise;
+  const { kind, said, options, item } = exercise;
   const { withTap, showsWrongHebrew } = KINDS[kind];
   useClipsOnShow([...(kind === 'say' ? options.flatMap((option) => option.said.clips) : []), ...said.clips]);
   useOnArrival(() => announce(status.text));
@@ -73,6 +74,7 @@ export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: 
       <AnswerReveal
         right={said}
         wrong={!outcome.correct && showsWrongHebrew ? saidBy(exercise, chosenIds) : undefined}
+        meaning={kind === 'say' && item?.itemType === 'word' ? getWord(item.itemId).meaning : undefined}
         isHandwritten={kind === 'match'}
         box={box}
       />

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isAnsweredElsewhere, newRecord, withEnding, withPlace, withRoundOver } from './lessonProgress';
 
 const NEW = newRecord('lesson');

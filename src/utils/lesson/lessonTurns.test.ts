@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { turnsOf } from './lessonTurns';
 
 const ask = (id, prompt = id) => ({ id, kind: 'exercise', prompt });
