@@ -12,7 +12,7 @@ import { fittedSize, HebrewText } from '../common/HebrewText';
 import { Row } from '../common/Row';
 
 function Glyph({ hebrew, isHandwritten }: SkillDescription): ReactElement {
-  const size = fittedSize(hebrew, 124, 34);
+  const size = fittedSize(hebrew, 124, 44);
   return isHandwritten ? <Handwriting hebrew={hebrew} size={size} /> : <HebrewText size={size}>{hebrew}</HebrewText>;
 }
 

@@ -2,18 +2,21 @@ import * as fc from 'fast-check';
 import { soundAlikesIn, unmetIn } from '../../../tests/support/examiner';
 import { TIME } from '../../../tests/support/records';
 import { linesOf } from '../../utils/course/buildTexts';
-import { cardOfSkill } from '../../utils/course/skills';
+import { cardOfSkill, skillsOfCard } from '../../utils/course/skills';
 import { promptOf } from '../../utils/exercise/exercise';
 import { skillsTaughtBy } from '../../utils/lesson/lessonScope';
 import { addDays } from '../../utils/progress/studyDays';
 import { seededRandom } from '../../utils/random';
+import { canAsk } from '../../utils/review/askSkill';
 import { planReview } from '../../utils/review/planReview';
 import { getLine } from './catalogue';
 import { course } from './course';
 
 const TODAY = '2027-01-05';
-const taughtBy = (lessons) => [...new Set(lessons.flatMap((lesson) => skillsTaughtBy(course, lesson)))];
-const wordIds = course.words.map(({ id }) => id);
+const taughtBy = (lessons) =>
+  [...new Set(lessons.flatMap((lesson) => skillsTaughtBy(course, lesson)))].filter((id) => canAsk(course, id));
+const words = course.words.filter(({ id }) => canAsk(course, id));
+const wordIds = words.map(({ id }) => id);
 const everySkill = [...new Set([...taughtBy(course.lessons), ...wordIds])];
 const isWord = (skill) => wordIds.includes(skill);
 
@@ -73,7 +76,7 @@ describe('a review', () => {
   });
 
   it('asks a word by pictures, or by Say if it has none', () => {
-    for (const { id, picture, hebrew } of course.words) {
+    for (const { id, picture, hebrew } of words) {
       const [exercise] = review({ due: [id], finished: course.lessons }).exercises;
       expect(exercise).toMatchObject({ kind: picture ? 'read' : 'say', item: { itemId: id }, said: { hebrew } });
       expect([id, exercise.skills.includes(id), needsEnglish(exercise)]).toEqual([id, !!picture, false]);
@@ -88,7 +91,7 @@ describe('a review', () => {
         ...finished.flatMap(({ teaches }) => teaches),
         ...known.map((id) => cardOfSkill(course, id)),
       ]);
-      for (const skill of skillsTaughtBy(course, course.lessons[count])) {
+      for (const skill of taughtBy([course.lessons[count]])) {
         const { exercises } = review({ due: [skill], known, finished }, count);
         expect([skill, exercises.map((exercise) => asks(exercise, skill))]).toEqual([skill, [true]]);
         expect([...unmetIn(exercises[0], met), ...soundAlikesIn(exercises[0])]).toEqual([]);
@@ -172,4 +175,10 @@ describe('a mix-up', () => {
   ])('of %s and %s is not asked, as no sound tells them apart', (skill, takenFor) => {
     expect(review({ mixUps: [{ skill, takenFor }] }).steps).toEqual([]);
   });
+});
+
+test('every card but a syllable has skills, and each leads back to it', () => {
+  const { letters, finalForms, vowels, rules } = course;
+  for (const { id } of [...letters, ...finalForms, ...vowels, ...course.words, ...rules])
+    expect(new Set(skillsOfCard(course, id).map((skill) => cardOfSkill(course, skill)))).toEqual(new Set([id]));
 });

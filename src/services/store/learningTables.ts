@@ -42,9 +42,9 @@ export const learningTables: TableReducers<'progress' | 'schedule' | 'mixUps' | 
       (learned ? withMark : withoutMark)(schedule, itemId, skillsOfCard(course, itemId), day),
     ),
     on(answerRecorded, (schedule, { outcome, day }) => scheduleAfter(course, schedule, outcome, day)),
-    on(lessonFinished, (schedule, { lessonId, day }) => {
+    on(lessonFinished, (schedule, { lessonId, isPass, day }) => {
       const lesson = findLesson(lessonId);
-      return withSkillsMet(schedule, lesson ? skillsTaughtBy(course, lesson) : [], day);
+      return withSkillsMet(schedule, lesson ? skillsTaughtBy(course, lesson) : [], day, isPass);
     }),
     on(quizFinished, (schedule, { outcomes, attempt }) =>
       outcomes.reduce((next, outcome) => scheduleAfter(course, next, outcome, dayOf(attempt)), schedule),

@@ -26,5 +26,3 @@ export function selectReviewStatus(state: RootState, now: Date): ReviewStatus {
 }
 
 export const selectWeakSpots = createSelector([selectRecords, selectToday], weakSpots);
-
-export const selectIsReviewDue = (state: RootState, now: Date): boolean => selectReviewStatus(state, now) === 'due';

@@ -10,15 +10,20 @@ export type SkillId = string;
 export const consonantSkill = (consonantId: string): SkillId => `c_${consonantId}`;
 export const handwritingSkill = (itemId: string): SkillId => `h_${itemId}`;
 
+/** Home needs them at launch, and reading `course.rules` would look up every example. */
+const ruleIdsIn = (lessons: Course['lessons']): string[] =>
+  lessons.flatMap(({ teaches }) => teaches.filter((id) => id.startsWith('r_')));
+
 const skillsByCard = perRecord(
-  ({ letters, finalForms, vowels, words, rules }: Course) =>
+  ({ letters, finalForms, vowels, words, lessons }: Course) =>
     new Map<string, SkillId[]>([
       ...letters.map(({ id, sounds }): [string, SkillId[]] => [
         id,
         [...sounds.map((sound) => consonantSkill(sound.id)), handwritingSkill(id)],
       ]),
       ...finalForms.map(({ id }): [string, SkillId[]] => [id, [id, handwritingSkill(id)]]),
-      ...[...vowels, ...words, ...rules].map(({ id }): [string, SkillId[]] => [id, [id]]),
+      ...[...vowels, ...words].map(({ id }): [string, SkillId[]] => [id, [id]]),
+      ...ruleIdsIn(lessons).map((id): [string, SkillId[]] => [id, [id]]),
     ]),
 );
 

@@ -81,10 +81,10 @@ describe('a clock that jumps', () => {
   });
 });
 
-test('what a lesson taught and never asked is due the next day, or at once if nothing was right', () => {
+test('what a lesson taught and never asked is due the next day, or at once without a pass', () => {
   const taught = ['c_bet', 'h_l_bet'];
   expect(withSkillsMet(after([right('c_bet')]), taught, TODAY).h_l_bet.dueOn).toBe(addDays(TODAY, 1));
-  const failed = withSkillsMet(after([wrong('c_bet')]), taught, TODAY);
+  const failed = withSkillsMet(after([wrong('c_bet')]), taught, TODAY, false);
   expect([due(failed), weak(failed)]).toEqual([taught, ['c_bet']]);
 });
 

@@ -71,13 +71,9 @@ export function withOutcome(schedule: Schedule, outcome: Outcome, today: string)
   return withMisses(afterPasses, slipped, today);
 }
 
-/**
- * Starts those of a lesson's skills that no answer has. They are due the next day, or at once if the learner has none
- * of its skills right, since reaching a lesson's end earns nothing by itself.
- */
-export function withSkillsMet(schedule: Schedule, skills: SkillId[], today: string): Schedule {
-  const isRight = (record: SkillRecord | undefined): boolean => !!record && record.dueOn > today;
-  const dueOn = addDays(today, Number(skills.some((skill) => isRight(schedule[skill]))));
+/** Starts those of a lesson's skills that no answer has. Only a pass earns them a day's rest. */
+export function withSkillsMet(schedule: Schedule, skills: SkillId[], today: string, isPass = true): Schedule {
+  const dueOn = isPass ? addDays(today, 1) : today;
   return updated(schedule, skills, (record) =>
     record ? withoutMarks(record) : { ...untestedMemory(), practisedOn: today, dueOn, isMissed: false },
   );
