@@ -14,6 +14,7 @@ import { WRITE_AHEAD_KEY } from './writeAhead';
 const item = fc.constantFrom('l_aleph', 'l_bet', 'w_toda').map(ref);
 const outcome = fc.constantFrom({ ...right('c_dalet'), item: ref('l_dalet') }, wrong('c_dalet', 'c_resh'));
 const lessonId = fc.constantFrom('one', 'two');
+const round = fc.nat(2);
 const textId = fc.constantFrom('first', 'second');
 const text = fc.record({ id: textId, title: fc.string(), hebrew: fc.string({ unit: 'binary' }) });
 const event = fc.oneof(
@@ -21,10 +22,19 @@ const event = fc.oneof(
   fc.tuple(fc.constant('favoriteSet'), item, fc.boolean()),
   fc.tuple(fc.constant('itemViewed'), item),
   fc.tuple(fc.constant('answerRecorded'), outcome),
-  fc.tuple(fc.constant('lessonFinished'), lessonId),
+  fc.tuple(fc.constant('lessonFinished'), lessonId, fc.record({ round, isPass: fc.boolean() })),
+  fc.tuple(fc.constant('lessonRestarted'), fc.record({ lessonId, round })),
   fc.tuple(
     fc.constant('lessonStepReached'),
-    fc.record({ lessonId, seed: fc.nat(), stepId: fc.string(), missedStepIds: fc.constant([]), isTried: fc.boolean() }),
+    fc.record({
+      lessonId,
+      round,
+      stepsPassed: fc.nat(3),
+      seed: fc.nat(),
+      stepId: fc.string(),
+      missedStepIds: fc.constant([]),
+      isTried: fc.boolean(),
+    }),
   ),
   fc.tuple(
     fc.constant('quizFinished'),
