@@ -4,6 +4,7 @@ import { selectContinue } from '../../src/services/store/continueTarget';
 import { openStore } from '../../src/services/store/store';
 import sample from '../fixtures/stored-v1.json';
 import sampleV2 from '../fixtures/stored-v2.json';
+import sampleV3 from '../fixtures/stored-v3.json';
 import { launch, openTab, press, relaunch, tap, tapButton, text, textOf, wait } from '../support/app';
 import { device } from '../support/device';
 import { favorites, learned } from '../support/records';
@@ -41,6 +42,24 @@ test('what version 0.2.0 stored opens whole, and gains only a count of answers',
   expect(state).toMatchObject(sampleV2);
   expect(selectContinue(state)).toMatchObject({ kind: 'step', lesson: { id: 'mem_he' } });
   expect(Object.keys(sampleV2.schedule).filter((skill) => !describeSkill(skill))).toEqual([]);
+});
+
+test('what version 0.3.0 stored opens whole and unchanged', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-05T20:00:00Z') });
+  await launch('/statistics', sampleV3);
+  const figures = ['stat-lessons-finished', 'stat-quizzes-taken', 'stat-total-answers', 'stat-days-in-a-row'];
+  expect(figures.map(text)).toEqual(['1', '1', '60', '3']);
+  expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+  await relaunch('/settings');
+  await tapButton('Undo the restore');
+  expect(screen.getByText(/holds no progress/)).toBeVisible();
+  expect(Object.fromEntries(device.storage.values)).toEqual(asTexts(sampleV3));
+
+  const state = (await openStore(device.storage)).store.getState();
+  const tables = Object.entries(sampleV3).filter(([key]) => !key.startsWith('beforeRestore:'));
+  expect(state).toMatchObject(Object.fromEntries(tables));
+  expect(selectContinue(state)).toMatchObject({ kind: 'text', text: { title: 'From Savta' } });
+  expect(Object.keys(sampleV3.schedule).filter((skill) => !describeSkill(skill))).toEqual([]);
 });
 
 test('damage is told once', async () => {
