@@ -17,7 +17,7 @@ const DONE = {
   undo: 'Your progress is as it was before the restore.',
 };
 
-/** Saves a copy and restores one. Undo is a button that stays and asks, where a stray tap could lose or press a message's. */
+/** Undo is a button that stays and asks: a stray tap could lose or press one in a passing message. */
 export function Copies(): ReactElement {
   const dispatch = useAppDispatch();
   const { tell } = useFeedback();
