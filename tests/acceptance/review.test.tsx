@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 import { course } from '../../src/services/catalogue/course';
-import { launch, press, relaunch, tap, text, textOf } from '../support/app';
+import { launch, press, relaunch, tap, text } from '../support/app';
 import { device } from '../support/device';
 import { currentTurn, nextStep, playLesson, playStep } from '../support/playLesson';
 import { tenYears, TIME } from '../support/records';

@@ -15,7 +15,7 @@ import type { MixUp } from './reviewRecords';
 export type History = Pick<Tables, 'schedule' | 'mixUps' | 'lessons' | 'readings'> & { today: string };
 
 export const MOST_QUESTIONS = 12;
-export const MOST_MEANINGS = 4;
+const MOST_MEANINGS = 4;
 /** Each takes two questions, which leaves half of a review for what else is due. */
 const MOST_PAIRS = 3;
 const DRAWS_FOR_A_NEW_PROMPT = 8;
