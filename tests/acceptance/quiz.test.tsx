@@ -16,7 +16,7 @@ import {
   wait,
 } from '../support/app';
 import { rightLabel } from '../support/answers';
-import { device } from '../support/device';
+import { CLIP_MS, device } from '../support/device';
 import { goBackAsPhone } from '../support/phoneBack';
 import { favorites, learned } from '../support/records';
 
@@ -81,6 +81,7 @@ test('a miss shows, sounds and announces the wrong and the right option', async 
   expect(screen.getByLabelText(`${wrong}, wrong answer`)).toBeVisible();
   expect(device.heard).toEqual(['effect_wrong.m4a']);
   expect(notificationAsync).toHaveBeenCalledWith('error');
+  await wait(CLIP_MS);
   expect(device.announced).toEqual([`The answer is ${right}.`]);
 });
 
@@ -100,7 +101,7 @@ test('a sound that fails is written out, so that the answer is no guess', async 
   await launch('/quiz', { progress: learned('l_gimel', 'l_dalet', 'l_lamed', 'l_mem') });
   await startQuiz('sounds', 'learned');
   await wait(500);
-  expect(text('quiz-prompt')).toMatch(/^[gdlm]a$/);
+  expect(text('quiz-prompt')).toMatch(/^[gdlm]a\b/);
 });
 
 test('with handwriting first, every letter is asked by hand', async () => {

@@ -51,8 +51,8 @@ for (const testID of ['item-glyph', 'item-handwriting']) {
         .at(-1);
     expect(await inset('שִׂמְלָה')).toBeGreaterThan((await inset('שָׁלוֹם')) + 0.15);
 
-    // The carrier is one ring, so the only dots are the vowel's.
-    expect((await blots('◌ֵ')).length).toBe(3);
+    // The carrier is four corners, so the only dots are the vowel's.
+    expect((await blots('◌ֵ')).length).toBe(6);
   });
 }
 

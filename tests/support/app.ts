@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { WAKE_MS } from '../../src/services/feedback/audio';
 import { rightLabel } from './answers';
 import { device } from './device';
 
@@ -34,6 +35,9 @@ export async function touch(element) {
   fireEvent.press(element, { nativeEvent: { changedTouches: [{}] } });
   await wait(FRAME_MS);
 }
+
+/** The first speech after a quiet spell waits for the earbuds. */
+export const wake = () => wait(WAKE_MS);
 
 export const tap = (testID: string) => press(screen.getByTestId(testID));
 export const tapText = (text: string | RegExp) => press(screen.getByText(text));

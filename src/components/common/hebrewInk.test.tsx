@@ -23,7 +23,13 @@ const hasLetter = (text: string) => /[א-ת◌]/.test(text);
 const items = Object.values(itemsByType).flatMap((all) => all.map(({ hebrew }) => hebrew));
 const courseText = [...new Set(stringsIn(course))].filter(hasLetter);
 const tiles = course.words.flatMap((word) => tilesOf(word)).map(({ hebrew }) => hebrew);
-const printed = [...new Set([...items, ...tiles, ...courseText.filter((text) => !isEnglish(text))])];
+const printed = [
+  ...new Set([
+    ...items,
+    ...tiles,
+    ...courseText.filter((text) => !isEnglish(text)).flatMap((text) => text.split(/\n+/)),
+  ]),
+];
 // Only print has a Bible's chanting marks, meteg and sof pasuk, which no item has.
 const handwritten = [...items, ...printed.filter((text) => !/[\u0591-\u05AF\u05BD\u05C3]/.test(text))];
 
