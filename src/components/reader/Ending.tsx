@@ -19,6 +19,8 @@ import { useSpread } from './Spread';
 
 /** The latest are kept. More would be a second text, and no warm-up. */
 const MOST_HELPED = 12;
+/** Any larger, and a question would push its pictures out of sight. */
+const LARGEST_SIZE = 40;
 
 interface Props {
   text: CourseText | OwnText;
@@ -41,7 +43,7 @@ export function Ending({ text, size, guide, step, onStep, onFinish, onReadAgain 
   const [helped, setHelped] = useState('');
   const questions = 'kind' in text ? text.questions : [];
   const question = questions[step - 1];
-  const phrase = { place: text.hebrew.length, size, guide };
+  const phrase = { place: text.hebrew.length, size: Math.min(size, LARGEST_SIZE), guide };
   const headingOf = (at: number): string =>
     at > questions.length ? 'The end' : `Question ${at} of ${questions.length}`;
 

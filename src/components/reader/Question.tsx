@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { Fresh } from '../../providers/TapGuard';
 import { SPACE } from '../../providers/theme';
-import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { themedStyles, useColors, useFontScale } from '../../providers/ThemeProvider';
 import type { StoryQuestion, Word } from '../../utils/course/course';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
@@ -14,7 +14,9 @@ import { Tappable } from '../common/Tappable';
 import { useRoom } from '../common/useLayout';
 import { VERDICT_ICONS } from '../exercise/verdict';
 
-const PICTURE = { least: 44, most: 96 };
+/** At the normal text size. Options that would be narrower than this stand in two columns. */
+const LEAST_WIDTH = 84;
+const PICTURE_SIZE = 60;
 const SAYS = { right: 'Right!', wrong: 'Not that one. Look in the story, and try again.' };
 
 interface Props extends PropsWithChildren {
@@ -37,8 +39,10 @@ export function Question({ question: { options, answerId }, onNext, children }: 
     announce(SAYS[verdictOn(id)]);
   };
 
-  const width = Math.floor((useRoom() + SPACE.xs) / options.length) - SPACE.xs;
-  const pictureSize = Math.max(PICTURE.least, Math.min(PICTURE.most, width - 2 * SPACE.s));
+  const room = useRoom();
+  const fontScale = useFontScale();
+  const columns = room / options.length >= LEAST_WIDTH * fontScale ? options.length : 2;
+  const width = Math.floor((room + SPACE.xs) / columns) - SPACE.xs;
   return (
     <>
       {children}
@@ -49,11 +53,14 @@ export function Question({ question: { options, answerId }, onNext, children }: 
             <Tappable
               key={option.id}
               testID="story-option"
-              aria-label={verdict ? `${option.meaning}, ${verdict} answer` : option.meaning}
+              aria-label={verdict && `${option.meaning}, ${verdict} answer`}
               onPress={() => choose(option)}
               style={[styles.option, verdict && styles[verdict], { width }]}
             >
-              <Picture name={option.picture ?? ''} size={pictureSize} />
+              <Picture name={option.picture ?? ''} size={PICTURE_SIZE} />
+              <AppText variant="caption" centered fitWidth={width - SPACE.s}>
+                {option.meaning}
+              </AppText>
               {verdict && (
                 <Icon name={VERDICT_ICONS[verdict]} color={colors[verdict]} size={22} placement={styles.mark} />
               )}
@@ -79,8 +86,8 @@ export function Question({ question: { options, answerId }, onNext, children }: 
 }
 
 const useStyles = themedStyles((colors) => ({
-  options: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.xs },
-  option: { ...boxStyle(colors), alignItems: 'center', paddingVertical: SPACE.m, borderWidth: 2 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.xs },
+  option: { ...boxStyle(colors), alignItems: 'center', paddingVertical: SPACE.xs, borderWidth: 2 },
   right: { borderColor: colors.right, backgroundColor: colors.rightGround },
   wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },
   mark: { position: 'absolute', top: 0, right: 0 },

@@ -12,7 +12,7 @@ const WIDEST_PAGE = 720;
 const FRAME_RULES = 7;
 const MARGIN = { phone: 10, tablet: 40 };
 /** The least holds a row of tiles and a reading. Large text gets a larger share. */
-const HELP_BELOW = { least: 140, most: 220, share: 0.27, largestShare: 0.34 };
+const HELP_BELOW = { least: 140, most: 220, share: 0.27, largestShare: 0.3 };
 const HELP_BESIDE = { most: 320, share: 0.42 };
 
 /** The sizes of a page and its help, worked out before anything is drawn. */

@@ -24,11 +24,14 @@ import { useGuideState } from './useGuide';
 /** Tiles that would be smaller than the least go on to a second row. */
 const TILE_SIZE = { least: 24, usual: 32 };
 
+/** The help has less room than a screen's bars, and its text stops growing sooner. */
+const helpScale = (height: number): number => barScale(0.75 * height);
+
 function WordTiles({ tiles }: { tiles: Tile[] }): ReactElement {
   const { height, fontScale } = useLayout();
   const { lit, say } = useReadAlong(tiles.map(({ clips }) => clips));
   const texts = tiles.map(({ hebrew }) => hebrew);
-  const size = tileSize(texts, useRoom(), TILE_SIZE.usual * Math.max(1, Math.min(fontScale, barScale(height))));
+  const size = tileSize(texts, useRoom(), TILE_SIZE.usual * Math.max(1, Math.min(fontScale, helpScale(height))));
   return <Tiles tiles={tiles} size={Math.max(TILE_SIZE.least, size)} lit={lit} onPress={(index) => say([index])} />;
 }
 
@@ -86,7 +89,7 @@ export function WordHelp({ guide, width, children }: PropsWithChildren<{ guide: 
   const help = useGuideState(guide, (state) => state.help);
   const place = useGuideState(guide, (state) => state.help && state.word?.place);
   return (
-    <MaxScaleContext value={barScale(height)}>
+    <MaxScaleContext value={helpScale(height)}>
       <RoomContext value={width}>
         <Fresh key={place}>
           <Scroller

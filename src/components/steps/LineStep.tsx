@@ -18,7 +18,7 @@ import { StepFooter, StepHelper, type StepProps } from './StepFooter';
 const SIZES = [72, 60, 52, 46, 40, 36, 32];
 const LEAST_SIZE = 28;
 /** In ems: a line holds about two words. */
-const LEAST_WIDTH = 6;
+const LEAST_WIDTH = 5;
 /** A lesson's progress bar and its taller footer, which the reader lacks. */
 const LESSON_CHROME = 32;
 const INSTRUCTION = 'Read it aloud. Tap a word for help.';
@@ -57,8 +57,8 @@ export function LineStep({ lineId, onNext }: StepProps & { lineId: string }): Re
           <WordHelp guide={guide} width={spread.helpWidth}>
             {showsTranslation ? (
               <>
-                <Reading ipa={words.map(({ ipa }) => ipa).join(' ')} />
                 <AppText centered>{`“${meaning}”`}</AppText>
+                <Reading ipa={words.map(({ ipa }) => ipa).join(' ')} />
               </>
             ) : (
               <Hint>{INSTRUCTION}</Hint>
