@@ -80,12 +80,12 @@ function OtherText({ box, size, isLeftToRight }: { box: Box; size: number; isLef
   );
 }
 
-function Line({ line: { top, boxes, isLeftToRight }, ...setting }: Setting & { line: SetLine }): ReactElement {
+function Line({ line, size, guide, wordTestID, isCentered }: Setting & { line: SetLine }): ReactElement {
   const styles = useStyles();
-  const { size, isCentered } = setting;
+  const { top, boxes, isLeftToRight } = line;
   const draw = (box: Box): ReactElement =>
     box.word ? (
-      <Word key={box.place} {...setting} box={box} word={box.word} />
+      <Word key={box.place} size={size} guide={guide} wordTestID={wordTestID} box={box} word={box.word} />
     ) : (
       <OtherText key={box.place} box={box} size={size} isLeftToRight={isLeftToRight} />
     );

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { afterPaint } from '../../services/platform/afterPaint';
 import { PageMap } from '../../utils/reader/pageMap';
 import type { SetLine } from '../../utils/reader/typeset';
@@ -20,8 +20,8 @@ export interface SetPassage {
   lines: SetLine[];
   /** Empty room before it, in dp. */
   gap: number;
-  above?: ReactNode;
-  below?: ReactNode;
+  above?: ReactElement;
+  below?: ReactElement;
 }
 
 interface Props extends PropsWithChildren {
@@ -31,6 +31,45 @@ interface Props extends PropsWithChildren {
   guide: Guide;
   endingStep: number;
   onScrolledTo: (place: number) => void;
+}
+
+/** Of what stands above and below each passage, by side and index. */
+type Heights = Partial<Record<string, number>>;
+type Side = 'above' | 'below';
+
+interface PassageProps extends Pick<Props, 'size' | 'isCentered' | 'guide'> {
+  passage: SetPassage;
+  index: number;
+  from: number;
+  to: number;
+  onMeasure: (name: string, height: number) => void;
+}
+
+function PassageView({ passage, index, from, to, size, guide, isCentered, onMeasure }: PassageProps): ReactElement {
+  const measured = (side: Side): ReactNode =>
+    passage[side] && (
+      // A browser gives no size to a screen that is covered.
+      <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onMeasure(side + index, layout.height)}>
+        {passage[side]}
+      </View>
+    );
+  return (
+    <View style={{ paddingTop: passage.gap }}>
+      {measured('above')}
+      <Lines lines={passage.lines} from={from} to={to} size={size} guide={guide} isCentered={isCentered} />
+      {measured('below')}
+    </View>
+  );
+}
+
+function usePageMap(passages: SetPassage[], heights: Heights, lineHeight: number): PageMap {
+  // A hook, so that the compiler keeps the map while the page scrolls.
+  'use memo';
+  const mapped = passages.map((passage, index) => {
+    const heightOf = (side: Side): number => (passage[side] ? (heights[side + index] ?? 0) : 0);
+    return { lines: passage.lines, above: passage.gap + heightOf('above'), below: heightOf('below') };
+  });
+  return new PageMap(mapped, lineHeight);
 }
 
 function useReach(most: number): number {
@@ -43,16 +82,8 @@ function useReach(most: number): number {
 export function Page({ passages, size, isCentered, guide, endingStep, onScrolledTo, children }: Props): ReactElement {
   const { textWidth, textHeight } = useSpread();
   const lineHeight = lineHeightFor(size);
-  const [heights, setHeights] = useState<Partial<Record<string, number>>>({});
-  const heightOf = (name: string, content: ReactNode): number => (content ? (heights[name] ?? 0) : 0);
-  const map = new PageMap(
-    passages.map(({ lines, gap, above, below }, index) => ({
-      lines,
-      above: gap + heightOf(`above ${index}`, above),
-      below: heightOf(`below ${index}`, below),
-    })),
-    lineHeight,
-  );
+  const [heights, setHeights] = useState<Heights>({});
+  const map = usePageMap(passages, heights, lineHeight);
   const lineCount = passages.reduce((count, { lines }) => count + lines.length, 0);
   const reach = useReach(lineCount <= FEW_LINES ? map.height : REACH.most);
 
@@ -60,12 +91,7 @@ export function Page({ passages, size, isCentered, guide, endingStep, onScrolled
   const [area, watcher] = useMoreBelow((y, animated) => view.current?.scrollTo({ y, animated }));
   const scroll = usePageScroll({ view, map, guide, height: textHeight, endingStep, onScrolledTo });
 
-  const measure = (name: string, { width, height }: LayoutRectangle): void => {
-    // A browser gives no size to a screen that is covered.
-    if (width > 0) setHeights((old) => ({ ...old, [name]: height }));
-  };
-  const measured = (name: string, content: ReactNode): ReactNode =>
-    content ? <View onLayout={({ nativeEvent }) => measure(name, nativeEvent.layout)}>{content}</View> : null;
+  const measure = (name: string, height: number): void => setHeights((old) => ({ ...old, [name]: height }));
   return (
     <MoreBelow {...area} style={styles.area}>
       <ScrollView
@@ -86,19 +112,18 @@ export function Page({ passages, size, isCentered, guide, endingStep, onScrolled
         }}
       >
         <RoomContext value={textWidth}>
-          {passages.map(({ lines, gap, above, below }, index) => (
-            <View key={index} style={{ paddingTop: gap }}>
-              {measured(`above ${index}`, above)}
-              <Lines
-                lines={lines}
-                from={map.linesAbove(index, scroll.offset - lineHeight - reach)}
-                to={map.linesAbove(index, scroll.offset + textHeight + reach)}
-                size={size}
-                guide={guide}
-                isCentered={isCentered}
-              />
-              {measured(`below ${index}`, below)}
-            </View>
+          {passages.map((passage, index) => (
+            <PassageView
+              key={index}
+              passage={passage}
+              index={index}
+              from={map.linesAbove(index, scroll.offset - lineHeight - reach)}
+              to={map.linesAbove(index, scroll.offset + textHeight + reach)}
+              size={size}
+              guide={guide}
+              isCentered={isCentered}
+              onMeasure={measure}
+            />
           ))}
           {children}
         </RoomContext>

@@ -16,10 +16,10 @@ import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { Ending } from './Ending';
 import { Page } from './Page';
 import { ReaderControls } from './ReaderControls';
-import { setPassages } from './setPassages';
 import { Spread, useSpread } from './Spread';
 import { useGuide } from './useGuide';
 import { indexAt, usePlace } from './usePlace';
+import { useSetPassages } from './useSetPassages';
 import { Hint, WordHelp } from './WordHelp';
 
 const BOOK_SIZE = { phone: 30, tablet: 38 };
@@ -66,7 +66,13 @@ function Reader({ text, onReadAgain }: Props): ReactElement {
 
   const isCentered = bundled?.kind === 'words';
   const pictures = bundled?.pictures ?? NO_PICTURES;
-  const look = { width: textWidth / size, pictures, isCentered, showsTranslation, isUnpointed };
+  const set = useSetPassages(passages, {
+    width: textWidth / size,
+    pictures,
+    isCentered,
+    showsTranslation,
+    isUnpointed,
+  });
   return (
     <Screen
       title={text.title}
@@ -111,7 +117,7 @@ function Reader({ text, onReadAgain }: Props): ReactElement {
         }
       >
         <Page
-          passages={setPassages(passages, look)}
+          passages={set}
           size={size}
           isCentered={isCentered}
           guide={guide}

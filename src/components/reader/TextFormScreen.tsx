@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
+import { askBeforeClosing } from '../../services/platform/closing';
 import { newId } from '../../services/platform/newId';
 import { selectOwnText } from '../../services/store/textSelectors';
 import { ownTextSaved } from '../../services/store/textTables';
@@ -29,6 +30,7 @@ const BLANK: Draft = { title: '', hebrew: '' };
 
 function LeaveGuard({ onAttempt }: { onAttempt: () => void }): null {
   useLeaveGuard(onAttempt);
+  useEffect(() => askBeforeClosing(), []);
   return null;
 }
 

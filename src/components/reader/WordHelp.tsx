@@ -14,6 +14,7 @@ import { barScale, MaxScaleContext, RoomContext } from '../common/maxScale';
 import { Scroller } from '../common/Scroller';
 import { Tiles } from '../common/SyllableTiles';
 import { Tappable } from '../common/Tappable';
+import { longestWordWidth } from '../common/textWidth';
 import { tileSize } from '../common/TileButton';
 import { useLayout, useRoom } from '../common/useLayout';
 import { useReadAlong } from '../common/useReadAlong';
@@ -23,6 +24,8 @@ import { useGuideState } from './useGuide';
 
 /** Tiles that would be smaller than the least go on to a second row. */
 const TILE_SIZE = { least: 24, usual: 32 };
+
+const ICON_SIZE = 20;
 
 /** The help has less room than a screen's bars, and its text stops growing sooner. */
 const helpScale = (height: number): number => barScale(0.75 * height);
@@ -37,7 +40,7 @@ function WordTiles({ tiles }: { tiles: Tile[] }): ReactElement {
 
 function RuleLink({ rule }: { rule: Rule }): ReactElement {
   return (
-    <Tappable role="link" onPress={() => router.navigate(`/rule/${rule.id}`)} style={styles.rule}>
+    <Tappable onPress={() => router.navigate(`/rule/${rule.id}`)} style={styles.rule}>
       <AppText variant="caption" color="accent" centered style={styles.link}>
         {rule.title}
       </AppText>
@@ -49,13 +52,20 @@ function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
   const { ipa, transliteration, tiles, clips, meaning, otherReadings, ruleIds } = reading;
   const colors = useColors();
   const { speak } = useFeedback();
+  const { height } = useLayout();
+  const fittingScale = (useRoom() - ICON_SIZE - SPACE.xs) / longestWordWidth(transliteration, 'reading');
+  const readingScale = Math.max(1, Math.min(helpScale(height), fittingScale));
   return (
     <>
       {tiles.length > 0 && <WordTiles tiles={tiles} />}
       <View style={styles.row}>
         <Tappable aria-label={`Play ${transliteration}`} onPress={() => speak(clips)} style={styles.reading}>
-          <Icon name="volume-high" color={colors.accent} size={20} />
-          <Reading ipa={ipa} />
+          <Icon name="volume-high" color={colors.accent} size={ICON_SIZE} />
+          <View style={styles.shrinking}>
+            <MaxScaleContext value={readingScale}>
+              <Reading ipa={ipa} />
+            </MaxScaleContext>
+          </View>
         </Tappable>
         {meaning !== undefined && <AppText centered>{`“${meaning}”`}</AppText>}
         {otherReadings.map((other) => (
@@ -128,6 +138,7 @@ const styles = StyleSheet.create({
   waiting: { justifyContent: 'center', gap: SPACE.xs, paddingBottom: SPACE.s },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: SPACE.m },
   reading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+  shrinking: { flexShrink: 1 },
   rule: { justifyContent: 'center', maxWidth: '100%' },
   link: { textDecorationLine: 'underline' },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.s },

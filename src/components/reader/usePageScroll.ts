@@ -52,7 +52,7 @@ export function usePageScroll({ view, map, guide, height, endingStep, onScrolled
       Object.assign(now.current, { endingStep, anchor: { place: PAGE_END, inset: 0 } });
     if (now.current.anchor.place !== PAGE_TOP) restore();
   });
-  useLayoutEffect(() => onNewLayout(), [map, endingStep]);
+  useLayoutEffect(() => onNewLayout(), [map.height, endingStep]);
 
   const follow = useEffectEvent(() => {
     const { word, isListening } = guide.state;

@@ -12,7 +12,7 @@ export interface SetLine {
 }
 
 /** In ems, on each side of a box. Two make a word space, and one holds the marks that hang over a word's edge. */
-export const SIDE_ROOM = 0.2;
+export const SIDE_ROOM = 0.22;
 /** In line heights. */
 const GAP = { paragraph: 0.3, blankLine: 0.8 };
 /** A word that would have to be smaller than this to fit a line is broken across lines. */

@@ -47,7 +47,7 @@ function Translation({ text, isCentered }: { text: string; isCentered: boolean }
   );
 }
 
-export interface Look {
+interface Look {
   /** In ems. */
   width: number;
   pictures: string[];
@@ -57,16 +57,18 @@ export interface Look {
 }
 
 /** Sets each passage in lines, with the pictures and the English that go around it. */
-export function setPassages(passages: Passage[], look: Look): SetPassage[] {
-  const { width, isCentered, showsTranslation, isUnpointed } = look;
+export function useSetPassages(passages: Passage[], look: Look): SetPassage[] {
+  // A hook, so that the compiler sets a long text again only when its look changes.
+  'use memo';
+  const { width, pictures: allPictures, isCentered, showsTranslation, isUnpointed } = look;
   return passages.map(({ paragraphs, heading, note, translation, unpointed }, index) => {
-    const pictures = index === 0 ? look.pictures : [];
+    const pictures = index === 0 ? allPictures : [];
     const hasHead = pictures.length > 0 || heading !== undefined;
     return {
       lines: typeset(isUnpointed && unpointed ? respelled(paragraphs, unpointed) : paragraphs, width),
       gap: index === 0 || !isCentered ? SPACE.m : 0,
-      above: hasHead && <Head pictures={pictures} heading={heading} note={note} />,
-      below: showsTranslation && translation && <Translation text={translation} isCentered={isCentered} />,
+      above: hasHead ? <Head pictures={pictures} heading={heading} note={note} /> : undefined,
+      below: showsTranslation && translation ? <Translation text={translation} isCentered={isCentered} /> : undefined,
     };
   });
 }
