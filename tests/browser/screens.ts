@@ -3,6 +3,7 @@ import { stoppedAt, wholePath } from '../support/lessons';
 import { attempts, favorites, learned, TIME } from '../support/records';
 import { finishQuiz, seed, shown, startQuiz, tap } from './fixtures';
 import { answerStep, click } from './playLesson';
+import { READER_SCREENS } from './readerScreens';
 
 const SOME_PROGRESS = {
   progress: learned('l_aleph', 'l_bet', 'l_gimel', 'v_kamatz', 'w_toda'),
@@ -111,6 +112,7 @@ export const SCREENS = {
   statistics: ['/statistics'],
   settings: ['/settings'],
   reset: ['/settings', (page) => tap(page.getByRole('button', { name: 'Reset progress' }))],
+  ...READER_SCREENS,
   notFoundWithNotice: [
     '/nowhere',
     (page) => page.evaluate(() => localStorage.setItem('continue', '{')).then(() => page.reload()),

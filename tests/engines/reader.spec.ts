@@ -1,0 +1,23 @@
+import { hebrewOfLength, ownText, placeIn } from '../support/texts';
+import { expect, test } from './browsers';
+
+/** Runs in the page. */
+function litWordIsInView() {
+  const [word, page] = ['lit-word', 'text-page'].map((id) => document.querySelector(`[data-testid=${id}]`));
+  const [inner, outer] = [word.getBoundingClientRect(), page.getBoundingClientRect()];
+  return inner.top >= outer.top && inner.bottom <= outer.bottom && page.scrollWidth <= page.clientWidth;
+}
+
+test('a full text opens at its place, and a word there gets its help', async ({ app }) => {
+  await app.open('/read');
+  await app.driver.executeScript(
+    (tables) => Object.entries(tables).forEach(([key, table]) => localStorage.setItem(key, JSON.stringify(table))),
+    { ownTexts: [ownText('a', hebrewOfLength(20_000))], readings: placeIn('a', 19_000) },
+  );
+  await app.open('/read/a');
+  await app.tap('text-listen');
+  await app.tap('text-listen');
+  await expect.poll(() => app.driver.executeScript(litWordIsInView)).toBe(true);
+  await app.click(await app.driver.executeScript('return arguments[0].parentElement', await app.first('lit-word')));
+  expect(await app.text('item-reading')).toMatch(/^[a-z']+$/);
+});
