@@ -50,20 +50,23 @@ export function isBarred({ hebrew, ipa }: Text): boolean {
   );
 }
 
+/** Made-up words are voiced by syllables, so each is heard alone. An open one is on a card of its own. */
+function hasRudeSyllable(ipa: string): boolean {
+  const closed = syllableSounds(ipa).filter((syllable) => !/[aeiou]$/.test(syllable));
+  return closed.map(transliterate).some((syllable) => SOUNDS.includes(syllable) || isRudeInEnglish(syllable));
+}
+
 function rudePartsOf(ipa: string): string[] {
   const reading = plain(transliterate(ipa));
-  // Made-up words are voiced by syllables, so each is heard alone. An open one is on a card of its own.
-  const closed = syllableSounds(ipa).filter((syllable) => !/[aeiou]$/.test(syllable));
   return [
     ...rudeEnglishInside(reading),
-    ...closed.map(transliterate).filter((syllable) => SOUNDS.includes(syllable) || isRudeInEnglish(syllable)),
     ...SOUNDS.filter((sound) => sound.length >= FEWEST_LETTERS_TO_COUNT_INSIDE && reading.includes(sound)),
   ];
 }
 
-/** Whether made-up text may be shown and played. A part of it is let by only if the real word that it is made from has it. */
+/** Whether made-up text may be shown and played. Letters that run across syllables are let by if the real word has them. */
 export function isDecent(text: Text, sourceIpa = ''): boolean {
-  if (isBarred(text)) return false;
+  if (isBarred(text) || hasRudeSyllable(text.ipa)) return false;
   const parts = rudePartsOf(text.ipa);
   const own = parts.length > 0 ? rudePartsOf(sourceIpa) : [];
   return parts.every((part) => own.includes(part));
