@@ -19,15 +19,20 @@ export async function reportTextScale(page, scale: number) {
 export function scaleText(setting: number) {
   window.undoScaleText?.();
   // react-native-web leaves the limit out of the page, so it is read from the props of the components around the text.
-  const limitOf = (element) => {
-    let part = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    while (part && part.memoizedProps?.maxFontSizeMultiplier === undefined) part = part.return;
-    return part?.memoizedProps.maxFontSizeMultiplier ?? setting;
+  const limits = new Map();
+  const visit = (first, outerLimit) => {
+    for (let part = first; part; part = part.sibling) {
+      const limit = part.memoizedProps?.maxFontSizeMultiplier ?? outerLimit;
+      limits.set(part.stateNode, limit);
+      visit(part.child, limit);
+    }
   };
+  const root = document.getElementById('root');
+  visit(root[Object.keys(root).find((key) => key.startsWith('__reactContainer'))].stateNode.current, setting);
   const texts = [...document.querySelectorAll<HTMLElement>('#root [dir], [role=dialog] [dir], [dir] > span')]
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
-      const scale = Math.min(setting, limitOf(element));
+      const scale = Math.min(setting, limits.get(element) ?? setting);
       const { style } = element;
       return { style, fontSize, lineHeight, scale, own: { fontSize: style.fontSize, lineHeight: style.lineHeight } };
     })
