@@ -22,6 +22,10 @@ describe('master', () => {
     expect(Math.max(...master(paddedTone(0.01)))).toBeCloseTo(Math.max(...master(paddedTone(0.9))));
   });
 
+  it('keeps only the stretch that is cut, and adds no silence to a part that runs on', () => {
+    expect(master(paddedTone(0.5), { fromMs: 600, toMs: 700, runsOn: true })).toHaveLength(0.1 * SAMPLE_RATE);
+  });
+
   it('refuses silence', () => {
     expect(() => master(new Float32Array(SAMPLE_RATE))).toThrow('no sound');
   });

@@ -15,6 +15,8 @@ const BLOCK = samplesIn(5);
 const LEVEL_WINDOW = samplesIn(100);
 /** The level of a clip is the RMS of its loudest 100 ms. */
 const LEVEL_DB = -16;
+/** A weaker consonant is lost on a phone's speaker, with no vowel leading into it. */
+const QUIETEST_PART_DB = -32;
 /** Low enough to keep a final f or the release of a stop. */
 const SILENCE_BELOW_LEVEL_DB = -45;
 const FADE_IN = samplesIn(10);
@@ -31,6 +33,8 @@ function envelope(samples: Float32Array, window: number): number[] {
   });
 }
 
+const levelOf = (samples: Float32Array): number => Math.max(...envelope(samples, LEVEL_WINDOW));
+
 /** Scales the samples by a contour whose steps are spread evenly over them. */
 export function applyVolume(samples: Float32Array, volume: number[]): Float32Array {
   return samples.map((sample, index) => {
@@ -43,14 +47,14 @@ export function applyVolume(samples: Float32Array, volume: number[]): Float32Arr
 
 /** Trims raw speech, fades its edges, brings it to the common level and pads it with silence. */
 export function master(raw: Float32Array, cut?: Cut): Float32Array {
-  // A part keeps the level that it has in the whole, or a lone f would be as loud as a vowel.
-  const level = Math.max(...envelope(raw, LEVEL_WINDOW));
+  const level = levelOf(raw);
   if (!(level > 0)) throw new Error('The model made no sound');
   const kept = raw.subarray(samplesIn(cut?.fromMs ?? 0), samplesIn(cut?.toMs ?? Infinity));
   const audible = envelope(kept, BLOCK).map((rms) => rms > level * gainOf(SILENCE_BELOW_LEVEL_DB));
   const start = Math.max(0, audible.indexOf(true) * BLOCK - FADE_IN);
   const speech = kept.subarray(start, (audible.lastIndexOf(true) + 1) * BLOCK + FADE_OUT);
-  const gain = gainOf(LEVEL_DB) / level;
+  // A part keeps the level that it has in the whole, so that a lone s is no louder than in a word.
+  const gain = Math.max(gainOf(LEVEL_DB) / level, gainOf(QUIETEST_PART_DB) / levelOf(kept));
   const leadIn = cut?.fromMs === undefined ? LEAD_IN : 0;
   const clip = new Float32Array(leadIn + speech.length + (cut?.runsOn ? 0 : TAIL));
   clip.set(

@@ -15,16 +15,20 @@ const SHORT_VOWEL_FRAMES = 7;
 const CARRIER = 'e';
 /** A vowel rings on into the start of the consonant after it. */
 const CARRIER_RING_FRAMES = 1;
+/** These fade as they end a word, which leaves too little to hear alone. So they are held twice as long. */
+const HELD = ['v', 'z', 'ʒ', 'm', 'n', 'l', 'j', 'ʁ'];
+
+const startOf = (phonemes: Phoneme[], index: number): number => placeInTime(phonemes).at(index)?.start ?? 0;
 
 /** A hyphen marks a part of a syllable: "ba-" and "ʃ-" lead into another clip, and "-t" closes. */
 export function takeOf(ipa: string, itemId: string): Take {
   const sounds = ipa.replace(/^-|-$/, '');
   if (sounds === ipa) return { phonemes: parseIpa(ipa, itemId) };
-  const isBare = !isVowel(sounds.slice(-1));
-  const phonemes = parseIpa(isBare ? CARRIER + sounds : sounds, itemId);
-  const lastStart = placeInTime(phonemes).at(-1)?.start ?? 0;
-  const cut: Cut = isBare
-    ? { fromMs: (lastStart + CARRIER_RING_FRAMES) * FRAME_MS }
-    : { toMs: (lastStart + SHORT_VOWEL_FRAMES) * FRAME_MS };
-  return { phonemes, cut: { ...cut, runsOn: ipa.endsWith('-') } };
+  const runsOn = ipa.endsWith('-');
+  if (isVowel(sounds.slice(-1))) {
+    const phonemes = parseIpa(sounds, itemId);
+    return { phonemes, cut: { toMs: (startOf(phonemes, -1) + SHORT_VOWEL_FRAMES) * FRAME_MS, runsOn } };
+  }
+  const phonemes = parseIpa(CARRIER + sounds.repeat(HELD.includes(sounds) ? 2 : 1), itemId);
+  return { phonemes, cut: { fromMs: (startOf(phonemes, 1) + CARRIER_RING_FRAMES) * FRAME_MS, runsOn } };
 }

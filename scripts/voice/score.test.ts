@@ -1,13 +1,16 @@
 import { parseIpa } from './phonemes';
-import { writeScore, type Score } from './score';
+import { writeScore,type Score } from './score';
+import { placeInTime } from './segments';
 import { CONSONANT_SOUNDS } from './sounds';
 
+const lengthsOf = (ipa: string): number[] => placeInTime(parseIpa(ipa, 'w_test')).map(({ shape }) => shape.length);
 const scoreOf = (ipa: string): Score => writeScore(parseIpa(ipa, 'w_test'));
 
-/** How far through the score the pitch peaks, from 0 to 1. */
-function accentPosition(ipa: string): number {
+/** The sound in which the pitch peaks. */
+function accentedSound(ipa: string): string | undefined {
   const { pitch } = scoreOf(ipa);
-  return pitch.indexOf(Math.max(...pitch)) / pitch.length;
+  const frame = pitch.indexOf(Math.max(...pitch)) / 2;
+  return placeInTime(parseIpa(ipa, 'w_test')).find(({ end }) => frame < end)?.symbol;
 }
 
 describe('writeScore', () => {
@@ -23,8 +26,13 @@ describe('writeScore', () => {
     expect(volume.at(-1)).toBe(0);
   });
 
+  it('says a syllable more briskly in a word than alone', () => {
+    expect(lengthsOf('hal')).toEqual([5, 6, 6]);
+    expect(lengthsOf('haˈlal')).toEqual([2, 3, 3, 5, 6]);
+  });
+
   it('moves the pitch accent with the stress mark', () => {
-    expect(accentPosition('ˈbokeʁ')).toBeLessThan(0.4);
-    expect(accentPosition('boˈkeʁ')).toBeGreaterThan(0.5);
+    expect(accentedSound('ˈbokeʁ')).toBe('o');
+    expect(accentedSound('boˈkeʁ')).toBe('e');
   });
 });

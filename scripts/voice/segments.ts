@@ -1,5 +1,5 @@
-import { isVowel, type Phoneme } from './phonemes';
-import { CONSONANT_SOUNDS, VOWEL_BLENDS, VOWEL_SOUNDS, type Blend, type Shape, type Sound } from './sounds';
+import { isVowel,type Phoneme } from './phonemes';
+import { BRISK_CONSONANTS,BRISK_STRESSED_VOWEL,CONSONANT_SOUNDS,LIGHT_H,UNSTRESSED_A,VOWEL_BLENDS,VOWEL_SOUNDS,type Blend,type Shape,type Sound } from './sounds';
 
 /** A phoneme with its sound and its place in time, in 25 ms frames. */
 export interface Segment extends Phoneme {
@@ -15,17 +15,25 @@ export interface Segment extends Phoneme {
 /** The silence that the model is given before the first sound. */
 export const LEAD_FRAMES = 4;
 
+function soundOf({ symbol, stressed }: Phoneme, next: Phoneme | undefined, isBrisk: boolean): Sound {
+  if (isVowel(symbol)) {
+    if (!stressed) return { ...VOWEL_SOUNDS.unstressed, blend: symbol === 'a' ? UNSTRESSED_A : VOWEL_BLENDS[symbol] };
+    return { ...VOWEL_SOUNDS.stressed, blend: VOWEL_BLENDS[symbol], ...(isBrisk && BRISK_STRESSED_VOWEL) };
+  }
+  if (isBrisk && symbol === 'h' && !next?.stressed) return { ...CONSONANT_SOUNDS.h, first: LIGHT_H };
+  return { ...CONSONANT_SOUNDS[symbol], ...(isBrisk && BRISK_CONSONANTS[symbol]) };
+}
+
 export function placeInTime(phonemes: Phoneme[]): Segment[] {
+  const isBrisk = phonemes.filter(({ symbol }) => isVowel(symbol)).length > 1;
   let end = LEAD_FRAMES;
-  return phonemes.map(({ symbol, stressed }, index) => {
+  return phonemes.map((phoneme, index) => {
     const place = index === phonemes.length - 1 ? 'last' : index === 0 ? 'first' : 'middle';
-    const sound: Sound = isVowel(symbol)
-      ? { blend: VOWEL_BLENDS[symbol], ...VOWEL_SOUNDS[stressed ? 'stressed' : 'unstressed'] }
-      : CONSONANT_SOUNDS[symbol];
+    const sound = soundOf(phoneme, phonemes[index + 1], isBrisk);
     const aspirated = sound.aspirated === true && place === 'first' && isVowel(phonemes[1]?.symbol ?? '');
     const { blend, voiced, gain = 1, [place]: shape } = sound;
     const start = end;
     end += shape.length;
-    return { symbol, stressed, blend, shape, gain, voiced, aspirated, start, end };
+    return { ...phoneme, blend, shape, gain, voiced, aspirated, start, end };
   });
 }

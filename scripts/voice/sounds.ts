@@ -1,4 +1,4 @@
-import type { Consonant, Vowel } from './phonemes';
+import type { Consonant,Vowel } from './phonemes';
 
 /**
  * Loudness in each 25 ms frame of a sound, so its length is the sound's length. The scale is Kokoro's log energy:
@@ -8,6 +8,8 @@ export type Shape = number[];
 
 /** Three of Kokoro's tokens, whose average is the sound. A mix gives a sound that lies between them. */
 export type Blend = string;
+
+export type Place = 'first' | 'middle' | 'last';
 
 export interface Sound {
   blend: Blend;
@@ -28,6 +30,9 @@ export const ASPIRATION: Blend = 'ʰʰh';
 /** Kokoro's plain e, o and u crowd together with their neighbours, so e and o are opened and u is closed. */
 export const VOWEL_BLENDS: Record<Vowel, Blend> = { a: 'aaa', e: 'eɛɛ', i: 'iii', o: 'ɔɔɔ', u: 'uuy' };
 
+/** A fully open a draws the stress to itself, and makes a prefix sound like a word of its own. */
+export const UNSTRESSED_A: Blend = 'aɐɐ';
+
 export const VOWEL_SOUNDS: Record<'stressed' | 'unstressed', Omit<Sound, 'blend'>> = {
   stressed: {
     voiced: true,
@@ -40,7 +45,7 @@ export const VOWEL_SOUNDS: Record<'stressed' | 'unstressed', Omit<Sound, 'blend'
     // At full strength, an unstressed a is louder than a stressed i or u.
     gain: 0.75,
     first: [6, 7.5, 7.7, 7.7, 7.2],
-    middle: [7.2, 7.7, 7.7, 7.2],
+    middle: [7.4, 7.7, 7.3],
     last: [7.2, 7.7, 7.6, 7.4, 7, 6.6, 6],
   },
 };
@@ -78,3 +83,29 @@ export const CONSONANT_SOUNDS: Record<Consonant, Sound> = {
   // Kokoro's ʔ is heard as t. A word break with a dip in loudness is nearer.
   ʔ: { blend: '   ', voiced: true, first: [4, 4], middle: [3, 0, 4], last: [4, 1] },
 };
+
+/** Shorter shapes for items of several syllables. At the pace of a lone syllable, a word falls apart into two. */
+export const BRISK_STRESSED_VOWEL: Record<Place, Shape> = {
+  first: [6, 8, 8.5, 8.4, 8.2, 7.7],
+  middle: [8, 8.5, 8.6, 8.2, 7.7],
+  last: [8, 8.5, 8.6, 8.4, 8.1, 7.6, 7, 6.5],
+};
+
+export const BRISK_CONSONANTS: Partial<Record<Consonant, Partial<Record<Place, Shape>>>> = {
+  b: { first: [3, 5] },
+  d: { first: [3, 5] },
+  ɡ: { first: [3, 5] },
+  s: { first: [-1, 5, 5, 5, 5] },
+  ʃ: { first: [0, 6, 6, 6, 6] },
+  χ: { first: [-3, 4, 5, 5, 4] },
+  v: { first: [3, 5, 5] },
+  z: { first: [3, 6, 6, 6] },
+  m: { first: [4, 7, 7] },
+  n: { first: [4, 7, 7] },
+  l: { first: [4, 7, 7] },
+  j: { first: [4, 7, 7], middle: [7, 7] },
+  ʁ: { first: [2, 6, 7] },
+};
+
+/** A first h before an unstressed vowel, as in "ha-", is a short breath that swells. A full one is heard as kh. */
+export const LIGHT_H: Shape = [6, 7];

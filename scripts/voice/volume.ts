@@ -1,5 +1,6 @@
 import { isVowel } from './phonemes';
 import type { Segment } from './segments';
+import { LIGHT_H } from './sounds';
 
 const SONORANTS = ['m', 'n', 'l', 'j', 'ʁ'];
 const SLOW_FADE_FRAMES = 4;
@@ -12,8 +13,9 @@ const SCRAPE_CYCLES_PER_FRAME = 0.8;
 const clamp = (share: number): number => Math.min(1, Math.max(0, share));
 const ease = (share: number): number => Math.sin((clamp(share) * Math.PI) / 2) ** 2;
 
-/** The model starts an opening vowel with a click. */
-function fadeIn({ symbol, start }: Segment, frame: number): number {
+/** The model starts an opening vowel with a click, and a light h too suddenly. */
+function fadeIn({ symbol, shape, start }: Segment, frame: number): number {
+  if (shape === LIGHT_H) return ease((frame - start) / shape.length);
   return isVowel(symbol) ? ease((frame - start) / QUICK_FADE_FRAMES) : 1;
 }
 

@@ -50,11 +50,25 @@ def line_words() -> list[Item]:
     return list({item.ipa: item for item in _items(records, "hebrew") if item.ipa not in known}.values())
 
 
+def story_words() -> list[Item]:
+    """The forms that only stories and pages have, once each."""
+    known = {word.ipa for word in [*words().values(), *line_words()]}
+    return list({item.ipa: item for item in _items(_catalogue()["glossary"], "hebrew") if item.ipa not in known}.values())
+
+
 @functools.cache
-def clips() -> dict[str, str]:
-    """What each file says."""
+def _manifest() -> dict[str, str]:
     manifest = json.loads((AUDIO_FOLDER / "clips.json").read_text(encoding="utf-8"))
     return {file: entry["ipa"] for file, entry in manifest.items()}
+
+
+def clips() -> dict[str, str]:
+    """What each file says, less the parts of syllables."""
+    return {file: ipa for file, ipa in _manifest().items() if "-" not in ipa}
+
+
+def part_clips() -> dict[str, str]:
+    return {file: ipa for file, ipa in _manifest().items() if "-" in ipa}
 
 
 def closed_syllables() -> dict[str, Path]:

@@ -12,19 +12,22 @@ from spelling import count_errors, error_rate
 from voices import say_with_espeak, say_with_kokoro
 from word_sets import HELD_OUT_IDS, TUNING_IDS
 
-SET_NAMES = YARDSTICK, NAMES, TUNING, HELD_OUT, LATER, LINES = "klettres", "names", "tuning", "held-out", "later", "lines"
+SET_NAMES = "klettres", "names", "tuning", "held-out", "later", "lines", "stories"
+YARDSTICK, NAMES, TUNING, HELD_OUT, LATER, LINES, STORIES = SET_NAMES
 
 
-def item_sets() -> dict[str, list[Item]]:
+def item_set(name: str) -> list[Item]:
+    if name == YARDSTICK:
+        return human_items()
     words = course.words()
     return {
-        YARDSTICK: human_items(),
         NAMES: course.letter_names(),
         TUNING: [words[word_id] for word_id in TUNING_IDS],
         HELD_OUT: [words[word_id] for word_id in HELD_OUT_IDS],
         LATER: [word for word_id, word in words.items() if word_id not in TUNING_IDS + HELD_OUT_IDS],
         LINES: course.line_words(),
-    }
+        STORIES: course.story_words(),
+    }[name]
 
 
 def spoken_by(voice: str, sets: dict[str, list[Item]], folder: Path) -> dict[str, list[Item]]:
@@ -66,7 +69,7 @@ def main() -> None:
     options = parser.parse_args()
 
     chosen = (YARDSTICK, TUNING) if options.screen else options.sets
-    sets = {name: items for name, items in item_sets().items() if name in chosen}
+    sets = {name: item_set(name) for name in chosen}
     recogniser = Recogniser(8 if options.screen else FULL_WINDOW_SECONDS, options.threads)
     for voice in options.voices:
         with tempfile.TemporaryDirectory() as folder:

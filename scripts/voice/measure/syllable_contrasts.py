@@ -59,10 +59,10 @@ CONTRASTS: list[tuple[str, str, Callable[[np.ndarray], float]]] = [
 ]
 
 
-def formants(samples: np.ndarray) -> list[float]:
-    """Median F1 and F2 from 60 to 180 ms before the end, which is clear of the consonant."""
+def formants(samples: np.ndarray, from_end_seconds: float = 0.18) -> list[float]:
+    """Median F1 and F2 near the end, clear of the consonant and of the last 60 ms."""
     tracks = parselmouth.Sound(samples.astype(float), SAMPLE_RATE).to_formant_burg(0.005, 5, 5500)
-    times = speech_span(samples)[1] - np.linspace(0.06, 0.18, 13)
+    times = speech_span(samples)[1] - np.linspace(0.06, from_end_seconds, 13)
     return [np.nanmedian([tracks.get_value_at_time(number, time) for time in times]) for number in (1, 2)]
 
 
