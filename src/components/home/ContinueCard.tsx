@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { SPACE, CORNER, TARGET } from '../../providers/theme';
-import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { deckOf, getItem } from '../../services/catalogue/catalogue';
+import { SPACE,CORNER,TARGET } from '../../providers/theme';
+import { themedStyles,useColors } from '../../providers/ThemeProvider';
+import { deckOf,getItem } from '../../services/catalogue/catalogue';
 import type { ContinueTarget } from '../../services/store/continueTarget';
 import { AppText } from '../common/AppText';
-import { Frame, FRAME_INSET } from '../common/Frame';
-import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
+import { Frame,FRAME_INSET } from '../common/Frame';
+import { fittedSize,HEBREW_LINE_HEIGHT,HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
 import { Picture } from '../common/Picture';
 import { openText } from '../reader/TextRow';
@@ -15,7 +15,7 @@ import { openItem } from '../navigation/navigation';
 import { Tappable } from '../common/Tappable';
 import { useLayout } from '../common/useLayout';
 import { LearnedProgress } from '../course/LearnedProgress';
-import { lessonEmblem, lessonName } from '../lesson/lessonName';
+import { lessonEmblem,lessonName } from '../lesson/lessonName';
 import { openLesson } from '../lesson/LessonRow';
 import { PathProgress } from '../lesson/PathProgress';
 
@@ -45,7 +45,11 @@ function faceOf(target: ContinueTarget): Face {
   }
   if ('text' in target) {
     const { text } = target;
-    return { picture: 'pictures' in text ? text.pictures[0] : undefined, detail: text.title, open: () => openText(text) };
+    return {
+      picture: 'pictures' in text ? text.pictures[0] : undefined,
+      detail: text.title,
+      open: () => openText(text),
+    };
   }
   const { kind, item } = target;
   return {
@@ -70,12 +74,17 @@ export function ContinueCard({ target }: { target: ContinueTarget }): ReactEleme
         <View style={[styles.emblem, { width: emblemWidth }]}>
           {emblem === undefined ? (
             <View style={[styles.picture, { height: limit * HEBREW_LINE_HEIGHT }]}>
-              {picture ? <Picture name={picture} size={limit} /> : <Icon name="text-box-outline" color={colors.gilt} size={limit} />}
+              {picture ? (
+                <Picture name={picture} size={limit} />
+              ) : (
+                <Icon name="text-box-outline" color={colors.gilt} size={limit} />
+              )}
             </View>
           ) : (
-          <HebrewText size={fittedSize(emblem, emblemWidth, limit)} color="gilt">
-            {emblem}
-          </HebrewText>)}
+            <HebrewText size={fittedSize(emblem, emblemWidth, limit)} color="gilt">
+              {emblem}
+            </HebrewText>
+          )}
         </View>
         <View style={[styles.words, { width: wordsWidth }]}>
           <AppText color="gilt" centered fitWidth={wordsWidth}>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { Easing, View } from 'react-native';
+import { Easing,View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
-import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { Appear, type Motion } from '../common/Appear';
-import { isPass, type Score } from '../../utils/lesson/score';
+import { themedStyles,useColors } from '../../providers/ThemeProvider';
+import { Appear,type Motion } from '../common/Appear';
+import { isPass,type Score } from '../../utils/lesson/score';
 import { AppText } from '../common/AppText';
-import { Frame, FRAME_INSET } from '../common/Frame';
-import { fittedSize, HebrewText } from '../common/HebrewText';
+import { Frame,FRAME_INSET } from '../common/Frame';
+import { fittedSize,HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
 import { useHushOnLeaving } from '../common/useHushOnLeaving';
 import { useLayout } from '../common/useLayout';
@@ -28,7 +28,9 @@ function Stars({ side }: { side: number }): ReactElement {
         const angle = (2 * Math.PI * index) / STARS;
         const size = index % 2 ? STAR_SIZE * 0.6 : STAR_SIZE;
         const [left, top] = [Math.sin(angle), Math.cos(angle)].map((unit) => (side - size) / 2 + unit * radius);
-        return <Icon key={index} name="star" color={gilt} size={size} placement={{ position: 'absolute', left, top }} />;
+        return (
+          <Icon key={index} name="star" color={gilt} size={size} placement={{ position: 'absolute', left, top }} />
+        );
       })}
     </Appear>
   );

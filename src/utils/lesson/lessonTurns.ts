@@ -19,7 +19,9 @@ const promptOf = (step: Step | undefined): string | undefined =>
 
 function cardTurn(cardId: string): Turn {
   const id = `card:${cardId}`;
-  const step: Step = cardId.startsWith('r_') ? { id, kind: 'rule', ruleId: cardId } : { id, kind: 'meet', itemId: cardId };
+  const step: Step = cardId.startsWith('r_')
+    ? { id, kind: 'rule', ruleId: cardId }
+    : { id, kind: 'meet', itemId: cardId };
   return { id, step, seed: 0 };
 }
 
