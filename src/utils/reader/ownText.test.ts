@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ownText } from '../../../tests/support/texts';
 import { hebrewProblem, MOST_CHARACTERS, MOST_TEXTS, storable, titleProblem } from './ownText';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { boxParagraphs, respelled, widthOf, wordsIn } from './boxes';
 import { PAGE_END, PageMap } from './pageMap';
