@@ -27,7 +27,10 @@ function spokenHelp(help: WordReading | UnreadWord): string {
   return help.meaning === undefined ? readings : `${readings}: ${help.meaning}`;
 }
 
-/** The finger on the page: it lights a word, helps with it and reads on. It is outside React's state, so that a move redraws two words and not the page. */
+/**
+ * The finger on the page: it lights a word, helps with it and reads on.
+ * It is outside React's state, so that a move redraws two words and not the page.
+ */
 export class Guide {
   state: GuideState;
   /** The words that were tapped, in that order. */
@@ -65,7 +68,12 @@ export class Guide {
       end: () => (this.timer = setTimeout(() => this.listen(words, index + 1), pause)),
       cancel: () => this.stopListening(),
     });
-    this.feedback.prepare(clipsOf(words[index + 1]));
+    this.prepare(words[index + 1]);
+  }
+
+  /** Gets ready to say a word. The first call also loads the rules of reading, which a tap then needn't wait for. */
+  prepare(word: PageWord | undefined): void {
+    this.feedback.prepare(clipsOf(word));
   }
 
   /** The word stays lit. */

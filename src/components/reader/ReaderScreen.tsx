@@ -1,7 +1,7 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { useFeedback } from '../../providers/FeedbackProvider';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useAppSelector, useAppStore } from '../../providers/storeHooks';
+import { afterPaint } from '../../services/platform/afterPaint';
 import { selectPlace, selectText } from '../../services/store/textSelectors';
 import type { CourseText } from '../../utils/course/course';
 import type { OwnText } from '../../utils/progress/textRecords';
@@ -43,7 +43,6 @@ interface Props {
 /** One reading of a text, from the saved place to its end. */
 function Reader({ text, onReadAgain }: Props): ReactElement {
   const store = useAppStore();
-  const { prepare } = useFeedback();
   const { textWidth, helpWidth } = useSpread();
   const size = useBookSize();
   const bundled = 'kind' in text ? text : undefined;
@@ -61,8 +60,7 @@ function Reader({ text, onReadAgain }: Props): ReactElement {
   const [endingStep, setEndingStep] = useState(0);
 
   useHushOnLeaving();
-  // No clip is likelier than another, but a browser's output can be woken.
-  useFocusEffect(() => prepare([]));
+  useEffect(() => afterPaint(() => guide.prepare(firstWord ?? words[0])), [guide, firstWord, words]);
 
   const isCentered = bundled?.kind === 'words';
   const pictures = bundled?.pictures ?? NO_PICTURES;

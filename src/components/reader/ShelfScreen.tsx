@@ -15,7 +15,9 @@ import { shelfProblem } from '../../utils/reader/ownText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
-import { Body, Screen } from '../common/Screen';
+import { List } from '../common/List';
+import { Screen } from '../common/Screen';
+import { useLayout } from '../common/useLayout';
 import { lessonNumber } from '../lesson/lessonName';
 import { TextRow } from './TextRow';
 
@@ -44,43 +46,56 @@ function OwnRow({ text }: { text: OwnText }): ReactElement {
   );
 }
 
+/** A heading, or a text. */
+type Entry = string | CourseText | OwnText;
+
+const BUNDLED: Entry[] = [
+  'Stories',
+  ...STORIES,
+  'Beyond the course',
+  ...course.texts.filter(({ kind }) => kind === 'words'),
+];
+/** The least that a row takes, with its gap. */
+const ROW_HEIGHT = 70;
+
+function drawEntry({ item }: { item: Entry }): ReactElement {
+  if (typeof item === 'string') return <Heading>{item}</Heading>;
+  return 'kind' in item ? <CourseRow text={item} /> : <OwnRow text={item} />;
+}
+
 /** Everything there is to read. Nothing is locked. */
 export function ShelfScreen(): ReactElement {
+  const { height } = useLayout();
   const ownTexts = useAppSelector((state) => state.ownTexts);
   const noRoom = shelfProblem(ownTexts);
   return (
     <Screen title="Read">
       {/* A deletion moves every row below it. */}
       <Fresh of={ownTexts.length}>
-        <Body style={styles.list}>
-          <Button icon="plus" label="Add your own text" onPress={() => router.navigate('/read/new')} />
-          {ownTexts.length > 0 && <Heading>Your texts</Heading>}
-          {noRoom !== undefined && (
-            <AppText variant="caption" color="fadedInk">
-              {noRoom}
-            </AppText>
-          )}
-          {ownTexts.map((text) => (
-            <OwnRow key={text.id} text={text} />
-          ))}
-          <Heading>Stories</Heading>
-          {STORIES.map((text) => (
-            <CourseRow key={text.id} text={text} />
-          ))}
-          <Heading>Beyond the course</Heading>
-          {course.texts
-            .filter(({ kind }) => kind === 'words')
-            .map((text) => (
-              <CourseRow key={text.id} text={text} />
-            ))}
-        </Body>
+        <List
+          data={ownTexts.length > 0 ? ['Your texts', ...ownTexts, ...BUNDLED] : BUNDLED}
+          keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
+          renderItem={drawEntry}
+          initialNumToRender={Math.floor(height / ROW_HEIGHT)}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <>
+              <Button icon="plus" label="Add your own text" onPress={() => router.navigate('/read/new')} />
+              {noRoom !== undefined && (
+                <AppText variant="caption" color="fadedInk">
+                  {noRoom}
+                </AppText>
+              )}
+            </>
+          }
+        />
       </Fresh>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACE.s },
+  list: { gap: SPACE.s, paddingTop: SPACE.xs, paddingBottom: SPACE.l },
   own: { flexDirection: 'row' },
   row: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { Fresh } from '../../providers/TapGuard';
 import { SPACE } from '../../providers/theme';
@@ -11,7 +11,8 @@ import type { WordReading } from '../../utils/hebrew/readWord';
 import { AppText } from '../common/AppText';
 import Icon from '../common/Icon';
 import { barScale, MaxScaleContext, RoomContext } from '../common/maxScale';
-import { Scroller } from '../common/Scroller';
+import { MoreBelow, useMoreBelow } from '../common/MoreBelow';
+import { KEYBOARD_SCROLLS } from '../common/Scroller';
 import { Tiles } from '../common/SyllableTiles';
 import { Tappable } from '../common/Tappable';
 import { longestWordWidth } from '../common/textWidth';
@@ -82,8 +83,8 @@ function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
       <View style={styles.row}>
         {ruleIds
           .flatMap((id) => findRule(id) ?? [])
-          .map((rule) => (
-            <RuleLink key={rule.id} rule={rule} />
+          .map((rule, index) => (
+            <RuleLink key={index} rule={rule} />
           ))}
       </View>
     </>
@@ -97,24 +98,31 @@ function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
 export function WordHelp({ guide, width, children }: PropsWithChildren<{ guide: Guide; width: number }>): ReactElement {
   const { height } = useLayout();
   const help = useGuideState(guide, (state) => state.help);
-  const place = useGuideState(guide, (state) => state.help && state.word?.place);
+  const view = useRef<ScrollView>(null);
+  const [area, watcher] = useMoreBelow((y, animated) => view.current?.scrollTo({ y, animated }));
+  // Each word's help starts at its top.
+  useEffect(() => view.current?.scrollTo({ y: 0, animated: false }), [help]);
   return (
     <MaxScaleContext value={helpScale(height)}>
       <RoomContext value={width}>
-        <Fresh key={place}>
-          <Scroller
-            testID={help && 'word-help'}
-            style={styles.area}
-            contentContainerStyle={[styles.content, { width }, !help && styles.waiting]}
-          >
-            {help?.source === 'unread' ? (
-              <AppText centered>{help.message}</AppText>
-            ) : help ? (
-              <ReadingHelp reading={help} />
-            ) : (
-              children
-            )}
-          </Scroller>
+        <Fresh of={help}>
+          <MoreBelow {...area} style={styles.area}>
+            <ScrollView
+              {...KEYBOARD_SCROLLS}
+              {...watcher}
+              ref={view}
+              testID={help && 'word-help'}
+              contentContainerStyle={[styles.content, { width }, !help && styles.waiting]}
+            >
+              {help?.source === 'unread' ? (
+                <AppText centered>{help.message}</AppText>
+              ) : help ? (
+                <ReadingHelp reading={help} />
+              ) : (
+                children
+              )}
+            </ScrollView>
+          </MoreBelow>
         </Fresh>
       </RoomContext>
     </MaxScaleContext>
