@@ -126,6 +126,17 @@ describe('a story', () => {
     expect(text('text-t_drink')).toContain('Read');
   });
 
+  test('has one word to a line for a screen reader, which goes from left to right', async () => {
+    device.hasScreenReader = true;
+    await launch('/read/t_drink');
+    await wait(FRAME_MS);
+    const counts = screen.UNSAFE_root.findAll(({ props }) => props.line?.boxes).map(
+      ({ props }) => props.line.boxes.length,
+    );
+    expect(counts).toEqual(STORY_WORDS.map(() => 1));
+    expect(words().map(({ props }) => props.accessibilityLanguage)).toEqual(STORY_WORDS.map(() => 'he'));
+  });
+
   test('a double tap on Questions answers nothing', async () => {
     await launch('/read/t_drink');
     await wait(600);

@@ -91,8 +91,6 @@ function Line({ line, size, guide, wordTestID, isCentered }: Setting & { line: S
     );
   return (
     <View
-      // A screen reader then finishes this line before it starts the next.
-      collapsable={false}
       style={[
         styles.line,
         !isLeftToRight && styles.run,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { boxParagraphs } from '../../utils/reader/boxes';
-import { typeset } from '../../utils/reader/typeset';
 import { useRoom } from '../common/useLayout';
 import type { Guide } from './Guide';
 import { Lines } from './Lines';
+import { useTypeset } from './useTypeset';
 
 interface Props {
   hebrew: string;
@@ -16,6 +16,7 @@ interface Props {
 
 /** A few centred words after a text, with the same help as its own. */
 export function Phrase({ hebrew, place, size, ...rest }: Props): ReactElement {
+  const typeset = useTypeset();
   const lines = typeset(boxParagraphs(hebrew, place), useRoom() / size);
   return <Lines {...rest} lines={lines} size={size} isCentered />;
 }

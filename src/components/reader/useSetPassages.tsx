@@ -4,10 +4,10 @@ import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { respelled } from '../../utils/reader/boxes';
 import type { Passage } from '../../utils/reader/passages';
-import { typeset } from '../../utils/reader/typeset';
 import { AppText } from '../common/AppText';
 import { Picture } from '../common/Picture';
 import type { SetPassage } from './Page';
+import { useTypeset } from './useTypeset';
 
 const PICTURE_SIZE = 72;
 
@@ -58,8 +58,7 @@ interface Look {
 
 /** Sets each passage in lines, with the pictures and the English that go around it. */
 export function useSetPassages(passages: Passage[], look: Look): SetPassage[] {
-  // A hook, so that the compiler sets a long text again only when its look changes.
-  'use memo';
+  const typeset = useTypeset();
   const { width, pictures: allPictures, isCentered, showsTranslation, isUnpointed } = look;
   return passages.map(({ paragraphs, heading, note, translation, unpointed }, index) => {
     const pictures = index === 0 ? allPictures : [];

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { getLine } from '../../services/catalogue/catalogue';
-import { boxParagraphs, wordsIn, type BoxParagraph } from '../../utils/reader/boxes';
-import { heightOf, typeset } from '../../utils/reader/typeset';
+import { boxParagraphs, wordsIn } from '../../utils/reader/boxes';
+import { heightOf, type SetLine } from '../../utils/reader/typeset';
 import { AppText } from '../common/AppText';
 import { FOOTER_HEIGHT } from '../common/Screen';
 import { Scroller } from '../common/Scroller';
@@ -12,6 +12,7 @@ import { useOnArrival } from '../exercise/useOnArrival';
 import { lineHeightFor, Lines } from '../reader/Lines';
 import { Spread, useSpread, type SpreadSizes } from '../reader/Spread';
 import { useGuide, useGuideState } from '../reader/useGuide';
+import { useTypeset } from '../reader/useTypeset';
 import { Hint, WordHelp } from '../reader/WordHelp';
 import { StepFooter, StepHelper, type StepProps } from './StepFooter';
 
@@ -24,10 +25,9 @@ const LESSON_CHROME = 32;
 const INSTRUCTION = 'Read it aloud. Tap a word for help.';
 
 /** The largest size at which all of the line is seen. */
-function sizeFor(paragraphs: BoxParagraph[], { textWidth, textHeight }: SpreadSizes): number {
+function sizeFor(linesAt: (size: number) => SetLine[], { textWidth, textHeight }: SpreadSizes): number {
   const fits = (size: number): boolean =>
-    textWidth / size >= LEAST_WIDTH &&
-    heightOf(typeset(paragraphs, textWidth / size)) * lineHeightFor(size) <= textHeight;
+    textWidth / size >= LEAST_WIDTH && heightOf(linesAt(size)) * lineHeightFor(size) <= textHeight;
   return SIZES.find(fits) ?? LEAST_SIZE;
 }
 
@@ -36,6 +36,7 @@ export function LineStep({ lineId, onNext }: StepProps & { lineId: string }): Re
   const { hebrew, words, meaning } = getLine(lineId);
   const { announce } = useFeedback();
   const spread = useSpread();
+  const typeset = useTypeset();
   const guide = useGuide();
   const isListening = useGuideState(guide, (state) => state.isListening);
   const [showsTranslation, setShowsTranslation] = useState(false);
@@ -43,8 +44,9 @@ export function LineStep({ lineId, onNext }: StepProps & { lineId: string }): Re
   useOnArrival(() => announce(INSTRUCTION));
 
   const paragraphs = boxParagraphs(hebrew);
+  const linesAt = (size: number): SetLine[] => typeset(paragraphs, spread.textWidth / size);
   const chrome = LESSON_CHROME + (spread.isSplit ? FOOTER_HEIGHT : 0);
-  const size = sizeFor(paragraphs, { ...spread, textHeight: spread.textHeight - chrome });
+  const size = sizeFor(linesAt, { ...spread, textHeight: spread.textHeight - chrome });
   const translate = (): void => {
     guide.clear();
     setShowsTranslation(true);
@@ -67,7 +69,7 @@ export function LineStep({ lineId, onNext }: StepProps & { lineId: string }): Re
         }
       >
         <Scroller style={styles.area} contentContainerStyle={[styles.page, { width: spread.textWidth }]}>
-          <Lines lines={typeset(paragraphs, spread.textWidth / size)} size={size} guide={guide} isCentered />
+          <Lines lines={linesAt(size)} size={size} guide={guide} isCentered />
         </Scroller>
       </Spread>
       <StepFooter onPress={onNext}>

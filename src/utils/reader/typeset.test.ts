@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { boxParagraphs, respelled, widthOf, wordsIn } from './boxes';
 import { PAGE_END, PageMap } from './pageMap';
-import { runsOf, SIDE_ROOM, typeset } from './typeset';
+import { runsOf, SIDE_ROOM, typeset, typesetInColumn } from './typeset';
 
 const set = (text: string, width: number) => typeset(boxParagraphs(text), width);
 const shown = (text: string, width: number) => set(text, width).map(({ boxes }) => boxes.map((box) => box.text));
@@ -31,8 +31,8 @@ const visible = (text: string) => text.replace(/[\s\p{Cf}\u034F]/gu, '');
 
 test('any text is set whole, in its order, and inside the page', () => {
   fc.assert(
-    fc.property(anyText, anyWidth, (text, width) => {
-      const lines = set(text, width);
+    fc.property(anyText, anyWidth, fc.constantFrom(typeset, typesetInColumn), (text, width, setIn) => {
+      const lines = setIn(boxParagraphs(text), width);
       const boxes = lines.flatMap((line) => line.boxes);
       expect(visible(boxes.map((box) => box.text).join(''))).toBe(visible(text));
       expect(boxes.filter((box, index) => box.place <= (boxes[index - 1]?.place ?? -1))).toEqual([]);

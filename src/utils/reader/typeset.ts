@@ -66,7 +66,8 @@ function addBox(line: Box[], box: Box): void {
   }
 }
 
-function breakLines(whole: Box[], room: number): Box[][] {
+function breakLines(whole: Box[], lineWidth: number): Box[][] {
+  const room = lineWidth - 2 * SIDE_ROOM;
   const boxes = whole.some(({ width }) => width > room)
     ? whole.flatMap((box) => (box.width > room ? fitted(box, room) : box))
     : whole;
@@ -86,19 +87,39 @@ function breakLines(whole: Box[], room: number): Box[][] {
   return lines;
 }
 
-/** Sets paragraphs in lines `width` ems wide. */
-export function typeset(paragraphs: BoxParagraph[], width: number): SetLine[] {
+/** Each word alone, and each run of anything else. */
+function wordByWord(boxes: Box[]): Box[][] {
+  const groups: Box[][] = [];
+  for (const box of boxes) {
+    const group = groups.at(-1);
+    if (group && !group[0]?.word && !box.word) group.push(box);
+    else groups.push([box]);
+  }
+  return groups;
+}
+
+function setLines(paragraphs: BoxParagraph[], toLines: (boxes: Box[]) => Box[][]): SetLine[] {
   const lines: SetLine[] = [];
   let top = 0;
   for (const { boxes: all, endsInBlankLine } of paragraphs) {
     const isLeftToRight = runsLeftToRight(all);
-    for (const boxes of breakLines(all, width - 2 * SIDE_ROOM)) {
+    for (const boxes of toLines(all)) {
       lines.push({ place: boxes[0]?.place ?? 0, top, isLeftToRight, boxes });
       top += 1;
     }
     top += GAP[endsInBlankLine ? 'blankLine' : 'paragraph'];
   }
   return lines;
+}
+
+/** Sets paragraphs in lines `width` ems wide. */
+export function typeset(paragraphs: BoxParagraph[], width: number): SetLine[] {
+  return setLines(paragraphs, (boxes) => breakLines(boxes, width));
+}
+
+/** The same, with one word to a line. */
+export function typesetInColumn(paragraphs: BoxParagraph[], width: number): SetLine[] {
+  return setLines(paragraphs, (boxes) => wordByWord(boxes).flatMap((group) => breakLines(group, width)));
 }
 
 /** In line heights. */
