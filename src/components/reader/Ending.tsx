@@ -26,6 +26,7 @@ interface Props {
   text: CourseText | OwnText;
   size: number;
   guide: Guide;
+  showsTranslation: boolean;
   /** 0 while the text is being read, then one for each question, and one more for the finish. */
   step: number;
   onStep: (step: number) => void;
@@ -34,7 +35,16 @@ interface Props {
 }
 
 /** The foot of a page: a story's questions, and then the offer to read it again. */
-export function Ending({ text, size, guide, step, onStep, onFinish, onReadAgain }: Props): ReactElement {
+export function Ending({
+  text,
+  size,
+  guide,
+  showsTranslation,
+  step,
+  onStep,
+  onFinish,
+  onReadAgain,
+}: Props): ReactElement {
   const styles = useStyles();
   const { announce } = useFeedback();
   const { height } = useLayout();
@@ -107,6 +117,11 @@ export function Ending({ text, size, guide, step, onStep, onFinish, onReadAgain 
                   }}
                 >
                   <Phrase {...phrase} hebrew={question.prompt.hebrew} wordTestID="question-word" />
+                  {showsTranslation && (
+                    <AppText color="fadedInk" centered>
+                      {question.prompt.meaning}
+                    </AppText>
+                  )}
                 </Question>
               ) : (
                 finish

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { Fresh } from '../../providers/TapGuard';
 import { SPACE } from '../../providers/theme';
-import { themedStyles, useColors, useFontScale } from '../../providers/ThemeProvider';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import type { StoryQuestion, Word } from '../../utils/course/course';
 import { AppText } from '../common/AppText';
 import { boxStyle } from '../common/boxStyle';
@@ -11,12 +11,11 @@ import { Button } from '../common/Button';
 import Icon from '../common/Icon';
 import { Picture } from '../common/Picture';
 import { Tappable } from '../common/Tappable';
+import { longestWordWidth } from '../common/textWidth';
 import { useRoom } from '../common/useLayout';
 import { VERDICT_ICONS } from '../exercise/verdict';
 
-/** At the normal text size. Options that would be narrower than this stand in two columns. */
-const LEAST_WIDTH = 84;
-const PICTURE_SIZE = 60;
+const LARGEST_PICTURE = 80;
 const SAYS = { right: 'Right!', wrong: 'Not that one. Look in the story, and try again.' };
 
 interface Props extends PropsWithChildren {
@@ -39,10 +38,10 @@ export function Question({ question: { options, answerId }, onNext, children }: 
     announce(SAYS[verdictOn(id)]);
   };
 
-  const room = useRoom();
-  const fontScale = useFontScale();
-  const columns = room / options.length >= LEAST_WIDTH * fontScale ? options.length : 2;
-  const width = Math.floor((room + SPACE.xs) / columns) - SPACE.xs;
+  // One row, so that a small phone shows every picture with its question. The names go where they fit.
+  const width = Math.floor((useRoom() + SPACE.xs) / options.length) - SPACE.xs;
+  const inside = width - SPACE.s;
+  const showsNames = options.every(({ meaning }) => longestWordWidth(meaning, 'caption') <= inside);
   return (
     <>
       {children}
@@ -53,14 +52,16 @@ export function Question({ question: { options, answerId }, onNext, children }: 
             <Tappable
               key={option.id}
               testID="story-option"
-              aria-label={verdict && `${option.meaning}, ${verdict} answer`}
+              aria-label={verdict ? `${option.meaning}, ${verdict} answer` : option.meaning}
               onPress={() => choose(option)}
               style={[styles.option, verdict && styles[verdict], { width }]}
             >
-              <Picture name={option.picture ?? ''} size={PICTURE_SIZE} />
-              <AppText variant="caption" centered fitWidth={width - SPACE.s}>
-                {option.meaning}
-              </AppText>
+              <Picture name={option.picture ?? ''} size={Math.min(LARGEST_PICTURE, inside)} />
+              {showsNames && (
+                <AppText variant="caption" centered fitWidth={inside}>
+                  {option.meaning}
+                </AppText>
+              )}
               {verdict && (
                 <Icon name={VERDICT_ICONS[verdict]} color={colors[verdict]} size={22} placement={styles.mark} />
               )}
@@ -86,7 +87,7 @@ export function Question({ question: { options, answerId }, onNext, children }: 
 }
 
 const useStyles = themedStyles((colors) => ({
-  options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.xs },
+  options: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.xs },
   option: { ...boxStyle(colors), alignItems: 'center', paddingVertical: SPACE.xs, borderWidth: 2 },
   right: { borderColor: colors.right, backgroundColor: colors.rightGround },
   wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },

@@ -126,6 +126,7 @@ function Reader({ text, onReadAgain }: Props): ReactElement {
             text={text}
             size={size}
             guide={guide}
+            showsTranslation={showsTranslation}
             step={endingStep}
             onStep={setEndingStep}
             onFinish={place.finish}
