@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text, View, type TextStyle } from 'react-native';
+import { Platform, Text, View, type TextStyle } from 'react-native';
 import { CORNER, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { FONT } from '../../services/platform/fonts';
-import type { Box, PageWord } from '../../utils/reader/boxes';
+import { widthOf, type Box, type PageWord } from '../../utils/reader/boxes';
 import { hasOtherLetters, heightOf, runsOf, SIDE_ROOM, type SetLine } from '../../utils/reader/typeset';
 import { IN_HEBREW } from '../common/AppText';
 import { NEVER_SCALED } from '../common/scaleLimit';
@@ -18,6 +18,10 @@ export const lineHeightFor = (size: number): number => Math.max(TARGET, Math.rou
 const LEAST_WIDTH = 24;
 /** Android takes a text's direction from its first letter, and digits and brackets have none. */
 const RIGHT_TO_LEFT_MARK = '\u200F';
+
+/** WebKitGTK lifts a whole word by the height of a vowel inside its final kaf, unless a space follows that vowel. */
+const isLifted = (text: string): boolean => Platform.OS === 'web' && /\u05DA[\u0591-\u05BD]+$/.test(text);
+const NO_BREAK_SPACE = '\u00A0';
 
 interface Setting {
   /** Of the type. The system's text size is already in it. */
@@ -46,6 +50,9 @@ function Word({
   const isLit = useGuideState(guide, (state) => state.word?.place === word.place);
   // Android clips text at its content box, so padding would not save a mark that overhangs.
   const minWidth = (box.width + 2 * SIDE_ROOM) * size;
+  const tail = isLifted(box.text) ? NO_BREAK_SPACE : '';
+  // The tail must not push the word off its middle.
+  const left = (-widthOf(tail) * box.scale * size) / 2;
   return (
     <Tappable
       {...IN_HEBREW}
@@ -54,8 +61,8 @@ function Word({
       style={[styles.word, { marginRight: overlapOf(box, size) }]}
     >
       {isLit && <View testID="lit-word" style={styles.light} />}
-      <Text {...NEVER_SCALED} style={[styles.hebrew, isLit && styles.lit, typeOf(box, size), { minWidth }]}>
-        {box.text}
+      <Text {...NEVER_SCALED} style={[styles.hebrew, isLit && styles.lit, typeOf(box, size), { minWidth, left }]}>
+        {box.text + tail}
       </Text>
     </Tappable>
   );

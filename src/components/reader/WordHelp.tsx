@@ -101,7 +101,7 @@ export function WordHelp({ guide, width, children }: PropsWithChildren<{ guide: 
   const view = useRef<ScrollView>(null);
   const [area, watcher] = useMoreBelow((y, animated) => view.current?.scrollTo({ y, animated }));
   // Each word's help starts at its top.
-  useEffect(() => view.current?.scrollTo({ y: 0, animated: false }), [help]);
+  useEffect(() => void view.current?.scrollTo({ y: 0, animated: false }), [help]);
   return (
     <MaxScaleContext value={helpScale(height)}>
       <RoomContext value={width}>
