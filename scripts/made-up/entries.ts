@@ -11,7 +11,12 @@ export function entriesOf({ words, rules, drills, closed, spares, rows, finale }
   const grids = gridsIn([...Object.values({ ...words, ...rules }).flat(), ...drills, ...closed, ...finale]);
   const rowCells = Object.values(rows)
     .flat()
-    .map((hebrew) => ({ hebrew, ipa: rowSyllables(course, hebrew).map(({ ipa }) => ipa).join(' ') }));
+    .map((hebrew) => ({
+      hebrew,
+      ipa: rowSyllables(course, hebrew)
+        .map(({ ipa }) => ipa)
+        .join(' '),
+    }));
   const cells = [
     ...grids.flatMap((grid) => spotsIn(grid)).map(({ cell }) => cell),
     ...Object.values(spares).flat().map(unpackCell),

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { SPACE,CORNER,TARGET } from '../../providers/theme';
-import { themedStyles,useColors } from '../../providers/ThemeProvider';
-import { deckOf,getItem } from '../../services/catalogue/catalogue';
+import { SPACE, CORNER, TARGET } from '../../providers/theme';
+import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { deckOf, getItem } from '../../services/catalogue/catalogue';
 import type { ContinueTarget } from '../../services/store/continueTarget';
 import { AppText } from '../common/AppText';
-import { Frame,FRAME_INSET } from '../common/Frame';
-import { fittedSize,HEBREW_LINE_HEIGHT,HebrewText } from '../common/HebrewText';
+import { Frame, FRAME_INSET } from '../common/Frame';
+import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
 import { Picture } from '../common/Picture';
 import { openText } from '../reader/TextRow';
@@ -15,7 +15,7 @@ import { openItem } from '../navigation/navigation';
 import { Tappable } from '../common/Tappable';
 import { useLayout } from '../common/useLayout';
 import { LearnedProgress } from '../course/LearnedProgress';
-import { lessonEmblem,lessonName } from '../lesson/lessonName';
+import { lessonEmblem, lessonName } from '../lesson/lessonName';
 import { openLesson } from '../lesson/LessonRow';
 import { PathProgress } from '../lesson/PathProgress';
 

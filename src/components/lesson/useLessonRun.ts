@@ -1,19 +1,19 @@
-import { useEffect,useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAppStore } from '../../providers/storeHooks';
 import { course } from '../../services/catalogue/course';
 import { afterPaint } from '../../services/platform/afterPaint';
 import { answerRecorded } from '../../services/store/events';
-import { lessonFinished,lessonStepReached } from '../../services/store/lessonEvents';
+import { lessonFinished, lessonStepReached } from '../../services/store/lessonEvents';
 import type { Lesson } from '../../utils/course/course';
 import type { Outcome } from '../../utils/exercise/grade';
-import { isAnsweredElsewhere,roundOf } from '../../utils/lesson/lessonProgress';
-import type { LessonPlace,LessonRecord } from '../../utils/lesson/lessonRecords';
-import { canResume,placeAfter,placeOnceAnswered,startOf } from '../../utils/lesson/lessonRun';
+import { isAnsweredElsewhere, roundOf } from '../../utils/lesson/lessonProgress';
+import type { LessonPlace, LessonRecord } from '../../utils/lesson/lessonRecords';
+import { canResume, placeAfter, placeOnceAnswered, startOf } from '../../utils/lesson/lessonRun';
 import { turnsOf } from '../../utils/lesson/lessonTurns';
 import { planLesson } from '../../utils/lesson/planLesson';
-import { isFinale,isPass,scoreOf,type Score } from '../../utils/lesson/score';
+import { isFinale, isPass, scoreOf, type Score } from '../../utils/lesson/score';
 import type { Step } from '../../utils/lesson/step';
-import { newSeed,seededRandom } from '../../utils/random';
+import { newSeed, seededRandom } from '../../utils/random';
 import type { Run } from '../steps/StepPlayer';
 
 export interface Ending {

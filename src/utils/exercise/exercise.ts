@@ -80,6 +80,5 @@ export function saidBy(exercise: Exercise, chosenIds: string[]): Utterance | und
   return exercise.kind === 'build' ? undefined : optionsOf(exercise, chosenIds)[0]?.said;
 }
 
-
 /** Exercises that share it ask about the same sound, and must not follow each other. */
 export const promptOf = ({ said }: Exercise): string => said.reading;

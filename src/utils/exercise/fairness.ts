@@ -15,8 +15,7 @@ export function easilyMixedUp(first: Sign, second: Sign): boolean {
 }
 
 /** Blurs whatever can be heard in two ways: kamatz and "o", a shva, and an "h" or a "y" that is dropped. */
-export const roughSound = (reading: string): string =>
-  reading.replace(/([cksz]h)|[hye']/g, '$1').replaceAll('o', 'a');
+export const roughSound = (reading: string): string => reading.replace(/([cksz]h)|[hye']/g, '$1').replaceAll('o', 'a');
 
 const meaningsOf = ({ meaning, alsoMeans = [] }: Word): string[] => [...meaning.split(' / '), ...alsoMeans];
 
