@@ -26,6 +26,11 @@ describe('master', () => {
     expect(master(paddedTone(0.5), { fromMs: 600, toMs: 700, runsOn: true })).toHaveLength(0.1 * SAMPLE_RATE);
   });
 
+  it('keeps a sharp peak clear of clipping', () => {
+    const spiked = paddedTone(0.01).fill(0.1, 0.6 * SAMPLE_RATE, 0.6 * SAMPLE_RATE + 1);
+    expect(Math.max(...master(spiked))).toBeCloseTo(0.79);
+  });
+
   it('refuses silence', () => {
     expect(() => master(new Float32Array(SAMPLE_RATE))).toThrow('no sound');
   });

@@ -17,6 +17,8 @@ const LEVEL_WINDOW = samplesIn(100);
 const LEVEL_DB = -16;
 /** A weaker consonant is lost on a phone's speaker, with no vowel leading into it. */
 const QUIETEST_PART_DB = -32;
+/** Leaves room for the encoder to overshoot. */
+const HIGHEST_PEAK_DB = -2;
 /** Low enough to keep a final f or the release of a stop. */
 const SILENCE_BELOW_LEVEL_DB = -45;
 const FADE_IN = samplesIn(10);
@@ -54,7 +56,9 @@ export function master(raw: Float32Array, cut?: Cut): Float32Array {
   const start = Math.max(0, audible.indexOf(true) * BLOCK - FADE_IN);
   const speech = kept.subarray(start, (audible.lastIndexOf(true) + 1) * BLOCK + FADE_OUT);
   // A part keeps the level that it has in the whole, so that a lone s is no louder than in a word.
-  const gain = Math.max(gainOf(LEVEL_DB) / level, gainOf(QUIETEST_PART_DB) / levelOf(kept));
+  const levelling = Math.max(gainOf(LEVEL_DB) / level, gainOf(QUIETEST_PART_DB) / levelOf(kept));
+  const peak = speech.reduce((highest, sample) => Math.max(highest, Math.abs(sample)), 0);
+  const gain = Math.min(levelling, gainOf(HIGHEST_PEAK_DB) / peak);
   const leadIn = cut?.fromMs === undefined ? LEAD_IN : 0;
   const clip = new Float32Array(leadIn + speech.length + (cut?.runsOn ? 0 : TAIL));
   clip.set(
