@@ -1,5 +1,5 @@
 import { course } from '../../src/services/catalogue/course';
-import { expect, tap, test } from './fixtures';
+import { expect, look, tap, test } from './fixtures';
 
 const UNAVAILABLE = 'Sound unavailable for this item';
 
@@ -27,9 +27,11 @@ const ended = (page) => page.evaluate(() => window.sound.ended);
 
 test('100 quick syllables play one at a time, and the last plays to its end', async ({ page }) => {
   await page.goto(`/item/syllable/${course.syllables[0].id}`);
+  await page.getByTestId('item-next').waitFor();
+  await look(page);
   for (let count = 1; count <= 100; count += 1) {
-    await tap(page.getByTestId('item-next'));
-    await tap(page.getByTestId('item-play'));
+    await page.getByTestId('item-next').tap();
+    await page.getByTestId('item-play').tap();
   }
   await expect(page.getByTestId('item-glyph')).toHaveText(course.syllables[100].text);
   await expect.poll(async () => `${(await ended(page)).at(-1)}.m4a`).toBe(course.syllables[100].audioAsset);
@@ -82,4 +84,14 @@ test('sound stops when the page is hidden', async ({ page }) => {
     return [element.paused && !element.ended];
   });
   expect(await isPausedInMidClip.jsonValue()).toEqual([true]);
+});
+
+test('a pasted word is heard in parts, and the next is loaded while one plays', async ({ page }) => {
+  await page.goto('/read/new');
+  await page.getByTestId('text-input').fill('גּוּשׁ');
+  await tap(page.getByTestId('text-save'));
+  await tap(page.getByTestId('text-listen'));
+  await expect.poll(() => ended(page)).toEqual(['p_gu', 'c_sh']);
+  // A clip that was not loaded ahead would have shared the first one's element.
+  expect(await page.evaluate(() => window.sound.elements.size)).toBe(2);
 });
