@@ -91,10 +91,8 @@ export const BRISK_STRESSED_VOWEL: Record<Place, Shape> = {
   last: [8, 8.5, 8.6, 8.4, 8.1, 7.6, 7, 6.5],
 };
 
+/** A first b, d or ɡ keeps its length: with less voice before the burst, d is heard as t and ɡ as k. */
 export const BRISK_CONSONANTS: Partial<Record<Consonant, Partial<Record<Place, Shape>>>> = {
-  b: { first: [3, 5] },
-  d: { first: [3, 5] },
-  ɡ: { first: [3, 5] },
   s: { first: [-1, 5, 5, 5, 5] },
   ʃ: { first: [0, 6, 6, 6, 6] },
   χ: { first: [-3, 4, 5, 5, 4] },

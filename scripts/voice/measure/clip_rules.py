@@ -22,9 +22,10 @@ CONSONANT_PEAKS = {
     "s_zi.m4a": 1,  # the voicing of z, 23 dB below the vowel
     "w_brakha.m4a": 1,  # 30 ms between the release of b and the roll of r
 }
-# What counts as a click in these is a tap of a rolled r, or one pulse of the creak between two vowels.
+# What counts as a click in these is a tap of a rolled r, a pulse of the creak between vowels, or a stop's burst.
 ROLLED_TAPS = {"s_fer.m4a", "w_akhar.m4a", "w_mutar.m4a"}
-CREAKS = {"w_baa.m4a", "w_gaava.m4a", "w_hoshia.m4a", "w_veakhshav.m4a"}
+CREAKS = {"w_baa.m4a", "w_beahava.m4a", "w_hoshia.m4a", "w_veakhshav.m4a"}
+BURSTS = {"w_baotobus.m4a"}
 # A known miss: the AAC encoder adds 3 dB to this clip's u.
 OVERSHOT = {"w_taut.m4a"}
 
@@ -65,7 +66,7 @@ def check_clips() -> list[str]:
             "starts late": onsets[-1] > MAX_ONSET_MS,
             "ends in too little silence": tails[-1] < MIN_TAIL_MS,
             "is near clipping": peaks[-1] > MAX_PEAK_DB,
-            "has a click": has_click(samples) and file not in ROLLED_TAPS | CREAKS,
+            "has a click": has_click(samples) and file not in ROLLED_TAPS | CREAKS | BURSTS,
             "has an added syllable": count_syllables(samples) > expected_peaks,
         }
         faults += [f"{file} {rule}" for rule, is_broken in broken.items() if is_broken]
