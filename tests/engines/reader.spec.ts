@@ -21,3 +21,13 @@ test('a full text opens at its place, and a word there gets its help', async ({ 
   await app.click(await app.driver.executeScript('return arguments[0].parentElement', await app.first('lit-word')));
   expect(await app.text('item-reading')).toMatch(/^[a-z']+$/);
 });
+
+test('a tile that ends in a pointed final kaf has the space that keeps it on its line', async ({ app }) => {
+  await app.open('/item/word/w_melekh');
+  await app.first('syllable-tile');
+  const tiles = await app.driver.executeScript(
+    (all) => all.map((tile) => tile.textContent),
+    await app.all('syllable-tile'),
+  );
+  expect(tiles).toEqual(['מֶ', 'לֶךְ\u00A0']);
+});

@@ -22,7 +22,7 @@ export function ItemPage({ item, ending }: { item: CourseItem; ending?: ReactNod
           height={
             isSplit
               ? height - LANDSCAPE_CHROME
-              : Math.max(item.itemType === 'word' ? 190 : 140, height * (isTablet ? 0.38 : 0.27))
+              : Math.max(item.itemType === 'word' ? 190 : 160, height * (isTablet ? 0.38 : 0.3))
           }
           arrangement={isTablet ? 'equal' : item.itemType === 'word' ? 'stacked' : 'beside'}
         />

@@ -68,12 +68,12 @@ export class Guide {
       end: () => (this.timer = setTimeout(() => this.listen(words, index + 1), pause)),
       cancel: () => this.stopListening(),
     });
-    this.prepare(words[index + 1]);
+    this.prepare(word, words[index + 1]);
   }
 
-  /** Gets ready to say a word. The first call also loads the rules of reading, which a tap then needn't wait for. */
-  prepare(word: PageWord | undefined): void {
-    this.feedback.prepare(clipsOf(word));
+  /** Gets ready to say these words. The first call also loads the rules of reading, which a tap then needn't wait for. */
+  prepare(...words: (PageWord | undefined)[]): void {
+    this.feedback.prepare(words.flatMap(clipsOf));
   }
 
   /** The word stays lit. */

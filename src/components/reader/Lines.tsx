@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Platform, Text, View, type TextStyle } from 'react-native';
+import { Text, View, type TextStyle } from 'react-native';
 import { CORNER, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { FONT } from '../../services/platform/fonts';
-import { widthOf, type Box, type PageWord } from '../../utils/reader/boxes';
+import { type Box, type PageWord } from '../../utils/reader/boxes';
 import { hasOtherLetters, heightOf, runsOf, SIDE_ROOM, type SetLine } from '../../utils/reader/typeset';
 import { IN_HEBREW } from '../common/AppText';
+import { onItsLine } from '../common/onItsLine';
 import { NEVER_SCALED } from '../common/scaleLimit';
 import { Tappable } from '../common/Tappable';
 import type { Guide } from './Guide';
@@ -18,10 +19,6 @@ export const lineHeightFor = (size: number): number => Math.max(TARGET, Math.rou
 const LEAST_WIDTH = 24;
 /** Android takes a text's direction from its first letter, and digits and brackets have none. */
 const RIGHT_TO_LEFT_MARK = '\u200F';
-
-/** WebKitGTK lifts a whole word by the height of a vowel inside its final kaf, unless a space follows that vowel. */
-const isLifted = (text: string): boolean => Platform.OS === 'web' && /\u05DA[\u0591-\u05BD]+$/.test(text);
-const NO_BREAK_SPACE = '\u00A0';
 
 interface Setting {
   /** Of the type. The system's text size is already in it. */
@@ -50,9 +47,7 @@ function Word({
   const isLit = useGuideState(guide, (state) => state.word?.place === word.place);
   // Android clips text at its content box, so padding would not save a mark that overhangs.
   const minWidth = (box.width + 2 * SIDE_ROOM) * size;
-  const tail = isLifted(box.text) ? NO_BREAK_SPACE : '';
-  // The tail must not push the word off its middle.
-  const left = (-widthOf(tail) * box.scale * size) / 2;
+  const { drawn, left } = onItsLine(box.text, box.scale * size);
   return (
     <Tappable
       {...IN_HEBREW}
@@ -62,7 +57,7 @@ function Word({
     >
       {isLit && <View testID="lit-word" style={styles.light} />}
       <Text {...NEVER_SCALED} style={[styles.hebrew, isLit && styles.lit, typeOf(box, size), { minWidth, left }]}>
-        {box.text + tail}
+        {drawn}
       </Text>
     </Tappable>
   );

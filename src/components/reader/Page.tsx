@@ -1,6 +1,13 @@
-import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { afterPaint } from '../../services/platform/afterPaint';
 import { PageMap } from '../../utils/reader/pageMap';
 import type { SetLine } from '../../utils/reader/typeset';
 import { RoomContext } from '../common/maxScale';
@@ -74,7 +81,9 @@ function usePageMap(passages: SetPassage[], heights: Heights, lineHeight: number
 
 function useReach(most: number): number {
   const [reach, setReach] = useState(0);
-  useEffect(() => (reach < most ? afterPaint(() => setReach(reach + REACH.step)) : undefined), [reach, most]);
+  useEffect(() => {
+    if (reach < most) startTransition(() => setReach(reach + REACH.step));
+  }, [reach, most]);
   return reach;
 }
 

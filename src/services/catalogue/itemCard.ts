@@ -53,7 +53,7 @@ export function itemCard(item: CourseItem): ItemCard {
           reading: sounds.length > 1 ? `${sound.transliteration} (${sound.name})` : sound.transliteration,
           audioAsset: sound.audioAsset,
         })),
-        link: finalFormId ? { item: getItem(finalFormId), detail: 'Its shape at the end of a word' } : undefined,
+        link: finalFormId ? { item: getItem(finalFormId), detail: 'At the end of a word' } : undefined,
       };
     }
     case 'finalForm':

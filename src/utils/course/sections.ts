@@ -26,7 +26,7 @@ export const SECTION_OF: Record<ItemType, Section> = {
     id: 'vowels',
     itemType: 'vowel',
     title: 'Vowels',
-    emblem: '◌ָ',
+    emblem: 'אֶ',
   },
   syllable: {
     id: 'syllables',
