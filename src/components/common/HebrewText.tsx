@@ -26,9 +26,8 @@ interface Props {
 /** A letter, word or phrase that never wraps. It is sized to its frame, so the system's text size does not scale it. */
 export function HebrewText({ children, size, color = 'ink', cursive, testID }: Props): ReactElement {
   const inks = useInks();
-  const { drawn, left } = onItsLine(children, size);
+
   const metrics = {
-    left,
     fontSize: size,
     lineHeight: Math.ceil(size * HEBREW_LINE_HEIGHT),
     // Android clips text at its content box, so padding would not save a mark that overhangs.
@@ -41,7 +40,7 @@ export function HebrewText({ children, size, color = 'ink', cursive, testID }: P
       {...NEVER_SCALED}
       style={[styles.print, cursive && styles.cursive, inks[color], metrics]}
     >
-      {drawn}
+      {onItsLine(children)}
     </Text>
   );
 }

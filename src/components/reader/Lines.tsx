@@ -47,7 +47,7 @@ function Word({
   const isLit = useGuideState(guide, (state) => state.word?.place === word.place);
   // Android clips text at its content box, so padding would not save a mark that overhangs.
   const minWidth = (box.width + 2 * SIDE_ROOM) * size;
-  const { drawn, left } = onItsLine(box.text, box.scale * size);
+
   return (
     <Tappable
       {...IN_HEBREW}
@@ -56,8 +56,8 @@ function Word({
       style={[styles.word, { marginRight: overlapOf(box, size) }]}
     >
       {isLit && <View testID="lit-word" style={styles.light} />}
-      <Text {...NEVER_SCALED} style={[styles.hebrew, isLit && styles.lit, typeOf(box, size), { minWidth, left }]}>
-        {drawn}
+      <Text {...NEVER_SCALED} style={[styles.hebrew, isLit && styles.lit, typeOf(box, size), { minWidth }]}>
+        {onItsLine(box.text)}
       </Text>
     </Tappable>
   );

@@ -21,12 +21,12 @@ const DOTTED_CIRCLE = '\u25CC';
 const LEFT_TO_RIGHT_MARK = '\u200E';
 const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const END_ISOLATE = '\u2069';
-export const NO_BREAK_SPACE = '\u00A0';
+const NO_BREAK_SPACE = '\u00A0';
 // The whole Hebrew block: with the letters and points come the chanting marks, maqaf, sof pasuk and geresh.
 const HEBREW_PHRASE = /([\u25CC\u0591-\u05F4]+(?: [\u0591-\u05F4]+)*)/;
 /** A word's last letter with holam, whose dot hangs over the left edge of all but vav. */
 const OVERHANGING_END = /(?:[^\u05D5]\u05B9|\u05BA)[\u05BC\u05C1\u05C2]*(?= |$)/g;
-export const POINTED_FINAL_KAF = /\u05DA[\u0591-\u05BD]+$/;
+
 /** A word's first letter with a wide vowel under a stem on its right: tsere, segol or kubutz. */
 const OVERHANGING_START = /(^| )(?=[דוזר][\u05B5\u05B6\u05BB])/g;
 
@@ -40,6 +40,11 @@ export function pointConsonant(glyph: string, mark: string): string {
   return (glyph + ownMark).normalize('NFC');
 }
 
+/** WebKitGTK lifts a whole word by the height of a vowel inside its final kaf, unless a space follows that vowel. */
+export function spacedAfterFinalKaf(text: string): string {
+  return text.replace(/\u05DA[\u0591-\u05BD]+$/, `$&${NO_BREAK_SPACE}`);
+}
+
 export interface TextRun {
   text: string;
   isHebrew: boolean;
@@ -51,10 +56,9 @@ export function isolatedRuns(sentence: string): TextRun[] {
   return pieces.map((piece, index) => {
     if (index % 2 === 1) {
       // At the edge of a line Android would cut those dots off, unless a space is there to hold them.
-      const spaced = piece
+      const spaced = spacedAfterFinalKaf(piece)
         .replace(OVERHANGING_END, `$&${NO_BREAK_SPACE}`)
-        // WebKitGTK would lift the word off its line.
-        .replace(POINTED_FINAL_KAF, `$&${NO_BREAK_SPACE}`)
+
         .replace(OVERHANGING_START, `$1${NO_BREAK_SPACE}`)
         // A phrase that broke across two English lines would be read in the wrong order.
         .replaceAll(' ', NO_BREAK_SPACE);
