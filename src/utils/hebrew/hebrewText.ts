@@ -26,7 +26,6 @@ const NO_BREAK_SPACE = '\u00A0';
 const HEBREW_PHRASE = /([\u25CC\u0591-\u05F4]+(?: [\u0591-\u05F4]+)*)/;
 /** A word's last letter with holam, whose dot hangs over the left edge of all but vav. */
 const OVERHANGING_END = /(?:[^\u05D5]\u05B9|\u05BA)[\u05BC\u05C1\u05C2]*(?= |$)/g;
-
 /** A word's first letter with a wide vowel under a stem on its right: tsere, segol or kubutz. */
 const OVERHANGING_START = /(^| )(?=[דוזר][\u05B5\u05B6\u05BB])/g;
 
@@ -58,7 +57,6 @@ export function isolatedRuns(sentence: string): TextRun[] {
       // At the edge of a line Android would cut those dots off, unless a space is there to hold them.
       const spaced = spacedAfterFinalKaf(piece)
         .replace(OVERHANGING_END, `$&${NO_BREAK_SPACE}`)
-
         .replace(OVERHANGING_START, `$1${NO_BREAK_SPACE}`)
         // A phrase that broke across two English lines would be read in the wrong order.
         .replaceAll(' ', NO_BREAK_SPACE);
