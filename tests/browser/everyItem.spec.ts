@@ -86,7 +86,7 @@ for (const { width, height, scale } of SMALLEST_SCREENS) {
         for (let question = 1; question <= items.length; question += 1) {
           await expect(page.getByTestId('quiz-progress')).toHaveText(`${question} / ${items.length}`);
           const prompt = await page.getByTestId('quiz-prompt').textContent();
-          const { label } = fullForm(items.find(({ hebrew }) => hebrew === prompt));
+          const { label } = fullForm(items.find(({ hebrew }) => hebrew === prompt.trim()));
           const options = page.getByTestId('quiz-option');
           await options
             .filter({ hasNot: page.getByText(label, { exact: true }) })

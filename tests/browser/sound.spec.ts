@@ -14,7 +14,7 @@ test.beforeEach(({ page }) =>
         return Promise.reject(new DOMException('The page has not been touched.', 'NotAllowedError'));
       }
       if (!sound.elements.has(this))
-        this.addEventListener('ended', () => sound.ended.push(this.src.match(/(\w+)\.\w+\.m4a/)[1]));
+        this.addEventListener('ended', () => sound.ended.push(this.src.match(/(\w+)\.m4a/)[1]));
       sound.elements.add(this);
       const result = play.call(this);
       sound.mostAtOnce = Math.max(sound.mostAtOnce, [...sound.elements].filter(({ paused }) => !paused).length);
@@ -40,7 +40,7 @@ test('100 quick syllables play one at a time, and the last plays to its end', as
 });
 
 test("a card's clips are loaded before the tap, and can be heard again", async ({ page }) => {
-  const loaded = Promise.all([/l_bet\..*m4a/, /s_va\..*m4a/].map((clip) => page.waitForResponse(clip)));
+  const loaded = Promise.all([/l_bet\.m4a/, /s_va\.m4a/].map((clip) => page.waitForResponse(clip)));
   await page.goto('/item/letter/l_bet');
   await loaded;
   for (const heard of [['l_bet'], ['l_bet', 'l_bet']]) {
@@ -50,8 +50,8 @@ test("a card's clips are loaded before the tap, and can be heard again", async (
 });
 
 test('a missing clip says so when it is asked for, and plays once it is back', async ({ page }) => {
-  await page.route(/l_bet\..*m4a/, (route) => route.fulfill({ status: 404 }));
-  const refused = page.waitForResponse(/l_bet\..*m4a/);
+  await page.route(/l_bet\.m4a/, (route) => route.fulfill({ status: 404 }));
+  const refused = page.waitForResponse(/l_bet\.m4a/);
   await page.goto('/item/letter/l_bet');
   await refused;
   await expect(page.getByText(UNAVAILABLE)).toBeHidden();

@@ -1,5 +1,3 @@
-import { audioFiles } from '../../../assets/audioFiles';
-
 export const CHIMES = { right: 'effect_right.m4a', wrong: 'effect_wrong.m4a' } as const;
 export const SILENCE = 'effect_silence.m4a';
 
@@ -19,10 +17,6 @@ export interface Speaker {
   stop: () => void;
   /** Stops for certain and frees what it holds. It can play again afterwards. */
   release: () => void;
-}
-
-export function sourceOf(clip: string): number | undefined {
-  return audioFiles[clip]?.();
 }
 
 export function isChime(clip: string): boolean {

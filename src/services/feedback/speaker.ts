@@ -1,9 +1,12 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import { audioFiles } from '../../../assets/audioFiles';
 import { afterPaint } from '../platform/afterPaint';
-import { SILENCE, sourceOf, type ClipEnding, type Speaker } from './clips';
+import { SILENCE, type ClipEnding, type Speaker } from './clips';
 
 // Otherwise iOS ends the audio session just after each pause(), while the next clip is still loading.
 const OPTIONS = { keepAudioSessionActive: true };
+
+const sourceOf = (clip: string): number | undefined => audioFiles[clip]?.();
 
 interface Request {
   onEnd: (ending: ClipEnding) => void;

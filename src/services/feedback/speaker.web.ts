@@ -1,16 +1,13 @@
-import { Asset } from 'expo-asset';
 import { afterPaint } from '../platform/afterPaint';
-import { sourceOf, type ClipEnding, type Speaker } from './clips';
+import { type ClipEnding, type Speaker } from './clips';
 
 /** A browser allows a page only so many players. */
 const MAX_PREPARED = 10;
 /** Far below hearing, but not zero: Chromium closes the output after 30 seconds of zeros. */
 const AWAKE_LEVEL = 1e-6;
 
-function addressOf(clip: string): string | undefined {
-  const source = sourceOf(clip);
-  return source === undefined ? undefined : Asset.fromModule(source).uri;
-}
+/** Where Metro serves a clip, and the build puts it. As modules, their hashed names would add 38 kB to the script. */
+const addressOf = (clip: string): string => `${process.env.EXPO_BASE_URL ?? ''}/assets/assets/audio/${clip}`;
 
 /** expo-audio's web player drops the promise of play(), so that a refusal is an error that nobody can catch. */
 export class DeviceSpeaker implements Speaker {
@@ -23,7 +20,7 @@ export class DeviceSpeaker implements Speaker {
   private staysAwake = false;
 
   prepare(clips: string[]): void {
-    const addresses = [...new Set(clips.flatMap((clip) => addressOf(clip) ?? []))].slice(0, MAX_PREPARED);
+    const addresses = [...new Set(clips.map(addressOf))].slice(0, MAX_PREPARED);
     for (const [address, element] of this.prepared) {
       if (addresses.includes(address) || element === this.playing) continue;
       element.removeAttribute('src');
@@ -43,14 +40,13 @@ export class DeviceSpeaker implements Speaker {
 
   play(clip: string, onEnd: (ending: ClipEnding) => void): void {
     this.stop();
-    const address = addressOf(clip);
-    if (address === undefined) return onEnd('failed');
+
     const end = (ending: ClipEnding): void => {
       if (this.onEnd !== onEnd) return;
       this.onEnd = this.playing = undefined;
       onEnd(ending);
     };
-    const element = this.elementFor(address);
+    const element = this.elementFor(addressOf(clip));
     this.playing = element;
     this.onEnd = onEnd;
     element.onended = () => end('finished');
