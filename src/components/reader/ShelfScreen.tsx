@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppSelector, useAppStore } from '../../providers/storeHooks';
 import { Fresh } from '../../providers/TapGuard';
-import { SPACE } from '../../providers/theme';
+import { SPACE, TARGET } from '../../providers/theme';
 import { findLesson } from '../../services/catalogue/catalogue';
 import { course } from '../../services/catalogue/course';
 import { STORIES } from '../../services/store/textSelectors';
@@ -16,7 +16,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
 import { List } from '../common/List';
-import { Screen } from '../common/Screen';
+import { HEADER_HEIGHT, Screen } from '../common/Screen';
 import { useLayout } from '../common/useLayout';
 import { lessonNumber } from '../lesson/lessonName';
 import { TextRow } from './TextRow';
@@ -56,7 +56,7 @@ const BUNDLED: Entry[] = [
   ...course.texts.filter(({ kind }) => kind === 'words'),
 ];
 /** The least that a row takes, with its gap. */
-const ROW_HEIGHT = 70;
+const ROW_HEIGHT = 78;
 
 function drawEntry({ item }: { item: Entry }): ReactElement {
   if (typeof item === 'string') return <Heading>{item}</Heading>;
@@ -76,7 +76,7 @@ export function ShelfScreen(): ReactElement {
           data={ownTexts.length > 0 ? ['Your texts', ...ownTexts, ...BUNDLED] : BUNDLED}
           keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
           renderItem={drawEntry}
-          initialNumToRender={Math.floor(height / ROW_HEIGHT)}
+          initialNumToRender={Math.ceil((height - HEADER_HEIGHT - TARGET) / ROW_HEIGHT)}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <>

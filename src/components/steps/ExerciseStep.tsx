@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { getWord } from '../../services/catalogue/catalogue';
+import { CHIMES } from '../../services/feedback/clips';
 import { rightOptions, saidBy, type Exercise } from '../../utils/exercise/exercise';
 import { grade, type Outcome } from '../../utils/exercise/grade';
 import { seededRandom, type Random } from '../../utils/random';
@@ -49,7 +50,11 @@ export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: 
 
   const { kind, said, options, item } = exercise;
   const { withTap, showsWrongHebrew } = KINDS[kind];
-  useClipsOnShow([...(kind === 'say' ? options.flatMap((option) => option.said.clips) : []), ...said.clips]);
+  useClipsOnShow([
+    ...Object.values(CHIMES),
+    ...(kind === 'say' ? options.flatMap((option) => option.said.clips) : []),
+    ...said.clips,
+  ]);
   useOnArrival(() => announce(status.text));
 
   // Not state, so that two fingers at once give one answer, and the options that it leaves alone are not redrawn.
