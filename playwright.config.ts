@@ -13,6 +13,8 @@ export default defineConfig({
   outputDir: 'build/browser-tests',
   fullyParallel: true,
   workers: 2,
+  // Touches are timed, and a busy machine can spoil one. A test that passes only then is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

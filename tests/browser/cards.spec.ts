@@ -1,5 +1,5 @@
 import { favorites } from '../support/records';
-import { expect, finger, middleOf, seed, stored, tap, test } from './fixtures';
+import { expect, finger, look, middleOf, seed, stored, tap, test } from './fixtures';
 import { reportTextScale, scaleText } from './layout';
 
 const PHONES = [
@@ -33,6 +33,7 @@ test('Next, tapped while a page still slides, is not undone by the slide', async
   await page.goto('/item/letter/l_gimel');
   await expect(page.getByText('He', { exact: true })).toBeAttached();
   const next = await middleOf(page.getByTestId('item-next'));
+  await look(page);
   const touch = await finger(page);
   await drag(touch, { x: 350, y: 200 }, -250);
   await expect(page.getByTestId('item-position')).toHaveText('4 of 22');
@@ -50,6 +51,7 @@ test('Next, tapped while a page still slides, is not undone by the slide', async
 test('Next goes on from five quick flicks', async ({ page }) => {
   await page.goto('/item/letter/l_aleph');
   const next = await middleOf(page.getByTestId('item-next'));
+  await look(page);
   const touch = await finger(page);
   for (let flick = 1; flick <= 5; flick += 1) {
     await drag(touch, { x: 350, y: 200 }, -310);

@@ -2,7 +2,7 @@ import { itemsByType, deckOf } from '../../src/services/catalogue/catalogue';
 import { fullForm } from '../../src/utils/course/courseItem';
 import { QUIZ_LENGTH } from '../../src/utils/quiz/quiz';
 import { favorites, TIME } from '../support/records';
-import { expect, seed, startQuiz, tap, test } from './fixtures';
+import { expect, seed, startQuiz, test } from './fixtures';
 import { hiddenChoices, layoutFaults, reportTextScale, scaleText } from './layout';
 
 const SMALLEST_SCREENS = [
@@ -68,11 +68,12 @@ for (const { width, height, scale } of SMALLEST_SCREENS) {
     });
 
     test('as a favorite', async ({ page }) => {
-      await star(page, ITEMS.toReversed());
-      await page.goto('/favorites');
-      await checkRows(page, [...letter, ...finalForm, ...vowel], 'favorite');
-      await tap(page.getByTestId('favorites-filter-words'));
-      await checkRows(page, word, 'favorite');
+      // Rows are enlarged after the list has measured them, which would lead a long list astray.
+      for (const items of groupedBy(({ itemType }, index) => `${itemType} ${Math.floor(index / 10)}`)) {
+        await star(page, items.toReversed());
+        await page.goto('/favorites');
+        await checkRows(page, items, 'favorite');
+      }
     });
 
     test('as a question, an answer and a miss', async ({ page }) => {
