@@ -25,9 +25,7 @@ test('a full text opens at its place, and a word there gets its help', async ({ 
 test('a tile that ends in a pointed final kaf has the space that keeps it on its line', async ({ app }) => {
   await app.open('/item/word/w_melekh');
   await app.first('syllable-tile');
-  const tiles = await app.driver.executeScript(
-    (all) => all.map((tile) => tile.textContent),
-    await app.all('syllable-tile'),
-  );
+  const textOf = (tile) => app.driver.executeScript('return arguments[0].textContent', tile);
+  const tiles = await Promise.all((await app.all('syllable-tile')).map(textOf));
   expect(tiles).toEqual(['מֶ', 'לֶךְ\u00A0']);
 });
