@@ -9,10 +9,10 @@ export type SkillId = string;
 
 export const consonantSkill = (consonantId: string): SkillId => `c_${consonantId}`;
 export const handwritingSkill = (itemId: string): SkillId => `h_${itemId}`;
+export const isRule = (id: SkillId): boolean => id.startsWith('r_');
 
 /** Home needs them at launch, and reading `course.rules` would look up every example. */
-const ruleIdsIn = (lessons: Course['lessons']): string[] =>
-  lessons.flatMap(({ teaches }) => teaches.filter((id) => id.startsWith('r_')));
+const ruleIdsIn = (lessons: Course['lessons']): string[] => lessons.flatMap(({ teaches }) => teaches.filter(isRule));
 
 const skillsByCard = perRecord(
   ({ letters, finalForms, vowels, words, lessons }: Course) =>

@@ -64,7 +64,3 @@ export function syllableOf(course: Course, consonant: Sign, vowel: Sign): Syllab
   if (consonant.text === 'ו' && 'ou'.includes(vowel.sound)) return undefined;
   return syllablesByParts(course).get(consonant.skill + vowel.skill);
 }
-
-export const signsInPathOrder = perRecord((course: Course): Sign[] =>
-  course.lessons.flatMap(({ teaches }) => teaches).flatMap((id) => signsOfItem(course, id)),
-);

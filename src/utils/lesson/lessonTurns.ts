@@ -1,3 +1,4 @@
+import { isRule } from '../course/skills';
 import type { LessonPlace } from './lessonRecords';
 import { isFinale } from './score';
 import type { Step } from './step';
@@ -19,9 +20,7 @@ const promptOf = (step: Step | undefined): string | undefined =>
 
 function cardTurn(cardId: string): Turn {
   const id = `card:${cardId}`;
-  const step: Step = cardId.startsWith('r_')
-    ? { id, kind: 'rule', ruleId: cardId }
-    : { id, kind: 'meet', itemId: cardId };
+  const step: Step = isRule(cardId) ? { id, kind: 'rule', ruleId: cardId } : { id, kind: 'meet', itemId: cardId };
   return { id, step, seed: 0 };
 }
 

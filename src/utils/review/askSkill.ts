@@ -1,5 +1,5 @@
 import type { Course, Word } from '../course/course';
-import { cardOfSkill, handwritingSkill, type SkillId } from '../course/skills';
+import { cardOfSkill, handwritingSkill, isRule, type SkillId } from '../course/skills';
 import { firstOf, preferring, shuffled } from '../exercise/choosing';
 import { drawExercise } from '../exercise/drawExercise';
 import { writtenIn } from '../exercise/drawMatch';
@@ -22,7 +22,6 @@ export interface Wishes {
 const SAY_SHARE = 0.5;
 
 const isHandwriting = (skill: SkillId): boolean => skill.startsWith(handwritingSkill(''));
-const isRule = (skill: SkillId): boolean => skill.startsWith('r_');
 
 /** Read needs a picture, and Say needs near misses, which a word that holds a name of God doesn't get. */
 const isUnaskableWord = ({ words }: Course, skill: SkillId): boolean =>
