@@ -5,6 +5,8 @@ import { FRESH_MS } from '../../src/utils/TapRegion';
 
 export { expect };
 
+const PORT = 4460;
+
 /** Playwright drives only its own builds of these, so the installed ones are driven through WebDriver. */
 const ENGINES = {
   webkit: {
@@ -70,11 +72,12 @@ function appOn(driver, baseURL) {
 
 /** `app` is the web build in a window 500 px wide, with scroll bars that take up room. An uncaught error fails the test. */
 export const test = base.extend({
-  app: async ({ baseURL }, run, { project, parallelIndex }) => {
+  app: async ({ baseURL }, run, { project, config }) => {
+    // Firefox counts a page as hidden while another window covers it, and a hidden page plays nothing.
+    expect(config.workers, 'The windows share one screen, so run with --workers 1').toBe(1);
     const { driver: program, capabilities } = ENGINES[project.name];
-    const port = 4460 + parallelIndex;
     const env = { ...process.env, GTK_OVERLAY_SCROLLING: '0' };
-    const service = new DriverService(program, { port, args: [`--port=${port}`], loopback: true, env });
+    const service = new DriverService(program, { port: PORT, args: [`--port=${PORT}`], loopback: true, env });
     const driver = await new Builder()
       .usingServer(await service.start())
       .withCapabilities(capabilities)
