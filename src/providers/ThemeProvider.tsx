@@ -47,12 +47,17 @@ function useSystemReducedMotion(): boolean {
   return reduced;
 }
 
+/** Apart from the theme: Chromium drops the event for a new colour scheme if a resize's render has read it first. */
+function FontScaleProvider({ children }: PropsWithChildren): ReactElement {
+  return <FontScaleContext value={useWindowDimensions().fontScale}>{children}</FontScaleContext>;
+}
+
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const setting = useAppSelector((state) => state.settings.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = setting === 'system' ? systemScheme : setting;
   const reducedMotion = useSystemReducedMotion();
-  const { fontScale } = useWindowDimensions();
+
   const barStyle = scheme === 'dark' ? 'light' : 'dark';
 
   // The window shows through during rotation and transitions.
@@ -65,7 +70,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
           <NavigationThemeProvider value={navigationTheme(scheme)}>
             <StatusBar style={barStyle} />
             <NavigationBar style={barStyle} />
-            <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+            <FontScaleProvider>{children}</FontScaleProvider>
           </NavigationThemeProvider>
         </PaperThemeProvider>
       </ReducedMotionContext>

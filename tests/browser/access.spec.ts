@@ -67,6 +67,19 @@ test('the page is dark before any script runs', async ({ page }) => {
   await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(25, 19, 16)');
 });
 
+test('the app turns dark with the system, even in the frame of a resize', async ({ page }) => {
+  await openScreen(page, 'home');
+  const device = await page.context().newCDPSession(page);
+  const size = { width: 800, height: 390, deviceScaleFactor: 1, mobile: false };
+  // A busy page gets both changes before its next frame.
+  await Promise.all([
+    device.send('Runtime.evaluate', { expression: 'for (const end = Date.now() + 300; Date.now() < end; );' }),
+    device.send('Emulation.setDeviceMetricsOverride', size),
+    device.send('Emulation.setEmulatedMedia', { features: [{ name: 'prefers-color-scheme', value: 'dark' }] }),
+  ]);
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(25, 19, 16)');
+});
+
 /** Notes whether anything inside `selector` is ever drawn smaller than it is. */
 function watchMotion(selector) {
   const isShrunk = (element) => getComputedStyle(element).transform.startsWith('matrix(0');
