@@ -13,11 +13,12 @@ const LOANWORD: Patterns<number | null> = [
 const NATIVE: Patterns<number | null> = [
   // Common words that the patterns would get wrong
   [
-    'P(?:ʾēl·(?:eh|û)|h·?ēm·āh|[lš]·?ām·āh|s·?elāh|ʾān·?ā[ʾh]|ʾāt·āh|k·?ākāh|ḥāliylāh|məʾûmāh|(?:ʾim·|[ʾs]·?ab·|s·?ābət)āʾ)$',
+    'P(?:ʾēl·(?:eh|û)|h·?ēm·āh|[lš]·?ām·āh|s·?elāh|ʾān·?ā[ʾh]|ʾāt·āh|k·?ākāh|ḥāliylāh|hărēyniy|məʾûmāh|(?:ʾim·|[ʾs]·?ab·|s·?ābət)āʾ)$',
     NEXT_TO_LAST,
   ],
   ['P(?:l·?[aā]yəl|(?:l·?ə)?m·?[aā]ʿəl|l·?əm[aā]ṭ·|ʾ[aā]rəṣ|qēdəm|negəb·|ḥûṣ|p·?əniym)āh$', NEXT_TO_LAST],
   ['P(?:ʾaḥa[trd]|wāʿed|b·?aʿad|ʾānokiy|š·?ēniy|b·?ābel|b·?arəzel|k·?arəmel)$', LAST],
+  ['P[ʿqpḥ]·?ānû$', LAST], // עָנוּ: the nun is the verb's own
   ['P(?:ʾel·āʾ|(?:ʾ|ʾăp)iy?l·û|hēn·āh|m·?aṭ·āh|y·?ām·āh|lāmāh|ʾēypoh|ḥēṣiy|m·?iyšehû|m·?aš·ehû)$', UNKNOWN],
 
   // Endings
@@ -45,7 +46,7 @@ const NATIVE: Patterns<number | null> = [
   // Verbs that keep a long vowel before their ending
   ['(?:iy|[ûēu]|[āə]C[ôo]|V.*i)ʾ?[^·]û$|āC[ôoa]C·û$', NEXT_TO_LAST], // יָקוּמוּ
   ['^(?:w[əa])?h(?:[ôē]|[iea][^·y][əĕ]|a[ʾʿ]ă|i(?=.·))Ciy[^·]āh$', NEXT_TO_LAST], // הוֹשִׁיעָה
-  ['^wa[ytn]·(?:[āi]Ca|oʾCa|išət·aḥû)|^(?:w[əa])?(?:[ʾn][āēoă]|ʾeCə).*[ēo][^·]āh$', UNKNOWN], // וַיָּסַר, נֵלֵכָה
+  ['^wa[ytn]·(?:[āi]Ca|oʾCa|išət·aḥû)|^(?:w[əa])?(?:[ʾn](?:[āēoă]|iC·ā)|ʾeCə).*[ēo][^·]āh$', UNKNOWN], // וַיָּסַר, נֵלֵכָה
   ['Phāy(?:āh|û)$', LAST], // הָיוּ
   ['^(?:w[əaā])?(?:[ʾnh]āC(?:iy|û|ô)|ha(?:C·|[hḥ]ăC)iy|C(?:[ûāē]|iy))[^·]āh$', UNKNOWN], // קוּמָה, בָּאָה
   ['^(?:w[əa])?(?:[th]·?(?:[ôā]|a[^·][əă]|a(?=.·)))?C(?:iy|û|ô)[^·]iy$', UNKNOWN], // קוּמִי
