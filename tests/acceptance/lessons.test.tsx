@@ -76,6 +76,16 @@ test('a row is silent and unexplained until a syllable is tapped, and then all s
   expect(cells().map(textOf)).toEqual(syllables.map(({ hebrew, reading }) => hebrew + reading));
 });
 
+test.each([
+  ['syllable-tile', ({ id }) => id === 'word:w_aba'],
+  ['row-syllable', ofKind('row')],
+  ['lesson-placed', ofKind('build')],
+])('each %s tells a screen reader its place, since a phone may read the row from the left', async (testID, isStep) => {
+  if ((await openStep(isStep)).exercise) await answerStep(true);
+  const row = screen.getAllByTestId(testID);
+  row.forEach((one, index) => expect(one).toHaveAccessibleName(new RegExp(`, ${index + 1} of ${row.length}`)));
+});
+
 test('Say is silent, a tap plays and picks a sound, and only Check answers', async () => {
   const { exercise, rightPlaces } = await openStep(ofKind('say'));
   const sounds = () => screen.getAllByTestId('quiz-option');

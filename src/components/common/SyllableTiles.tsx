@@ -3,7 +3,7 @@ import { TARGET } from '../../providers/theme';
 import type { Tile, Word } from '../../utils/course/course';
 import { tilesOf } from '../../utils/hebrew/splitWord';
 import { useLayout } from './useLayout';
-import { TileButton, TileRow, tileSize } from './TileButton';
+import { placeInRow, TileButton, TileRow, tileSize } from './TileButton';
 import { useReadAlong } from './useReadAlong';
 
 const CARD_SIZE = 36;
@@ -22,7 +22,7 @@ export function Tiles({ tiles, size, lit, onPress }: Props): ReactElement {
         <TileButton
           key={index}
           testID="syllable-tile"
-          aria-label={`Play ${hebrew}`}
+          aria-label={`Play ${hebrew}, ${placeInRow(index, tiles.length)}`}
           hebrew={hebrew}
           size={size}
           look={index === lit ? 'lit' : 'plain'}

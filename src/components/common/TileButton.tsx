@@ -41,6 +41,9 @@ export function TileButton({ hebrew, size, look = 'plain', style, ...rest }: Pro
   );
 }
 
+/** For a label: a phone's screen reader goes from left to right, so it meets the last of a Hebrew row first. */
+export const placeInRow = (index: number, length: number): string => `${index + 1} of ${length}`;
+
 /** Starts on the right, as Hebrew does. */
 export function TileRow({ style, ...rest }: ViewProps): ReactElement {
   return <View {...rest} style={[rowStyles.row, style]} />;

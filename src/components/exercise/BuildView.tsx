@@ -8,7 +8,7 @@ import { optionsOf, rightOptions, type Option } from '../../utils/exercise/exerc
 import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
 import { ExerciseStage, type AnswerViewProps } from './ExerciseStage';
 import type { Box } from './fitText';
-import { TILE_INSET, TileButton, TileRow, type TileLook } from '../common/TileButton';
+import { placeInRow, TILE_INSET, TileButton, TileRow, type TileLook } from '../common/TileButton';
 
 const MAX_TILE = 112;
 
@@ -16,24 +16,25 @@ interface PieceProps extends Box {
   tile: Option;
   look: TileLook;
   size: number;
-  isPlaced?: boolean;
+  /** Where it stands in the word, once it is placed. */
+  place?: string;
   isUsed?: boolean;
   /** Without it the answer stands, and a tap says the tile. */
   onMove?: (id: string) => void;
 }
 
-function Piece({ tile: { id, said }, look, size, isPlaced, isUsed, width, height, onMove }: PieceProps): ReactElement {
+function Piece({ tile: { id, said }, look, size, place, isUsed, width, height, onMove }: PieceProps): ReactElement {
   const { speak, tap } = useFeedback();
   const press = (): void => {
     if (!onMove) return speak(said.clips);
     onMove(id);
     tap();
   };
-  const takeBack = isPlaced ? `Take back ${said.hebrew}` : undefined;
+  const name = [said.hebrew, place].filter(Boolean).join(', ');
   return (
     <TileButton
-      testID={isPlaced ? 'lesson-placed' : 'lesson-tile'}
-      aria-label={onMove ? takeBack : `Play ${said.hebrew}${look === 'plain' ? '' : `, ${look}`}`}
+      testID={place ? 'lesson-placed' : 'lesson-tile'}
+      aria-label={onMove ? place && `Take back ${name}` : `Play ${name}${look === 'plain' ? '' : `, ${look}`}`}
       hebrew={said.hebrew}
       size={size}
       look={look}
@@ -80,7 +81,13 @@ export function BuildView({ chosenIds, isAnswered, onTap, ...framed }: AnswerVie
                 />
               );
             return (
-              <Piece key={`placed ${tile.id}`} tile={tile} look={isAnswered ? 'right' : 'lit'} isPlaced {...shape} />
+              <Piece
+                key={`placed ${tile.id}`}
+                tile={tile}
+                look={isAnswered ? 'right' : 'lit'}
+                place={placeInRow(index, rightTiles.length)}
+                {...shape}
+              />
             );
           })}
         </TileRow>

@@ -8,6 +8,7 @@ import { Appear } from '../common/Appear';
 import { FRAME_INSET } from '../common/Frame';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
 import { Tappable } from '../common/Tappable';
+import { placeInRow } from '../common/TileButton';
 import { useReadAlong } from '../common/useReadAlong';
 import { fittingScale } from '../exercise/fitText';
 import { SaidReading } from '../exercise/SaidReading';
@@ -65,7 +66,7 @@ export function RowStep({ syllables, stage, isPassed, onNext }: Props): ReactEle
                 <Tappable
                   key={index}
                   testID="row-syllable"
-                  aria-label={shown.includes(index) ? `Play ${said.reading}` : `Play syllable ${index + 1}`}
+                  aria-label={`Play ${shown.includes(index) ? said.reading : 'syllable'}, ${placeInRow(index, all.length)}`}
                   onPress={() => hear([index])}
                   style={[styles.syllable, index === lit && styles.lit, { width }]}
                 >
