@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 import { course } from '../../src/services/catalogue/course';
-import { launch, openTab, press, relaunch, tap, tapButton, text, wait } from '../support/app';
+import { launch, layOutPath, openTab, press, relaunch, tap, tapButton, text, wait } from '../support/app';
 import { device } from '../support/device';
 import { stoppedAt } from '../support/lessons';
 import { ofKind, openStep, PATH } from '../support/openStep';
@@ -64,6 +64,7 @@ test('the phone’s Back leaves a lesson without a question, and Continue reopen
 test('opening a lesson and closing it is no work', async () => {
   const tables = stoppedAt(midway(SECOND));
   await launch('/learn', tables);
+  await layOutPath();
   await tap(`path-${TENTH.id}`);
   await wait(1000);
   await tap('lesson-exit');
@@ -81,6 +82,7 @@ test('reloading a finish leaves Continue on the next lesson', async () => {
 
 test('a half-done later lesson is found on the path, and can be resumed or started afresh', async () => {
   await launch('/learn', { ...stoppedAt(midway(TENTH)), continue: null });
+  await layOutPath();
   expect(text(`path-${TENTH.id}`)).toContain(`Lesson 10 · Begun${TENTH.title}`);
   expect(text(`path-${FIRST.id}`)).toContain(`Lesson 1 · New${FIRST.title}`);
   await tapButton('Start Lesson 10 afresh');

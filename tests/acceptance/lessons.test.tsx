@@ -3,7 +3,19 @@ import { act, screen, within } from 'expo-router/testing-library';
 import { course } from '../../src/services/catalogue/course';
 import { FONT } from '../../src/services/platform/fonts';
 import { readingParts } from '../../src/utils/hebrew/transliteration';
-import { launch, openTab, press, relaunch, tap, tapButton, tapText, text, textOf, wait } from '../support/app';
+import {
+  launch,
+  layOutPath,
+  openTab,
+  press,
+  relaunch,
+  tap,
+  tapButton,
+  tapText,
+  text,
+  textOf,
+  wait,
+} from '../support/app';
 import { answerPlaces } from '../support/lessons';
 import { device } from '../support/device';
 import { ofKind, openStep, speech, SPEECH_MS } from '../support/openStep';
@@ -182,6 +194,7 @@ test('Learn opens any lesson and any rule', async () => {
   const [last, rule] = [course.lessons.at(-1), course.rules[1]];
   await launch();
   await openTab('Learn');
+  await layOutPath();
   await tap(`path-${last.id}`);
   expect(screen).toHavePathname(`/lesson/${last.id}`);
   act(() => router.back());

@@ -68,3 +68,11 @@ export async function answer(correct: boolean, quizType?: string) {
 export async function playQuiz(rightAnswers: number, length = 10, quizType?: string) {
   for (let question = 0; question < length; question += 1) await answer(question < rightAnswers, quizType);
 }
+
+/** A list draws its later rows once it has been measured, which a test has to do for it. */
+export async function layOutPath() {
+  const path = screen.getByTestId('the-path');
+  fireEvent(path, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+  fireEvent(path, 'contentSizeChange', 390, 2400);
+  for (let batch = 0; batch < 3; batch += 1) await wait(100);
+}

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
-import { SPACE } from '../../providers/theme';
 import { selectNextLesson } from '../../services/store/lessonSelectors';
 import { Heading } from '../common/Heading';
-import { Body, Screen } from '../common/Screen';
+import { Screen } from '../common/Screen';
 import { LessonRow } from '../lesson/LessonRow';
 import { Path } from '../lesson/Path';
 import { PathProgress } from '../lesson/PathProgress';
@@ -17,7 +15,7 @@ export function LearnScreen(): ReactElement {
   const next = useAppSelector(selectNextLesson);
   return (
     <Screen title="Learn" isTab>
-      <Body style={styles.list}>
+      <Path next={next}>
         <ReadRow />
         {next && <LessonRow lesson={next} />}
         <Heading>Look up and practice</Heading>
@@ -25,10 +23,7 @@ export function LearnScreen(): ReactElement {
         <PracticeLink />
         <Heading>The path</Heading>
         <PathProgress />
-        <Path next={next} />
-      </Body>
+      </Path>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: SPACE.s } });
