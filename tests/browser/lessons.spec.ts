@@ -1,6 +1,6 @@
 import { course } from '../../src/services/catalogue/course';
 import { stoppedAt, wholePath } from '../support/lessons';
-import { expect, seed, shown, stored, tap, test } from './fixtures';
+import { expect, look, seed, shown, stored, tap, test } from './fixtures';
 import { hiddenChoices, layoutFaults, reportTextScale, scaleText } from './layout';
 import { answerStep, click, currentTurn, playLesson } from './playLesson';
 
@@ -76,3 +76,16 @@ for (const { width, height, scale, isRight } of [
     expect(await stored(page, 'quizAttempts')).toBeNull();
   });
 }
+
+test('Learn lists the whole path, and is where it was left after a lesson', async ({ page }) => {
+  await page.goto('/learn');
+  await expect(page.getByTestId(/^path-/)).toHaveCount(course.lessons.length);
+  const row = page.getByTestId(`path-${course.lessons.at(-2).id}`);
+  await row.scrollIntoViewIfNeeded();
+  await look(page);
+  const place = await row.boundingBox();
+  await tap(row);
+  await tap(page.getByTestId('lesson-exit'));
+  await look(page);
+  expect(await row.boundingBox()).toEqual(place);
+});

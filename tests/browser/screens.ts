@@ -52,6 +52,11 @@ const MIXED_UP = {
   mixUps: [{ skill: 'c_dalet', takenFor: 'c_resh', slips: 2, timesToldApart: 0 }],
 };
 
+async function scrollToPath(page) {
+  await page.getByTestId(`path-${course.lessons.at(-1).id}`).waitFor();
+  await page.getByText('The path').evaluate((heading) => heading.scrollIntoView());
+}
+
 async function finishReview(page) {
   while (!(await page.getByTestId('lesson-done').isVisible())) {
     await click(shown(page, 'quiz-option').getByText('ב', { exact: true }));
@@ -65,7 +70,7 @@ export const SCREENS = {
   newHome: ['/', undefined, {}],
   storyHome: ['/', undefined, { lessons: ended(course.lessons.at(-1), { finishedAt: TIME }) }],
   learn: ['/learn'],
-  path: ['/learn', (page) => page.getByText('The path').evaluate((heading) => heading.scrollIntoView()), EVERY_STATE],
+  path: ['/learn', scrollToPath, EVERY_STATE],
   restart: ['/learn', (page) => click(page.getByRole('button', { name: /afresh/ })), EVERY_STATE],
   meet: step(({ id }) => id === 'meet:l_shin'),
   meetVowel: step(({ id }) => id === 'meet:v_kamatz'),

@@ -11,7 +11,7 @@ import { RestartDialog } from './RestartDialog';
 
 const MIN_WIDTH = 260;
 /** The least that a row and its gap take, and the least that the bars and what stands above the path take. */
-const ROW_HEIGHT = 72;
+const ROW_HEIGHT = 70;
 const HEIGHT_AROUND = 440;
 
 /** Every lesson, with its title and state, in a list that `children` head. None is locked. */
