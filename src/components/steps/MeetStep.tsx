@@ -36,15 +36,18 @@ function LoneVowel({ hebrew, stage }: { hebrew: string; stage: Stage }): ReactEl
   );
 }
 
+/** Apart from the step, which then is not drawn again as each clip starts. */
+function Voice({ title, clips }: { title: string; clips: string[] }): ReactElement {
+  const { listen } = useIntroduction(title, clips);
+  return <StepHelper icon="volume-high" name="Listen" onPress={listen} />;
+}
+
 /** A new sign. A letter is shown in print and by hand, and says its name and then each of its sounds. */
 export function MeetStep({ itemId, stage, onNext }: StepProps & { itemId: string }): ReactElement {
   const item = getItem(itemId);
   const { record } = item;
   const sounds = 'sounds' in record ? record.sounds : [];
-  const { listen } = useIntroduction(
-    item.label,
-    [record, ...sounds].map(({ audioAsset }) => audioAsset),
-  );
+
   const { isSplit, frameWidth, height } = stage;
   return (
     <>
@@ -74,7 +77,7 @@ export function MeetStep({ itemId, stage, onNext }: StepProps & { itemId: string
         </Explanation>
       </StageView>
       <StepFooter onPress={onNext}>
-        <StepHelper icon="volume-high" name="Listen" onPress={listen} />
+        <Voice title={item.label} clips={[record, ...sounds].map(({ audioAsset }) => audioAsset)} />
       </StepFooter>
     </>
   );
