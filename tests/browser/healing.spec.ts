@@ -133,8 +133,11 @@ test('a cache that is cleared as a new version comes out fills with that one', a
   const storage = await page.context().newCDPSession(page);
   await storage.send('Storage.clearDataForOrigin', { origin: url, storageTypes: 'cache_storage' });
   await makeSecondBuild(site);
+  await page.addInitScript(() => (navigator.serviceWorker.oncontrollerchange = () => (window.isTakenOver = true)));
   await page.goto(`${url}/`);
   await expect(page.getByTestId('continue-card')).toBeVisible();
+  // A navigation that restarts the old worker just as it stops has Chromium put the handover off.
+  await page.waitForFunction(() => window.isTakenOver, null, { timeout: 30_000 });
   await visitOnce(page, url);
   stop();
   await page.reload();

@@ -5,7 +5,10 @@ const START_AFTER_MS = 2000;
 const FIRST_RETRY_MS = 2000;
 const MAX_RETRY_MS = 60_000;
 const WATCH_EVERY_MS = 2000;
+/** Chromium puts off a new worker's taking over if the old one gets a message as it stops. */
+const HANDOVER_MS = 2000;
 
+const wait = (milliseconds: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, milliseconds));
 const canWorkOffline = (): boolean => 'serviceWorker' in navigator;
 
 export function browserInstallation(): Installation {
@@ -32,15 +35,21 @@ async function hasEveryFile(): Promise<boolean> {
 
 async function repeatUntilDone(attempt: () => Promise<boolean>): Promise<void> {
   for (let pause = FIRST_RETRY_MS; !(await attempt().catch(() => false)); pause = Math.min(2 * pause, MAX_RETRY_MS))
-    await new Promise((resolve) => setTimeout(resolve, pause));
+    await wait(pause);
+}
+
+/** In this order, so that an old worker doesn't fetch again what a new one is fetching. */
+async function installAndRefill(): Promise<void> {
+  await repeatUntilDone(installLatest);
+  await wait(HANDOVER_MS);
+  await repeatUntilDone(hasEveryFile);
 }
 
 export function keepOnDevice(): () => void {
   const timer = setTimeout(() => {
     if (__DEV__ || !canWorkOffline()) return;
     void Promise.allSettled([
-      repeatUntilDone(installLatest),
-      repeatUntilDone(hasEveryFile),
+      installAndRefill(),
       // Firefox would ask the learner; the others decide in silence. WebKitGTK has no `storage`.
       !navigator.userAgent.includes('Firefox') && navigator.storage?.persist(),
     ]);
