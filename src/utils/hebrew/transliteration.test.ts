@@ -1,15 +1,17 @@
 import { readingParts } from './transliteration';
 
 test.each([
-  ['ʃaˈlom', 'shaLOM'],
-  ['ˈjeled', 'YEled'],
-  ['ˈaʁba', 'ARba'],
-  ['taˈpuaχ', "taPU'akh"],
-  ['ʃaˈʔon', "sha'ON"],
-  ['ɡaʔaˈva', "ga'aVA"],
-  ['ˈbokeʁ tov', 'BOker tov'],
-  ['ˈtsadi soˈfit', 'TSAdi soFIT'],
-  ['ˈpitsa', 'PItsa'],
+  ['ʃaˈlom', 'shalOm'],
+  ['ˈjeled', 'yEled'],
+  ['ˈaʁba', 'Arba'],
+  ['taˈpuaχ', "tapU'akh"],
+  ['ʃaˈʔon', "sha'On"],
+  ['ɡaʔaˈva', "ga'avA"],
+  ['ˈbokeʁ tov', 'bOker tov'],
+  ['ˈtsadi soˈfit', 'tsAdi sofIt'],
+  ['ˈpitsa', 'pItsa'],
+  ['beʁeˈʃit', 'bereshIt'],
+  ['ˈnaʔaʁ', "nA'ar"],
   ['mits', 'mits'],
 ])('%s reads %s', (ipa, expected) => {
   expect(

@@ -13,7 +13,6 @@ const SPELLINGS: Record<string, string> = {
 
 // A vowel keeps each following consonant except the one that opens the next syllable.
 const SYLLABLE = /[^aeiou ]*[aeiou](?:(?!(?:ts|[^aeiou])[aeiou])(?:ts|[^aeiou ]))*/g;
-const STRESSED_SYLLABLE = new RegExp(`ˈ(${SYLLABLE.source})`);
 
 const respell = (ipa: string): string => ipa.replace(/[ɡχjʁʃʔʤʒʧˈ]/g, (sound) => SPELLINGS[sound] ?? sound);
 const withBreaks = (text: string): string => text.replace(/[aeiou](?=[aeiou])/g, "$&'");
@@ -23,18 +22,13 @@ export interface ReadingPart {
   stressed: boolean;
 }
 
-/** Spells `ipa` in the course's plain letters, cut so that stressed syllables stand alone. */
+/** Spells `ipa` in the course's plain letters, cut so that stressed vowels stand alone. */
 export function readingParts(ipa: string): ReadingPart[] {
-  const pieces = ipa.split(STRESSED_SYLLABLE).map(respell);
-  return pieces
-    .map((piece, index) => {
-      const nextLetter = pieces
-        .slice(index + 1)
-        .join('')
-        .charAt(0);
-      const text = withBreaks(piece + nextLetter);
-      return { text: text.slice(0, text.length - nextLetter.length), stressed: index % 2 === 1 };
-    })
+  const marked = transliterate(ipa.replace(/ˈ([^aeiou]*)([aeiou])/g, '$1$2*'));
+  return marked
+    .replace(/\*(?=[aeiou])/g, "*'")
+    .split(/([aeiou])\*/)
+    .map((text, index) => ({ text, stressed: index % 2 === 1 }))
     .filter(({ text }) => text !== '');
 }
 
