@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
+import { Fresh } from '../../providers/TapGuard';
+import { selectCannotListen } from '../../services/store/cannotListen';
 import { settingsChanged } from '../../services/store/events';
 import { AppText } from '../common/AppText';
 import { Chips } from '../common/Chips';
 import { Panel } from '../common/Panel';
 import { Body, Screen } from '../common/Screen';
+import { CannotListenStatus } from './CannotListenStatus';
 import { Copies } from './Copies';
 import { InstallHint } from './InstallHint';
 import { ResetProgress } from './ResetProgress';
@@ -16,32 +19,40 @@ const THEMES = { system: 'System', light: 'Light', dark: 'Dark' };
 export function SettingsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const theme = useAppSelector((state) => state.settings.theme);
+  const cannotListen = useAppSelector(selectCannotListen);
   return (
     <Screen title="Settings" isTab>
-      <Body>
-        <Panel title="Theme">
-          <Chips
-            name="theme"
-            labels={THEMES}
-            value={theme}
-            onChange={(choice) => dispatch(settingsChanged({ theme: choice }))}
-          />
-        </Panel>
-        <Panel title="Learning">
-          <SettingSwitch setting="soundsOn" label="Sound effects" detail="Pronunciation always plays." />
-          <SettingSwitch setting="hapticsOn" label="Haptics" />
-          <SettingSwitch setting="handwrittenFirst" label="Show handwritten form first" />
-          <AppText variant="caption" color="fadedInk">
-            This app teaches everyday Israeli pronunciation. Some communities read prayers differently.
-          </AppText>
-        </Panel>
-        <Panel title="Your progress">
-          <SavingStatus />
-          <Copies />
-          <ResetProgress />
-        </Panel>
-        <InstallHint />
-      </Body>
+      <Fresh of={cannotListen}>
+        <Body>
+          {cannotListen && <CannotListenStatus />}
+          <Panel title="Theme">
+            <Chips
+              name="theme"
+              labels={THEMES}
+              value={theme}
+              onChange={(choice) => dispatch(settingsChanged({ theme: choice }))}
+            />
+          </Panel>
+          <Panel title="Learning">
+            <SettingSwitch
+              setting="soundsOn"
+              label="Sound effects"
+              detail={cannotListen ? 'Silent while you can’t listen.' : 'Pronunciation always plays.'}
+            />
+            <SettingSwitch setting="hapticsOn" label="Haptics" />
+            <SettingSwitch setting="handwrittenFirst" label="Show handwritten form first" />
+            <AppText variant="caption" color="fadedInk">
+              This app teaches everyday Israeli pronunciation. Some communities read prayers differently.
+            </AppText>
+          </Panel>
+          <Panel title="Your progress">
+            <SavingStatus />
+            <Copies />
+            <ResetProgress />
+          </Panel>
+          <InstallHint />
+        </Body>
+      </Fresh>
     </Screen>
   );
 }

@@ -58,8 +58,10 @@ export const settingsSchema = v.object({
   soundsOn: v.boolean(),
   hapticsOn: v.boolean(),
   handwrittenFirst: v.boolean(),
-  /** "I can't listen now": readings stand in for sounds, and nothing plays unless it is tapped. */
+  /** "I can't listen now": readings stand in for sounds, until it lapses. */
   cannotListen: v.boolean(),
+  /** When that was switched on. Format 3 has no such field. */
+  cannotListenSince: v.optional(time),
 });
 
 export const lastRestoreSchema = v.object({

@@ -1,0 +1,11 @@
+import type { Tables } from '../../utils/progress/userData';
+import { now } from './clock';
+import { settingsChanged } from './events';
+
+/** Long enough for a bus ride, and short enough that a stray tap does no lasting harm. */
+export const CANNOT_LISTEN_MS = 3_600_000;
+
+export const cannotListenSet = (isOn: boolean): ReturnType<typeof settingsChanged> =>
+  settingsChanged({ cannotListen: isOn, cannotListenSince: isOn ? now() : undefined });
+
+export const selectCannotListen = ({ settings }: Pick<Tables, 'settings'>): boolean => settings.cannotListen;
