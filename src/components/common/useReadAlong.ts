@@ -4,8 +4,9 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 export interface ReadAlong {
   /** The part that is being said. */
   lit?: number;
+  /** For a Listen button. */
   say: (indices: number[]) => void;
-  /** For speech that nobody tapped for. */
+  /** For all other speech. It is silent while the learner can't listen. */
   sayUnasked: ReadAlong['say'];
 }
 

@@ -42,12 +42,14 @@ test('clips play in turn, with a gap between them', async () => {
   expect(events).toEqual(['clip 0', 'clip 1', 'end']);
 });
 
-test('the parts of a syllable have no gap between them', async () => {
-  awakePlayer().play(['p_gu.m4a', 'c_sh.m4a', BA]);
-  await wait(CLIP_MS + 2 * FRAME_MS);
-  expect(device.playing).toBe('c_sh.m4a');
-  await wait(CLIP_MS + GAP_MS / 2);
-  expect(device.playing).toBeUndefined();
+test('a pause comes before the end, and can be cancelled', async () => {
+  const { events, on } = listen();
+  const player = awakePlayer();
+  player.play([BA], { ...on, pauseMs: 500 });
+  await wait(CLIP_MS + 400);
+  player.play([GA], { ...on, pauseMs: 500 });
+  await wait(CLIP_MS + 600);
+  expect(events).toEqual(['clip 0', 'cancel', 'clip 0', 'end']);
 });
 
 test('a speaker that can load ahead is told what comes next, and then what is on show', () => {
@@ -89,10 +91,10 @@ test('a clip that never ends counts as failed', async () => {
   expect(events).toEqual(['clip 0', 'failure 0', 'end']);
 });
 
-test("a browser's refusal ends the sequence, and is no failure", () => {
+test("a browser's refusal cancels the sequence, and is no failure", () => {
   const { events, on } = listen();
   awakePlayer(speakerThat((_, onEnd) => onEnd('refused'))).play([BA, GA], on);
-  expect(events).toEqual(['clip 0', 'end']);
+  expect(events).toEqual(['clip 0', 'cancel']);
 });
 
 test('a handler can start another sequence', async () => {

@@ -1,8 +1,7 @@
 import { AppState } from 'react-native';
-import { runsOn } from '../../utils/hebrew/syllableClips';
 import { isChime, type ClipEnding, type Speaker } from './clips';
 
-/** Each clip also ends in about 140 ms of silence. The parts of one syllable have neither. */
+/** Each clip also ends in about 140 ms of silence. */
 export const GAP_MS = 120;
 /** A stalled download, or a phone call, leaves a clip with no ending. The longest lasts under two seconds. */
 export const CLIP_LIMIT_MS = 6000;
@@ -14,13 +13,15 @@ const CLIPS_LOADED_AHEAD = 3;
 type Timer = ReturnType<typeof setTimeout>;
 
 export interface SequenceHandlers {
+  /** Silence between the last clip and `end`. An interruption cancels it, which a caller's own timer would miss. */
+  pauseMs?: number;
   /** The clip at `index` is starting. */
   clip?: (index: number) => void;
   /** The clip at `index` could not be played. The rest still are. */
   failure?: (index: number) => void;
-  /** Nothing more will play, for any reason but being cancelled. */
+  /** Every clip has been heard, or has failed. */
   end?: () => void;
-  /** Comes in place of `end`, if the sequence is replaced or hushed, or the app is out of sight. */
+  /** Comes in place of `end`, if the sequence is replaced, hushed, refused or interrupted, or the app is out of sight. */
   cancel?: () => void;
 }
 
@@ -86,9 +87,10 @@ export class ClipPlayer {
       clearTimeout(this.timer);
       if (ending === 'failed') sequence.on.failure?.(index);
       if (this.sequence !== sequence) return;
-      if (ending === 'refused' || index === sequence.clips.length - 1) this.finish();
-      else if (runsOn(clip)) this.playFrom(index + 1);
-      else this.timer = setTimeout(() => this.playFrom(index + 1), GAP_MS);
+      if (ending === 'refused') return this.cancel();
+      const pauseMs = index < sequence.clips.length - 1 ? GAP_MS : sequence.on.pauseMs;
+      if (pauseMs) this.timer = setTimeout(() => this.playFrom(index + 1), pauseMs);
+      else this.finish();
     };
     sequence.on.clip?.(index);
     if (this.sequence !== sequence) return;

@@ -13,9 +13,9 @@ export interface Message {
 }
 
 export interface Feedback {
-  /** Plays pronunciations in turn for a tap, whatever the settings. Hearing them counts as studying. */
+  /** For a Listen button: plays pronunciations in turn, whatever the settings. Hearing them counts as studying. */
   speak: (clips: string | string[], on?: SequenceHandlers) => void;
-  /** For speech that nobody tapped for. If the learner can't listen now, it ends at once. */
+  /** For all other speech: on arrival, of a tile, in help. If the learner can't listen now, it ends at once. */
   speakUnasked: Feedback['speak'];
   hush: () => void;
   /** A haptic, a chime and then the Hebrew, each as the settings allow. `on` hears nothing of the chime. */
@@ -48,6 +48,7 @@ export function createFeedback(
 
   const play = (chimes: string[], speech: string[], on: SequenceHandlers = {}): void =>
     player.play([...chimes, ...speech], {
+      pauseMs: on.pauseMs,
       clip: (index) => index >= chimes.length && on.clip?.(index - chimes.length),
       failure: (index) => {
         if (index < chimes.length) return;
