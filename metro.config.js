@@ -17,10 +17,6 @@ config.resolver.resolveRequest = (context, name, platform) => {
 
 config.resolver.blockList = [config.resolver.blockList, /scripts[\\/]voice[\\/]node_modules/].flat();
 
-config.transformer.minifierConfig.compress.passes = 2;
-// A Hebrew letter takes two bytes, and its escape six.
-config.transformer.minifierConfig.output.ascii_only = false;
-
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

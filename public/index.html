@@ -133,11 +133,5 @@
         </div>
       </div>
     </div>
-    <script>
-      // The first use of storage waits for all of it to be read. That can happen while the app's script loads.
-      try {
-        localStorage.length;
-      } catch {}
-    </script>
   </body>
 </html>
