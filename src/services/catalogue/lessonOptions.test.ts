@@ -118,8 +118,8 @@ describe('Say', () => {
     .flatMap((path) => path.slice(1))
     .flatMap(({ exercises }) => exercises.filter(({ kind }) => kind === 'say'));
 
-  it('has three sounds, and shows none of them', () => {
-    expect(ofKind('say').filter(({ options }) => options.length !== 3)).toEqual([]);
+  it('has four sounds once two vowels are known, and shows none of them', () => {
+    expect(says.filter(({ options }) => options.length !== 4)).toEqual([]);
     expect(says.flatMap(({ options }) => options.flatMap(({ shows }) => Object.values(shows)))).toEqual([]);
   });
 

@@ -10,7 +10,7 @@ export interface Outcome {
   passed: SkillId[];
   /** Empty for the right tiles in a wrong order, which point at no skill. */
   slips: Slip[];
-  /** The slips that were on offer and were not made. */
+  /** The slips that were not made, though nothing else ruled their options out. */
   toldApart: Slip[];
 }
 
@@ -26,5 +26,6 @@ export function grade(exercise: Exercise, chosenIds: string[]): Outcome {
   const slipsOf = (some: Option[]): Slip[] => some.flatMap((option) => option.slips);
   if (answerKey(exercise, chosen) !== answerKey(exercise, rightOptions(exercise)))
     return { item, correct: false, passed: [], slips: slipsOf(chosen), toldApart: [] };
-  return { item, correct: true, passed: skills, slips: [], toldApart: slipsOf(options) };
+  const toldApart = slipsOf(options.filter(({ slips }) => slips.length === 1));
+  return { item, correct: true, passed: skills, slips: [], toldApart };
 }

@@ -2,7 +2,6 @@ import type { Word } from '../course/course';
 import { cardOfSkill, handwritingSkill, type SkillId } from '../course/skills';
 import { preferring, shuffled } from '../exercise/choosing';
 import { writtenIn } from '../exercise/drawMatch';
-import { sayable } from '../exercise/drawSay';
 import type { Spot } from '../exercise/grid';
 import type { Known } from '../exercise/known';
 import type { Sign } from '../exercise/signs';
@@ -46,18 +45,13 @@ export function askFirstUse(
   );
 }
 
-/** Say, on a made-up word that is new to this lesson. If it `keepsConsonant`, its options never differ in a vowel alone. */
-export function askDrill(
-  planner: ExercisePlanner,
-  known: Known,
-  spots: Spot[],
-  keepsConsonant = false,
-): Planned | undefined {
+/** Say, on a made-up word that is new to this lesson. */
+export function askDrill(planner: ExercisePlanner, known: Known, spots: Spot[]): Planned | undefined {
   const unseen = shuffled(
     spots.filter(({ cell }) => !planner.hasShown(cell)),
     planner.random,
   );
-  return planner.ask('say', known, keepsConsonant ? unseen : sayable(known, unseen, planner.random), 'drill');
+  return planner.ask('say', known, unseen, 'drill');
 }
 
 export function askWord(
@@ -73,7 +67,7 @@ export function askWord(
       if (spot && (kind === 'hear' || (!planner.hasShown(word) && word.ipa.includes('ˈ')))) yield spot;
     }
   }
-  return planner.ask(kind, known, kind === 'say' ? sayable(known, spots(), planner.random) : spots(), 'word');
+  return planner.ask(kind, known, spots(), 'word');
 }
 
 export function askHandwriting(planner: ExercisePlanner, known: Known, itemId: string): Planned | undefined {

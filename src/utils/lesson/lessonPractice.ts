@@ -51,9 +51,7 @@ function asksOf(known: Known, lesson: Lesson, planner: ExercisePlanner): Record<
     () =>
       tries(sign) >= TRIES_ON_A_NEW_SIGN
         ? undefined
-        : (askDrill(planner, known, drillSpots(known, sign.skill), sign.role !== 'vowel') ??
-          syllable('hear', sign) ??
-          syllable('say', sign));
+        : (askDrill(planner, known, drillSpots(known, sign.skill)) ?? syllable('hear', sign) ?? syllable('say', sign));
   const drill = (some: Sign[]): Planned | undefined =>
     firstOf(some, ({ skill }) => askDrill(planner, known, drillSpots(known, skill)));
   const newDrill: Ask = () =>

@@ -1,6 +1,5 @@
 import type { Course, Lesson, Word } from '../course/course';
 import { shuffled } from '../exercise/choosing';
-import { sayable } from '../exercise/drawSay';
 import { knowing, prerequisitesIn, type Known } from '../exercise/known';
 import { madeUp, rowSyllables } from '../exercise/madeUp';
 import { utteranceOf } from '../exercise/options';
@@ -74,7 +73,7 @@ function planFinale(known: Known, random: Random): Step[] {
   const planner = new ExercisePlanner(random);
   return shuffled(finaleSpots(), random)
     .slice(0, FINALE_LENGTH)
-    .flatMap((spot) => planner.ask('say', known, sayable(known, [spot], random), 'finale') ?? [])
+    .flatMap((spot) => planner.ask('say', known, [spot], 'finale') ?? [])
     .map((planned, index) => ({ ...planned, id: `finale:${index + 1}`, isFinale: true }));
 }
 
