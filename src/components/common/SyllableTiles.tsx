@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { TARGET } from '../../providers/theme';
 import type { Tile, Word } from '../../utils/course/course';
 import { tilesOf } from '../../utils/hebrew/splitWord';
+import { transliterate } from '../../utils/hebrew/transliteration';
+import { useCannotListen } from '../exercise/useCannotListen';
 import { useLayout } from './useLayout';
 import { placeInRow, TileButton, TileRow, tileSize } from './TileButton';
 import { useReadAlong } from './useReadAlong';
@@ -12,37 +14,45 @@ interface Props {
   tiles: Tile[];
   size: number;
   lit?: number;
+  /** Where the learner has a go first: the tiles that were tapped. The others keep their readings back. */
+  asked?: number[];
   onPress: (index: number) => void;
 }
 
-export function Tiles({ tiles, size, lit, onPress }: Props): ReactElement {
+export function Tiles({ tiles, size, lit, asked, onPress }: Props): ReactElement {
+  const cannotListen = useCannotListen();
   return (
     <TileRow>
-      {tiles.map(({ hebrew }, index) => (
-        <TileButton
-          key={index}
-          testID="syllable-tile"
-          aria-label={`Play ${hebrew}, ${placeInRow(index, tiles.length)}`}
-          hebrew={hebrew}
-          size={size}
-          look={index === lit ? 'lit' : 'plain'}
-          onPress={() => onPress(index)}
-          style={{ minWidth: Math.max(TARGET, size * 1.5) }}
-        />
-      ))}
+      {tiles.map(({ hebrew, ipa }, index) => {
+        const reading = cannotListen && (asked?.includes(index) ?? true) ? transliterate(ipa) : '';
+        return (
+          <TileButton
+            key={index}
+            testID="syllable-tile"
+            aria-label={`${reading || `Play ${hebrew}`}, ${placeInRow(index, tiles.length)}`}
+            hebrew={hebrew}
+            size={size}
+            reading={cannotListen ? reading : undefined}
+            look={index === lit ? 'lit' : 'plain'}
+            onPress={() => onPress(index)}
+            style={{ minWidth: Math.max(TARGET, size * 1.5) }}
+          />
+        );
+      })}
     </TileRow>
   );
 }
 
-/** A word's syllables, which speak when tapped. */
+/** Tiles that each say their own syllable. */
+export function SpeakingTiles({ tiles, size }: Pick<Props, 'tiles' | 'size'>): ReactElement {
+  const { lit, sayUnasked } = useReadAlong(tiles.map(({ clips }) => clips));
+  return <Tiles tiles={tiles} size={size} lit={lit} onPress={(index) => sayUnasked([index])} />;
+}
+
+/** A word's syllables, at the size of its card. */
 export function SyllableTiles({ word }: { word: Word }): ReactElement {
   const { restWidth } = useLayout();
   const tiles = tilesOf(word);
-  const { lit, say } = useReadAlong(tiles.map(({ clips }) => clips));
-  const size = tileSize(
-    tiles.map(({ hebrew }) => hebrew),
-    restWidth,
-    CARD_SIZE,
-  );
-  return <Tiles tiles={tiles} size={size} lit={lit} onPress={(index) => say([index])} />;
+  const texts = tiles.map(({ hebrew }) => hebrew);
+  return <SpeakingTiles tiles={tiles} size={tileSize(texts, restWidth, CARD_SIZE)} />;
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { SPACE } from '../../providers/theme';
+import { SPACE, TYPE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { AppText } from './AppText';
 import { Tappable, type TappableProps } from './Tappable';
 import { boxStyle } from './boxStyle';
 import { fittedSize, HebrewText } from './HebrewText';
@@ -10,12 +11,15 @@ import { VERDICT_ICONS, type Verdict } from '../exercise/verdict';
 
 const BORDER = 2;
 export const TILE_INSET = BORDER + SPACE.xs;
+export const TILE_READING_HEIGHT = TYPE.body.lineHeight;
 
 export type TileLook = 'plain' | 'lit' | Verdict;
 
 interface Props extends Omit<TappableProps, 'children'> {
   hebrew: string;
   size: number;
+  /** Goes under the Hebrew. An empty one keeps the room for it. */
+  reading?: string;
   look?: TileLook;
 }
 
@@ -26,7 +30,7 @@ export function tileSize(texts: string[], width: number, limit: number): number 
 }
 
 /** A syllable or a word to tap. */
-export function TileButton({ hebrew, size, look = 'plain', style, ...rest }: Props): ReactElement {
+export function TileButton({ hebrew, size, reading, look = 'plain', style, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -34,6 +38,11 @@ export function TileButton({ hebrew, size, look = 'plain', style, ...rest }: Pro
       <HebrewText size={size} color={look === 'lit' ? 'onAccent' : 'ink'}>
         {hebrew}
       </HebrewText>
+      {reading !== undefined && (
+        <AppText color={look === 'lit' ? 'onAccent' : 'accent'} maxScale={1} style={styles.reading}>
+          {reading}
+        </AppText>
+      )}
       {(look === 'right' || look === 'wrong') && (
         <Icon name={VERDICT_ICONS[look]} color={colors[look]} size={16} placement={styles.mark} />
       )}
@@ -65,5 +74,6 @@ const useStyles = themedStyles((colors) => ({
   lit: { borderColor: colors.accent, backgroundColor: colors.accent },
   right: { borderColor: colors.right, backgroundColor: colors.rightGround },
   wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },
+  reading: { height: TILE_READING_HEIGHT },
   mark: { position: 'absolute', top: 1, right: 1 },
 }));
