@@ -9,7 +9,7 @@ import {
 } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { isByTouch, ON_TOUCH } from '../services/platform/presses';
-import { TapRegion, TOGGLE_REPEAT_MS } from '../utils/TapRegion';
+import { TapRegion } from '../utils/TapRegion';
 
 const RegionContext = createContext<TapRegion | undefined>(undefined);
 
@@ -29,11 +29,11 @@ export function useUncovering(): void {
 
 type OnPress = (event: GestureResponderEvent) => void;
 
-/** The props that make a control ignore a touch which began before the learner could have seen it. */
-export function useTapGuard(onPress: OnPress, isToggle = false): { [ON_TOUCH]: () => void; onPress: OnPress } {
+/** The props that make a control ignore a touch which began before it could be seen, or within `repeatMs` of its last. */
+export function useTapGuard(onPress: OnPress, repeatMs?: number): { [ON_TOUCH]: () => void; onPress: OnPress } {
   const region = use(RegionContext);
   const touchedAt = useRef(-Infinity);
-  const toggledAt = useRef(-Infinity);
+  const restsUntil = useRef(-Infinity);
   return {
     [ON_TOUCH]: () => {
       touchedAt.current = performance.now();
@@ -41,8 +41,8 @@ export function useTapGuard(onPress: OnPress, isToggle = false): { [ON_TOUCH]: (
     onPress: (event) => {
       if (isByTouch(event)) {
         const began = touchedAt.current;
-        if (region?.takesTouchAt(began) === false || began - toggledAt.current < TOGGLE_REPEAT_MS) return;
-        if (isToggle) toggledAt.current = performance.now();
+        if (region?.takesTouchAt(began) === false || began < restsUntil.current) return;
+        if (repeatMs) restsUntil.current = performance.now() + repeatMs;
       }
       onPress(event);
     },

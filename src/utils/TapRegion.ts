@@ -2,6 +2,8 @@
 export const FRESH_MS = 500;
 /** A little over a phone's own double-tap time, since children are slower. */
 export const TOGGLE_REPEAT_MS = 400;
+/** For a button that reveals something and then leads away from it. A child who wants more taps again, and slowly. */
+export const REVEAL_REPEAT_MS = 1000;
 
 /** A part of the screen that appears, or changes its meaning, as a whole. */
 export class TapRegion {

@@ -17,6 +17,7 @@ import {
   wait,
 } from '../support/app';
 import { device } from '../support/device';
+import { ofKind, openStep } from '../support/openStep';
 import { favorites, learned } from '../support/records';
 
 const button = (name) => screen.getByRole('button', { name });
@@ -39,6 +40,19 @@ test.each([190, 465])('two taps on a lesson’s Next, %i ms apart, take one step
   await launch('/lesson/aleph_bet');
   await touchEvery(gap, 2, 'lesson-next');
   expect(text('lesson-progress')).toMatch(/^2 \//);
+});
+
+test.each([
+  ['soundOut', 550],
+  ['row', 700],
+  ['say', 700],
+])('a second tap on the button that reveals a %s step, %i ms later, leaves it on show', async (kind, gap) => {
+  if ((await openStep(ofKind(kind))).exercise) await press(screen.getAllByTestId('quiz-option')[0]);
+  const place = parseInt(text('lesson-progress'));
+  await touchEvery(gap, 2, 'lesson-next');
+  expect([parseInt(text('lesson-progress')), text('lesson-next')]).toEqual([place, expect.stringContaining('Next')]);
+  await touch(screen.getByTestId('lesson-next'));
+  expect(parseInt(text('lesson-progress'))).toBe(place + 1);
 });
 
 test('an ignored tap never lengthens the wait', async () => {

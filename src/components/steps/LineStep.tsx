@@ -4,6 +4,7 @@ import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { getLine } from '../../services/catalogue/catalogue';
 import { boxParagraphs, wordsIn } from '../../utils/reader/boxes';
 import { heightOf, type SetLine } from '../../utils/reader/typeset';
+import { TOGGLE_REPEAT_MS } from '../../utils/TapRegion';
 import { AppText } from '../common/AppText';
 import { FOOTER_HEIGHT } from '../common/Screen';
 import { Scroller } from '../common/Scroller';
@@ -76,6 +77,7 @@ export function LineStep({ lineId, onNext }: StepProps & { lineId: string }): Re
         <StepHelper
           icon={isListening ? 'pause' : 'volume-high'}
           name={isListening ? 'Pause' : 'Listen'}
+          repeatMs={TOGGLE_REPEAT_MS}
           onPress={() => (isListening ? guide.pause() : guide.listen(wordsIn(paragraphs)))}
         />
         <StepHelper icon="translate" name="Show the translation" onPress={translate} />

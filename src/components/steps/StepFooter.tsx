@@ -1,6 +1,7 @@
 import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Fresh } from '../../providers/TapGuard';
+import { REVEAL_REPEAT_MS } from '../../utils/TapRegion';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { Footer } from '../common/Screen';
@@ -31,7 +32,7 @@ export function StepFooter({ label = 'Next', icon = 'arrow-right', children, ...
     <Footer style={styles.footer}>
       {back && <Button testID="lesson-back" icon="arrow-left" aria-label="Previous step" onPress={back} />}
       {children}
-      <Fresh key={label}>
+      <Fresh of={label}>
         <Button
           {...rest}
           testID="lesson-next"
@@ -39,6 +40,7 @@ export function StepFooter({ label = 'Next', icon = 'arrow-right', children, ...
           label={label}
           icon={icon}
           maxScale={MAX_SCALE}
+          repeatMs={REVEAL_REPEAT_MS}
           style={styles.next}
         />
       </Fresh>
@@ -50,10 +52,11 @@ interface HelperProps {
   icon: IconName;
   name: string;
   onPress: () => void;
+  repeatMs?: number;
 }
 
-export function StepHelper({ icon, name, onPress }: HelperProps): ReactElement {
-  return <Button aria-label={name} icon={icon} onPress={onPress} />;
+export function StepHelper({ name, ...rest }: HelperProps): ReactElement {
+  return <Button {...rest} aria-label={name} />;
 }
 
 const styles = StyleSheet.create({

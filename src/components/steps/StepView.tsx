@@ -8,6 +8,7 @@ import { PairStep } from './PairStep';
 import { RowStep } from './RowStep';
 import { RuleStep } from './RuleStep';
 import { SoundOutStep } from './SoundOutStep';
+import { StepFooter } from './StepFooter';
 
 interface Props extends ExerciseProps {
   step: Step;
@@ -33,5 +34,7 @@ export function StepView({ step, seed, givenIds, isPassed, onAnswer, onNext }: P
       return <PairStep skills={step.skills} {...common} />;
     case 'exercise':
       return <ExerciseStep draw={step.draw} seed={seed} givenIds={givenIds} onAnswer={onAnswer} {...common} />;
+    default:
+      return <StepFooter onPress={onNext} />;
   }
 }
