@@ -24,11 +24,11 @@ function decode(bytes: Uint8Array): string {
 function recordOf(hebrew: string): object {
   const reading = readWord(hebrew, course.glossary);
   if (reading.source === 'unread') {
-    return { hebrew, transliteration: null, stressFromEnd: null, clips: [], reason: reading.reason };
+    return { hebrew, transliteration: null, stressFromEnd: null, ipa: null, reason: reading.reason };
   }
-  const { transliteration, stressFromEnd, clips, source, otherReadings } = reading;
+  const { transliteration, stressFromEnd, ipa, source, otherReadings } = reading;
   const others = otherReadings.map((other) => other.transliteration);
-  return { hebrew, transliteration, stressFromEnd, clips, source, otherReadings: others };
+  return { hebrew, transliteration, stressFromEnd, ipa, source, otherReadings: others };
 }
 
 async function main(): Promise<void> {

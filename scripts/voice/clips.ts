@@ -33,7 +33,7 @@ const CLIP_FILE_NAME = /^[a-z0-9_]+\.m4a$/;
 function findSpoken(value: unknown): Spoken[] {
   if (typeof value !== 'object' || value === null) return [];
   const inside = Object.values(value).flatMap(findSpoken);
-  return 'audioAsset' in value ? [value as Spoken, ...inside] : inside;
+  return 'audioAsset' in value && value.audioAsset ? [value as Spoken, ...inside] : inside;
 }
 
 /** One clip for each file that is named anywhere in `npm run -s course:json`. */

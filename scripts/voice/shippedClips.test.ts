@@ -5,10 +5,9 @@ import { EFFECTS } from './effects';
 
 // Left untyped, since this folder's own type check can't follow the app's assets.
 const { course } = jest.requireActual('../../src/services/catalogue/course');
-const { everySyllableClip } = jest.requireActual('../../src/utils/hebrew/syllableClips');
 const { audioFiles } = jest.requireActual('../../assets/audioFiles');
 
-const clips = listClips([course, everySyllableClip()]);
+const clips = listClips(course);
 const files = readdirSync('assets/audio').filter((name) => name.endsWith('.m4a'));
 
 test('`npm run voice` has nothing to make or delete', () => {

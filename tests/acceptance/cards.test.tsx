@@ -6,6 +6,7 @@ import { deckOf, itemsByType } from '../../src/services/catalogue/catalogue';
 import { FRAME_MS, launch, press, relaunch, tap, tapButton, text, wait, wake } from '../support/app';
 import { device } from '../support/device';
 import { TIME } from '../support/records';
+import { joinedClip } from '../../src/utils/voice/clips';
 
 const PHONE = Dimensions.get('window');
 const WHEEL_ROW = 52;
@@ -171,7 +172,7 @@ test('a word’s card has its picture, and syllables that speak', async () => {
   await launch('/item/word/w_kelev');
   expect(screen.getByTestId('item-picture')).toBeOnTheScreen();
   for (const tile of screen.getAllByTestId('syllable-tile')) await press(tile).then(wake);
-  expect(device.heard).toEqual(['s_ke.m4a', 's_lev.m4a']);
+  expect(device.heard).toEqual(['s_ke.m4a', joinedClip('lev')]);
 });
 
 test('a card points down until its end is in view, and a tap there scrolls it', async () => {

@@ -47,27 +47,27 @@ test('showing a screen with sound leaves the audio system alone, and only hearin
 });
 
 test.each([
-  [true, [CHIMES.wrong, BA, GA]],
-  [false, [BA, GA]],
+  [true, [CHIMES.wrong, BA]],
+  [false, [BA]],
 ])('with sound effects %s, an answer is followed by its Hebrew', async (soundsOn, heard) => {
   const { judge } = await open({ settings: { ...SETTINGS, soundsOn } });
   const clip = jest.fn();
-  judge(false, [BA, GA], { clip });
+  judge(false, BA, { clip });
   await wait(2000);
   expect(device.heard).toEqual(heard);
-  expect(clip.mock.calls).toEqual([[0], [1]]);
+  expect(clip.mock.calls).toEqual([[0]]);
 });
 
 test('a failed word is shown and spoken, and a failed chime is not', async () => {
   const { judge } = await open();
   device.brokenClips.add(CHIMES.right).add(GA);
   const failure = jest.fn();
-  judge(true, [BA], { failure });
+  judge(true, BA, { failure });
   await wait(1000);
   expect(screen.queryByText(UNAVAILABLE)).toBeNull();
-  judge(true, [BA, GA], { failure });
+  judge(true, GA, { failure });
   await wait(1000);
-  expect(failure.mock.calls).toEqual([[1]]);
+  expect(failure.mock.calls).toEqual([[0]]);
   expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
   expect(device.announced).toEqual([UNAVAILABLE]);
 });
@@ -108,7 +108,7 @@ test('nothing starts in the background, or counts as studying', async () => {
   const cancel = jest.fn();
   speak(BA, { cancel });
   speakUnasked(BA, { cancel });
-  judge(true, [BA], { cancel });
+  judge(true, BA, { cancel });
   await wait(2000);
   act(() => device.moveApp('active'));
   await wait(2000);
@@ -121,7 +121,7 @@ test("while the learner can't listen, only what is tapped plays", async () => {
   const { speak, speakUnasked, judge } = await open({ settings: { ...SETTINGS, cannotListen: true } });
   const end = jest.fn();
   speakUnasked(BA, { end });
-  judge(true, [BA], { end });
+  judge(true, BA, { end });
   expect(end).toHaveBeenCalledTimes(2);
   await wait(2000);
   expect(device).toMatchObject({ heard: [], playerCount: 0 });

@@ -20,6 +20,7 @@ import { answerPlaces } from '../support/lessons';
 import { device } from '../support/device';
 import { ofKind, openStep, speech, SPEECH_MS } from '../support/openStep';
 import { answerStep, currentTurn, nextStep } from '../support/playLesson';
+import { clipOf } from '../../src/utils/voice/clips';
 
 test('a newcomer meets Aleph, and has sounded out the first word within 12 taps', async () => {
   await launch();
@@ -70,7 +71,7 @@ test('a line says its words in turn, and keeps its translation until asked', asy
   expect(screen.getByText(words[1].meaning, { exact: false })).toBeVisible();
   await tapButton('Listen');
   await wait(SPEECH_MS);
-  expect(speech()).toEqual([words[1], ...words].map(({ audioAsset }) => audioAsset));
+  expect(speech()).toEqual([words[1], ...words].map(clipOf));
   await tapButton('Show the translation');
   expect(screen.getByText(meaning, { exact: false })).toBeVisible();
 });
@@ -81,10 +82,10 @@ test('a row is silent and unexplained until a syllable is tapped, and then all s
   expect([speech(), cells().map(textOf)]).toEqual([[], syllables.map(({ hebrew }) => hebrew)]);
   await press(cells()[2]);
   await wait(SPEECH_MS);
-  expect([speech(), textOf(cells()[2])]).toEqual([syllables[2].clips, syllables[2].hebrew + syllables[2].reading]);
+  expect([speech(), textOf(cells()[2])]).toEqual([[syllables[2].clip], syllables[2].hebrew + syllables[2].reading]);
   await tap('lesson-next');
   await wait(2 * SPEECH_MS);
-  expect(speech()).toEqual(syllables.flatMap(({ clips }) => clips));
+  expect(speech()).toEqual(syllables.map(({ clip }) => clip));
   expect(cells().map(textOf)).toEqual(syllables.map(({ hebrew, reading }) => hebrew + reading));
 });
 
@@ -106,7 +107,7 @@ test('Say is silent, a tap plays and picks a sound, and only Check answers', asy
   for (const [place, { said }] of exercise.options.entries()) {
     await press(sounds()[place]);
     await wait(SPEECH_MS);
-    expect([speech(), screen.getByRole('radio', { checked: true })]).toEqual([said.clips, sounds()[place]]);
+    expect([speech(), screen.getByRole('radio', { checked: true })]).toEqual([[said.clip], sounds()[place]]);
     expect(sounds()[place]).toHaveAccessibleName(`Sound ${place + 1}`);
     expect(textOf(sounds()[place])).not.toMatch(/[a-zא-ת]/);
   }
@@ -127,15 +128,15 @@ test('a word asked by Say shows its meaning once it is answered', async () => {
 test.each(['say', 'hear', 'read', 'match'])('a missed %s exercise waits, and plays both answers', async (kind) => {
   const turn = await openStep(ofKind(kind));
   const { said, options } = turn.exercise;
-  expect(speech()).toEqual(kind === 'hear' ? said.clips : []);
+  expect(speech()).toEqual(kind === 'hear' ? [said.clip] : []);
   expect(screen.getByTestId('lesson-next')).toBeDisabled();
   await answerStep(false);
   await wait(SPEECH_MS);
-  expect([speech().slice(-said.clips.length), currentTurn().id]).toEqual([said.clips, turn.id]);
+  expect([speech().slice(-1), currentTurn().id]).toEqual([[said.clip], turn.id]);
   const [chosen] = answerPlaces(turn, false);
   await press(kind === 'say' ? screen.getAllByTestId('quiz-option')[chosen] : screen.getByTestId('lesson-hear-wrong'));
   await wait(SPEECH_MS);
-  expect(speech()).toEqual(options[chosen].said.clips);
+  expect(speech()).toEqual([options[chosen].said.clip]);
 });
 
 test('a wrong Build gives way to the right word, and its wrong tile is heard only alone', async () => {
@@ -143,13 +144,13 @@ test('a wrong Build gives way to the right word, and its wrong tile is heard onl
   const { said, options } = turn.exercise;
   await answerStep(false);
   await wait(SPEECH_MS);
-  expect(speech()).toEqual([...said.clips, ...said.clips]);
+  expect(speech()).toEqual([said.clip, said.clip]);
   screen.getAllByTestId('lesson-placed').forEach((tile, slot) => {
     expect(textOf(tile)).toContain(options[turn.rightPlaces[slot]].said.hebrew);
   });
   await tapButton(/, wrong$/);
   await wait(SPEECH_MS);
-  expect(speech()).toEqual(options[answerPlaces(turn, false)[0]].said.clips);
+  expect(speech()).toEqual([options[answerPlaces(turn, false)[0]].said.clip]);
 });
 
 test('the reading under an answer shows its stress', async () => {

@@ -41,19 +41,19 @@ test('with it on, Say’s sounds are readings, and the answer still plays for a 
   await answerStep(true);
   await tap('lesson-hear-right');
   await wait(SPEECH_MS);
-  expect(device.heard).toEqual(exercise.said.clips);
+  expect(device.heard).toEqual([exercise.said.clip]);
 });
 
 test('a prompt whose clip fails shows its reading', async () => {
   const { said } = PATH.find(ofKind('hear')).exercise;
-  device.brokenClips.add(said.clips[0]);
+  device.brokenClips.add(said.clip);
   await openStep(ofKind('hear'));
   expect(text('quiz-prompt')).toContain(said.reading);
 });
 
 test('when one of Say’s clips fails, all of its sounds are written out', async () => {
   const { options } = (await openStep(ofKind('say'))).exercise;
-  device.brokenClips.add(options[0].said.clips[0]);
+  device.brokenClips.add(options[0].said.clip);
   await press(sounds()[0]);
   await wait(SPEECH_MS);
   options.forEach(({ said }, place) => expect(textOf(sounds()[place])).toContain(said.reading));
@@ -64,5 +64,5 @@ test('a screen reader gets the instruction only once the clip has ended', async 
   await launch(`/lesson/${turn.lesson.id}`, stoppedAt(turn));
   expect(device.announced).toEqual([]);
   await wait(SPEECH_MS);
-  expect([speech(), device.announced]).toEqual([turn.exercise.said.clips, ['Tap what you hear.']]);
+  expect([speech(), device.announced]).toEqual([[turn.exercise.said.clip], ['Tap what you hear.']]);
 });

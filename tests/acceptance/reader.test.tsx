@@ -13,6 +13,7 @@ import { FRAME_MS, launch, press, relaunch, tap, tapButton, tapText, text, textO
 import { CLIP_MS, device } from '../support/device';
 import { goBackAsPhone } from '../support/phoneBack';
 import { hebrewOfLength, ownText, placeIn } from '../support/texts';
+import { clipOf, joinedClip } from '../../src/utils/voice/clips';
 
 const STORY = findText('t_drink');
 const STORY_WORDS = linesOf(STORY).flatMap(({ words }) => words);
@@ -51,8 +52,12 @@ describe('a story', () => {
 
     await press(words()[1]);
     await wait(WAKE_MS + CLIP_MS);
-    const { hebrew, transliteration, meaning, audioAsset } = STORY_WORDS[1];
-    expect([textOf(litWord()), text('item-reading'), device.heard]).toEqual([hebrew, transliteration, [audioAsset]]);
+    const { hebrew, transliteration, meaning } = STORY_WORDS[1];
+    expect([textOf(litWord()), text('item-reading'), device.heard]).toEqual([
+      hebrew,
+      transliteration,
+      [clipOf(STORY_WORDS[1])],
+    ]);
     expect(help().getByText(`“${meaning}”`)).toBeOnTheScreen();
     expect(device.announced.at(-1)).toBe(`${transliteration}: ${meaning}`);
 
@@ -65,7 +70,7 @@ describe('a story', () => {
   });
 
   test('Listen reads on from the chosen word, lights each one, and can be paused', async () => {
-    const clips = (from, to?) => STORY_WORDS.slice(from, to).map(({ audioAsset }) => audioAsset);
+    const clips = (from, to?) => STORY_WORDS.slice(from, to).map(clipOf);
     await launch('/read/t_drink');
     await press(words()[2]);
     await wait(WAKE_MS + CLIP_MS);
@@ -165,8 +170,8 @@ test('the help reads every word of the course’s texts and lines as the course 
   ];
   for (const [paragraphs, lines] of pages) {
     const readings = wordsIn(paragraphs).map((word) => readWord(word.text, course.glossary));
-    expect(readings.map(({ ipa, clips }) => [ipa, clips])).toEqual(
-      lines.flatMap((line) => line.words).map(({ ipa, audioAsset }) => [ipa, [audioAsset]]),
+    expect(readings.map(({ ipa, clip }) => [ipa, clip])).toEqual(
+      lines.flatMap((line) => line.words).map((word) => [word.ipa, clipOf(word)]),
     );
     expect(readings.flatMap((reading) => reading.ruleIds).filter((id) => !ruleIds.has(id))).toEqual([]);
   }
@@ -222,7 +227,7 @@ describe('the place', () => {
 });
 
 describe('an own text', () => {
-  test('is pasted, saved as it was, and read by rule, syllable by syllable', async () => {
+  test('is pasted, saved as it was, and read by rule', async () => {
     const pasted = '1 הִתְכַּתַּ֖בְנוּ עַל־הַסֻּלָּם׃\r\n<b>Hello there</b> 😀';
     await launch('/read');
     await tapButton('Add your own text');
@@ -237,7 +242,7 @@ describe('an own text', () => {
     expect(text('item-reading')).toBe('hitkatavnu');
     expect(help().getByText('tav')).toHaveStyle({ fontFamily: expect.stringMatching(/bold/i) });
     expect(words('syllable-tile').map(textOf)).toEqual(['הִתְ', 'כַּ', 'תַּבְ', 'נוּ']);
-    expect(device.heard.length).toBeGreaterThanOrEqual(4);
+    expect(device.heard).toEqual([joinedClip('hitkaˈtavnu')]);
     await press(words('syllable-tile')[1]);
     expect(device.heard.at(-1)).toBe('s_ka.m4a');
 

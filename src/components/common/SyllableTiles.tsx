@@ -45,7 +45,7 @@ export function Tiles({ tiles, size, lit, asked, onPress }: Props): ReactElement
 
 /** Tiles that each say their own syllable. */
 export function SpeakingTiles({ tiles, size }: Pick<Props, 'tiles' | 'size'>): ReactElement {
-  const { lit, sayUnasked } = useReadAlong(tiles.map(({ clips }) => clips));
+  const { lit, sayUnasked } = useReadAlong(tiles.map(({ clip }) => clip));
   return <Tiles tiles={tiles} size={size} lit={lit} onPress={(index) => sayUnasked([index])} />;
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
 
 export interface ReadAlong {
-  /** The part that is being said. */
+  /** The clip that is being said. */
   lit?: number;
   /** For a Listen button. */
   say: (indices: number[]) => void;
@@ -10,19 +10,18 @@ export interface ReadAlong {
   sayUnasked: ReadAlong['say'];
 }
 
-/** Says some of `parts` in turn, each by its clips, and lights each while it sounds. */
-export function useReadAlong(parts: string[][]): ReadAlong {
+/** Says some of `clips` in turn, and lights each while it sounds. */
+export function useReadAlong(clips: string[]): ReadAlong {
   const { speak, speakUnasked, hush } = useFeedback();
   const [lit, setLit] = useState<number>();
   const unlight = (): void => setLit(undefined);
   const sayWith = (voice: typeof speak, indices: number[]): void => {
-    const clips = indices.flatMap((index) => parts[index]?.map((clip) => ({ clip, index })) ?? []);
     // The last sequence puts its light out as it is cancelled, so that must come before this one's is lit.
     hush();
-    setLit(clips[0]?.index);
+    setLit(indices[0]);
     voice(
-      clips.map(({ clip }) => clip),
-      { clip: (position) => setLit(clips[position]?.index), end: unlight, cancel: unlight },
+      indices.flatMap((index) => clips[index] ?? []),
+      { clip: (position) => setLit(indices[position]), end: unlight, cancel: unlight },
     );
   };
   return { lit, say: (indices) => sayWith(speak, indices), sayUnasked: (indices) => sayWith(speakUnasked, indices) };

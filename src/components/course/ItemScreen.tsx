@@ -42,7 +42,7 @@ function Arrow({ to, disabled, onStep }: ArrowProps): ReactElement {
 function clipsOf(item: CourseItem): string[] {
   const parts =
     item.itemType === 'word'
-      ? tilesOf(item.record).flatMap(({ clips }) => clips)
+      ? tilesOf(item.record).map(({ clip }) => clip)
       : itemCard(item).samples.map(({ audioAsset }) => audioAsset);
   return [item.record.audioAsset, ...parts];
 }

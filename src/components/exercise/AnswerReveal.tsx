@@ -51,7 +51,7 @@ export function AnswerReveal({ right, wrong, meaning, isHandwritten, box }: Prop
           key={verdict}
           testID={`lesson-hear-${verdict}`}
           aria-label={`Play ${verdict === 'right' ? 'the answer' : 'what you chose'}, ${captions[index]}`}
-          onPress={() => speak(said.clips)}
+          onPress={() => speak(said.clip)}
           style={[styles.side, { width }]}
         >
           {isHandwritten ? (

@@ -26,7 +26,7 @@ interface PieceProps extends Box {
 function Piece({ tile: { id, said }, look, size, place, isUsed, width, height, onMove }: PieceProps): ReactElement {
   const { speak, tap } = useFeedback();
   const press = (): void => {
-    if (!onMove) return speak(said.clips);
+    if (!onMove) return speak(said.clip);
     onMove(id);
     tap();
   };

@@ -19,9 +19,9 @@ export function SayView({ chosenIds, isAnswered, onTap, ...framed }: AnswerViewP
   const grid = soundGrid(exercise.options, stage);
 
   const press = ({ id, said }: Option): void => {
-    if (isAnswered) return speak(said.clips);
+    if (isAnswered) return speak(said.clip);
     // Whoever can't listen is picking a reading, and has not asked for its sound.
-    speakUnasked(said.clips, { failure: () => setFailed(true) });
+    speakUnasked(said.clip, { failure: () => setFailed(true) });
     onTap(id);
   };
   return (

@@ -24,14 +24,14 @@ export function SoundPrompt({ exercise: { said }, box }: PromptProps): ReactElem
   const [hasFailed, setFailed] = useState(false);
   const isWritten = useCannotListen() || hasFailed;
   const on = { failure: () => setFailed(true) };
-  useOnArrival(() => speakUnasked(said.clips, on));
+  useOnArrival(() => speakUnasked(said.clip, on));
   const side = Math.max(TARGET, Math.min(MAX_SIDE, box.height - SPACE.s));
   const room = { width: box.width - AROUND_READING, height: side };
   return (
     <Tappable
       testID="quiz-prompt"
       aria-label={isWritten ? `${said.reading}. Play the sound` : 'Play the sound again'}
-      onPress={() => speak(said.clips, on)}
+      onPress={() => speak(said.clip, on)}
       style={[
         styles.speaker,
         isWritten && styles.written,

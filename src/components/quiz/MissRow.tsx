@@ -39,7 +39,7 @@ export function MissRow({ question, chosenIds, onOpen }: Props): ReactElement {
         onPress={onOpen}
         style={styles.row}
       />
-      <Button kind="plain" icon="volume-high" aria-label={`Play ${label}`} onPress={() => speak(said.clips)} />
+      <Button kind="plain" icon="volume-high" aria-label={`Play ${label}`} onPress={() => speak(said.clip)} />
     </View>
   );
 }

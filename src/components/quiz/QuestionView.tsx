@@ -20,7 +20,7 @@ interface Props {
 export function QuestionView({ type, index, question, chosenId, stage }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { judge, announce } = useFeedback();
-  useClipsOnShow(question.kind === 'hear' ? question.said.clips : []);
+  useClipsOnShow(question.kind === 'hear' ? [question.said.clip] : []);
 
   const choose = (id: string): void => {
     if (!dispatch(answerQuestion(index, id))) return;

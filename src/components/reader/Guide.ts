@@ -18,7 +18,7 @@ export interface GuideState {
 
 function clipsOf(word: PageWord | undefined): string[] {
   const reading = word && readWord(word.text, course.glossary);
-  return reading && reading.source !== 'unread' ? reading.clips : [];
+  return reading && reading.source !== 'unread' ? [reading.clip] : [];
 }
 
 function spokenHelp(help: WordReading | UnreadWord): string {
@@ -54,7 +54,7 @@ export class Guide {
     const help = readWord(word.text, course.glossary);
     this.helped.add(word);
     this.set({ word, help });
-    this.feedback.speak(help.source === 'unread' ? [] : help.clips);
+    this.feedback.speak(help.source === 'unread' ? [] : help.clip);
     this.feedback.announce(spokenHelp(help));
   }
 

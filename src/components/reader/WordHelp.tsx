@@ -33,7 +33,7 @@ const helpScale = (height: number): number => barScale(0.75 * height);
 
 function WordTiles({ tiles }: { tiles: Tile[] }): ReactElement {
   const { height, fontScale } = useLayout();
-  const { lit, say } = useReadAlong(tiles.map(({ clips }) => clips));
+  const { lit, say } = useReadAlong(tiles.map(({ clip }) => clip));
   const texts = tiles.map(({ hebrew }) => hebrew);
   const size = tileSize(texts, useRoom(), TILE_SIZE.usual * Math.max(1, Math.min(fontScale, helpScale(height))));
   return <Tiles tiles={tiles} size={Math.max(TILE_SIZE.least, size)} lit={lit} onPress={(index) => say([index])} />;
@@ -50,7 +50,7 @@ function RuleLink({ rule }: { rule: Rule }): ReactElement {
 }
 
 function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
-  const { ipa, transliteration, tiles, clips, meaning, otherReadings, ruleIds } = reading;
+  const { ipa, transliteration, tiles, clip, meaning, otherReadings, ruleIds } = reading;
   const colors = useColors();
   const { speak } = useFeedback();
   const { height } = useLayout();
@@ -60,7 +60,7 @@ function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
     <>
       {tiles.length > 0 && <WordTiles tiles={tiles} />}
       <View style={styles.row}>
-        <Tappable aria-label={`Play ${transliteration}`} onPress={() => speak(clips)} style={styles.reading}>
+        <Tappable aria-label={`Play ${transliteration}`} onPress={() => speak(clip)} style={styles.reading}>
           <Icon name="volume-high" color={colors.accent} size={ICON_SIZE} />
           <View style={styles.shrinking}>
             <MaxScaleContext value={readingScale}>

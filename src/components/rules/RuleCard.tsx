@@ -9,6 +9,7 @@ import { StageFrame, StageView } from '../exercise/StageView';
 import type { Stage } from '../exercise/useStage';
 import { Explanation } from '../steps/Explanation';
 import { WordShelf } from '../common/WordShelf';
+import { clipOf } from '../../utils/voice/clips';
 import { ReadingArrow } from './ReadingArrow';
 
 /** Three share a row where their words allow, so that a small screen still shows the explanation. */
@@ -30,7 +31,7 @@ export function RuleCard({ rule, stage, lit }: Props): ReactElement {
     hebrew,
     ipa,
     name: meaning,
-    clip: audioAsset,
+    clip: clipOf({ ipa, audioAsset }),
   }));
   const minWidth = Math.max(
     examples.length % 3 === 0 ? EXAMPLE_WIDTH.three : EXAMPLE_WIDTH.two,

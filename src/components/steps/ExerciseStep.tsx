@@ -52,8 +52,8 @@ export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: 
   const { withTap, showsWrongHebrew } = KINDS[kind];
   useClipsOnShow([
     ...Object.values(CHIMES),
-    ...(kind === 'say' ? options.flatMap((option) => option.said.clips) : []),
-    ...said.clips,
+    ...(kind === 'say' ? options.map((option) => option.said.clip) : []),
+    said.clip,
   ]);
   useOnArrival(() => announce(status.text));
 
@@ -64,7 +64,7 @@ export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: 
     isLocked.current = true;
     const graded = grade(exercise, ids);
     setAnswer({ chosenIds: ids, isAnswered: true });
-    judge(graded.correct, said.clips);
+    judge(graded.correct, said.clip);
     announce(verdictLine(exercise, graded.correct).text);
     onAnswer(graded, ids);
   };

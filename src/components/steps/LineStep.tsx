@@ -15,6 +15,7 @@ import { Spread, useSpread, type SpreadSizes } from '../reader/Spread';
 import { useGuide, useGuideState } from '../reader/useGuide';
 import { useTypeset } from '../reader/useTypeset';
 import { Hint, WordHelp } from '../reader/WordHelp';
+import { clipOf } from '../../utils/voice/clips';
 import { StepFooter, StepHelper, type StepProps } from './StepFooter';
 
 const SIZES = [72, 60, 52, 46, 40, 36, 32];
@@ -41,7 +42,7 @@ export function LineStep({ lineId, onNext }: StepProps & { lineId: string }): Re
   const guide = useGuide();
   const isListening = useGuideState(guide, (state) => state.isListening);
   const [showsTranslation, setShowsTranslation] = useState(false);
-  useClipsOnShow(words.map(({ audioAsset }) => audioAsset));
+  useClipsOnShow(words.map(clipOf));
   useOnArrival(() => announce(INSTRUCTION));
 
   const paragraphs = boxParagraphs(hebrew);

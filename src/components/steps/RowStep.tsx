@@ -30,9 +30,9 @@ interface Props extends StepProps {
 export function RowStep({ syllables, stage, isPassed, onNext }: Props): ReactElement {
   const styles = useStyles();
   const { announce } = useFeedback();
-  const sounds = syllables.map(({ clips }) => clips);
+  const sounds = syllables.map(({ clip }) => clip);
   const { lit, say } = useReadAlong(sounds);
-  useClipsOnShow(sounds.flat());
+  useClipsOnShow(sounds);
   useOnArrival(() => announce(INSTRUCTION.text));
   const all = syllables.map((_, index) => index);
   const [shown, setShown] = useState(isPassed ? all : []);

@@ -34,9 +34,9 @@ export function SoundOutStep({ wordId, stage, isPassed, onNext }: Props): ReactE
   const word = getWord(wordId);
   const tiles = tilesOf(word);
   const wholeWord = tiles.length;
-  const sounds = [...tiles.map(({ clips }) => clips), [word.audioAsset]];
+  const sounds = [...tiles.map(({ clip }) => clip), word.audioAsset];
   const { lit, say } = useReadAlong(sounds);
-  useClipsOnShow(sounds.flat());
+  useClipsOnShow(sounds);
   const [heard, setHeard] = useState<number[]>([]);
   const isRevealed = isPassed || heard.includes(wholeWord);
   useOnArrival(() => announce(INSTRUCTION.text));

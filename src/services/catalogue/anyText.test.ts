@@ -4,6 +4,7 @@ import { paragraphsOf, piecesOf } from '../../utils/hebrew/pieces';
 import { readWord } from '../../utils/hebrew/readWord';
 import { printedWords, spellsTheName } from '../../utils/hebrew/spelling';
 import { textProblem } from '../../utils/hebrew/textProblem';
+import { joinedClip } from '../../utils/voice/clips';
 import { course } from './course';
 
 const CLIPS = new Set(readdirSync('assets/audio'));
@@ -12,15 +13,14 @@ const RULES = new Set(course.rules.map(({ id }) => id));
 function checkWord(word) {
   const reading = readWord(word, course.glossary);
   if (reading.source === 'unread') return expect(reading.message).toMatch(/^[A-Z].+\.$/);
-  const { source, transliteration, stressFromEnd, tiles, clips, ruleIds } = reading;
+  const { source, ipa, transliteration, stressFromEnd, tiles, clip, ruleIds } = reading;
   const vowelCount = transliteration.replace(/[^aeiou]/g, '').length;
   expect(transliteration).toMatch(/^[a-z']+$/);
   expect(stressFromEnd ?? 1).toBeLessThanOrEqual(vowelCount);
   expect(tiles).toHaveLength(source === 'name' ? 0 : vowelCount);
   expect(spellsTheName(tiles.map(({ hebrew }) => hebrew).join(''))).toBe(false);
-  expect(clips).not.toEqual([]);
-  const spoken = [...(source === 'rule' ? clips : []), ...tiles.flatMap((tile) => tile.clips)];
-  expect(spoken.filter((clip) => !CLIPS.has(clip))).toEqual([]);
+  const spoken = [{ ipa, clip }, ...tiles];
+  expect(spoken.filter((one) => !CLIPS.has(one.clip) && one.clip !== joinedClip(one.ipa))).toEqual([]);
   expect(ruleIds.filter((id) => !RULES.has(id))).toEqual([]);
 }
 
@@ -72,7 +72,7 @@ test('each of the course’s words is read as the course reads it', () => {
   const words = [...course.glossary.values()].filter(({ hebrew }) => printedWords(hebrew).length === 1);
   const misread = words.filter(({ hebrew, ipa, audioAsset }) => {
     const reading = readWord(hebrew, course.glossary);
-    return reading.ipa !== ipa || reading.clips.join() !== audioAsset;
+    return reading.ipa !== ipa || reading.clip !== (audioAsset ?? joinedClip(ipa));
   });
   expect(words.length).toBeGreaterThan(400);
   expect(misread).toEqual([]);

@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 import { consonantSkill, handwritingSkill, type SkillId } from '../../utils/course/skills';
+import { clipOf } from '../../utils/voice/clips';
 import { findRule } from './catalogue';
 import { itemOfSkill } from './skillItems';
 
@@ -22,7 +23,7 @@ export function describeSkill(skill: SkillId): SkillDescription | undefined {
   if (!item) {
     const rule = findRule(skill);
     if (!rule) return undefined;
-    const clip = rule.examples[0]?.audioAsset;
+    const clip = rule.examples.map(clipOf)[0];
     return {
       hebrew: rule.emblem,
       isHandwritten: false,

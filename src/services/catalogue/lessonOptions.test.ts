@@ -6,6 +6,7 @@ import { saidBy } from '../../utils/exercise/exercise';
 import { PICTURED_ALIKE } from '../../utils/exercise/fairness';
 import { grade } from '../../utils/exercise/grade';
 import { looksAlike } from '../../utils/hebrew/lookAlikes';
+import { joinedClip } from '../../utils/voice/clips';
 
 describe('options', () => {
   it('never come before their signs and rules', () => {
@@ -24,8 +25,9 @@ describe('options', () => {
       expect(wrongOptions(exercise).length).toBeGreaterThan(0);
       expect(new Set(exercise.options.map(({ id }) => id)).size).toBe(exercise.options.length);
     }
-    const clips = ({ said, options }) => [said, ...options.map((option) => option.said)].flatMap(({ clips }) => clips);
-    expect(faults((exercise) => clips(exercise).filter((clip) => !(clip in audioFiles)))).toEqual([]);
+    const sounds = ({ said, options }) => [said, ...options.map((option) => option.said)];
+    const isSilent = ({ clip, ipa }) => !(clip in audioFiles) && clip !== joinedClip(ipa);
+    expect(faults((exercise) => sounds(exercise).filter(isSilent))).toEqual([]);
   });
 
   it('are spelled as Hebrew is', () => {
@@ -123,16 +125,10 @@ describe('Say', () => {
     expect(says.flatMap(({ options }) => options.flatMap(({ shows }) => Object.values(shows)))).toEqual([]);
   });
 
-  it('voices all three from whole syllables, or all three from parts', () => {
-    const isMixed = ({ options }) => {
-      const syllables = options.map(({ said }) => said.reading.match(/[aeiou]/g).length);
-      const clips = options.map(({ said }) => said.clips);
-      const areWhole = clips.every((own, index) => own.length === syllables[index]);
-      const hasWholeClosed = clips.flat().some((clip) => /^s_.*[^aeiou]\./.test(clip));
-      return clips.flat().some((clip) => clip.startsWith('w_')) || (hasWholeClosed && !areWhole);
-    };
+  it('voices all of them by cards’ clips, or all by joining', () => {
+    const isMixed = ({ options }) => new Set(options.map(({ said }) => said.clip in audioFiles)).size > 1;
     expect(says.filter(isMixed)).toEqual([]);
-    expect(says.filter(({ options }) => new Set(options.map(({ said }) => said.clips.join())).size < 3)).toEqual([]);
+    expect(says.filter(({ options }) => new Set(options.map(({ said }) => said.clip)).size < 3)).toEqual([]);
   });
 
   it.each([

@@ -81,7 +81,7 @@ test('a letter with two sounds is shown as the one that was played', () => {
   const seen = new Set();
   for (let seed = 1; seed <= 30; seed += 1) {
     const [{ said, options, rightId }] = drawQuiz('sounds', [findItem('l_bet')], seeded(seed));
-    seen.add(`${said.clips} ${options.find(({ id }) => id === rightId).shows.hebrew}`);
+    seen.add(`${said.clip} ${options.find(({ id }) => id === rightId).shows.hebrew}`);
   }
   expect([...seen].sort()).toEqual(['s_ba.m4a \u05D1\u05BC', 's_va.m4a \u05D1']);
 });

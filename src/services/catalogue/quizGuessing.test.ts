@@ -84,7 +84,7 @@ test('a syllable of a letter with two sounds meets its twin', () => {
 test('no sounds quiz plays one clip twice', () => {
   const small = ['l_bet', 'l_vav', 'l_kaf', 'l_kuf', 'l_shin', 'l_samekh'].map(findItem);
   const echoing = [...drawn.sounds, ...quizzes('sounds', small, 1000)].filter(
-    (questions) => new Set(questions.map(({ said }) => said.clips.join())).size < questions.length,
+    (questions) => new Set(questions.map(({ said }) => said.clip)).size < questions.length,
   );
   expect(echoing).toEqual([]);
 });
@@ -127,7 +127,7 @@ test('no sounds quiz plays one sound twice running, however small its pool', () 
   ];
   for (const pool of pools) {
     for (const questions of quizzes('sounds', pool, 100)) {
-      const clips = questions.map(({ said }) => said.clips.join());
+      const clips = questions.map(({ said }) => said.clip);
       expect(clips.filter((clip, index) => clip === clips[index - 1])).toEqual([]);
       expect(questions).toHaveLength(Math.min(10, pool.length));
     }

@@ -19,7 +19,7 @@ export interface Feedback {
   speakUnasked: Feedback['speak'];
   hush: () => void;
   /** A haptic, a chime and then the Hebrew, each as the settings allow. `on` hears nothing of the chime. */
-  judge: (correct: boolean, thenSay?: string[], on?: SequenceHandlers) => void;
+  judge: (correct: boolean, thenSay?: string, on?: SequenceHandlers) => void;
   /** Has a screen reader say `text` once the Hebrew has ended, so that neither talks over the other. */
   announce: (text: string) => void;
   /** Gets ready for clips that may be asked for soon. */
@@ -74,12 +74,12 @@ export function createFeedback(
     speak,
     speakUnasked: (clips, on) => speak(settings().cannotListen ? [] : clips, on),
     hush: () => player.cancel(),
-    judge: (correct, thenSay = [], on) => {
+    judge: (correct, thenSay, on) => {
       const verdict = correct ? 'right' : 'wrong';
       const { soundsOn, cannotListen } = settings();
       haptic(verdict);
       if (cannotListen) play([], [], on);
-      else play(soundsOn ? [CHIMES[verdict]] : [], thenSay, on);
+      else play(soundsOn ? [CHIMES[verdict]] : [], thenSay ? [thenSay] : [], on);
     },
     announce: (text) => {
       unannounced.push(text);

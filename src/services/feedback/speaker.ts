@@ -1,6 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { audioFiles } from '../../../assets/audioFiles';
 import { afterPaint } from '../platform/afterPaint';
+import { joinedIpaOf } from '../../utils/voice/clips';
 import { SILENCE, type ClipEnding, type Speaker } from './clips';
 
 // Otherwise iOS ends the audio session just after each pause(), while the next clip is still loading.
@@ -78,7 +79,7 @@ export class DeviceSpeaker implements Speaker {
   private start(clip: string): void {
     const player = (this.player ??= this.createPlayer());
     player.pause();
-    const source = sourceOf(clip);
+    const source = joinedIpaOf(clip) === undefined ? sourceOf(clip) : { uri: clip };
     if (source === undefined) return this.end('failed');
     // Replacing also rewinds, which play() alone does not.
     player.replace(source);

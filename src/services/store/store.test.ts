@@ -3,6 +3,7 @@ import { attempt, learned, ref, right, wrong } from '../../../tests/support/reco
 import { findItem } from '../catalogue/catalogue';
 import { course } from '../catalogue/course';
 import { describeSkill } from '../catalogue/describeSkill';
+import { joinedClip } from '../../utils/voice/clips';
 import { answerRecorded, favoriteSet, itemViewed, learnedSet, quizFinished, studied } from './events';
 import { lessonFinished, lessonStepReached } from './lessonEvents';
 import { answerQuestion, advanceQuiz, startQuiz } from './quizThunks';
@@ -139,7 +140,7 @@ test.each([
     'r_silent_aleph',
     {
       name: 'Silent aleph',
-      clip: expect.stringMatching(/m4a$/),
+      clip: joinedClip('ˈbava'),
       href: '/rule/r_silent_aleph',
     },
   ],

@@ -1,5 +1,13 @@
 import type { Category, Consonant, Course, FinalForm, Lesson, Letter, Spoken, Syllable, Vowel, Word } from './course';
-import { buildLine, buildRule, glossaryOf, type FormSource, type LineSource, type RuleSource } from './buildLines';
+import {
+  buildForm,
+  buildLine,
+  buildRule,
+  glossaryOf,
+  type FormSource,
+  type LineSource,
+  type RuleSource,
+} from './buildLines';
 import { buildText, type TextSource } from './buildTexts';
 import { pointConsonant } from '../hebrew/hebrewText';
 import { once } from '../once';
@@ -82,9 +90,7 @@ export function buildCourse(source: CourseSource): Course {
   const rules = once(() => source.rules.map((rule) => buildRule(rule, glossary())));
   const lines = once(() => source.lines.map((line) => buildLine(line, glossary())));
   const texts = once(() => source.loadTexts().map((text) => buildText(text, source.words, glossary)));
-  const unseenWords = once(() =>
-    source.unseenWords.map((word) => ({ ...word, transliteration: transliterate(word.ipa) })),
-  );
+  const unseenWords = once(() => source.unseenWords.map(buildForm));
   return {
     letters,
     finalForms: source.finalForms,

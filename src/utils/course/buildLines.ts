@@ -1,6 +1,6 @@
 import type { Glossary, Line, Rule, WordForm } from './course';
 import { printedWords, withoutExtras } from '../hebrew/spelling';
-import { clipName, transliterate } from '../hebrew/transliteration';
+import { transliterate } from '../hebrew/transliteration';
 
 /** A word that lines, rules or texts use, and that has no card of its own. */
 export type FormSource = Pick<WordForm, 'hebrew' | 'ipa' | 'meaning'>;
@@ -8,8 +8,8 @@ export type LineSource = Pick<Line, 'id' | 'hebrew' | 'meaning' | 'unpointed'>;
 /** An example is a spelling from the glossary, or stands in full if it is no word, or not the word's usual reading. */
 export type RuleSource = Omit<Rule, 'examples'> & { examples: (string | FormSource)[] };
 
-function buildForm(form: FormSource): WordForm {
-  return { ...form, transliteration: transliterate(form.ipa), audioAsset: clipName(form.ipa) };
+export function buildForm(form: FormSource): WordForm {
+  return { ...form, transliteration: transliterate(form.ipa) };
 }
 
 export function glossaryOf(words: WordForm[], forms: FormSource[]): Glossary {

@@ -13,19 +13,18 @@ export interface Spoken {
 export interface Tile {
   hebrew: string;
   ipa: string;
-  /** Played in turn. */
-  clips: string[];
+  clip: string;
 }
 
 /** A word as it stands in a line or in a rule's example, with its maqaf or punctuation. */
-export interface WordForm extends Spoken {
+export interface WordForm {
   hebrew: string;
+  ipa: string;
+  /** Only a word that has a card has one. */
+  audioAsset?: string;
   transliteration: string;
   meaning: string;
 }
-
-/** A real word that nothing else in the course shows. It has no clip, and is voiced by its syllables. */
-export type UnseenWord = Omit<WordForm, 'audioAsset'>;
 
 /** One way to read a letter, spoken with the vowel "a". Bet, kaf, pe and shin have two. */
 export interface Consonant extends Spoken {
@@ -103,6 +102,7 @@ export interface Category {
 
 export interface Word extends WordForm {
   id: string;
+  audioAsset: string;
   categoryId: string;
   /** The name of an icon in Fluent Emoji Flat, or of two joined by `_`, the second drawn small in front. */
   picture?: string;
@@ -184,6 +184,6 @@ export interface Course {
   /** In the order of the lessons that they follow. */
   texts: CourseText[];
   glossary: Glossary;
-  /** The last lesson draws its test from these. */
-  unseenWords: UnseenWord[];
+  /** Real words that nothing else in the course shows. The last lesson draws its test from these. */
+  unseenWords: WordForm[];
 }

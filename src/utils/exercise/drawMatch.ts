@@ -41,7 +41,7 @@ export function drawMatch(
 
   const option = ({ id, glyph, name, audioAsset }: Written): Option =>
     spelling(
-      { hebrew: glyph, reading: name, clips: [audioAsset] },
+      { hebrew: glyph, reading: name, clip: audioAsset },
       id === right.id ? [] : [{ skill: handwritingSkill(right.id), takenFor: handwritingSkill(id) }],
     );
   const itemType = 'baseLetterId' in right ? 'finalForm' : 'letter';

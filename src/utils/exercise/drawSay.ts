@@ -1,6 +1,4 @@
 import type { SkillId } from '../course/skills';
-import { voicedAlike } from '../hebrew/syllableClips';
-import { syllableSounds } from '../hebrew/transliteration';
 import type { Random } from '../random';
 import type { Option, SayExercise } from './exercise';
 import { nearMissesOf, type Spot } from './grid';
@@ -10,9 +8,10 @@ import { oneAmong, utteranceOf } from './options';
 /** A word or a syllable in print, among the sounds of its near misses. */
 export function drawSay(known: Known, spot: Spot, random: Random, rival?: SkillId): SayExercise | undefined {
   const sounds = [{ cell: spot.cell, slips: [] }, ...nearMissesOf(known, spot, random, rival)];
-  const clips = voicedAlike(sounds.map(({ cell }) => syllableSounds(cell.ipa)));
-  const [right, ...wrong] = sounds.map(({ cell, slips }, index): Option => {
-    const said = { ...utteranceOf(cell), clips: clips[index] ?? [] };
+  // A card's own clip among joined sounds would give itself away.
+  const areCards = sounds.every(({ cell }) => cell.audioAsset !== undefined);
+  const [right, ...wrong] = sounds.map(({ cell, slips }): Option => {
+    const said = utteranceOf(areCards ? cell : { ...cell, audioAsset: undefined });
     return { id: said.reading, said, shows: {}, slips };
   });
   if (!right || wrong.length === 0) return undefined;

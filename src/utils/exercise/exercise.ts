@@ -8,8 +8,7 @@ export interface Utterance {
   reading: string;
   /** Spells `reading` too, and marks the stress. A letter's name has none. */
   ipa?: string;
-  /** Played in turn. A made-up word has one for each syllable. */
-  clips: string[];
+  clip: string;
 }
 
 /** A skill that a wrong answer shows to be weak, and the one that it was taken for. */

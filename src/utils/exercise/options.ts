@@ -1,9 +1,9 @@
 import type { Word } from '../course/course';
 import type { ItemRef } from '../course/courseItem';
 import type { SkillId } from '../course/skills';
-import { syllableClips } from '../hebrew/syllableClips';
-import { syllableSounds, transliterate } from '../hebrew/transliteration';
+import { transliterate } from '../hebrew/transliteration';
 import type { Random } from '../random';
+import { clipOf } from '../voice/clips';
 import { shuffled } from './choosing';
 import type { ChoiceExercise, Option, Slip, Utterance } from './exercise';
 import type { Cell } from './grid';
@@ -12,9 +12,9 @@ export const MOST_WRONG_OPTIONS = 3;
 
 export const wordItem = ({ id }: Word): ItemRef => ({ itemType: 'word', itemId: id });
 
-export function utteranceOf({ hebrew, ipa, audioAsset }: Cell): Utterance {
-  const clips = audioAsset ? [audioAsset] : syllableSounds(ipa).flatMap((syllable) => syllableClips(syllable));
-  return { hebrew, reading: transliterate(ipa), ipa, clips };
+export function utteranceOf(cell: Cell): Utterance {
+  const { hebrew, ipa } = cell;
+  return { hebrew, reading: transliterate(ipa), ipa, clip: clipOf(cell) };
 }
 
 /** An option that shows its Hebrew. */

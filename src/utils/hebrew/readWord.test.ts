@@ -1,6 +1,7 @@
 import { readWord } from './readWord';
 import { withoutExtras } from './spelling';
 import { readingParts, transliterate } from './transliteration';
+import { joinedClip } from '../voice/clips';
 
 const NO_COURSE = new Map();
 const glossaryOf = (...words) =>
@@ -232,10 +233,9 @@ describe('the Name', () => {
     expect(readWord(word, NO_COURSE).source).toBe('rule');
   });
 
-  test('has the course’s clip when it stands alone', () => {
-    const glossary = glossaryOf(['יְיָ', 'adoˈnaj', 'Adonai']);
-    expect(readWord(name(), glossary).clips).toEqual(['Adonai.m4a']);
-    expect(readWord('לַייָ', glossary).clips).not.toContain('Adonai.m4a');
+  test('is said as one word, with any prefix', () => {
+    expect(readWord(name(), NO_COURSE).clip).toBe(joinedClip('adoˈnaj'));
+    expect(readWord('לַייָ', NO_COURSE).clip).toBe(joinedClip('ladoˈnaj'));
   });
 });
 
@@ -247,7 +247,7 @@ describe('a word that the course has', () => {
       source: 'course',
       stressFromEnd: 2,
       meaning: 'comes',
-      clips: ['comes.m4a'],
+      clip: 'comes.m4a',
     });
   });
 

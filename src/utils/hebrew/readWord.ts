@@ -1,16 +1,16 @@
 import type { Glossary, Tile } from '../course/course';
+import { clipOf, joinedClip, syllableClip } from '../voice/clips';
 import { MARK } from './hebrewText';
 import { markedStress } from './markedStress';
 import { otherReadings, type OtherReading } from './otherReadings';
 import { parseWord, type PastedWord } from './pastedWord';
 import { silentMarkRules } from './prerequisites';
 import { readByRule } from './readByRule';
-import { NAME, readAs, type ReadUnit } from './readingRules';
+import { readAs, type ReadUnit } from './readingRules';
 import { MAQAF, SOF_PASUK, spellsTheName, unitsOf, withoutExtras } from './spelling';
 import { syllablesOf, wordIpa } from './splitWord';
 import { mendPointing, spellingOf } from './standardSpelling';
 import { stressByPattern } from './stressPatterns';
-import { syllableClips } from './syllableClips';
 import { readName, type NameReading } from './theName';
 import { stressFromEnd, transliterate, withStress } from './transliteration';
 import { LONGEST_WORD, pointingProblem, unread, type UnreadWord } from './unreadWord';
@@ -24,20 +24,19 @@ export interface WordReading {
   stressFromEnd: number | null;
   /** In standard spelling, without chanting marks or punctuation. The Name has none. */
   tiles: Tile[];
-  /** Played in turn. */
-  clips: string[];
+  clip: string;
   meaning?: string;
   ruleIds: string[];
   otherReadings: OtherReading[];
 }
 
-const ELOHIM = 'אֱלֹהִים';
 const NO_DOT_NOTE = 'The ש has no dot here, so it may be “sh” or “s”.';
 
-const said = (ipa: string): Pick<WordReading, 'ipa' | 'transliteration' | 'stressFromEnd'> => ({
+const said = (ipa: string): Pick<WordReading, 'ipa' | 'transliteration' | 'stressFromEnd' | 'clip'> => ({
   ipa,
   transliteration: transliterate(ipa),
   stressFromEnd: stressFromEnd(ipa),
+  clip: joinedClip(ipa),
 });
 
 function ruleIdsOf(rules: string[], word: PastedWord): string[] {
@@ -45,19 +44,17 @@ function ruleIdsOf(rules: string[], word: PastedWord): string[] {
   return [...new Set([...rules, ...silentMarkRules(marks)])];
 }
 
-function nameReading({ syllables, isElohim }: NameReading, word: PastedWord, glossary: Glossary): WordReading {
+function nameReading({ syllables }: NameReading, word: PastedWord): WordReading {
   const ipa = withStress(syllables, 1);
-  const entry = glossary.get(isElohim ? ELOHIM : NAME);
-  const clips = entry?.ipa === ipa ? [entry.audioAsset] : syllables.flatMap((syllable) => syllableClips(syllable));
   const ruleIds = ruleIdsOf(['r_name'], word);
-  return { source: 'name', ...said(ipa), tiles: [], clips, meaning: 'the name of God', ruleIds, otherReadings: [] };
+  return { source: 'name', ...said(ipa), tiles: [], meaning: 'the name of God', ruleIds, otherReadings: [] };
 }
 
 function readingOf(units: ReadUnit[], ipa: string, word: PastedWord): WordReading {
   const tiles = syllablesOf(units).map((syllable) => ({
     hebrew: withoutExtras(syllable.hebrew),
     ipa: syllable.ipa,
-    clips: syllableClips(syllable.ipa),
+    clip: syllableClip(syllable.ipa),
   }));
   const ruleIds = ruleIdsOf(
     units.flatMap(({ rules }) => rules),
@@ -67,7 +64,6 @@ function readingOf(units: ReadUnit[], ipa: string, word: PastedWord): WordReadin
     source: 'rule',
     ...said(ipa),
     tiles,
-    clips: tiles.flatMap(({ clips }) => clips),
     ruleIds,
     otherReadings: [],
   };
@@ -93,7 +89,7 @@ function courseReading(spelling: string, word: PastedWord, glossary: Glossary): 
       rules.includes('r_kamatz_o') && text.includes(MARK.meteg) && units[index + 1]?.vowel === MARK.shva,
   );
   if (metegSaysA || (marked !== undefined && marked !== stressFromEnd(entry.ipa))) return undefined;
-  return { ...readingOf(units, entry.ipa, word), source: 'course', clips: [entry.audioAsset], meaning: entry.meaning };
+  return { ...readingOf(units, entry.ipa, word), source: 'course', clip: clipOf(entry), meaning: entry.meaning };
 }
 
 function ruleReading(spelling: string, word: PastedWord): WordReading | undefined {
@@ -116,7 +112,7 @@ export function readWord(piece: string, glossary: Glossary): WordReading | Unrea
   if (piece.length > LONGEST_WORD) return unread('tooLong');
   const word = parseWord(piece);
   const name = readName(word);
-  if (name) return nameReading(name, word, glossary);
+  if (name) return nameReading(name, word);
   if (word.isShortened) return unread('abbreviation');
   const letters = mendPointing(word.letters);
   if (spellsTheName(spellingOf(word.letters)) || spellsTheName(spellingOf(letters))) return unread('holdsTheName');

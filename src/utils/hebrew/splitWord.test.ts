@@ -1,4 +1,5 @@
 import { tilesOf } from './splitWord';
+import { joinedClip } from '../voice/clips';
 
 test.each([
   ['אַ|בָּא', 'ˈaba', 'a ba'],
@@ -21,5 +22,5 @@ test.each([
 });
 
 test('a tile’s clip is named by its sound', () => {
-  expect(tilesOf({ hebrew: 'לֶחֶם', ipa: 'ˈleχem' }).flatMap(({ clips }) => clips)).toEqual(['s_le.m4a', 's_khem.m4a']);
+  expect(tilesOf({ hebrew: 'לֶחֶם', ipa: 'ˈleχem' }).map(({ clip }) => clip)).toEqual(['s_le.m4a', joinedClip('χem')]);
 });

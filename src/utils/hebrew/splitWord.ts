@@ -1,13 +1,13 @@
 import type { Tile } from '../course/course';
+import { syllableClip } from '../voice/clips';
 import { mustReadAs, type ReadUnit } from './readingRules';
-import { syllableClips } from './syllableClips';
 import { transliterate, withStress } from './transliteration';
 
 const hasVowel = ({ ipa }: { ipa: string }): boolean => /[aeiou]/.test(ipa);
 
 /** Each vowel opens a syllable. A letter with none closes the one before, or at the start joins the one after. */
-export function syllablesOf(units: ReadUnit[]): Omit<Tile, 'clips'>[] {
-  const syllables: Omit<Tile, 'clips'>[] = [];
+export function syllablesOf(units: ReadUnit[]): Omit<Tile, 'clip'>[] {
+  const syllables: Omit<Tile, 'clip'>[] = [];
   for (const unit of units) {
     const last = syllables.at(-1);
     if (!last || (hasVowel(last) && hasVowel(unit))) {
@@ -37,7 +37,7 @@ function tilesReadAs(hebrew: string, transliteration: string): Tile[] {
       const start = end;
       end += syllable.hebrew.length;
       if (hebrew[end] === ' ') end += 1;
-      return { hebrew: hebrew.slice(start, end), ipa: syllable.ipa, clips: syllableClips(syllable.ipa) };
+      return { hebrew: hebrew.slice(start, end), ipa: syllable.ipa, clip: syllableClip(syllable.ipa) };
     });
 }
 

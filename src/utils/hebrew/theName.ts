@@ -4,7 +4,6 @@ import { lettersOnly, type PastedWord, type TypedLetter } from './pastedWord';
 export interface NameReading {
   /** The syllables of any prefixes and of the word that is said in its place. */
   syllables: string[];
-  isElohim: boolean;
 }
 
 /** Prefixes, then the four letters, two or three yods, or he. The letters are escaped, so that no file spells the Name. */
@@ -47,5 +46,5 @@ export function readName({ letters }: PastedWord): NameReading | undefined {
   const before = prefixes.map((typed, index) => prefixSyllable(typed, index === 0, prefixes[index + 1]));
   // After ו, ב, כ, ל and ד the aleph falls silent: "ladonay", but "me'adonay".
   const swallowed = /[ובכלד]$/.test(lettersOnly(prefixes)) ? (before.pop() ?? '').slice(0, -1) : '';
-  return { syllables: [...before, swallowed + opening, ...rest], isElohim };
+  return { syllables: [...before, swallowed + opening, ...rest] };
 }
