@@ -6,6 +6,7 @@ const PORT = Number(process.env.PORT ?? 8123);
 export default defineConfig({
   projects: [
     { name: 'chromium', testDir: 'tests/browser' },
+    { name: 'sweeps', testDir: 'tests/sweeps' },
     { name: 'webkit', testDir: 'tests/engines' },
     { name: 'firefox', testDir: 'tests/engines' },
   ],

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { PALETTES } from '../src/providers/theme';
 
+jest.mock('expo-font', () => ({}));
+
 test('the web page’s cover has the colours of each theme', () => {
   const [light, dark] = readFileSync('public/index.html', 'utf8')
     .split('@media (prefers-color-scheme: dark)')

@@ -1,6 +1,8 @@
 import { execSync } from 'node:child_process';
 import { PALETTES } from '../src/providers/theme';
 
+jest.mock('expo-font', () => ({}));
+
 const config = JSON.parse(
   execSync('npx expo config --type introspect --json', {
     encoding: 'utf8',

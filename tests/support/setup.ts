@@ -1,12 +1,8 @@
-import * as fc from 'fast-check';
 import { Dimensions } from 'react-native';
 import { device } from './device';
 
 jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./device').device.storage);
 jest.mock('expo-audio', () => jest.requireActual('./device').audioStandIn);
-jest.mock('expo-crypto', () => ({
-  getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
-}));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => undefined),
@@ -16,8 +12,6 @@ jest.mock('expo-haptics', () => ({
 // A common phone. The presets' own default has text at 200%.
 const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: phone, screen: phone });
-
-fc.configureGlobal({ seed: 20270105 });
 
 beforeEach(() => {
   device.reset();
