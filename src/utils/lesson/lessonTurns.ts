@@ -44,7 +44,7 @@ export function turnsOf(
     }
   };
 
-  const firstLine = plan.findIndex((step) => step.kind === 'line' || isFinale(step));
+  const firstLine = plan.findIndex((step) => step.kind === 'line' || step.kind === 'lastCheck' || isFinale(step));
   const practice = firstLine < 0 ? plan.length : firstLine;
   let waiting: { turn: Turn; dueAfter: number }[] = [];
   plan.forEach((step, index) => {
@@ -54,7 +54,7 @@ export function turnsOf(
       const turn = { id: `${step.id}:again`, step, seed: seed - index - 1 };
       waiting.push({ turn, dueAfter: Math.min(index + RETRY_GAP, practice - 1) });
     }
-    for (;;) {
+    while (waiting.length > 0) {
       const beside = [promptOf(turns.at(-1)?.step), promptOf(plan[index + 1])];
       const retry = waiting.find(({ turn, dueAfter }) => dueAfter <= index && !beside.includes(promptOf(turn.step)));
       if (!retry) break;

@@ -13,7 +13,8 @@ export interface Score {
 
 export const isPass = ({ right, asked }: Score): boolean => right * 100 >= asked * PASS_PERCENT;
 
-export const isFinale = (step: Step): boolean => step.kind === 'exercise' && step.isFinale === true;
+export const isFinale = (step: Step): boolean =>
+  step.kind === 'exercise' && (step.isFinale === true || step.checkWord !== undefined);
 
 /** For a run that has been through all of `steps`. */
 export function scoreOf(steps: Step[], { missedStepIds }: LessonPlace): Score {
