@@ -13,7 +13,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: 'build/browser-tests',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   // Touches are timed, and a busy machine can spoil one. A test that passes only then is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   timeout: 120_000,

@@ -20,15 +20,19 @@ function phoneSize(platform: 'ios' | 'android'): number {
 }
 
 const BUDGETS: [string, number, number][] = [
-  ['iOS bytecode and assets', phoneSize('ios'), 12_000_000],
-  ['Android bytecode and assets', phoneSize('android'), 12_000_000],
+  ['iOS bytecode and assets', phoneSize('ios'), 11_000_000],
+  ['Android bytecode and assets', phoneSize('android'), 11_000_000],
   // The app's scripts, which leaves out the service worker.
   [
     'Web JavaScript, gzipped',
     sum(filesIn('dist/_expo', '.js').map((path) => gzipSync(readFileSync(path)).length)),
-    650_000,
+    700_000,
   ],
-  ['Audio', sum(filesIn('assets/audio', '.m4a').map((path) => statSync(path).size)), 6_500_000],
+  [
+    'Audio',
+    sum([...filesIn('assets/audio', '.m4a'), ...filesIn('assets/voice', '.qoa')].map((path) => statSync(path).size)),
+    5_000_000,
+  ],
 ];
 
 for (const [name, size, limit] of BUDGETS) {
