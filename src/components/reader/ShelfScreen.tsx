@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFeedback } from '../../providers/FeedbackProvider';
-import { useAppSelector, useAppStore } from '../../providers/storeHooks';
-import { Fresh } from '../../providers/TapGuard';
+import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { SPACE, TARGET } from '../../providers/theme';
 import { findLesson } from '../../services/catalogue/catalogue';
 import { course } from '../../services/catalogue/course';
 import { STORIES } from '../../services/store/textSelectors';
-import { ownTextDeleted, ownTextRestored } from '../../services/store/textTables';
+import { ownTextDeleted } from '../../services/store/textTables';
 import type { CourseText } from '../../utils/course/course';
 import type { OwnText } from '../../utils/progress/textRecords';
 import { shelfProblem } from '../../utils/reader/ownText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Heading } from '../common/Heading';
 import { List } from '../common/List';
 import { HEADER_HEIGHT, Screen } from '../common/Screen';
@@ -27,21 +26,29 @@ function CourseRow({ text }: { text: CourseText }): ReactElement {
 }
 
 function OwnRow({ text }: { text: OwnText }): ReactElement {
-  const store = useAppStore();
-  const { tap, tell } = useFeedback();
-  const remove = (): void => {
-    const { ownTexts, readings } = store.getState();
-    const undo = ownTextRestored({ text, index: ownTexts.indexOf(text), reading: readings[text.id] });
-    store.dispatch(ownTextDeleted({ textId: text.id }));
-    tap();
-    tell(`Deleted ${text.title}`, { label: 'Undo', onPress: () => store.dispatch(undo) });
-  };
+  const dispatch = useAppDispatch();
+  const [isAsking, setAsking] = useState(false);
   return (
     <View style={styles.own}>
       <View style={styles.row}>
         <TextRow text={text} />
       </View>
-      <Button kind="plain" icon="trash-can-outline" aria-label={`Delete ${text.title}`} onPress={remove} />
+      <Button
+        kind="plain"
+        icon="trash-can-outline"
+        aria-label={`Delete ${text.title}`}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmDialog
+          title="Delete this text?"
+          message={`“${text.title}” will be erased from this device. This can’t be undone.`}
+          cancelLabel="Keep it"
+          confirmLabel="Delete"
+          onCancel={() => setAsking(false)}
+          onConfirm={() => dispatch(ownTextDeleted({ textId: text.id }))}
+        />
+      )}
     </View>
   );
 }
@@ -70,26 +77,23 @@ export function ShelfScreen(): ReactElement {
   const noRoom = shelfProblem(ownTexts);
   return (
     <Screen title="Read">
-      {/* A deletion moves every row below it. */}
-      <Fresh of={ownTexts.length}>
-        <List
-          data={ownTexts.length > 0 ? ['Your texts', ...ownTexts, ...BUNDLED] : BUNDLED}
-          keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
-          renderItem={drawEntry}
-          initialNumToRender={Math.ceil((height - HEADER_HEIGHT - TARGET) / ROW_HEIGHT)}
-          contentContainerStyle={styles.list}
-          ListHeaderComponent={
-            <>
-              <Button icon="plus" label="Add your own text" onPress={() => router.navigate('/read/new')} />
-              {noRoom !== undefined && (
-                <AppText variant="caption" color="fadedInk">
-                  {noRoom}
-                </AppText>
-              )}
-            </>
-          }
-        />
-      </Fresh>
+      <List
+        data={ownTexts.length > 0 ? ['Your texts', ...ownTexts, ...BUNDLED] : BUNDLED}
+        keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
+        renderItem={drawEntry}
+        initialNumToRender={Math.ceil((height - HEADER_HEIGHT - TARGET) / ROW_HEIGHT)}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <>
+            <Button icon="plus" label="Add your own text" onPress={() => router.navigate('/read/new')} />
+            {noRoom !== undefined && (
+              <AppText variant="caption" color="fadedInk">
+                {noRoom}
+              </AppText>
+            )}
+          </>
+        }
+      />
     </Screen>
   );
 }

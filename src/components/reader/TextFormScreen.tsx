@@ -11,6 +11,7 @@ import { ownTextSaved } from '../../services/store/textTables';
 import type { OwnText } from '../../utils/progress/textRecords';
 import {
   hebrewProblem,
+  isClash,
   lengthProblem,
   shelfProblem,
   storable,
@@ -36,10 +37,11 @@ function LeaveGuard({ onAttempt }: { onAttempt: () => void }): null {
 
 function TextForm({ edited }: { edited?: OwnText }): ReactElement {
   const dispatch = useAppDispatch();
-  const { announce } = useFeedback();
+  const { announce, tell } = useFeedback();
   const scrollingColumn = useScrollingColumn();
   const view = useRef<ScrollView>(null);
-  const others = useAppSelector((state) => state.ownTexts).filter(({ id }) => id !== edited?.id);
+  const ownTexts = useAppSelector((state) => state.ownTexts);
+  const stored = ownTexts.find(({ id }) => id === edited?.id);
   const first = edited ?? BLANK;
   const [title, setTitle] = useState(first.title);
   const [hebrew, setHebrew] = useState(first.hebrew);
@@ -50,20 +52,28 @@ function TextForm({ edited }: { edited?: OwnText }): ReactElement {
   const [exit, setExit] = useState<{ leave: () => void }>();
   useEffect(() => exit?.leave(), [exit]);
   const isChanged = title !== first.title || hebrew !== first.hebrew;
-  const noRoom = edited ? undefined : shelfProblem(others);
+  // Where two tabs have changed the Hebrew, both versions are kept.
+  const isSecond = stored !== undefined && isClash(stored, { title, hebrew }, first);
+  const replaced = isSecond ? undefined : stored;
+  const others = ownTexts.filter((text) => text !== replaced);
+  const noRoom = replaced ? undefined : shelfProblem(others);
 
   const save = (): void => {
     if (exit) return;
-    const problem = noRoom ?? hebrewProblem(hebrew);
+    // A text that an earlier release took can still be renamed.
+    const problem = noRoom ?? (hebrew === edited?.hebrew ? undefined : hebrewProblem(hebrew));
     const firstProblem = titleProblem(title) ?? problem;
     setRefusal(problem);
     if (firstProblem !== undefined) {
       view.current?.scrollTo({ y: 0 });
       return announce(firstProblem);
     }
-    const id = edited?.id ?? newId();
-    dispatch(ownTextSaved({ id, ...storable({ title, hebrew }, others) }));
-    setExit({ leave: () => (edited ? router.dismissTo(`/read/${id}`) : router.replace(`/read/${id}`)) });
+    const id = edited && !isSecond ? edited.id : newId();
+    const draft = storable({ title: isSecond && title === stored.title ? '' : title, hebrew }, others);
+    dispatch(ownTextSaved({ id, ...draft }, edited));
+    if (isSecond)
+      tell(`This text was changed in another tab too. Your version is saved beside it, as “${draft.title}”.`);
+    setExit({ leave: () => (id === edited?.id ? router.dismissTo(`/read/${id}`) : router.replace(`/read/${id}`)) });
   };
 
   return (
@@ -102,7 +112,7 @@ function TextForm({ edited }: { edited?: OwnText }): ReactElement {
             style={styles.hebrew}
           />
           <AppText variant="caption" color="fadedInk">
-            A blessing, a Torah portion or a song. It stays on this device.
+            Look for a blessing, a Torah portion or a song “with vowels” or “with nikud”. It stays on this device.
           </AppText>
         </ScrollView>
         {isChanged && !exit && <LeaveGuard onAttempt={() => setAskingToLeave(true)} />}

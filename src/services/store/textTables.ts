@@ -1,5 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import type { OwnText, ReadingRecord } from '../../utils/progress/textRecords';
+import { withEdit, type Draft } from '../../utils/reader/ownText';
+import { readingAfterEdit } from '../../utils/reader/readingAfterEdit';
 import { now, today } from './clock';
 import { table, type TableReducers } from './table';
 
@@ -8,49 +10,57 @@ export const textPlaceReached = createAction('textPlaceReached', (textId: string
   payload: { textId, place, time: now(), day: today() },
 }));
 
+/** A review's passage moves the place on, and leaves Continue alone. */
+export const passageRead = createAction('passageRead', (textId: string, place: number) => ({
+  payload: { textId, place },
+}));
+
 export const textFinished = createAction('textFinished', (textId: string) => ({
   payload: { textId, time: now(), day: today() },
 }));
 
-/** A new text or an edited one. It brings back one that another tab has deleted, so that the edit isn't lost. */
-export const ownTextSaved = createAction('ownTextSaved', (text: Omit<OwnText, 'addedAt'>) => ({
-  payload: { text, time: now() },
+/**
+ * A new text, or an edit of what `was` there. An edit sets only what it changed, so another tab's edit holds too.
+ * It brings back a text that another tab has deleted.
+ */
+export const ownTextSaved = createAction('ownTextSaved', (text: Omit<OwnText, 'addedAt'>, was?: Draft) => ({
+  payload: { text, was, time: now() },
 }));
 
 export const ownTextDeleted = createAction<{ textId: string }>('ownTextDeleted');
 
-/** Undoes a deletion. */
-export const ownTextRestored = createAction<{ text: OwnText; index: number; reading?: ReadingRecord }>(
-  'ownTextRestored',
-);
+type Readings = Record<string, ReadingRecord>;
 
-const holds = (texts: OwnText[], textId: string): boolean => texts.some(({ id }) => id === textId);
+function withPlace(readings: Readings, { textId, place }: { textId: string; place: number }): Readings {
+  return { ...readings, [textId]: { textId, finishedAt: null, ...readings[textId], place } };
+}
+
+function without(readings: Readings, textId: string): Readings {
+  return Object.fromEntries(Object.entries(readings).filter(([id]) => id !== textId));
+}
 
 export const textTables: TableReducers<'ownTexts' | 'readings'> = {
   ownTexts: table('ownTexts', (on) => [
-    on(ownTextSaved, (texts, { text, time }) =>
-      holds(texts, text.id)
-        ? texts.map((old) => (old.id === text.id ? { ...old, ...text } : old))
+    on(ownTextSaved, (texts, { text, was, time }) =>
+      texts.some(({ id }) => id === text.id)
+        ? texts.map((stored) => (stored.id === text.id ? withEdit(stored, text, was) : stored))
         : [...texts, { ...text, addedAt: time }],
     ),
     on(ownTextDeleted, (texts, { textId }) => texts.filter(({ id }) => id !== textId)),
-    on(ownTextRestored, (texts, { text, index }) =>
-      holds(texts, text.id) ? texts : [...texts.slice(0, index), text, ...texts.slice(index)],
-    ),
   ]),
 
   readings: table('readings', (on) => [
-    on(textPlaceReached, (readings, { textId, place }) => ({
-      ...readings,
-      [textId]: { textId, finishedAt: null, ...readings[textId], place },
-    })),
+    on(textPlaceReached, withPlace),
+    on(passageRead, withPlace),
     on(textFinished, (readings, { textId, time }) => ({
       ...readings,
       [textId]: { ...readings[textId], textId, finishedAt: time, place: null },
     })),
-    on(ownTextDeleted, (readings, { textId }) =>
-      Object.fromEntries(Object.entries(readings).filter(([id]) => id !== textId)),
-    ),
-    on(ownTextRestored, (readings, { reading }) => (reading ? { [reading.textId]: reading, ...readings } : readings)),
+    on(ownTextSaved, (readings, { text: { id, hebrew }, was }) => {
+      if (!readings[id] || !was || was.hebrew === hebrew) return readings;
+      const reading = readingAfterEdit(readings[id], was.hebrew, hebrew);
+      return reading ? { ...readings, [id]: reading } : without(readings, id);
+    }),
+    on(ownTextDeleted, (readings, { textId }) => without(readings, textId)),
   ]),
 };

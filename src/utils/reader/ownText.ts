@@ -53,3 +53,14 @@ function freeTitle(others: OwnText[]): string {
 export function storable({ title, hebrew }: Draft, others: OwnText[]): Draft {
   return { title: printable(title).replace(/\s+/g, ' ').trim() || freeTitle(others), hebrew: printable(hebrew) };
 }
+
+/** Sets what `edit` has changed since it `was` opened, and nothing else. */
+export function withEdit(stored: OwnText, edit: Draft, was: Draft = stored): OwnText {
+  const latest = (field: keyof Draft): string => (edit[field] === was[field] ? stored[field] : edit[field]);
+  return { ...stored, title: latest('title'), hebrew: latest('hebrew') };
+}
+
+/** Whether this edit and another tab have each changed the Hebrew in their own way. */
+export function isClash(stored: Draft, edit: Draft, was: Draft): boolean {
+  return new Set([stored.hebrew, edit.hebrew, was.hebrew]).size === 3;
+}
