@@ -44,7 +44,7 @@ test('what version 0.2.0 stored opens whole, and gains only a count of answers',
   expect(Object.keys(sampleV2.schedule).filter((skill) => !describeSkill(skill))).toEqual([]);
 });
 
-test('what version 0.3.0 stored opens whole and unchanged', async () => {
+test('what version 0.3.0 stored opens whole, and gains only a time for “I can’t listen now”', async () => {
   jest.useFakeTimers({ now: new Date('2027-01-05T20:00:00Z') });
   await launch('/statistics', sampleV3);
   const figures = ['stat-lessons-finished', 'stat-quizzes-taken', 'stat-total-answers', 'stat-days-in-a-row'];
@@ -53,7 +53,10 @@ test('what version 0.3.0 stored opens whole and unchanged', async () => {
   await relaunch('/settings');
   await tapButton('Undo the restore');
   expect(screen.getByText(/holds no progress/)).toBeVisible();
-  expect(Object.fromEntries(device.storage.values)).toEqual(asTexts(sampleV3));
+  expect(Object.fromEntries(device.storage.values)).toEqual({
+    ...asTexts(sampleV3),
+    settings: expect.stringContaining('cannotListenSince'),
+  });
 
   const state = (await openStore(device.storage)).store.getState();
   const tables = Object.entries(sampleV3).filter(([key]) => !key.startsWith('beforeRestore:'));

@@ -1,9 +1,11 @@
 const fresh = () => ({
   /** Bytes by address. */
   contents: new Map<string, Uint8Array>(),
+  /** What was shared, or written in a folder that was picked. */
   shared: [] as { name: string; text: string; mimeType: string }[],
   /** What the learner chooses in the picker, who cancels if there is nothing. */
   toPick: undefined as Uint8Array | undefined,
+  picksFolder: true,
   reads: 0,
   isFull: false,
   isSheetOpen: false,
@@ -29,6 +31,17 @@ async function sheet<Result>(result: () => Result) {
 
 export const fileSystemStandIn = {
   Paths: { cache: 'file:///cache' },
+  Directory: {
+    pickDirectoryAsync: () =>
+      sheet(() => {
+        if (!phoneFiles.picksFolder) throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+        const write = (name: string, mimeType: string, text: string) => {
+          if (phoneFiles.isFull) throw new Error('No space left on device');
+          phoneFiles.shared.push({ name, text, mimeType });
+        };
+        return { createFile: (name, mimeType) => ({ write: (text) => write(name, mimeType, text) }) };
+      }),
+  },
   File: class {
     uri: string;
     constructor(...parts: string[]) {

@@ -2,15 +2,21 @@ import { useState, type ReactElement } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { useNow } from '../../providers/useNow';
-import { pickCopy, readUndoCopy, restoreCopy, saveCopy } from '../../services/store/backupThunks';
-import { daysBetween, studyDay } from '../../utils/progress/studyDays';
+import { FILE_SAVERS, type FileSaver } from '../../services/platform/files';
+import { undoableRestore } from '../../services/storage/undoCopy';
+import {
+  copyName,
+  pickCopy,
+  readEarlierWork,
+  readUndoCopy,
+  restoreCopy,
+  saveCopy,
+} from '../../services/store/backupThunks';
+import { studyDay } from '../../utils/progress/studyDays';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { REFUSALS, type Refusal } from './backupText';
 import { RestoreDialog, type RestoreOffer } from './RestoreDialog';
-
-/** Any later, an Undo would be likelier to lose work than to save it. */
-const UNDO_DAYS = 7;
 
 const DONE = {
   restore: 'The copy has been restored. You can undo this here for a week.',
@@ -22,8 +28,9 @@ export function Copies(): ReactElement {
   const dispatch = useAppDispatch();
   const { tell } = useFeedback();
   const isPaused = useAppSelector((state) => state.storageStatus.saving === 'paused');
-  const restoredAt = useAppSelector((state) => state.lastRestore.restoredAt);
   const today = studyDay(useNow());
+  const canUndo = useAppSelector((state) => undoableRestore(state, today) !== null);
+  const { save, send } = FILE_SAVERS;
   const [offer, setOffer] = useState<RestoreOffer>();
   const [failure, setFailure] = useState<string>();
 
@@ -34,10 +41,17 @@ export function Copies(): ReactElement {
   };
   const refuse = (refusal: Refusal): void => fail(`${REFUSALS[refusal]} Nothing has changed.`);
 
-  const save = (): void => {
+  const copyBy = (saver: FileSaver): void => {
     setFailure(undefined);
-    dispatch(saveCopy()).then(
-      (name) => tell(`The copy is called ${name}.${isPaused ? ' It lacks whatever the app could not read.' : ''}`),
+    dispatch(saveCopy(saver)).then(
+      (handover) => {
+        if (handover === 'cancelled') return;
+        const news =
+          handover === 'saved'
+            ? 'The copy is in the folder that you chose.'
+            : `If you saved or sent a copy, its name is ${copyName()}.`;
+        tell(isPaused ? `${news} It lacks whatever the app could not read.` : news);
+      },
       () => fail('The copy could not be made. Check that this device has free space, and try again.'),
     );
   };
@@ -46,11 +60,11 @@ export function Copies(): ReactElement {
     setFailure(undefined);
     const backup = await pickCopy();
     if (typeof backup === 'string') refuse(backup);
-    else if (backup) setOffer({ kind: 'restore', backup });
+    else if (backup) setOffer({ kind: 'restore', backup, earlier: await dispatch(readEarlierWork()) });
   };
 
-  const offerUndo = async (time: string): Promise<void> => {
-    const backup = await dispatch(readUndoCopy(time));
+  const offerUndo = async (): Promise<void> => {
+    const backup = await dispatch(readUndoCopy());
     if (backup) setOffer({ kind: 'undo', backup });
     else refuse('undoLost');
   };
@@ -65,20 +79,16 @@ export function Copies(): ReactElement {
 
   return (
     <>
-      <Button testID="backup-save" icon="content-save-outline" label="Save a copy" onPress={save} />
+      <Button testID="backup-save" icon="content-save-outline" label="Save a copy" onPress={() => copyBy(save)} />
+      {send && <Button testID="backup-send" icon="arrow-right" label="Send a copy" onPress={() => copyBy(send)} />}
       <Button testID="backup-restore" icon="folder-open-outline" label="Restore a copy" onPress={() => void pick()} />
       {failure !== undefined && (
         <AppText testID="backup-failure" color="wrong">
           {failure}
         </AppText>
       )}
-      {restoredAt !== null && daysBetween(studyDay(new Date(restoredAt)), today) <= UNDO_DAYS && (
-        <Button
-          testID="backup-undo"
-          icon="history"
-          label="Undo the restore"
-          onPress={() => void offerUndo(restoredAt)}
-        />
+      {canUndo && (
+        <Button testID="backup-undo" icon="history" label="Undo the restore" onPress={() => void offerUndo()} />
       )}
       {offer && <RestoreDialog {...offer} onCancel={() => setOffer(undefined)} onConfirm={() => void restore(offer)} />}
     </>

@@ -1,15 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
-import { useAppDispatch } from '../../providers/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { SPACE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
+import type { Backup } from '../../services/storage/backup';
+import { readEarlierWork } from '../../services/store/backupThunks';
 import { resetProgress, type ResetOutcome } from '../../services/store/resetProgress';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
+import { describeProgress, nameTexts } from './backupText';
 
 const OUTCOMES: Record<ResetOutcome, string> = {
   done: 'Your progress has been reset.',
@@ -23,6 +26,16 @@ export function ResetProgress(): ReactElement {
   const { tell } = useFeedback();
   const [step, setStep] = useState<'closed' | 'choose' | 'confirm'>('closed');
   const [includeFavorites, setIncludeFavorites] = useState(false);
+  const ownTexts = useAppSelector((state) => state.ownTexts);
+  const [earlier, setEarlier] = useState<Backup>();
+  const open = async (): Promise<void> => {
+    setEarlier(await dispatch(readEarlierWork()));
+    setStep('choose');
+  };
+  const collections = earlier ? 'The favorites and texts that are here now' : 'Your favorites and your own texts';
+  const fate = includeFavorites
+    ? `erased too${ownTexts.length > 0 ? `, including ${nameTexts(ownTexts)}` : ''}`
+    : 'kept';
   const close = (): void => {
     setStep('closed');
     setIncludeFavorites(false);
@@ -31,15 +44,14 @@ export function ResetProgress(): ReactElement {
   const steps = {
     choose: {
       title: 'Reset progress?',
-      message:
-        'This clears your lessons, reviews, learned marks, quiz results, study days and the places where you stopped. Your favorites and your own texts are kept, unless you erase them too.',
+      message: `This clears your lessons, reviews, learned marks, quiz results, study days and the places where you stopped. ${collections} are kept, unless you erase them too.`,
       cancelLabel: 'Cancel',
       confirmLabel: 'Continue',
       onConfirm: () => setStep('confirm'),
     },
     confirm: {
       title: 'Are you sure?',
-      message: `This can’t be undone. Your favorites and your own texts will be ${includeFavorites ? 'erased too' : 'kept'}.`,
+      message: `This can’t be undone. ${collections} will be ${fate}.`,
       cancelLabel: 'Cancel',
       confirmLabel: 'Reset',
       onConfirm: () => {
@@ -51,9 +63,14 @@ export function ResetProgress(): ReactElement {
 
   return (
     <>
-      <Button kind="danger" icon="trash-can-outline" label="Reset progress" onPress={() => setStep('choose')} />
+      <Button kind="danger" icon="trash-can-outline" label="Reset progress" onPress={() => void open()} />
       {step !== 'closed' && (
         <ConfirmDialog {...steps[step]} onCancel={close}>
+          {earlier && (
+            <AppText color="wrong">
+              {`What was here before the restore will be lost for good: ${describeProgress(earlier.tables)}. To get it back, choose “Undo the restore” first.`}
+            </AppText>
+          )}
           {step === 'choose' && (
             <Tappable
               role="checkbox"

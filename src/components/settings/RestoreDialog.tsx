@@ -4,21 +4,18 @@ import type { Backup } from '../../services/storage/backup';
 import type { RestoreKind } from '../../services/store/backupThunks';
 import { AppText } from '../common/AppText';
 import { ConfirmDialog } from '../common/ConfirmDialog';
-import { dayAndTime, describeDamage, describeProgress } from './backupText';
+import { dayAndTime, describeDamage, describeLoss, describeProgress } from './backupText';
 
 export interface RestoreOffer {
   kind: RestoreKind;
   backup: Backup;
+  /** What an earlier restore replaced, which Undo will still bring back. */
+  earlier?: Backup;
 }
 
 const WORDING = {
-  restore: { title: 'Restore this copy?', action: 'Restore', source: 'The copy', after: 'You can undo this.' },
-  undo: {
-    title: 'Undo the restore?',
-    action: 'Undo',
-    source: 'Your progress',
-    after: 'Anything done since the restore will be lost.',
-  },
+  restore: { title: 'Restore this copy?', action: 'Restore', source: 'The copy' },
+  undo: { title: 'Undo the restore?', action: 'Undo', source: 'Your progress' },
 };
 
 interface Props extends RestoreOffer {
@@ -26,9 +23,10 @@ interface Props extends RestoreOffer {
   onConfirm: () => void;
 }
 
-export function RestoreDialog({ kind, backup, onCancel, onConfirm }: Props): ReactElement {
-  const { title, action, source, after } = WORDING[kind];
+export function RestoreDialog({ kind, backup, earlier, onCancel, onConfirm }: Props): ReactElement {
+  const { title, action, source } = WORDING[kind];
   const here = useAppSelector(describeProgress);
+  const loss = useAppSelector(describeLoss);
   const date = backup.savedAt ? ` from ${dayAndTime(backup.savedAt)}` : '';
   const damage = describeDamage(backup);
   return (
@@ -42,7 +40,11 @@ export function RestoreDialog({ kind, backup, onCancel, onConfirm }: Props): Rea
       onConfirm={onConfirm}
     >
       {damage !== undefined && <AppText color="wrong">{damage}</AppText>}
-      <AppText>{`It will replace your settings and what is here now: ${here}. ${after}`}</AppText>
+      <AppText>{`It will replace your settings and what is here now: ${here}.`}</AppText>
+      {kind === 'undo' || earlier ? <AppText color="wrong">{loss}</AppText> : <AppText>You can undo this.</AppText>}
+      {earlier && (
+        <AppText>{`Undo will bring back what was here before your first restore: ${describeProgress(earlier.tables)}.`}</AppText>
+      )}
     </ConfirmDialog>
   );
 }

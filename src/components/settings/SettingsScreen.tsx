@@ -19,6 +19,8 @@ const THEMES = { system: 'System', light: 'Light', dark: 'Dark' };
 export function SettingsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const theme = useAppSelector((state) => state.settings.theme);
+  // A question that is open no longer holds once another tab has replaced the progress.
+  const timesReplaced = useAppSelector((state) => state.storageStatus.timesReplaced);
   const cannotListen = useAppSelector(selectCannotListen);
   return (
     <Screen title="Settings" isTab>
@@ -45,7 +47,7 @@ export function SettingsScreen(): ReactElement {
               This app teaches everyday Israeli pronunciation. Some communities read prayers differently.
             </AppText>
           </Panel>
-          <Panel title="Your progress">
+          <Panel key={timesReplaced} title="Your progress">
             <SavingStatus />
             <Copies />
             <ResetProgress />

@@ -2,6 +2,7 @@ import moment from 'moment';
 import { findItem, findLesson } from '../../services/catalogue/catalogue';
 import type { Backup } from '../../services/storage/backup';
 import { MAX_FILE_MB, type FileFault, type RestoreOutcome } from '../../services/store/backupThunks';
+import type { OwnText } from '../../utils/progress/textRecords';
 import type { Tables } from '../../utils/progress/userData';
 import { sumAttempts } from '../../utils/quiz/scoring';
 
@@ -26,28 +27,48 @@ export const dayAndTime = (time: string): string => moment(time).format('D MMMM 
 
 type Count = [count: number, one: string, many: string];
 
-function listOf(counts: Count[]): string {
-  const parts = counts.filter(([count]) => count > 0).map(([count, one, many]) => `${count} ${count > 1 ? many : one}`);
+function listOf(parts: string[]): string {
   return [parts.slice(0, -1).join(', '), ...parts.slice(-1)].filter(Boolean).join(' and ');
 }
 
-/** Like the other screens, it counts no record whose id is unknown. */
-export function describeProgress({ lessons, progress, quizAttempts, studyDays, favorites, ownTexts }: Tables): string {
+function countsOf(counts: Count[]): string {
+  return listOf(
+    counts.filter(([count]) => count > 0).map(([count, one, many]) => `${count} ${count > 1 ? many : one}`),
+  );
+}
+
+export const nameTexts = (texts: OwnText[]): string => listOf(texts.map(({ title }) => `“${title}”`));
+
+/** What was done after the time `since`, or empty if nothing was. Like the other screens, it counts no unknown id. */
+function describeWork(
+  { lessons, progress, quizAttempts, studyDays, favorites, ownTexts }: Tables,
+  since: string,
+): string {
+  const isLater = (time?: string | null): boolean => (time ?? '') >= since;
   const finished = Object.values(lessons).filter(({ lessonId, finishedAt }) => finishedAt && findLesson(lessonId));
   const learned = Object.values(progress).filter((record) => record.learned && findItem(record.itemId));
-  const list = listOf([
-    [finished.length, 'finished lesson', 'finished lessons'],
-    [learned.length, 'learned card', 'learned cards'],
-    [sumAttempts(quizAttempts).quizzes, 'quiz', 'quizzes'],
-    [favorites.filter(({ itemId }) => findItem(itemId)).length, 'favorite', 'favorites'],
-    [ownTexts.length, 'text of your own', 'texts of your own'],
-    [studyDays.length, 'study day', 'study days'],
+  const starred = favorites.filter(({ itemId, addedAt }) => findItem(itemId) && isLater(addedAt));
+  const texts = ownTexts.filter(({ addedAt }) => isLater(addedAt));
+  return countsOf([
+    [finished.filter(({ finishedAt }) => isLater(finishedAt)).length, 'finished lesson', 'finished lessons'],
+    [learned.filter(({ learnedAt }) => isLater(learnedAt)).length, 'learned card', 'learned cards'],
+    [sumAttempts(quizAttempts.filter(({ finishedAt }) => isLater(finishedAt))).quizzes, 'quiz', 'quizzes'],
+    [starred.length, 'favorite', 'favorites'],
+    [texts.length, `text of your own (${nameTexts(texts)})`, `texts of your own (${nameTexts(texts)})`],
+    [studyDays.filter(isLater).length, 'study day', 'study days'],
   ]);
-  return list || 'no progress';
+}
+
+export const describeProgress = (tables: Tables): string => describeWork(tables, '') || 'no progress';
+
+/** For a step that keeps nothing of what is here. Edits and reviews have no time to count them by. */
+export function describeLoss(tables: Tables): string {
+  const work = describeWork(tables, tables.lastRestore.restoredAt ?? '');
+  return `Anything done since the last restore will be lost for good${work && `, including ${work}`}.`;
 }
 
 export function describeDamage({ damagedRecords, damagedTables }: Backup): string | undefined {
-  const list = listOf([
+  const list = countsOf([
     [damagedRecords, 'record', 'records'],
     [damagedTables, 'whole list', 'whole lists'],
   ]);

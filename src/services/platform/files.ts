@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -7,6 +7,12 @@ export interface PickedFile {
   size: number;
   bytes: () => Promise<Uint8Array>;
 }
+
+/** "offered": neither a share sheet nor a browser tells whether the file was kept. */
+export type Handover = 'saved' | 'offered' | 'cancelled';
+export type FileSaver = (name: string, json: string) => Promise<Handover>;
+
+const JSON_TYPE = 'application/json';
 
 let isSheetOpen = false;
 
@@ -17,14 +23,28 @@ async function showAlone<Result>(show: () => Promise<Result>): Promise<Result | 
   return show().finally(() => (isSheetOpen = false));
 }
 
-/** Hands a file to the learner. Neither a share sheet nor a browser tells whether it was kept. */
-export async function offerJsonFile(name: string, json: string): Promise<void> {
-  await showAlone(async () => {
+const share: FileSaver = async (name, json) => {
+  const handover = await showAlone(async (): Promise<Handover> => {
     const file = new File(Paths.cache, name);
     file.write(json);
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    await shareAsync(file.uri, { mimeType: JSON_TYPE, UTI: 'public.json' });
+    return 'offered';
   });
-}
+  return handover ?? 'cancelled';
+};
+
+const saveInFolder: FileSaver = async (name, json) => {
+  const folder = await showAlone(() => Directory.pickDirectoryAsync()).catch((error: { code?: string }) => {
+    if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+  });
+  if (!folder) return 'cancelled';
+  folder.createFile(name, JSON_TYPE).write(json);
+  return 'saved';
+};
+
+/** Android's share sheet only sends, where that of iOS can save too. */
+export const FILE_SAVERS: { save: FileSaver; send?: FileSaver } =
+  Platform.OS === 'android' ? { save: saveInFolder, send: share } : { save: share };
 
 /** Any file, since a renamed copy has another type. Undefined if the learner cancels. */
 export async function pickFile(): Promise<PickedFile | undefined> {

@@ -1,13 +1,14 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { printTable } from '../../utils/progress/parseTable';
 import { TABLE_KEYS, tablesToReset, type TableKey, type Tables } from '../../utils/progress/userData';
+import { today } from '../store/clock';
 import { progressReset, tablesReloaded } from '../store/events';
-import { damageFound, savingChanged, type StorageStatus } from '../store/storageStatus';
+import { damageFound, replacementFound, savingChanged, type StorageStatus } from '../store/storageStatus';
 import { replay } from '../store/tables';
 import { isDamagedCopyOf, keepDamagedCopy } from './damagedCopies';
 import { readStored, readTables, textWith, type Reading, type Stored, type StoredTable } from './readStored';
 import type { Storage } from './Storage';
-import { isUndoKey } from './undoCopy';
+import { isUndoKey, undoableRestore } from './undoCopy';
 import { commitWrites, finishWrites, WRITE_AHEAD_KEY, type Writes } from './writeAhead';
 
 export const RETRY_MS = 1000;
@@ -25,6 +26,14 @@ export interface SaverOptions {
 interface StoreAccess {
   getState: () => Tables & { storageStatus: StorageStatus };
   dispatch: (action: UnknownAction) => void;
+}
+
+/** Only a restore, an Undo or a Reset changes what can be undone, or takes answers away. */
+function isReplaced(before: Tables, after: Tables): boolean {
+  const day = today();
+  return (
+    undoableRestore(before, day) !== undoableRestore(after, day) || after.practice.answers < before.practice.answers
+  );
 }
 
 /** The only writer. It works in passes, one at a time, and each pass saves all that has changed or none of it. */
@@ -94,14 +103,14 @@ export class Saver {
    * Saves what is unsaved, and then makes the writes that `change` returns, all or none. Unlike an event, they reach
    * the store only once they have landed. Resolves with whether they did.
    */
-  async replace(change: () => Writes): Promise<boolean> {
+  async replace(change: () => Promise<Writes>): Promise<boolean> {
     const { takeTurn = (work) => work() } = this.options;
     let hasLanded = false;
     const attempt = async (): Promise<void> => {
       if (this.isHalted()) return;
       await takeTurn(async () => {
         await this.saveInTurn();
-        const writes = change();
+        const writes = await change();
         await this.swap(writes);
         hasLanded = true;
         const outdated = (await this.storage.getAllKeys()).filter((key) => isUndoKey(key) && !(key in writes));
@@ -172,7 +181,9 @@ export class Saver {
   private async catchUp(): Promise<void> {
     const reading = await readStored(this.storage, this.stored);
     if (reading.readFailed && !this.hasGivenUp) throw new Error('Storage could not be read.');
+    const before = this.store.getState();
     this.adopt(reading);
+    if (!this.isRewriting && isReplaced(before, this.store.getState())) this.store.dispatch(replacementFound());
   }
 
   private adopt({ stored, current }: Reading): void {
@@ -209,7 +220,9 @@ export class Saver {
       const { damaged, text } = tables[key];
       if (damaged && !this.erasedKeys().includes(key)) await keepDamagedCopy(storage, key, text ?? '');
     }
-    const storedKeys = this.erasedKeys().length > 0 ? await storage.getAllKeys() : [];
+    // Its Undo has expired, or goes with a Reset.
+    const isUndoOver = this.unsavedKeys().includes('lastRestore') && !this.store.getState().lastRestore.restoredAt;
+    const storedKeys = isUndoOver || this.erasedKeys().length > 0 ? await storage.getAllKeys() : [];
 
     // Nothing is awaited from here to the commit, so it holds exactly these events.
     const eventCount = this.events.length;

@@ -6,6 +6,7 @@ import { sumAttempts, withAttempt } from '../../utils/quiz/scoring';
 import { rebuiltSchedule } from '../../utils/review/rebuiltSchedule';
 import type { Practice } from '../../utils/review/reviewRecords';
 import { course } from '../catalogue/course';
+import { undoableRestore } from './undoCopy';
 import type { Writes } from './writeAhead';
 
 /** In format 1, this lists the tables that a reset has yet to erase. */
@@ -35,6 +36,8 @@ function withAnswersCounted({ practice, lessons, progress, quizAttempts }: Table
  */
 export function migrate(tables: Tables, today: string, damagedKeys: TableKey[] = []): Tables {
   const isScheduleWhole = Object.keys(tables.schedule).length > 0 && !damagedKeys.includes('schedule');
+  const { lastRestore } = tables;
+  const restoredAt = undoableRestore(tables, today);
   return {
     ...tables,
     quizAttempts: foldAttempts(tables.quizAttempts),
@@ -42,5 +45,6 @@ export function migrate(tables: Tables, today: string, damagedKeys: TableKey[] =
     bestScores: tables.quizAttempts.reduce(withAttempt, tables.bestScores),
     schedule: isScheduleWhole ? tables.schedule : rebuiltSchedule(course, tables, today),
     practice: withAnswersCounted(tables),
+    lastRestore: restoredAt === lastRestore.restoredAt ? lastRestore : { ...lastRestore, restoredAt },
   };
 }

@@ -1,10 +1,12 @@
-import { offerJsonFile, pickFile } from '../platform/files';
+import { pickFile, type FileSaver, type Handover } from '../platform/files';
 import { parseBackup, printBackup, readBackup, restoredTexts, type Backup, type BackupFault } from '../storage/backup';
-import { undoKey } from '../storage/undoCopy';
+import { undoableRestore, undoKey } from '../storage/undoCopy';
 import { now, today } from './clock';
 import type { AppThunk } from './store';
 
 export const MAX_FILE_MB = 10;
+
+const WORK = ['progress', 'lessons', 'quizAttempts', 'ownTexts', 'readings', 'favorites'] as const;
 
 export type FileFault = BackupFault | 'tooLarge' | 'unreadable';
 
@@ -13,13 +15,11 @@ export type RestoreKind = 'restore' | 'undo';
 /** Unless it is "done", nothing has changed. */
 export type RestoreOutcome = 'done' | 'paused' | 'noRoom';
 
-/** Copies what is in memory, so it works while storage does not. Resolves with the file's name. */
-export function saveCopy(): AppThunk<Promise<string>> {
-  return async (_dispatch, _getState, saver) => {
-    const name = `hebrew-reading-${today()}.json`;
-    await offerJsonFile(name, printBackup(saver.texts(), now()));
-    return name;
-  };
+export const copyName = (): string => `hebrew-reading-${today()}.json`;
+
+/** Copies what is in memory, so it works while storage does not. */
+export function saveCopy(save: FileSaver): AppThunk<Promise<Handover>> {
+  return (_dispatch, _getState, saver) => save(copyName(), printBackup(saver.texts(), now()));
 }
 
 /** Undefined if the learner cancels. */
@@ -33,24 +33,34 @@ export async function pickCopy(): Promise<Backup | FileFault | undefined> {
   }
 }
 
-/** What the restore at that time replaced, if it can still be read. */
-export function readUndoCopy(restoredAt: string): AppThunk<Promise<Backup | undefined>> {
-  return async (_dispatch, _getState, saver) => {
-    const backup = parseBackup((await saver.read(undoKey(restoredAt)).catch(() => null)) ?? '');
+/** What Undo would bring back, while it is offered and can be read. */
+export function readUndoCopy(): AppThunk<Promise<Backup | undefined>> {
+  return async (_dispatch, getState, saver) => {
+    const restoredAt = undoableRestore(getState(), today());
+    const backup = parseBackup((restoredAt && (await saver.read(undoKey(restoredAt)).catch(() => null))) ?? '');
     return typeof backup === 'string' ? undefined : backup;
   };
 }
 
-/** A restore keeps what it replaces. An undo is the restore of that, and keeps nothing. */
+/** The same, unless it holds nothing that the learner made, as on a new device. A further restore keeps this. */
+export function readEarlierWork(): AppThunk<Promise<Backup | undefined>> {
+  return async (dispatch) => {
+    const backup = await dispatch(readUndoCopy());
+    return backup && WORK.some((key) => Object.keys(backup.tables[key]).length > 0) ? backup : undefined;
+  };
+}
+
+/** Restores in a row share one Undo, which goes back to before the first. An undo keeps nothing. */
 export function restoreCopy(backup: Backup, kind: RestoreKind): AppThunk<Promise<RestoreOutcome>> {
-  return async (_dispatch, getState, saver) => {
+  return async (dispatch, getState, saver) => {
     if (getState().storageStatus.saving === 'paused') return 'paused';
     const time = now();
-    const hasLanded = await saver.replace(() =>
-      kind === 'undo'
-        ? restoredTexts(backup, null)
-        : { ...restoredTexts(backup, time), [undoKey(time)]: printBackup(saver.texts(), time) },
-    );
+    const hasLanded = await saver.replace(async () => {
+      if (kind === 'undo') return restoredTexts(backup, null);
+      const earlier = await dispatch(readEarlierWork());
+      const kept = printBackup(earlier ? restoredTexts(earlier, null) : saver.texts(), earlier?.savedAt ?? time);
+      return { ...restoredTexts(backup, time), [undoKey(time)]: kept };
+    });
     return hasLanded ? 'done' : 'noRoom';
   };
 }

@@ -4,13 +4,21 @@ export interface StorageStatus {
   /** "paused": a read failed, so a write could destroy what is stored. It lasts until the next launch, or `saveAgain`. */
   saving: 'working' | 'failing' | 'paused';
   damageToReport: boolean;
+  /** By a restore, an Undo or a Reset in another tab. A run that began before one must start again. */
+  timesReplaced: number;
+  replacementToReport: boolean;
 }
 
-const initialState: StorageStatus = { saving: 'working', damageToReport: false };
+export const ALL_WELL: StorageStatus = {
+  saving: 'working',
+  damageToReport: false,
+  timesReplaced: 0,
+  replacementToReport: false,
+};
 
 const slice = createSlice({
   name: 'storageStatus',
-  initialState,
+  initialState: ALL_WELL,
   reducers: {
     savingChanged: (status, { payload }: PayloadAction<StorageStatus['saving']>) => {
       status.saving = payload;
@@ -21,8 +29,15 @@ const slice = createSlice({
     damageReported: (status) => {
       status.damageToReport = false;
     },
+    replacementFound: (status) => {
+      status.timesReplaced += 1;
+      status.replacementToReport = true;
+    },
+    replacementReported: (status) => {
+      status.replacementToReport = false;
+    },
   },
 });
 
 export const storageStatusReducer = slice.reducer;
-export const { savingChanged, damageFound, damageReported } = slice.actions;
+export const { savingChanged, damageFound, damageReported, replacementFound, replacementReported } = slice.actions;

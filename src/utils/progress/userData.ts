@@ -65,7 +65,7 @@ export const settingsSchema = v.object({
 });
 
 export const lastRestoreSchema = v.object({
-  /** Null once it has been undone. */
+  /** Null once it has been undone, or no longer can be. */
   restoredAt: v.nullable(time),
   /** What the file held besides this version's tables. It is never shown, and goes into the next copy. */
   laterTables: v.record(v.string(), v.unknown()),
