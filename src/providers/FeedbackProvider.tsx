@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { createContext, useContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { ClipPlayer } from '../services/feedback/audio';
@@ -19,9 +19,11 @@ export function useFeedback(): Feedback {
 export function useClipsOnShow(clips: string[]): void {
   const { prepare } = useFeedback();
   const names = clips.join();
-  useFocusEffect(() => {
-    if (names) prepare(names.split(','));
-  });
+  const isFocused = useIsFocused();
+  // Not useFocusEffect, which draws its component a second time on mounting.
+  useEffect(() => {
+    if (isFocused && names) prepare(names.split(','));
+  }, [isFocused, names, prepare]);
 }
 
 export function FeedbackProvider({ children }: PropsWithChildren): ReactElement {
