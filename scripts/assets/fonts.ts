@@ -15,7 +15,9 @@ const HEBREW = characterRange(0x591, 0x5f4) + characterRange(0xfb1d, 0xfb4f);
 const GRAPHEME_JOINER = '\u034F';
 /** A Latin accent that the subset leaves out. Emptied, it is a mark with no ink. */
 const SPARE_MARK = '\u030B';
-const STAND_INS = { [GRAPHEME_JOINER]: SPARE_MARK, '\u2011': '\u2010' };
+/** Another, which takes room. Emptied, it is the narrow space on which the page sets a letter's second vowel. */
+const SPARE_SPACE = '\u02DD';
+const STAND_INS = { [GRAPHEME_JOINER]: SPARE_MARK, '\u202F': SPARE_SPACE, '\u2011': '\u2010' };
 
 async function writeTextFonts(): Promise<void> {
   // Latin-1, punctuation with the joiners, the shekel, and a dot that some Bibles put over a letter.
@@ -23,7 +25,7 @@ async function writeTextFonts(): Promise<void> {
   for (const weight of ['print', 'printBold'] as const) {
     const whole = await redraw(
       readFileSync(FONT_SOURCES[weight]),
-      { '◌': carrier(297), [SPARE_MARK]: { outlines: [] } },
+      { '◌': carrier(297), [SPARE_MARK]: { outlines: [] }, [SPARE_SPACE]: { outlines: [], advance: 130 } },
       STAND_INS,
     );
     writeFileSync(FONT_FILES[weight], await subsetFont(whole, printed, { preserveNameIds: LICENCE_NAMES }));

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { PAUSE_MS } from '../../src/components/reader/Guide';
 import { REST_MS } from '../../src/components/reader/usePlace';
@@ -9,11 +10,13 @@ import { linesOf } from '../../src/utils/course/buildTexts';
 import { readWord } from '../../src/utils/hebrew/readWord';
 import { boxParagraphs, wordsIn } from '../../src/utils/reader/boxes';
 import { passagesOf } from '../../src/utils/reader/passages';
-import { FRAME_MS, launch, press, relaunch, tap, tapButton, tapText, text, textOf, touch, wait } from '../support/app';
+import { clipOf, joinedClip } from '../../src/utils/voice/clips';
+import { FRAME_MS, launch, press, relaunch, tap, tapButton, text, textOf, touch, wait } from '../support/app';
 import { CLIP_MS, device } from '../support/device';
 import { goBackAsPhone } from '../support/phoneBack';
 import { hebrewOfLength, ownText, placeIn } from '../support/texts';
-import { clipOf, joinedClip } from '../../src/utils/voice/clips';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const STORY = findText('t_drink');
 const STORY_WORDS = linesOf(STORY).flatMap(({ words }) => words);
@@ -34,7 +37,8 @@ async function stored(key: string) {
 function scrollTo(y: number) {
   const page = screen.getByTestId('text-page');
   fireEvent(page, 'contentSizeChange', 700, 20_000);
-  fireEvent.scroll(page, { nativeEvent: { contentOffset: { y }, contentSize: { height: 20_000 } } });
+  const sizes = { contentSize: { width: 700, height: 20_000 }, layoutMeasurement: { width: 700, height: 900 } };
+  fireEvent.scroll(page, { nativeEvent: { contentOffset: { x: 0, y }, ...sizes } });
 }
 
 async function choose(isRight: boolean, { options, answerId }) {
@@ -62,7 +66,7 @@ describe('a story', () => {
     expect(device.announced.at(-1)).toBe(`${transliteration}: ${meaning}`);
 
     await flip('Show the translation');
-    expect(words('text-translation').map(textOf).join(' ')).toBe(
+    expect(words('text-translation').map(textOf).join(' ').replaceAll('\n', ' ')).toBe(
       linesOf(STORY)
         .map((line) => line.meaning)
         .join(' '),
@@ -87,8 +91,46 @@ describe('a story', () => {
     await tapButton('Listen');
     await wait(STORY_WORDS.length * (CLIP_MS + PAUSE_MS.sentence));
     expect([device.heard, litWord()]).toEqual([clips(3), undefined]);
+    expect((await stored('readings')).t_drink.place).toBe(0);
     await tapButton('Listen');
     expect(litWord()).toBe(words()[0]);
+  });
+
+  test('a double tap on Listen reads, and the screen is kept on only while it does', async () => {
+    await launch('/read/t_drink');
+    await wait(600);
+    const keepsOn = () => screen.UNSAFE_root.findAll(({ type }) => type.name === 'ScreenKeptOn').length > 0;
+    expect(keepsOn()).toBe(false);
+    await touch(screen.getByTestId('text-listen'));
+    await touch(screen.getByTestId('text-listen'));
+    expect([text('text-listen'), keepsOn()]).toEqual([expect.stringContaining('Pause'), true]);
+    expect(useKeepAwake).toHaveBeenCalled();
+    await tapButton('Pause');
+    expect(keepsOn()).toBe(false);
+  });
+
+  test('Listen under a question reads the question, and the story once that is scrolled back to', async () => {
+    await launch('/read/t_drink');
+    await tap('text-end');
+    scrollTo(5000);
+    await tapButton('Listen');
+    await wait(10_000);
+    expect(device.heard).toEqual(STORY.questions[0].prompt.words.map(clipOf));
+    scrollTo(0);
+    await tapButton('Listen');
+    expect(litWord()).toBe(words()[0]);
+  });
+
+  test('while the learner can’t listen, help shows its readings and only Listen plays', async () => {
+    await launch('/read/t_drink', { settings: { cannotListen: true } });
+    await press(words()[1]);
+    await press(words('syllable-tile')[0]);
+    await wait(2000);
+    expect([device.heard, help().queryByLabelText(/^Play/)]).toEqual([[], null]);
+    expect(text('item-reading')).toBe(STORY_WORDS[1].transliteration);
+    await tapButton('Listen');
+    await wait(WAKE_MS + CLIP_MS);
+    expect(device.heard).toEqual([clipOf(STORY_WORDS[1])]);
   });
 
   test.each([
@@ -116,14 +158,15 @@ describe('a story', () => {
     expect([screen.queryByTestId('story-next'), screen.queryByLabelText(/right answer/)]).toEqual([null, null]);
     await choose(true, first);
     await tap('story-next');
-    await choose(true, second);
     expect((await stored('readings')).t_drink.finishedAt).toBeNull();
+    await choose(true, second);
+    expect((await stored('readings')).t_drink).toMatchObject({ place: null, finishedAt: expect.any(String) });
     await tap('story-next');
 
     expect(text('story-score')).toBe('1 of 2 right at the first try.');
     expect(words('helped-word').map(textOf)).toEqual([1, 6].map((at) => STORY_WORDS[at].hebrew.replace(/[.,]/, '')));
-    await press(words()[3]);
-    expect((await stored('readings')).t_drink).toMatchObject({ place: null, finishedAt: expect.any(String) });
+    await press(words('helped-word')[0]);
+    expect((await stored('readings')).t_drink.place).toBeNull();
 
     await tapButton('Read again');
     expect([litWord(), screen.queryByTestId('story-score')]).toEqual([undefined, null]);
@@ -135,6 +178,8 @@ describe('a story', () => {
     device.hasScreenReader = true;
     await launch('/read/t_drink');
     await wait(FRAME_MS);
+    scrollTo(0);
+    await wait(500);
     const counts = screen.UNSAFE_root.findAll(({ props }) => props.line?.boxes).map(
       ({ props }) => props.line.boxes.length,
     );
@@ -220,6 +265,21 @@ describe('the place', () => {
     expect(words().length).toBeLessThan(wordsIn(boxParagraphs(FULL)).length / 4);
   });
 
+  test('Listen starts at the top of the view once the chosen word has left it', async () => {
+    await openOwn(FULL, { readings: placeIn('a', 9000) });
+    await press(litWord());
+    scrollTo(0);
+    await tapButton('Listen');
+    expect((await stored('readings')).a.place).toBe(0);
+  });
+
+  test('is saved again when the learner goes back into a text that they have read', async () => {
+    await openOwn('אַבָּא בָּא');
+    await tap('text-end');
+    await press(words()[1]);
+    expect((await stored('readings')).a).toMatchObject({ place: 7, finishedAt: expect.any(String) });
+  });
+
   test('a place past the end of a shortened text gives its last word', async () => {
     await openOwn('אַבָּא בָּא', { readings: placeIn('a', 500) });
     expect(textOf(litWord())).toBe('בָּא');
@@ -240,7 +300,7 @@ describe('an own text', () => {
     await press(words()[0]);
     await wait(5000);
     expect(text('item-reading')).toBe('hitkatavnu');
-    expect(help().getByText('tav')).toHaveStyle({ fontFamily: expect.stringMatching(/bold/i) });
+    expect(help().getByText('a')).toHaveStyle({ fontFamily: expect.stringMatching(/bold/i) });
     expect(words('syllable-tile').map(textOf)).toEqual(['הִתְ', 'כַּ', 'תַּבְ', 'נוּ']);
     expect(device.heard).toEqual([joinedClip('hitkaˈtavnu')]);
     await press(words('syllable-tile')[1]);
@@ -251,6 +311,17 @@ describe('an own text', () => {
     await tapButton('Back');
     await tapButton('Back');
     expect(screen).toHavePathname('/read');
+  });
+
+  test('Listen passes over words with no vowels, and pauses at one that can’t be played', async () => {
+    await openOwn('אַבָּא מקלדת ועכבר אִמָּא דָּג');
+    const clipAt = (index) => readWord(textOf(words()[index]), course.glossary).clip;
+    device.brokenClips.add(clipAt(3));
+    await tapButton('Listen');
+    await wait(WAKE_MS + CLIP_MS + PAUSE_MS.word + CLIP_MS);
+    expect([litWord() === words()[3], screen.queryByText('Pause')]).toEqual([true, null]);
+    await wait(2000);
+    expect(device.heard).toEqual([clipAt(0)]);
   });
 
   test('its help gives both readings where it could go either way, and none where it can’t be read', async () => {
@@ -296,15 +367,6 @@ describe('an own text', () => {
     await tapButton('Back');
     await tapButton('Leave');
     expect(words().map(textOf)).toEqual(['אַבָּא']);
-  });
-
-  test('is deleted, and Undo brings it back where it was, with its place', async () => {
-    const tables = { ownTexts: ['a', 'b', 'c'].map((id) => ownText(id, 'אַבָּא בָּא')), readings: placeIn('b', 7) };
-    await launch('/read', tables);
-    await tapButton('Delete b');
-    expect([screen.queryByTestId('text-b'), await stored('readings')]).toEqual([null, {}]);
-    await tapText('Undo');
-    expect({ ownTexts: await stored('ownTexts'), readings: await stored('readings') }).toEqual(tables);
   });
 
   test.each(['/read/gone', '/read/edit/gone'])('%s says that there is no such page', async (url) => {

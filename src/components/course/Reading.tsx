@@ -4,15 +4,23 @@ import { FONT } from '../../services/platform/fonts';
 import { readingParts } from '../../utils/hebrew/transliteration';
 import { AppText } from '../common/AppText';
 
-/** A word's transliteration, with the stressed syllable in bold. */
-export function Reading({ ipa, isSmall }: { ipa: string; isSmall?: boolean }): ReactElement {
+interface Props {
+  ipa: string;
+  isSmall?: boolean;
+  /** It follows another reading of the same word. */
+  isOther?: boolean;
+}
+
+/** A word's transliteration, with the stressed vowel in bold and underlined. */
+export function Reading({ ipa, isSmall, isOther }: Props): ReactElement {
   return (
     <AppText
-      testID={isSmall ? undefined : 'item-reading'}
+      testID={isSmall || isOther ? undefined : 'item-reading'}
       variant={isSmall ? 'body' : 'reading'}
       color="accent"
       centered
     >
+      {isOther && 'or '}
       {readingParts(ipa).map(({ text, stressed }, index) => (
         <Text key={index} style={stressed && styles.stressed}>
           {text}
@@ -22,4 +30,4 @@ export function Reading({ ipa, isSmall }: { ipa: string; isSmall?: boolean }): R
   );
 }
 
-const styles = StyleSheet.create({ stressed: { fontFamily: FONT.printBold } });
+const styles = StyleSheet.create({ stressed: { fontFamily: FONT.printBold, textDecorationLine: 'underline' } });

@@ -1,11 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFeedback } from '../../providers/FeedbackProvider';
 import { Fresh } from '../../providers/TapGuard';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import type { CourseText } from '../../utils/course/course';
-import { withoutExtras } from '../../utils/hebrew/spelling';
 import type { OwnText } from '../../utils/progress/textRecords';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -14,66 +12,35 @@ import { useLayout } from '../common/useLayout';
 import { goBack } from '../navigation/navigation';
 import type { Guide } from './Guide';
 import { Phrase } from './Phrase';
-import { Question } from './Question';
+import { QuestionOptions } from './QuestionOptions';
 import { useSpread } from './Spread';
+import type { EndingState } from './useEnding';
 
-/** The latest are kept. More would be a second text, and no warm-up. */
-const MOST_HELPED = 12;
 /** Any larger, and a question would push its pictures out of sight. */
 const LARGEST_SIZE = 40;
 
 interface Props {
   text: CourseText | OwnText;
+  state: EndingState;
   size: number;
   guide: Guide;
   showsTranslation: boolean;
-  /** 0 while the text is being read, then one for each question, and one more for the finish. */
-  step: number;
-  onStep: (step: number) => void;
-  onFinish: () => void;
   onReadAgain: () => void;
 }
 
 /** The foot of a page: a story's questions, and then the offer to read it again. */
-export function Ending({
-  text,
-  size,
-  guide,
-  showsTranslation,
-  step,
-  onStep,
-  onFinish,
-  onReadAgain,
-}: Props): ReactElement {
+export function Ending({ text, state, size, guide, showsTranslation, onReadAgain }: Props): ReactElement {
   const styles = useStyles();
-  const { announce } = useFeedback();
   const { height } = useLayout();
   const { textHeight } = useSpread();
-  const [rightCount, setRightCount] = useState(0);
-  const [helped, setHelped] = useState('');
-  const questions = 'kind' in text ? text.questions : [];
-  const question = questions[step - 1];
+  const { step, heading, question, chosenIds, rightCount, helped, choose, moveOn } = state;
+  const questionCount = 'kind' in text ? text.questions.length : 0;
   const phrase = { place: text.hebrew.length, size: Math.min(size, LARGEST_SIZE), guide };
-  const headingOf = (at: number): string =>
-    at > questions.length ? 'The end' : `Question ${at} of ${questions.length}`;
-
-  const moveOn = (): void => {
-    guide.clear();
-    onStep(step + 1);
-    announce(headingOf(step + 1));
-    if (step < questions.length) return;
-    onFinish();
-    const words = questions.length > 0 ? [...guide.helped].filter(({ place }) => place < phrase.place) : [];
-    setHelped([...new Set(words.map((word) => withoutExtras(word.text)))].slice(-MOST_HELPED).join(' '));
-  };
 
   const finish = (
     <>
-      {questions.length > 0 && (
-        <AppText
-          testID="story-score"
-          centered
-        >{`${rightCount} of ${questions.length} right at the first try.`}</AppText>
+      {questionCount > 0 && (
+        <AppText testID="story-score" centered>{`${rightCount} of ${questionCount} right at the first try.`}</AppText>
       )}
       {helped !== '' && (
         <>
@@ -98,31 +65,26 @@ export function Ending({
           {step === 0 ? (
             <Button
               testID="text-end"
-              icon={questions.length > 0 ? 'arrow-right' : 'check'}
-              label={questions.length > 0 ? 'Questions' : 'I’ve read it'}
+              icon={questionCount > 0 ? 'arrow-right' : 'check'}
+              label={questionCount > 0 ? 'Questions' : 'I’ve read it'}
               onPress={moveOn}
               style={styles.start}
             />
           ) : (
             <>
               <AppText role="heading" variant="heading" color="accent" centered>
-                {headingOf(step)}
+                {heading}
               </AppText>
               {question ? (
-                <Question
-                  question={question}
-                  onNext={(wasRight) => {
-                    if (wasRight) setRightCount(rightCount + 1);
-                    moveOn();
-                  }}
-                >
+                <>
                   <Phrase {...phrase} hebrew={question.prompt.hebrew} wordTestID="question-word" />
                   {showsTranslation && (
                     <AppText color="fadedInk" centered>
                       {question.prompt.meaning}
                     </AppText>
                   )}
-                </Question>
+                  <QuestionOptions question={question} chosenIds={chosenIds} onChoose={choose} />
+                </>
               ) : (
                 finish
               )}

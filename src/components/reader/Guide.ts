@@ -4,9 +4,9 @@ import { readWord, type WordReading } from '../../utils/hebrew/readWord';
 import type { UnreadWord } from '../../utils/hebrew/unreadWord';
 import type { PageWord } from '../../utils/reader/boxes';
 
-/** Longer than the gap between a word's syllables, so that the words stand apart. */
-export const PAUSE_MS = { word: 250, sentence: 650 };
+export const PAUSE_MS = { word: 150, sentence: 500 };
 const ENDS_SENTENCE = /[.:!?\u05C3]/;
+const NOTHING_TO_READ = 'There are no words with vowels to read here.';
 
 export interface GuideState {
   /** The one that is lit. */
@@ -14,11 +14,18 @@ export interface GuideState {
   /** Set while its help is shown. */
   help?: WordReading | UnreadWord;
   isListening?: boolean;
+  /** The last word that was heard, once Listen has run out of them. */
+  endedAt?: PageWord;
 }
 
 function clipsOf(word: PageWord | undefined): string[] {
   const reading = word && readWord(word.text, course.glossary);
   return reading && reading.source !== 'unread' ? [reading.clip] : [];
+}
+
+/** The index of the first word from `start` on that can be read, or else -1. */
+function firstReadable(words: PageWord[], start: number): number {
+  return words.findIndex((word, index) => index >= start && clipsOf(word).length > 0);
 }
 
 function spokenHelp(help: WordReading | UnreadWord): string {
@@ -36,7 +43,6 @@ export class Guide {
   /** The words that were tapped, in that order. */
   readonly helped = new Set<PageWord>();
   private readonly listeners = new Set<() => void>();
-  private timer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly feedback: Feedback,
@@ -54,26 +60,21 @@ export class Guide {
     const help = readWord(word.text, course.glossary);
     this.helped.add(word);
     this.set({ word, help });
-    this.feedback.speak(help.source === 'unread' ? [] : help.clip);
+    this.feedback.speakUnasked(help.source === 'unread' ? [] : help.clip);
     this.feedback.announce(spokenHelp(help));
   }
 
-  /** Reads `words` in turn, from the one at `index`. */
-  listen(words: PageWord[], index = 0): void {
-    const word = words[index];
-    if (!word) return this.set({});
-    this.set({ word, isListening: true });
-    const pause = PAUSE_MS[ENDS_SENTENCE.test(word.text) ? 'sentence' : 'word'];
-    this.feedback.speak(clipsOf(word), {
-      end: () => (this.timer = setTimeout(() => this.listen(words, index + 1), pause)),
-      cancel: () => this.stopListening(),
-    });
-    this.prepare(word, words[index + 1]);
+  /** Reads `words` on from `place`, or from their start if none is left there that can be read. */
+  listen(words: PageWord[], place = 0): void {
+    const start = words.findIndex((word) => word.place >= place && clipsOf(word).length > 0);
+    const index = start < 0 ? firstReadable(words, 0) : start;
+    if (index < 0) this.feedback.tell(NOTHING_TO_READ);
+    else this.read(words, index);
   }
 
-  /** Gets ready to say these words. The first call also loads the rules of reading, which a tap then needn't wait for. */
-  prepare(...words: (PageWord | undefined)[]): void {
-    this.feedback.prepare(words.flatMap(clipsOf));
+  /** Gets ready to say this word. The first call also loads the rules of reading, which a tap then needn't wait for. */
+  prepare(word: PageWord | undefined): void {
+    this.feedback.prepare(clipsOf(word));
   }
 
   /** The word stays lit. */
@@ -88,12 +89,25 @@ export class Guide {
     this.set({});
   }
 
-  stopListening(): void {
+  private read(words: PageWord[], index: number): void {
+    const word = words[index];
+    if (!word) return this.set({ endedAt: this.state.word });
+    const next = firstReadable(words, index + 1);
+    this.set({ word, isListening: true });
+    this.feedback.speak(clipsOf(word), {
+      pauseMs: PAUSE_MS[ENDS_SENTENCE.test(word.text) ? 'sentence' : 'word'],
+      end: () => this.read(words, next),
+      cancel: () => this.stopListening(),
+      failure: () => this.pause(),
+    });
+    this.prepare(words[next]);
+  }
+
+  private stopListening(): void {
     if (this.state.isListening) this.set({ word: this.state.word });
   }
 
   private set(state: GuideState): void {
-    clearTimeout(this.timer);
     this.state = state;
     for (const listener of this.listeners) listener();
   }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { boxParagraphs } from '../../utils/reader/boxes';
 import { useRoom } from '../common/useLayout';
 import type { Guide } from './Guide';
-import { Lines } from './Lines';
+import { Line } from './Line';
 import { useTypeset } from './useTypeset';
 
 interface Props {
@@ -18,5 +19,11 @@ interface Props {
 export function Phrase({ hebrew, place, size, ...rest }: Props): ReactElement {
   const typeset = useTypeset();
   const lines = typeset(boxParagraphs(hebrew, place), useRoom() / size);
-  return <Lines {...rest} lines={lines} size={size} isCentered />;
+  return (
+    <View>
+      {lines.map((line) => (
+        <Line key={line.place} {...rest} line={line} size={size} isCentered />
+      ))}
+    </View>
+  );
 }

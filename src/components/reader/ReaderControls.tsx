@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Fresh } from '../../providers/TapGuard';
 import { SPACE } from '../../providers/theme';
 import { useFontScale } from '../../providers/ThemeProvider';
 import { Button } from '../common/Button';
 import { MaxScaleContext } from '../common/maxScale';
 import type { Guide } from './Guide';
+import { ListenButton } from './ListenButton';
 import { useSpread } from './Spread';
-import { useGuideState } from './useGuide';
 
 /** They stay put, and must leave the page its room. */
 const MAX_SCALE = 1.3;
@@ -16,28 +17,39 @@ const BOTH_LABELS_WIDTH = 260;
 interface Props {
   guide: Guide;
   onListen: () => void;
+  /** Given once a question has been answered. */
+  onNext?: () => void;
   /** Undefined for a text that has no spelling without vowels. */
   isUnpointed?: boolean;
   onUnpointed: (isUnpointed: boolean) => void;
 }
 
-export function ReaderControls({ guide, onListen, isUnpointed, onUnpointed }: Props): ReactElement {
-  const isListening = useGuideState(guide, (state) => state.isListening);
+export function ReaderControls({ guide, onListen, onNext, isUnpointed, onUnpointed }: Props): ReactElement {
   const { helpWidth } = useSpread();
   const fontScale = useFontScale();
-  const name = isListening ? 'Pause' : 'Listen';
-  const isTight = isUnpointed !== undefined && helpWidth < BOTH_LABELS_WIDTH * Math.min(MAX_SCALE, fontScale);
+  const isAlone = !onNext && isUnpointed === undefined;
   return (
     <MaxScaleContext value={MAX_SCALE}>
       <View style={styles.controls}>
-        <Button
-          testID="text-listen"
-          kind="filled"
-          icon={isListening ? 'pause' : 'volume-high'}
-          {...(isTight ? { 'aria-label': name } : { label: name })}
-          onPress={() => (isListening ? guide.pause() : onListen())}
-          style={styles.control}
-        />
+        <Fresh of={isAlone}>
+          <ListenButton
+            guide={guide}
+            onListen={onListen}
+            kind={onNext ? 'outlined' : 'filled'}
+            hasLabel={isAlone || helpWidth >= BOTH_LABELS_WIDTH * Math.min(MAX_SCALE, fontScale)}
+            style={styles.control}
+          />
+          {onNext && (
+            <Button
+              testID="story-next"
+              kind="filled"
+              icon="arrow-right"
+              label="Next"
+              onPress={onNext}
+              style={styles.control}
+            />
+          )}
+        </Fresh>
         {isUnpointed !== undefined && (
           <Button
             role="switch"

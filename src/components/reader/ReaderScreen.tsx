@@ -1,39 +1,28 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useAppSelector, useAppStore } from '../../providers/storeHooks';
-import { afterPaint } from '../../services/platform/afterPaint';
 import { selectPlace, selectText } from '../../services/store/textSelectors';
 import type { CourseText } from '../../utils/course/course';
 import type { OwnText } from '../../utils/progress/textRecords';
-import { wordsIn } from '../../utils/reader/boxes';
+import { boxParagraphs, wordsIn } from '../../utils/reader/boxes';
+import { PAGE_END } from '../../utils/reader/pageMap';
 import { passagesOf } from '../../utils/reader/passages';
+import { titleOf } from '../../utils/reader/title';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { useHushOnLeaving } from '../common/useHushOnLeaving';
-import { useLayout } from '../common/useLayout';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { Ending } from './Ending';
 import { Page } from './Page';
 import { ReaderControls } from './ReaderControls';
-import { Spread, useSpread } from './Spread';
+import { Spread, useBookSize, useSpread } from './Spread';
+import { useEnding, VERDICTS } from './useEnding';
 import { useGuide } from './useGuide';
-import { indexAt, usePlace } from './usePlace';
-import { useSetPassages } from './useSetPassages';
-import { Hint, WordHelp } from './WordHelp';
-
-const BOOK_SIZE = { phone: 30, tablet: 38 };
-/** Large text stops growing where a line would hold less than this many ems, or the view fewer than three lines. */
-const LEAST = { width: 4.5, height: 5 };
-const NO_PICTURES: string[] = [];
-
-function useBookSize(): number {
-  const { isTablet, fontScale } = useLayout();
-  const { textWidth, textHeight } = useSpread();
-  const usual = BOOK_SIZE[isTablet ? 'tablet' : 'phone'];
-  const most = Math.max(usual, Math.min(textWidth / LEAST.width, textHeight / LEAST.height));
-  return Math.floor(Math.min(most, usual * Math.max(1, fontScale)));
-}
+import type { PageView } from './usePageScroll';
+import { usePlace } from './usePlace';
+import { useRows } from './useRows';
+import { ByRuleNote, Hint, WordHelp } from './WordHelp';
 
 interface Props {
   text: CourseText | OwnText;
@@ -43,37 +32,37 @@ interface Props {
 /** One reading of a text, from the saved place to its end. */
 function Reader({ text, onReadAgain }: Props): ReactElement {
   const store = useAppStore();
-  const { textWidth, helpWidth } = useSpread();
+  const { textWidth, textHeight } = useSpread();
   const size = useBookSize();
   const bundled = 'kind' in text ? text : undefined;
 
-  const [{ passages, words, firstWord }] = useState(() => {
+  const [{ passages, words, savedWord }] = useState(() => {
     const passages = passagesOf(text);
     const words = passages.flatMap(({ paragraphs }) => wordsIn(paragraphs));
     const saved = selectPlace(store.getState(), text.id);
-    return { passages, words, firstWord: saved ? words[indexAt(words, saved)] : undefined };
+    const savedWord = saved ? (words.find(({ place }) => place >= saved) ?? words.at(-1)) : undefined;
+    return { passages, words, savedWord };
   });
-  const guide = useGuide(firstWord);
-  const place = usePlace(text.id, words, guide);
+  const guide = useGuide(words, savedWord);
+  const { scrolledTo, finish } = usePlace(text.id, words, guide);
+  const ending = useEnding(text, guide, finish);
+  const page = useRef<PageView>(null);
   const [showsTranslation, setShowsTranslation] = useState(false);
   const [isUnpointed, setUnpointed] = useState(false);
-  const [endingStep, setEndingStep] = useState(0);
-
   useHushOnLeaving();
-  useEffect(() => afterPaint(() => guide.prepare(firstWord ?? words[0])), [guide, firstWord, words]);
 
   const isCentered = bundled?.kind === 'words';
-  const pictures = bundled?.pictures ?? NO_PICTURES;
-  const set = useSetPassages(passages, {
-    width: textWidth / size,
-    pictures,
-    isCentered,
-    showsTranslation,
-    isUnpointed,
-  });
+  const rows = useRows(passages, { width: textWidth / size, isCentered, showsTranslation, isUnpointed });
+  const { question, verdict } = ending;
+  const listen = (): void => {
+    const place = page.current?.place();
+    if (question && place === PAGE_END)
+      guide.listen(wordsIn(boxParagraphs(question.prompt.hebrew, text.hebrew.length)));
+    else guide.listen(words, place);
+  };
   return (
     <Screen
-      title={text.title}
+      title={titleOf(text)}
       trailing={
         bundled ? (
           <Button
@@ -96,40 +85,37 @@ function Reader({ text, onReadAgain }: Props): ReactElement {
     >
       <Spread
         help={
-          <WordHelp guide={guide} width={helpWidth}>
-            <Hint>Tap a word for help.</Hint>
-            {!bundled && (
-              <AppText variant="caption" color="fadedInk" centered>
-                The readings of your own texts are worked out by rule, and a few will be wrong.
-              </AppText>
-            )}
+          <WordHelp guide={guide}>
+            {verdict ? <AppText centered>{VERDICTS[verdict]}</AppText> : <Hint>Tap a word for help.</Hint>}
+            {!bundled && <ByRuleNote />}
           </WordHelp>
         }
         controls={
           <ReaderControls
             guide={guide}
-            onListen={place.listen}
+            onListen={listen}
+            onNext={verdict === 'right' ? ending.moveOn : undefined}
             isUnpointed={passages.some(({ unpointed }) => unpointed) ? isUnpointed : undefined}
             onUnpointed={setUnpointed}
           />
         }
       >
         <Page
-          passages={set}
+          ref={page}
+          rows={rows}
           size={size}
+          height={textHeight}
           isCentered={isCentered}
           guide={guide}
-          endingStep={endingStep}
-          onScrolledTo={place.scrolledTo}
+          endingStep={ending.step}
+          onScrolledTo={scrolledTo}
         >
           <Ending
             text={text}
+            state={ending}
             size={size}
             guide={guide}
             showsTranslation={showsTranslation}
-            step={endingStep}
-            onStep={setEndingStep}
-            onFinish={place.finish}
             onReadAgain={onReadAgain}
           />
         </Page>

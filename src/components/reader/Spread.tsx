@@ -15,8 +15,12 @@ const MARGIN = { phone: 10, tablet: 40 };
 const HELP_BELOW = { least: 140, most: 220, share: 0.27, largestShare: 0.3 };
 const HELP_BESIDE = { most: 320, share: 0.42 };
 
+const BOOK_SIZE = { phone: 30, tablet: 38 };
+/** Large text stops growing where a line would hold less than this many ems, or the view fewer than three lines. */
+const LEAST = { width: 4.5, height: 5 };
+
 /** The sizes of a page and its help, worked out before anything is drawn. */
-export interface SpreadSizes {
+interface SpreadSizes {
   /** The help stands beside the page, and not below it. */
   isSplit: boolean;
   width: number;
@@ -24,9 +28,10 @@ export interface SpreadSizes {
   /** About what is seen of the page. */
   textHeight: number;
   helpWidth: number;
+  helpHeight: number;
 }
 
-export function useSpread(): SpreadSizes & { helpHeight: number } {
+export function useSpread(): SpreadSizes {
   const { width: screenWidth, height, fontScale, isLandscape: isSplit, isTablet } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   const width = Math.min(screenWidth, isSplit ? CONTENT_WIDTH : WIDEST_PAGE) - 2 * SPACE.s;
@@ -42,6 +47,14 @@ export function useSpread(): SpreadSizes & { helpHeight: number } {
     helpWidth,
     helpHeight,
   };
+}
+
+export function useBookSize(): number {
+  const { isTablet, fontScale } = useLayout();
+  const { textWidth, textHeight } = useSpread();
+  const usual = BOOK_SIZE[isTablet ? 'tablet' : 'phone'];
+  const most = Math.max(usual, Math.min(textWidth / LEAST.width, textHeight / LEAST.height));
+  return Math.floor(Math.min(most, usual * Math.max(1, fontScale)));
 }
 
 interface Props extends PropsWithChildren {

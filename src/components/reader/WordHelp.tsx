@@ -13,14 +13,15 @@ import Icon from '../common/Icon';
 import { barScale, MaxScaleContext, RoomContext } from '../common/maxScale';
 import { MoreBelow, useMoreBelow } from '../common/MoreBelow';
 import { KEYBOARD_SCROLLS } from '../common/Scroller';
-import { Tiles } from '../common/SyllableTiles';
+import { SpeakingTiles } from '../common/SyllableTiles';
 import { Tappable } from '../common/Tappable';
 import { longestWordWidth } from '../common/textWidth';
 import { tileSize } from '../common/TileButton';
 import { useLayout, useRoom } from '../common/useLayout';
-import { useReadAlong } from '../common/useReadAlong';
 import { Reading } from '../course/Reading';
+import { useCannotListen } from '../exercise/useCannotListen';
 import type { Guide } from './Guide';
+import { useSpread } from './Spread';
 import { useGuideState } from './useGuide';
 
 /** Tiles that would be smaller than the least go on to a second row. */
@@ -33,10 +34,9 @@ const helpScale = (height: number): number => barScale(0.75 * height);
 
 function WordTiles({ tiles }: { tiles: Tile[] }): ReactElement {
   const { height, fontScale } = useLayout();
-  const { lit, say } = useReadAlong(tiles.map(({ clip }) => clip));
   const texts = tiles.map(({ hebrew }) => hebrew);
   const size = tileSize(texts, useRoom(), TILE_SIZE.usual * Math.max(1, Math.min(fontScale, helpScale(height))));
-  return <Tiles tiles={tiles} size={Math.max(TILE_SIZE.least, size)} lit={lit} onPress={(index) => say([index])} />;
+  return <SpeakingTiles tiles={tiles} size={Math.max(TILE_SIZE.least, size)} />;
 }
 
 function RuleLink({ rule }: { rule: Rule }): ReactElement {
@@ -53,26 +53,32 @@ function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
   const { ipa, transliteration, tiles, clip, meaning, otherReadings, ruleIds } = reading;
   const colors = useColors();
   const { speak } = useFeedback();
+  const cannotListen = useCannotListen();
   const { height } = useLayout();
   const fittingScale = (useRoom() - ICON_SIZE - SPACE.xs) / longestWordWidth(transliteration, 'reading');
   const readingScale = Math.max(1, Math.min(helpScale(height), fittingScale));
+  const spelled = (
+    <View style={styles.shrinking}>
+      <MaxScaleContext value={readingScale}>
+        <Reading ipa={ipa} />
+      </MaxScaleContext>
+    </View>
+  );
   return (
     <>
       {tiles.length > 0 && <WordTiles tiles={tiles} />}
       <View style={styles.row}>
-        <Tappable aria-label={`Play ${transliteration}`} onPress={() => speak(clip)} style={styles.reading}>
-          <Icon name="volume-high" color={colors.accent} size={ICON_SIZE} />
-          <View style={styles.shrinking}>
-            <MaxScaleContext value={readingScale}>
-              <Reading ipa={ipa} />
-            </MaxScaleContext>
-          </View>
-        </Tappable>
+        {cannotListen ? (
+          spelled
+        ) : (
+          <Tappable aria-label={`Play ${transliteration}`} onPress={() => speak(clip)} style={styles.reading}>
+            <Icon name="volume-high" color={colors.accent} size={ICON_SIZE} />
+            {spelled}
+          </Tappable>
+        )}
         {meaning !== undefined && <AppText centered>{`“${meaning}”`}</AppText>}
         {otherReadings.map((other) => (
-          <AppText key={other.ipa} variant="reading" color="accent" centered>
-            {`or ${other.transliteration}`}
-          </AppText>
+          <Reading key={other.ipa} ipa={other.ipa} isOther />
         ))}
       </View>
       {[...new Set(otherReadings.map(({ note }) => note))].map((note) => (
@@ -95,7 +101,8 @@ function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
  * The room that is kept for help, so that help never covers a word or moves the page.
  * It shows its children until a word is tapped.
  */
-export function WordHelp({ guide, width, children }: PropsWithChildren<{ guide: Guide; width: number }>): ReactElement {
+export function WordHelp({ guide, children }: PropsWithChildren<{ guide: Guide }>): ReactElement {
+  const { helpWidth: width } = useSpread();
   const { height } = useLayout();
   const help = useGuideState(guide, (state) => state.help);
   const view = useRef<ScrollView>(null);
@@ -137,6 +144,14 @@ export function Hint({ children }: { children: string }): ReactElement {
       <Icon name="gesture-tap" color={colors.fadedInk} />
       <AppText color="fadedInk">{children}</AppText>
     </View>
+  );
+}
+
+export function ByRuleNote(): ReactElement {
+  return (
+    <AppText variant="caption" color="fadedInk" centered>
+      The readings of your own texts are worked out by rule, and a few will be wrong.
+    </AppText>
   );
 }
 

@@ -1,15 +1,15 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
+import { afterPaint } from '../../services/platform/afterPaint';
 import type { PageWord } from '../../utils/reader/boxes';
 import { Guide, type GuideState } from './Guide';
 
-/** A guide that starts at `word`, and stops reading when its screen closes or is covered. */
-export function useGuide(word?: PageWord): Guide {
+/** A guide to `words`, which starts with `lit` lit. */
+export function useGuide(words: PageWord[], lit?: PageWord): Guide {
   const feedback = useFeedback();
-  const isFocused = useIsFocused();
-  const [guide] = useState(() => new Guide(feedback, word));
-  useEffect(() => (isFocused ? () => guide.stopListening() : undefined), [guide, isFocused]);
+  const [guide] = useState(() => new Guide(feedback, lit));
+  const first = lit ?? words[0];
+  useEffect(() => afterPaint(() => guide.prepare(first)), [guide, first]);
   return guide;
 }
 

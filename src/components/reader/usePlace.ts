@@ -10,62 +10,48 @@ export const REST_MS = 300;
 
 export interface Place {
   scrolledTo: (place: number) => void;
-  /** Reads on from the word that is being helped with, or else from the place. */
-  listen: () => void;
-  /** Marks the text as read. No place is saved after that. */
+  /** Marks the text as read, which clears its place until the learner goes back into it. */
   finish: () => void;
 }
 
-/** The index of the first word at or after `place`, or else of the last. */
-export function indexAt(words: PageWord[], place: number): number {
-  const index = words.findIndex((word) => word.place >= place);
-  return index < 0 ? words.length - 1 : index;
-}
-
-/** Keeps the learner's place in a text, and saves it whenever they move it. */
+/** Saves the learner's place in a text whenever they move it. */
 export function usePlace(textId: string, words: PageWord[], guide: Guide): Place {
   const dispatch = useAppDispatch();
   const lastPlace = words.at(-1)?.place ?? 0;
-  const now = useRef({ place: guide.state.word?.place ?? 0, isFinished: false });
-  const unsaved = useRef<{ place: number; timer?: ReturnType<typeof setTimeout> }>(undefined);
+  const now = useRef<{ place: number; isSaved: boolean; timer?: ReturnType<typeof setTimeout> }>({
+    place: guide.state.word?.place ?? 0,
+    isSaved: true,
+  });
 
   const save = (): void => {
-    clearTimeout(unsaved.current?.timer);
-    if (unsaved.current && !now.current.isFinished) dispatch(textPlaceReached(textId, unsaved.current.place));
-    unsaved.current = undefined;
+    clearTimeout(now.current.timer);
+    if (!now.current.isSaved) dispatch(textPlaceReached(textId, now.current.place));
+    now.current.isSaved = true;
   };
   const reach = (place: number, timer?: ReturnType<typeof setTimeout>): void => {
-    clearTimeout(unsaved.current?.timer);
-    now.current.place = place;
-    unsaved.current = { place, timer };
+    clearTimeout(now.current.timer);
+    now.current = { place, isSaved: false, timer };
   };
 
   const onGuideMoved = useEffectEvent(() => {
-    const { word } = guide.state;
-    // Listen starts over once it has reached the end.
-    if (!word) now.current.place = 0;
+    const { word, endedAt } = guide.state;
+    const reached = word ?? endedAt;
     // The words of a question stand after the text.
-    else if (word.place <= lastPlace) {
-      reach(word.place);
-      afterPaint(save);
-    }
+    if (!reached || reached.place > lastPlace) return;
+    // A text that was heard to its end opens at its top.
+    reach(endedAt ? 0 : reached.place);
+    afterPaint(save);
   });
   useEffect(() => guide.subscribe(() => onGuideMoved()), [guide]);
   const onLeaving = useEffectEvent(save);
   useEffect(() => () => onLeaving(), []);
 
   return {
-    scrolledTo: (seen) => {
-      const place = Math.min(seen, lastPlace);
-      if (place !== now.current.place) reach(place, setTimeout(save, REST_MS));
-    },
-    listen: () => {
-      const { word, help } = guide.state;
-      const place = help && word && word.place <= lastPlace ? word.place : now.current.place;
-      guide.listen(words, indexAt(words, place));
+    scrolledTo: (place) => {
+      if (place <= lastPlace && place !== now.current.place) reach(place, setTimeout(save, REST_MS));
     },
     finish: () => {
-      now.current.isFinished = true;
+      now.current.isSaved = true;
       dispatch(textFinished(textId));
     },
   };

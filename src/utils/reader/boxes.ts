@@ -36,6 +36,11 @@ const FOREIGN_WIDTH = { letter: 1, symbol: 1.4 };
 /** The page sets the direction itself, and one of these inside a word would turn its parts around. */
 const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const BLANK_LINE = /\n\s*\n|\r\r/;
+/** A letter's marks, where a hirik or a shva shares it with a patach or a kamatz, as in יְרוּשָׁלִַם. */
+const TWO_VOWELS =
+  /[\u05D0-\u05EA](?=[\u0591-\u05BD\u034F\u200D]*[\u05B0\u05B4])(?=[\u0591-\u05BD\u034F\u200D]*[\u05B7\u05B8])[\u0591-\u05BD\u034F\u200D]+/g;
+const SECOND_VOWEL = /[\u05B0\u05B4]/g;
+const NARROW_SPACE = '\u202F';
 
 /** In ems. Kerning can only make it narrower. */
 export function widthOf(text: string): number {
@@ -47,8 +52,16 @@ export function widthOf(text: string): number {
   return width;
 }
 
+/** The font draws both vowels on one spot. Printers set the second between its letter and the next, and so does this. */
+function withVowelsApart(text: string): string {
+  return text.replace(TWO_VOWELS, (letter) => {
+    const second = letter.match(SECOND_VOWEL)?.join('');
+    return letter.replace(SECOND_VOWEL, '') + NARROW_SPACE + second;
+  });
+}
+
 function boxOf(place: number, typed: string, touches: boolean, word?: PageWord): Box {
-  const text = typed.replace(DIRECTION_MARKS, '');
+  const text = withVowelsApart(typed.replace(DIRECTION_MARKS, ''));
   const scale = word ? 1 : OTHER_SCALE;
   return { place, text, word, scale, width: widthOf(text) * scale, touches };
 }

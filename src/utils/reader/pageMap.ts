@@ -1,8 +1,6 @@
-import { heightOf, type SetLine } from './typeset';
-
-/** Lines, with the heights of whatever is drawn above and below them. */
-export interface MappedPassage {
-  lines: SetLine[];
+/** A line of print, with the room that is taken above and below it, in dp. */
+export interface MappedRow {
+  place: number;
   above: number;
   below: number;
 }
@@ -17,57 +15,37 @@ export interface Anchor {
 export const PAGE_TOP = -1;
 export const PAGE_END = Infinity;
 
-/** How many of `sorted` pass a test that holds only for some first ones. */
-function countWhile<Item>(sorted: Item[], holds: (item: Item) => boolean): number {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (holds(sorted[middle] as Item)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-/** Where each line of a page is, in dp from its top. */
+/** Where each row of a page is, in dp from its top. */
 export class PageMap {
   readonly height: number = 0;
-  private readonly passages: { lines: SetLine[]; top: number }[] = [];
+  readonly rows: { index: number; offset: number; length: number; place: number; lineTop: number }[] = [];
 
   constructor(
-    passages: MappedPassage[],
+    rows: MappedRow[],
     readonly lineHeight: number,
   ) {
-    for (const { lines, above, below } of passages) {
-      this.passages.push({ lines, top: this.height + above });
-      this.height += above + heightOf(lines) * lineHeight + below;
+    for (const [index, { place, above, below }] of rows.entries()) {
+      const length = above + lineHeight + below;
+      this.rows.push({ index, offset: this.height, length, place, lineTop: this.height + above });
+      this.height += length;
     }
   }
 
   topOf(place: number): number {
-    if (place === PAGE_END) return this.height;
-    const passage = this.passages.findLast(({ lines }) => (lines[0]?.place ?? Infinity) <= place);
-    if (!passage) return 0;
-    const line = passage.lines[countWhile(passage.lines, (each) => each.place <= place) - 1];
-    return passage.top + (line?.top ?? 0) * this.lineHeight;
+    return place === PAGE_END ? this.height : (this.rows.findLast((row) => row.place <= place)?.lineTop ?? 0);
   }
 
-  /** How many of a passage's lines start above `y`. */
-  linesAbove(passageIndex: number, y: number): number {
-    const { lines = [], top = 0 } = this.passages[passageIndex] ?? {};
-    return countWhile(lines, (line) => top + line.top * this.lineHeight < y);
+  /** The index of the row that is at `y`, or of the nearest. */
+  rowAt(y: number): number {
+    return this.rows.findLast(({ offset }) => offset <= y)?.index ?? 0;
   }
 
   /** The place of the first line that starts at or below `y`. */
   placeBelow(y: number): number {
-    for (const [index, { lines }] of this.passages.entries()) {
-      const line = lines[this.linesAbove(index, y)];
-      if (line) return line.place;
-    }
-    return PAGE_END;
+    return this.rows.find(({ lineTop }) => lineTop >= y)?.place ?? PAGE_END;
   }
 
-  anchorAt(y: number): Anchor {
-    const place = y < (this.passages[0]?.top ?? 0) ? PAGE_TOP : this.placeBelow(y);
+  anchorAt(y: number, place = y > 0 ? this.placeBelow(y) : PAGE_TOP): Anchor {
     return { place, inset: y - this.topOf(place) };
   }
 

@@ -85,13 +85,26 @@ test('a word that is drawn without vowels is still the pointed word', () => {
 
 test('a position on the page comes back from its anchor, and keeps its word through a new width', () => {
   const text = 'בָּרָא אֶת הָאוֹר '.repeat(40);
-  const mapAt = (width: number) => new PageMap([{ lines: set(text, width), above: 80, below: 30 }], 50);
+  const mapAt = (width: number) =>
+    new PageMap(
+      set(text, width).map(({ place }, row) => ({ place, above: row === 0 ? 80 : 0, below: 0 })),
+      50,
+    );
   const [wide, narrow] = [mapAt(16), mapAt(6)];
   for (let y = 0; y < wide.height + 200; y += 37) expect(wide.offsetOf(wide.anchorAt(y))).toBe(y);
   const { place } = wide.anchorAt(80 + 5 * 50);
   const index = set(text, 6).findIndex(({ boxes }) => boxes.some((box) => box.place === place));
   expect(index).toBeGreaterThan(10);
   expect([narrow.topOf(place), wide.placeBelow(wide.height)]).toEqual([80 + index * 50, PAGE_END]);
+});
+
+test.each([
+  ['לִַם', 'לַ\u202F\u05B4ם'],
+  ['ל\u05B8\u0596\u034F\u05B4ם', 'ל\u05B8\u0596\u034F\u202F\u05B4ם'],
+  ['ל\u05B0\u05B7מָה', 'ל\u05B7\u202F\u05B0מָה'],
+  ['לַיִם', 'לַיִם'],
+])('a second vowel is drawn after its letter, and no other is: %s', (typed, drawn) => {
+  expect(boxParagraphs(typed)[0].boxes).toMatchObject([{ text: drawn, word: { text: typed } }]);
 });
 
 describe('against the font', () => {

@@ -4,8 +4,8 @@ import { widthOf, type Box, type BoxParagraph } from './boxes';
 
 export interface SetLine {
   place: number;
-  /** In line heights, from the top of the first. */
-  top: number;
+  /** The empty room above it, in line heights. */
+  gap: number;
   /** Part of a paragraph that is mostly English. */
   isLeftToRight: boolean;
   boxes: Box[];
@@ -14,7 +14,7 @@ export interface SetLine {
 /** In ems, on each side of a box. Two make a word space, and one holds the marks that hang over a word's edge. */
 export const SIDE_ROOM = 0.22;
 /** In line heights. */
-const GAP = { paragraph: 0.3, blankLine: 0.8 };
+export const GAP = { paragraph: 0.3, blankLine: 0.8 };
 /** A word that would have to be smaller than this to fit a line is broken across lines. */
 const LEAST_SCALE = 0.5;
 
@@ -100,14 +100,14 @@ function wordByWord(boxes: Box[]): Box[][] {
 
 function setLines(paragraphs: BoxParagraph[], toLines: (boxes: Box[]) => Box[][]): SetLine[] {
   const lines: SetLine[] = [];
-  let top = 0;
+  let gap = 0;
   for (const { boxes: all, endsInBlankLine } of paragraphs) {
     const isLeftToRight = runsLeftToRight(all);
     for (const boxes of toLines(all)) {
-      lines.push({ place: boxes[0]?.place ?? 0, top, isLeftToRight, boxes });
-      top += 1;
+      lines.push({ place: boxes[0]?.place ?? 0, gap, isLeftToRight, boxes });
+      gap = 0;
     }
-    top += GAP[endsInBlankLine ? 'blankLine' : 'paragraph'];
+    gap = GAP[endsInBlankLine ? 'blankLine' : 'paragraph'];
   }
   return lines;
 }
@@ -124,7 +124,7 @@ export function typesetInColumn(paragraphs: BoxParagraph[], width: number): SetL
 
 /** In line heights. */
 export function heightOf(lines: SetLine[]): number {
-  return (lines.at(-1)?.top ?? -1) + 1;
+  return lines.reduce((height, { gap }) => height + gap + 1, 0);
 }
 
 /** Cuts a left-to-right line into its English, and the runs of Hebrew between, which go from right to left. */

@@ -4,7 +4,7 @@ import { CORNER, TARGET } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { FONT } from '../../services/platform/fonts';
 import { type Box, type PageWord } from '../../utils/reader/boxes';
-import { hasOtherLetters, heightOf, runsOf, SIDE_ROOM, type SetLine } from '../../utils/reader/typeset';
+import { hasOtherLetters, runsOf, SIDE_ROOM, type SetLine } from '../../utils/reader/typeset';
 import { IN_HEBREW } from '../common/AppText';
 import { onItsLine } from '../common/onItsLine';
 import { NEVER_SCALED } from '../common/scaleLimit';
@@ -14,6 +14,8 @@ import { useGuideState } from './useGuide';
 
 /** Room for chanting marks above and below, and for a finger. */
 export const lineHeightFor = (size: number): number => Math.max(TARGET, Math.round(size * 1.7));
+
+export const gapAbove = ({ gap }: SetLine, size: number): number => Math.round(gap * lineHeightFor(size));
 
 /** WCAG's least, for a word of one letter. */
 const LEAST_WIDTH = 24;
@@ -82,9 +84,10 @@ function OtherText({ box, size, isLeftToRight }: { box: Box; size: number; isLef
   );
 }
 
-function Line({ line, size, guide, wordTestID, isCentered }: Setting & { line: SetLine }): ReactElement {
+/** A line of print, where each word is a control that asks the guide for help. */
+export function Line({ line, size, guide, wordTestID, isCentered }: Setting & { line: SetLine }): ReactElement {
   const styles = useStyles();
-  const { top, boxes, isLeftToRight } = line;
+  const { boxes, isLeftToRight } = line;
   const draw = (box: Box): ReactElement =>
     box.word ? (
       <Word key={box.place} size={size} guide={guide} wordTestID={wordTestID} box={box} word={box.word} />
@@ -97,7 +100,7 @@ function Line({ line, size, guide, wordTestID, isCentered }: Setting & { line: S
         styles.line,
         !isLeftToRight && styles.run,
         isCentered && styles.centered,
-        { top: top * lineHeightFor(size) },
+        { height: lineHeightFor(size), marginTop: gapAbove(line, size) },
       ]}
     >
       {isLeftToRight
@@ -111,28 +114,8 @@ function Line({ line, size, guide, wordTestID, isCentered }: Setting & { line: S
   );
 }
 
-interface Props extends Setting {
-  lines: SetLine[];
-  /** Only the lines from this index, and before `to`, are drawn. The rest leave their room empty. */
-  from?: number;
-  to?: number;
-}
-
-/** Lines of print, where each word is a control that asks the guide for help. */
-export function Lines({ lines, from, to, size, guide, wordTestID, isCentered }: Props): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={[styles.lines, { height: heightOf(lines) * lineHeightFor(size) }]}>
-      {lines.slice(from, to).map((line) => (
-        <Line key={line.place} line={line} size={size} guide={guide} wordTestID={wordTestID} isCentered={isCentered} />
-      ))}
-    </View>
-  );
-}
-
 const useStyles = themedStyles((colors) => ({
-  lines: { alignSelf: 'stretch' },
-  line: { position: 'absolute', left: 0, right: 0, flexDirection: 'row' },
+  line: { flexDirection: 'row' },
   run: { flexDirection: 'row-reverse', flexShrink: 1 },
   centered: { justifyContent: 'center' },
   word: { minWidth: LEAST_WIDTH },

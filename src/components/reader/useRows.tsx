@@ -4,18 +4,15 @@ import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
 import { respelled } from '../../utils/reader/boxes';
 import type { Passage } from '../../utils/reader/passages';
+import { GAP } from '../../utils/reader/typeset';
 import { AppText } from '../common/AppText';
 import { Picture } from '../common/Picture';
-import type { SetPassage } from './Page';
+import type { Row } from './Page';
 import { useTypeset } from './useTypeset';
 
 const PICTURE_SIZE = 72;
 
-interface HeadProps extends Pick<Passage, 'heading' | 'note'> {
-  pictures: string[];
-}
-
-function Head({ pictures, heading, note }: HeadProps): ReactElement {
+function Head({ pictures = [], heading, note }: Passage): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.head}>
@@ -50,30 +47,33 @@ function Translation({ text, isCentered }: { text: string; isCentered: boolean }
 interface Look {
   /** In ems. */
   width: number;
-  pictures: string[];
   isCentered: boolean;
   showsTranslation: boolean;
   isUnpointed: boolean;
 }
 
 /** Sets each passage in lines, with the pictures and the English that go around it. */
-export function useSetPassages(passages: Passage[], look: Look): SetPassage[] {
+export function useRows(passages: Passage[], { width, isCentered, showsTranslation, isUnpointed }: Look): Row[] {
   const typeset = useTypeset();
-  const { width, pictures: allPictures, isCentered, showsTranslation, isUnpointed } = look;
-  return passages.map(({ paragraphs, heading, note, translation, unpointed }, index) => {
-    const pictures = index === 0 ? allPictures : [];
-    const hasHead = pictures.length > 0 || heading !== undefined;
-    return {
-      lines: typeset(isUnpointed && unpointed ? respelled(paragraphs, unpointed) : paragraphs, width),
-      gap: index === 0 || !isCentered ? SPACE.m : 0,
-      above: hasHead ? <Head pictures={pictures} heading={heading} note={note} /> : undefined,
-      below: showsTranslation && translation ? <Translation text={translation} isCentered={isCentered} /> : undefined,
-    };
+  return passages.flatMap((passage, key) => {
+    const { paragraphs, pictures, heading, translation, unpointed } = passage;
+    const lines = typeset(isUnpointed && unpointed ? respelled(paragraphs, unpointed) : paragraphs, width);
+    const above = (pictures ?? heading) ? <Head key={key} {...passage} /> : undefined;
+    const below =
+      showsTranslation && translation ? (
+        <Translation key={key} text={translation} isCentered={isCentered} />
+      ) : undefined;
+    const gap = key === 0 ? GAP.paragraph : isCentered ? 0 : GAP.blankLine;
+    return lines.map((line, index) => ({
+      ...line,
+      ...(index === 0 && { gap, above }),
+      ...(index === lines.length - 1 && { below }),
+    }));
   });
 }
 
 const useStyles = themedStyles((colors) => ({
-  head: { paddingBottom: SPACE.s },
+  head: { paddingTop: SPACE.s },
   pictures: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.m },
   heading: { marginTop: SPACE.l, paddingTop: SPACE.m, borderTopWidth: 1, borderColor: colors.faintRule },
   translation: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
