@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from './m4a';
+import { SAMPLE_RATE } from '../../src/utils/voice/pieces';
 
 interface Note {
   hertz: number;

@@ -3,10 +3,12 @@ import { existsSync,mkdirSync,readdirSync,readFileSync,rmSync,writeFileSync } fr
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { everySyllableClip } from '../../src/utils/hebrew/syllableClips';
 import { listClips,planClips,type Manifest } from './clips';
 import { EFFECTS } from './effects';
+import { loadSpeaker } from './kokoro';
 import { writeM4a } from './m4a';
+import { makePieces } from './makePieces';
+import { PIECES_FOLDER } from './pieceFiles';
 import { speakClips } from './speakClips';
 
 const ROOT = join(__dirname, '..', '..');
@@ -27,19 +29,17 @@ function writeManifest(manifest: Manifest): void {
 }
 
 async function main(): Promise<void> {
-  const { all: remakeAll } = parseArgs({ options: { all: { type: 'boolean', default: false } } }).values;
+  const { all: remakeAll, pieces } = parseArgs({ options: { all: { type: 'boolean' }, pieces: { type: 'boolean' } } }).values;
   mkdirSync(AUDIO_FOLDER, { recursive: true });
   const files = new Set(readdirSync(AUDIO_FOLDER));
   const manifest = readManifest();
-  const clips = listClips([readCatalogue(), everySyllableClip()]);
+  const clips = listClips(readCatalogue());
   const { make, remove, warnings } = planClips(clips, manifest, files, { remakeAll });
 
-  await speakClips(make, AUDIO_FOLDER, {
+  await speakClips(make, AUDIO_FOLDER, ({ file, ipa }) => {
     // Saved after each clip, so that an interrupted run resumes where it stopped.
-    onWritten: ({ file, ipa }) => {
-      manifest[file] = { ipa };
-      writeManifest(manifest);
-    },
+    manifest[file] = { ipa };
+    writeManifest(manifest);
   });
   for (const file of remove) {
     rmSync(join(AUDIO_FOLDER, file), { force: true });
@@ -50,6 +50,7 @@ async function main(): Promise<void> {
   for (const [file, samples] of Object.entries(EFFECTS)) {
     if (remakeAll || !files.has(file)) writeM4a(join(AUDIO_FOLDER, file), samples);
   }
+  if (remakeAll || pieces) await makePieces(await loadSpeaker(), PIECES_FOLDER);
   warnings.forEach((warning) => console.warn(warning));
   console.log(`Made ${make.length} of the course's ${clips.length} clips.`);
 }

@@ -12,6 +12,9 @@ const FRAME_FEATURES = '/encoder/MatMul_1_output_0';
 const PITCH = '/encoder/F0_proj/Conv_output_0';
 const ENERGY = '/encoder/N_proj/Conv_output_0';
 
+/** The average of a Portuguese, a French and an Italian voice. */
+const COURSE_VOICE = 'pf_dora+ff_siwis+if_sara';
+
 const FEATURE_COUNT = 512;
 const STYLE_SIZE = 256;
 /** A voice file has one style for each length of text. Those for long texts give the steadiest vowels. */
@@ -80,7 +83,7 @@ function spreadOverFrames(features: Float32Array, tokenFrames: number[]): Tensor
  * The decoder normalises each layer over the whole utterance. A lone syllable is too short for that, and comes out
  * distorted, with stray sounds around it. So the statistics are taken once from a full passage, and then held fixed.
  */
-export async function loadSpeaker(voice: string): Promise<Speaker> {
+export async function loadSpeaker(voice = COURSE_VOICE): Promise<Speaker> {
   const model = onnx.ModelProto.decode(await readModelFile('onnx/model.onnx'));
   const [style, tokenize] = await Promise.all([loadStyle(voice), loadTokenizer()]);
   const open = (inputs: string[], outputs: string[]): Promise<InferenceSession> =>

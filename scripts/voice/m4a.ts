@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { renameSync } from 'node:fs';
 
-export const SAMPLE_RATE = 24_000;
+import { SAMPLE_RATE } from '../../src/utils/voice/pieces';
 
 /** Encodes mono AAC with ffmpeg. The same samples give the same bytes. */
 export function writeM4a(path: string, samples: Float32Array): void {

@@ -1,6 +1,6 @@
-const VOWELS = ['a', 'e', 'i', 'o', 'u'] as const;
+export const VOWELS = ['a', 'e', 'i', 'o', 'u'] as const;
 // prettier-ignore
-const CONSONANTS = [
+export const CONSONANTS = [
   'b', 'v', 'ɡ', 'd', 'h', 'z', 'χ', 't', 'j', 'k', 'l', 'm', 'n', 's', 'p', 'f', 'ts', 'ʁ', 'ʃ', 'ʔ', 'ʤ', 'ʒ', 'ʧ',
 ] as const;
 const STRESS_MARK = 'ˈ';
@@ -48,4 +48,12 @@ export function parseIpa(ipa: string, itemId: string): Phoneme[] {
     throw new Error(`${itemId}: ${problem} in "${ipa}"`);
   };
   return ipa.split(' ').flatMap((word) => parseWord(word, fail));
+}
+
+/** The phonemes of sounds as the joiner names them, where a stressed vowel carries its mark. */
+export function phonemesOf(sounds: string[]): Phoneme[] {
+  return sounds.map((sound) => ({
+    symbol: sound.replace(STRESS_MARK, '') as Phoneme['symbol'],
+    stressed: sound.startsWith(STRESS_MARK),
+  }));
 }

@@ -1,6 +1,6 @@
 import { alignTokens, type Alignment } from './alignment';
 import { interpolate, type Point } from './interpolate';
-import { pitchAt } from './intonation';
+import { pitchAt, wordMelody, type Melody } from './intonation';
 import type { Phoneme } from './phonemes';
 import { LEAD_FRAMES, placeInTime, type Segment } from './segments';
 import { SILENCE } from './sounds';
@@ -26,14 +26,14 @@ function energyAt(segments: Segment[], frame: number): number {
 }
 
 /** Times and tunes an item by rule, at the unhurried pace of a teacher. */
-export function writeScore(phonemes: Phoneme[]): Score {
+export function writeScore(phonemes: Phoneme[], melody: Melody = wordMelody): Score {
   const segments = placeInTime(phonemes);
   const frameCount = (segments.at(-1)?.end ?? LEAD_FRAMES) + TAIL_FRAMES;
   const contour = (stepsPerFrame: number, valueAt: (segments: Segment[], frame: number) => number): number[] =>
     Array.from({ length: frameCount * stepsPerFrame }, (_, step) => valueAt(segments, (step + 0.5) / stepsPerFrame));
   return {
     ...alignTokens(segments, frameCount),
-    pitch: contour(MODEL_STEPS_PER_FRAME, pitchAt),
+    pitch: contour(MODEL_STEPS_PER_FRAME, (all, frame) => pitchAt(all, frame, melody)),
     energy: contour(MODEL_STEPS_PER_FRAME, energyAt),
     volume: contour(VOLUME_STEPS_PER_FRAME, volumeAt),
   };

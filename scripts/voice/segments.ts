@@ -37,3 +37,11 @@ export function placeInTime(phonemes: Phoneme[]): Segment[] {
     return { ...phoneme, blend, shape, gain, voiced, aspirated, start, end };
   });
 }
+
+/** The frame at which pieces meet in a sound: early in a vowel, in the closure of a stop, and otherwise midway. */
+export function jointOf({ symbol, stressed, start, end }: Segment): number {
+  if (isVowel(symbol)) return start === LEAD_FRAMES ? start + 2.5 : start + (stressed ? 1.75 : 1.5);
+  const { middle, joint = middle.length / 2 } = soundOf({ symbol, stressed }, undefined, true);
+  // A first consonant has a length of its own, but ends as a middle one does.
+  return start === LEAD_FRAMES ? end - (middle.length - joint) : start + joint;
+}

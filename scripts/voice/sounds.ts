@@ -18,6 +18,8 @@ export interface Sound {
   aspirated?: true;
   /** Applied to the waveform, since the model follows the shape's loudness only loosely. */
   gain?: number;
+  /** How many frames into its middle shape pieces meet, if not midway. */
+  joint?: number;
   /** The sound's shape as the first, a middle or the last sound of an item. */
   first: Shape;
   middle: Shape;
@@ -59,16 +61,16 @@ export const CONSONANT_SOUNDS: Record<Consonant, Sound> = {
   b: { blend: 'bbb', voiced: true, first: [4, 4, 4, 5], middle: [4.5, 3.5, 5], last: RELEASED_VOICED_STOP },
   d: { blend: 'ddd', voiced: true, first: [4, 4, 4, 5], middle: [4.5, 3.5, 5], last: RELEASED_VOICED_STOP },
   ɡ: { blend: 'ɡɡɡ', voiced: true, first: [4, 4, 3, 5], middle: [4.5, 3, 5], last: RELEASED_VOICED_STOP },
-  p: { blend: 'ppp', voiced: false, aspirated: true, first: [-7, 5, 4], middle: [1, -4, -4, 2, 4], last: RELEASED_STOP },
-  t: { blend: 'ttt', voiced: false, first: [-7, 5, 4], middle: [1, -4, -4, 2, 4], last: RELEASED_STOP },
-  k: { blend: 'kkk', voiced: false, aspirated: true, first: [-7, 3, 4, 4], middle: [1, -4, -4, 2, 4], last: RELEASED_STOP },
-  ts: { blend: 'ʦʣt', voiced: false, first: [-7, 1, 5, 5, 5], middle: [-1, -2, 2, 5, 5, 5], last: [-1, -2, 2, 5, 5, 4, 3, -1] },
+  p: { blend: 'ppp', voiced: false, joint: 2, aspirated: true, first: [-7, 5, 4], middle: [1, -4, -4, 2, 4], last: RELEASED_STOP },
+  t: { blend: 'ttt', voiced: false, joint: 2, first: [-7, 5, 4], middle: [1, -4, -4, 2, 4], last: RELEASED_STOP },
+  k: { blend: 'kkk', voiced: false, joint: 2, aspirated: true, first: [-7, 3, 4, 4], middle: [1, -4, -4, 2, 4], last: RELEASED_STOP },
+  ts: { blend: 'ʦʣt', voiced: false, joint: 1.25, first: [-7, 1, 5, 5, 5], middle: [-1, -2, 2, 5, 5, 5], last: [-1, -2, 2, 5, 5, 4, 3, -1] },
   f: { blend: 'fff', voiced: false, gain: 1.6, first: [-1, 2, 3, 3, 3, 3], middle: [2, 2, 2, 2, 2], last: [4, 4, 4, 4, 3, 2, 0] },
   s: { blend: 'sss', voiced: false, first: [-1, 3, 5, 5, 5, 5, 5], middle: [5, 5, 5, 5, 5], last: [5, 5, 5, 5, 4, 2, -1] },
   ʃ: { blend: 'ʃʃʃ', voiced: false, first: [0, 4, 6, 6, 6, 6, 6], middle: [6, 6, 6, 6, 6], last: [6, 6, 6, 6, 5, 3, 0] },
   ʒ: { blend: 'ʒʒʒ', voiced: true, first: [3, 5, 6, 6, 6, 6], middle: [6, 6, 6, 6], last: [6, 6, 6, 5, 3, 0] },
-  ʧ: { blend: 'ʧʧʧ', voiced: false, first: [-7, 1, 6, 6, 6], middle: [-1, -2, 2, 6, 6, 6], last: [-1, -2, 2, 6, 6, 5, 3, -1] },
-  ʤ: { blend: 'ʤʤʤ', voiced: true, first: [4, 4, 4, 6, 6], middle: [4.5, 3.5, 6, 6], last: [5, 4, 4, 6, 6, 5, 3, 0] },
+  ʧ: { blend: 'ʧʧʧ', voiced: false, joint: 1.25, first: [-7, 1, 6, 6, 6], middle: [-1, -2, 2, 6, 6, 6], last: [-1, -2, 2, 6, 6, 5, 3, -1] },
+  ʤ: { blend: 'ʤʤʤ', voiced: true, joint: 1.25, first: [4, 4, 4, 6, 6], middle: [4.5, 3.5, 6, 6], last: [5, 4, 4, 6, 6, 5, 3, 0] },
   // Kokoro has a χ token but never learnt it. Its French ʁ, without voice, is scraped in the same place.
   χ: { blend: 'xʁʁ', voiced: false, gain: 2, first: [-3, 1, 3, 4, 5, 5, 4], middle: [5, 5, 5, 5, 5], last: [5, 5, 5, 5, 5, 4, 3, 0] },
   h: { blend: 'hhh', voiced: true, first: [-3, 1, 4, 5, 6], middle: [7.5, 7.5], last: [4, 2, -1] },

@@ -33,7 +33,7 @@ function segmentGain({ symbol, gain, start, end }: Segment, frame: number): numb
   // Vowels reach into the edges of the consonants beside them, so a consonant's gain keeps further in.
   const inset = isVowel(symbol) ? -0.5 : 0.4;
   const share = clamp(Math.min(frame - start, end - frame) - inset);
-  return 1 + share * (gain * (symbol === 'χ' ? scrape(frame) : 1) - 1);
+  return 1 + share * (gain * (symbol === 'χ' ? scrape(frame - start) : 1) - 1);
 }
 
 /** The gain to apply to the model's waveform. */

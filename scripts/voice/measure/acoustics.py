@@ -3,13 +3,11 @@
 import sys
 
 from clip_rules import check_clips
-from closed_syllables import check_closed_syllables
-from parts import check_parts
 from stress import check_stress
 from syllable_contrasts import check_syllables
 
 if __name__ == "__main__":
-    faults = check_clips() + check_syllables() + check_closed_syllables() + check_parts() + check_stress()
+    faults = check_clips() + check_syllables() + check_stress()
     for fault in faults:
         print(f"FLAGGED: {fault}")
     sys.exit(1 if faults else 0)

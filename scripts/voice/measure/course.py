@@ -2,7 +2,6 @@
 
 import functools
 import json
-import re
 import subprocess
 from dataclasses import dataclass
 from pathlib import Path
@@ -20,7 +19,8 @@ VOWELS = "aeiou"
 class Item:
     hebrew: str
     ipa: str
-    path: Path
+    # Only a card has a file of its own.
+    path: Path | None = None
 
 
 @functools.cache
@@ -42,39 +42,26 @@ def words() -> dict[str, Item]:
     return dict(zip((record["id"] for record in records), _items(records, "hebrew")))
 
 
-def line_words() -> list[Item]:
-    """The words of lines and of rules' examples, once each, less those that are in the vocabulary."""
-    records = [word for line in _catalogue()["lines"] for word in line["words"]]
-    records += [example for rule in _catalogue()["rules"] for example in rule["examples"]]
-    known = {word.ipa for word in words().values()}
-    return list({item.ipa: item for item in _items(records, "hebrew") if item.ipa not in known}.values())
-
-
 def story_words() -> list[Item]:
     """The forms that only stories and pages have, once each."""
-    known = {word.ipa for word in [*words().values(), *line_words()]}
-    return list({item.ipa: item for item in _items(_catalogue()["glossary"], "hebrew") if item.ipa not in known}.values())
+    records = _catalogue()["words"] + [word for line in _catalogue()["lines"] for word in line["words"]]
+    records += [example for rule in _catalogue()["rules"] for example in rule["examples"]]
+    known = {record["ipa"] for record in records}
+    forms = {form["ipa"]: form["hebrew"] for form in _catalogue()["glossary"]}
+    return [Item(hebrew, ipa) for ipa, hebrew in forms.items() if ipa not in known]
+
+
+def words_in(text_file: Path) -> list[Item]:
+    """The words of a pointed text as the app reads them, once each."""
+    readings = subprocess.check_output(["npm", "run", "-s", "read:json"], cwd=ROOT, input=text_file.read_bytes())
+    return list({word["ipa"]: Item(word["hebrew"], word["ipa"]) for word in json.loads(readings) if word["ipa"]}.values())
 
 
 @functools.cache
-def _manifest() -> dict[str, str]:
+def clips() -> dict[str, str]:
+    """What each card's file says."""
     manifest = json.loads((AUDIO_FOLDER / "clips.json").read_text(encoding="utf-8"))
     return {file: entry["ipa"] for file, entry in manifest.items()}
-
-
-def clips() -> dict[str, str]:
-    """What each file says, less the parts of syllables."""
-    return {file: ipa for file, ipa in _manifest().items() if "-" not in ipa}
-
-
-def part_clips() -> dict[str, str]:
-    return {file: ipa for file, ipa in _manifest().items() if "-" in ipa}
-
-
-def closed_syllables() -> dict[str, Path]:
-    """Every clip of one syllable that ends in a consonant, by its sound."""
-    shape = re.compile(f"[^{VOWELS}]*[{VOWELS}][^{VOWELS}]+")
-    return {ipa: AUDIO_FOLDER / file for file, ipa in clips().items() if shape.fullmatch(ipa)}
 
 
 def syllables() -> list[Item]:

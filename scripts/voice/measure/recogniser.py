@@ -12,10 +12,14 @@ from transformers import WhisperFeatureExtractor, WhisperTokenizer
 from course import CACHE_FOLDER, decode
 
 MODEL = os.environ.get("WHISPER_DIR", "openai/whisper-small")
-PROMPT = ["<|startoftranscript|>", "<|he|>", "<|transcribe|>", "<|notimestamps|>"]
 WHISPER_RATE = 16_000
 FULL_WINDOW_SECONDS = 30
+QUICK_WINDOW_SECONDS = 8
 FRAMES_PER_SECOND = 100
+
+
+def _prompt(language: str) -> list[str]:
+    return ["<|startoftranscript|>", f"<|{language}|>", "<|transcribe|>"]
 
 
 def _normalised(samples: np.ndarray) -> np.ndarray:
@@ -44,15 +48,31 @@ class Recogniser:
     def transcribe(self, path: Path) -> str:
         cached = self._cache / hashlib.sha256(path.read_bytes()).hexdigest()
         if not cached.exists():
-            cached.write_text(self._run(_normalised(decode(path, WHISPER_RATE))), encoding="utf-8")
+            cached.write_text(self._run(path), encoding="utf-8")
         return cached.read_text(encoding="utf-8")
 
-    def _run(self, samples: np.ndarray) -> str:
+    def likelihoods(self, path: Path, texts: list[tuple[str, str]]) -> list[float]:
+        """The log probability that the sound says each (language, text)."""
+        heard = self._model.encode(self._window(path))
+        frames = self._window_seconds * FRAMES_PER_SECOND
+        scores = []
+        for language, text in texts:
+            prompt = self._tokenizer.convert_tokens_to_ids(_prompt(language))
+            tokens = self._tokenizer.encode(f" {text}.", add_special_tokens=False)
+            [result] = self._model.align(heard, prompt, [tokens], frames)
+            scores.append(float(np.log(result.text_token_probs).sum()))
+        return scores
+
+    def _window(self, path: Path) -> ctranslate2.StorageView:
+        samples = _normalised(decode(path, WHISPER_RATE))
         features = np.array(self._extractor(samples, sampling_rate=WHISPER_RATE).input_features, np.float32)
         window = np.ascontiguousarray(features[:, :, : self._window_seconds * FRAMES_PER_SECOND])
+        return ctranslate2.StorageView.from_array(window)
+
+    def _run(self, path: Path) -> str:
         [result] = self._model.generate(
-            ctranslate2.StorageView.from_array(window),
-            [PROMPT],
+            self._window(path),
+            [[*_prompt("he"), "<|notimestamps|>"]],
             beam_size=1,
             max_length=36,
             suppress_tokens=[-1, *self._non_hebrew_tokens],

@@ -11,24 +11,20 @@ from course import ROOT, Item
 ESPEAK_SYMBOLS = str.maketrans({"χ": "X", "ʁ": 'Q"', "ʔ": "?", "ʃ": "S", "ɡ": "g", "ʒ": "Z", "ʤ": "dZ", "ʧ": "tS", "ˈ": "'"})
 
 
-def _relocated(items: list[Item], folder: Path, suffix: str) -> list[Item]:
-    return [replace(item, path=folder / f"{item.ipa.encode().hex()}{suffix}") for item in items]
+def _say_with_espeak(item: Item) -> None:
+    stress_on_vowel = re.sub("ˈ([^aeiou]*)", r"\1ˈ", item.ipa)
+    phonemes = f"[[{stress_on_vowel.translate(ESPEAK_SYMBOLS)}]]"
+    subprocess.run(["espeak-ng", "-v", "he", "-w", str(item.path), phonemes], check=True)
 
 
-def say_with_espeak(items: list[Item], folder: Path) -> list[Item]:
-    spoken = _relocated(items, folder, ".wav")
-    for item in spoken:
-        stress_on_vowel = re.sub("ˈ([^aeiou]*)", r"\1ˈ", item.ipa)
-        phonemes = f"[[{stress_on_vowel.translate(ESPEAK_SYMBOLS)}]]"
-        subprocess.run(["espeak-ng", "-v", "he", "-w", str(item.path), phonemes], check=True)
-    return spoken
-
-
-def say_with_kokoro(items: list[Item], folder: Path, voice: str | None = None) -> list[Item]:
-    """Runs the generator, in the course's voice unless another is named."""
-    spoken = _relocated(items, folder, ".m4a")
-    clips = {item.ipa: {"file": item.path.name, "ipa": item.ipa, "itemId": item.hebrew} for item in spoken}
-    command = ["npm", "run", "-s", "say", "--", "--folder", str(folder), *(["--voice", voice] if voice else [])]
-    request = json.dumps(list(clips.values())).encode()
-    subprocess.run(command, cwd=ROOT / "scripts" / "voice", input=request, stdout=subprocess.DEVNULL, check=True)
+def say(items: list[Item], folder: Path, voice: str) -> list[Item]:
+    """`voice` is "joined", "whole" for the model's own words, "espeak", or another Kokoro voice."""
+    spoken = [replace(item, path=folder / f"{item.ipa.encode().hex()}.wav") for item in items]
+    if voice == "espeak":
+        for item in spoken:
+            _say_with_espeak(item)
+    elif spoken:
+        request = json.dumps({str(item.path): item.ipa for item in spoken}).encode()
+        command = ["npm", "run", "-s", "say", "--", "--voice", voice]
+        subprocess.run(command, cwd=ROOT / "scripts" / "voice", input=request, check=True)
     return spoken
