@@ -6,7 +6,7 @@ import { findSign, signsOf, syllableOf, type Sign } from '../../src/utils/exerci
 import { MARK } from '../../src/utils/hebrew/hebrewText';
 import { isUsable, layoutOf } from './nearMisses';
 import { chanceOf, ranked } from './ranking';
-import { canEndWord, SOFT, takesDageshFirst } from './swaps';
+import { canEndWord, isHataf, SOFT, takesDageshFirst } from './swaps';
 import { spellingOf } from './syllableParts';
 import type { Table } from './table';
 import { squareOf } from './wordTables';
@@ -19,7 +19,6 @@ function syllable(onset: Sign, vowel: Sign, coda: Sign | undefined, isFirst: boo
   return { hebrew, ipa: onset.sound + vowel.sound + (coda?.sound ?? '') };
 }
 
-const isHataf = ({ text }: Sign): boolean => /[\u05B1-\u05B3]/.test(text);
 const ATTEMPTS = 300;
 
 /** An open syllable and a closed one, as in גָּמָל, with `sign` in one of the two places that vary. */
@@ -45,8 +44,7 @@ export function drillOf(known: Known, sign: Sign, salt: string): Table | undefin
     if (!isUsable(known, text)) return undefined;
     const layout = layoutOf(text);
     const place = layout.places.find((each) => each.sign === sign && each.tile === (home < 2 ? 0 : 1));
-    const table = place && squareOf(known, layout, { place, isFull: true });
-    return table?.columns.every((skill) => skill.startsWith('v_')) ? table : undefined;
+    return place && squareOf(known, layout, { place, isStrict: true });
   });
 }
 

@@ -1,14 +1,15 @@
+import practiceWords from '../../assets/content/practice-words.json';
 import { course } from '../../src/services/catalogue/course';
-import { gridsIn, madeUp, rowSyllables, unpackCell } from '../../src/utils/exercise/madeUp';
-import { spotsIn, wordSpots } from '../../src/utils/exercise/spots';
+import { madeUp, rowSyllables } from '../../src/utils/exercise/madeUp';
 import { asked, runs } from '../../tests/support/playPath';
-import { entriesOf } from './entries';
+import { entriesOf, gridsOf } from './entries';
 import { readsDecently } from './rows';
-import { holdsAName, isDecent } from './screen';
+import { isDecent } from './screen';
 
-// Where one of these fails after a change to the course or to excluded.txt, run `npx tsx scripts/made-up/main.ts`.
+// Where one of these fails after a change to the course or to excluded.txt, run `npm run made-up:make`.
 
 const entries = entriesOf(madeUp);
+const examples = course.rules.flatMap((rule) => rule.examples);
 const lineOf = ({ hebrew, reading, transliteration }) => `${hebrew}\t${reading ?? transliteration}`;
 
 it('has at most 5,000 entries', () => {
@@ -16,7 +17,7 @@ it('has at most 5,000 entries', () => {
 });
 
 it('holds all that lessons show or speak, but for the course’s own letters and words', () => {
-  const listed = new Set([...entries, ...course.words.map(lineOf)]);
+  const listed = new Set([...entries, ...[...course.words, ...examples].map(lineOf)]);
   const madeUpIn = ({ kind, said, options, rightIds = [] }) =>
     kind === 'match' || !/[\u05B0-\u05BB]|.ו/.test(said.hebrew)
       ? []
@@ -33,40 +34,28 @@ it('holds all that lessons show or speak, but for the course’s own letters and
 });
 
 it('passes the screen as it now stands', () => {
-  const { words, rules, drills, closed, finale, spares, rows } = madeUp;
-  const real = [...course.words, ...course.unseenWords, ...course.rules.flatMap(({ examples }) => examples)];
-  const isReal = ({ hebrew, ipa }) =>
-    real.some((word) => word.hebrew === hebrew && word.ipa.replace('ʔ', '') === ipa.replace('ʔ', ''));
-  const indecent = gridsIn([...Object.values({ ...words, ...rules }).flat(), ...drills, ...closed, ...finale]).flatMap(
-    (grid) => {
-      const cells = spotsIn(grid).map(({ cell }) => cell);
-      const source = cells.find(isReal);
-      return cells.filter((cell) => !isReal(cell) && !isDecent(cell, source?.ipa));
-    },
-  );
-  expect(indecent).toEqual([]);
-  expect(
-    Object.values(spares)
-      .flat()
-      .filter((spare) => !isDecent(unpackCell(spare))),
-  ).toEqual([]);
-  expect(
-    Object.values(rows)
-      .flat()
-      .filter((row) => !readsDecently(rowSyllables(course, row))),
-  ).toEqual([]);
+  const real = [...course.words, ...course.unseenWords, ...examples, ...Object.values(practiceWords).flat()];
+  const isReal = ({ hebrew, ipa }) => real.some((word) => word.hebrew === hebrew && word.ipa === ipa);
+  const indecent = gridsOf(madeUp).flatMap((grid) => {
+    const cells = grid.cells.filter(Boolean);
+    const source = cells.find(isReal);
+    return cells.filter((cell) => !isReal(cell) && !isDecent(cell, source?.ipa));
+  });
+  const spares = Object.values(madeUp.spares).flat();
+  const rows = Object.values(madeUp.lessons).flatMap((lesson) => lesson.rows);
+  expect([...indecent, ...spares.filter((spare) => !isDecent(spare))]).toEqual([]);
+  expect(rows.filter((row) => !readsDecently(rowSyllables(course, row)))).toEqual([]);
 });
 
 it('fits the course as it now stands', () => {
-  const isStale = (word) => {
-    const firsts = gridsIn(madeUp.words[word.id] ?? []).map((grid) => spotsIn(grid)[0].cell);
-    return (
-      firsts.some(({ hebrew, ipa }) => hebrew !== word.hebrew || ipa !== word.ipa) ||
-      (!word.picture && !holdsAName(word.hebrew) && wordSpots(word).length === 0)
-    );
-  };
+  const firstOf = ({ cells: [{ hebrew, ipa }] }) => [hebrew, ipa];
+  const isStale = ({ id, hebrew, ipa, picture }) =>
+    !madeUp.words[id] ||
+    madeUp.words[id].some((grid) => String(firstOf(grid)) !== String([hebrew, ipa])) ||
+    (!picture && madeUp.words[id].length === 0);
   expect(course.words.filter(isStale)).toEqual([]);
-  expect(Object.keys(madeUp.rows)).toEqual(course.lessons.map(({ id }) => id));
+  expect(madeUp.lastCheck.map(firstOf)).toEqual(course.unseenWords.map(({ hebrew, ipa }) => [hebrew, ipa]));
+  expect(Object.keys(madeUp.lessons)).toEqual(course.lessons.map(({ id }) => id));
 });
 
 it('has none of the words that near misses have been known to make', () => {

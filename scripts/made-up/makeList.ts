@@ -1,24 +1,28 @@
+import practiceWords from '../../assets/content/practice-words.json';
 import { course } from '../../src/services/catalogue/course';
 import type { Lesson, Word } from '../../src/utils/course/course';
+import { hasExercise, type AskedRule } from '../../src/utils/course/skills';
 import type { Cell } from '../../src/utils/exercise/grid';
-import { canRead, knowing, knownSigns, type Known } from '../../src/utils/exercise/known';
-import type { MadeUpList } from '../../src/utils/exercise/madeUp';
+import { canRead, knowing, type Known } from '../../src/utils/exercise/known';
+import type { ListedGrid, MadeUpList } from '../../src/utils/exercise/madeUp';
 import { signsOfItem } from '../../src/utils/exercise/signs';
 import { knownBefore, listedWords } from '../../src/utils/lesson/lessonScope';
 import { closedTables, drillOf } from './drills';
 import { layoutOf } from './nearMisses';
+import { squareAsPrinted } from './printedTables';
 import { ranked } from './ranking';
 import { primerRow } from './rows';
-import { packedRuleGrid, WITHOUT_RULE } from './ruleTables';
+import { ruleGrid } from './ruleTables';
+import { NAME_TABLE, YISRAEL_TABLE } from './sacredWords';
 import { holdsAName } from './screen';
-import { packedSpares } from './spares';
-import { needsOf, pack, type Table } from './table';
+import { shvaTable } from './shvaTables';
+import { sparesOf } from './spares';
+import { listed, needsOf, type Table } from './table';
 import { lineOf, squareOf } from './wordTables';
 
-const DRILLS_FOR_A_SIGN = 3;
-const FEWEST_DRILLS = 4;
+const DRILLS_FOR_A_SIGN = 4;
 const ROWS_FOR_A_LESSON = 2;
-const WORDS_FOR_A_RULE = 4;
+const CARDS_FOR_A_RULE = 4;
 
 /** Each lesson, with what is known once it has taught. */
 const stages = course.lessons.map((lesson) => ({
@@ -26,6 +30,9 @@ const stages = course.lessons.map((lesson) => ({
   known: knowing(knownBefore(course, lesson), lesson.teaches),
 }));
 const everything: Known = { course, ids: new Set(course.lessons.flatMap(({ teaches }) => teaches)) };
+
+const practiceIn = ({ id }: Lesson): Cell[] =>
+  Object.entries(practiceWords).flatMap(([key, words]) => (key === id ? words : []));
 
 const times = (count: number): number[] => [...Array(count).keys()];
 const present = <Item>(items: (Item | undefined)[]): Item[] => items.filter((item) => item !== undefined);
@@ -36,82 +43,106 @@ function required<Found>(found: Found | undefined, what: string): Found {
 }
 
 /** The first square that the path allows, and before it a line for the lessons that know too little for one. */
-function gridsOfWord(word: Word): string[] {
+function gridsOfWord(word: Word): ListedGrid[] {
+  if (word.id === 'w_yisrael') return [listed(YISRAEL_TABLE, [word])];
   const listedAt = stages.findIndex(({ lesson }) => lesson.wordIds.includes(word.id));
   const readers = stages.slice(Math.max(0, listedAt)).filter(({ known }) => canRead(known, word));
   const layout = layoutOf(word);
   const lines: Table[] = [];
   for (const { known } of readers) {
     const table = squareOf(known, layout);
-    if (table) return [table, ...lines].map((each) => pack(each));
+    if (table) return [table, ...lines].map((each) => listed(each));
     const line = lineOf(known, layout);
     if (line && line.cells.length > (lines[0]?.cells.length ?? 0)) lines.unshift(line);
   }
   // Review has no other way to ask a word that has no picture.
-  if (!word.picture && !holdsAName(word.hebrew)) required(lines[0], `near miss of ${word.hebrew}`);
-  return lines.map((line) => pack(line));
+  if (!word.picture) required(lines[0], `near miss of ${word.hebrew}`);
+  return lines.map((line) => listed(line));
+}
+
+/** The lesson that teaches a card, and what is known at its step. */
+function stepOf(cardId: string): { lesson: Lesson; known: Known } {
+  const { lesson } = required(
+    stages.find((stage) => stage.lesson.teaches.includes(cardId)),
+    `exercise on ${cardId}`,
+  );
+  const soFar = lesson.teaches.slice(0, lesson.teaches.indexOf(cardId) + 1);
+  return { lesson, known: knowing(knownBefore(course, lesson), soFar) };
 }
 
 /** From the signs known at the rule's own step. A word that a later lesson sounds out is left for that lesson. */
-function gridsOfRule(ruleId: string): string[] {
-  const at = stages.findIndex(({ lesson }) => lesson.teaches.includes(ruleId));
-  const { lesson } = required(stages[at], `exercise on ${ruleId}`);
-  const known = knowing(knownBefore(course, lesson), lesson.teaches.slice(0, lesson.teaches.indexOf(ruleId) + 1));
-  const later = stages.slice(at + 1).flatMap((stage) => stage.lesson.wordIds);
+function gridsOfRule(ruleId: AskedRule): ListedGrid[] {
+  if (ruleId === 'r_name') return [listed(NAME_TABLE, NAME_TABLE.cells.slice(0, 1))];
+  const { lesson, known } = stepOf(ruleId);
+  const later = course.lessons.slice(course.lessons.indexOf(lesson) + 1).flatMap(({ wordIds }) => wordIds);
   const examples = course.rules.find(({ id }) => id === ruleId)?.examples ?? [];
-  const suits = (text: Word | (typeof examples)[number]): boolean =>
-    !/[ ־׃]/.test(text.hebrew) && canRead(known, text) && needsOf(text).includes(ruleId);
-  const gridOf = (isExample: boolean) => (text: Cell) => packedRuleGrid(known, ruleId, text, isExample);
-  const words = course.words.filter(
-    (word) => !later.includes(word.id) && examples.every(({ hebrew }) => hebrew !== word.hebrew) && suits(word),
+  const cards = course.words.filter(
+    (word) => !later.includes(word.id) && examples.every(({ hebrew }) => hebrew !== word.hebrew),
   );
+  const suits = (text: Cell): boolean => {
+    const needs = needsOf(text);
+    return !/[ ־׃]/.test(text.hebrew) && needs.includes(ruleId) && needs.every((id) => known.ids.has(id));
+  };
+  const gridsOf = (texts: Cell[], isExample = false): ListedGrid[] =>
+    present(texts.filter(suits).map((text) => ruleGrid(known, ruleId, text, isExample)));
   const grids = [
-    ...present(ranked(words, ({ id }) => id).map(gridOf(false))).slice(0, WORDS_FOR_A_RULE),
-    ...present(examples.filter(suits).map(gridOf(true))),
+    ...gridsOf(ranked(cards, ({ id }) => id)).slice(0, CARDS_FOR_A_RULE),
+    ...gridsOf(practiceIn(lesson)),
+    ...gridsOf(examples, true),
   ];
   required(grids[0], `exercise on ${ruleId}`);
   return grids;
 }
 
-/** For each new sign. A lesson that has few to ask gets more on earlier signs, which wait for its first card. */
-function drillsOf(lesson: Lesson, known: Known): string[] {
-  const own = lesson.teaches
+function gridsOfShva(): ListedGrid[] {
+  const { lesson, known } = stepOf('r_silent_shva');
+  const readable = practiceIn(lesson).filter((text) => needsOf(text).every((id) => known.ids.has(id)));
+  return present(readable.map((text) => shvaTable(known, text))).map((table) => listed(table));
+}
+
+/** Its practice words, but for those that one of its rules asks. */
+function gridsOfLesson(lesson: Lesson, known: Known): ListedGrid[] {
+  const askedRules: string[] = lesson.teaches.filter(hasExercise);
+  return practiceIn(lesson)
+    .filter((text) => !needsOf(text).some((id) => askedRules.includes(id)))
+    .map((text) => listed(required(squareAsPrinted(known, text), `near miss of ${text.hebrew}`)));
+}
+
+function drillsOf(lesson: Lesson, known: Known): ListedGrid[] {
+  return lesson.teaches
     .flatMap((id) => signsOfItem(course, id))
-    .flatMap((sign) => present(times(DRILLS_FOR_A_SIGN).map((number) => drillOf(known, sign, `${number}`))));
-  const [gate] = lesson.teaches;
-  if (!gate) return own.map((table) => pack(table));
-  const earlier = ranked(knownSigns(known), ({ skill }) => lesson.id + skill).slice(0, 2 * FEWEST_DRILLS);
-  const more = own.length < FEWEST_DRILLS ? present(earlier.map((sign) => drillOf(known, sign, lesson.id))) : [];
-  return [
-    ...own.map((table) => pack(table)),
-    ...more.slice(0, FEWEST_DRILLS - own.length).map((table) => pack({ ...table, waitsFor: gate })),
-  ];
+    .flatMap((sign) => present(times(DRILLS_FOR_A_SIGN).map((number) => drillOf(known, sign, `${number}`))))
+    .map((table) => listed(table));
 }
 
 export function makeList(): MadeUpList {
   const spares = stages.flatMap(({ lesson, known }) =>
     listedWords(course, lesson).flatMap((word) => {
-      const packed = packedSpares(known, word);
-      return packed ? [[word.id, packed] as const] : [];
+      const own = holdsAName(word.hebrew) ? undefined : sparesOf(known, word);
+      return own ? [[word.id, own] as const] : [];
     }),
   );
-  const rows = stages.map(({ lesson, known }) => [
-    lesson.id,
-    times(ROWS_FOR_A_LESSON).map((number) => required(primerRow(known, lesson, number), `row for ${lesson.id}`)),
-  ]);
+  const lessons = stages.map(({ lesson, known }) => {
+    const rowOf = (number: number): string => required(primerRow(known, lesson, number), `row for ${lesson.id}`);
+    return [lesson.id, { rows: times(ROWS_FOR_A_LESSON).map(rowOf), words: gridsOfLesson(lesson, known) }] as const;
+  });
+  const askedRules = [...everything.ids].filter(hasExercise);
   return {
     words: Object.fromEntries(course.words.map((word) => [word.id, gridsOfWord(word)])),
-    rules: Object.fromEntries(Object.keys(WITHOUT_RULE).map((ruleId) => [ruleId, gridsOfRule(ruleId)])),
+    rules: Object.fromEntries(askedRules.map((ruleId) => [ruleId, gridsOfRule(ruleId)])),
     drills: stages.flatMap(({ lesson, known }) => drillsOf(lesson, known)),
     // The shva in ךְ is taught before final kaf is, so it need not keep the other rows back.
     closed: closedTables(everything).map((table) =>
-      pack(
+      listed(
         table,
         table.cells.filter((cell) => !cell?.hebrew.includes('ך')),
       ),
     ),
+    shva: gridsOfShva(),
     spares: Object.fromEntries(spares),
-    rows: Object.fromEntries(rows),
-    finale: present(course.unseenWords.map((word) => squareOf(everything, layoutOf(word)))).map((table) => pack(table)),
+    lessons: Object.fromEntries(lessons),
+    lastCheck: course.unseenWords.map((word) =>
+      listed(required(squareOf(everything, layoutOf(word), { isStrict: true }), `near miss of ${word.hebrew}`)),
+    ),
   };
 }

@@ -10,7 +10,7 @@ import { readWord } from '../../src/utils/hebrew/readWord';
 import { tilesOf } from '../../src/utils/hebrew/splitWord';
 import { transliterate } from '../../src/utils/hebrew/transliteration';
 import { chanceOf, ranked } from './ranking';
-import { holdsAName, isDecent, lettersOf } from './screen';
+import { isDecent, lettersOf } from './screen';
 import { SLOTS, swap, type Slot } from './swaps';
 import { partsOf, soundOf, spellingOf, type Parts } from './syllableParts';
 
@@ -40,9 +40,12 @@ export interface Layout {
   places: Place[];
 }
 
+const PATACH_READ_FIRST = /^[הע]\u05B7\u05BC?$/;
+
 export function layoutOf(text: Cell): Layout {
   const stresses = text.ipa.match(/[^aeiou]*[aeiou]/g) ?? [];
-  const tiles = tilesOf(text).map((tile, index): WordTile => {
+  const tiles = tilesOf(text).map((tile, index, all): WordTile => {
+    const isLast = index === all.length - 1;
     const [hebrew, { ipa }] = [tile.hebrew.trimEnd(), tile];
     const isStressed = stresses[index]?.includes('ˈ') ?? false;
     return {
@@ -50,16 +53,16 @@ export function layoutOf(text: Cell): Layout {
       ipa,
       after: tile.hebrew.slice(hebrew.length),
       isStressed,
-      parts: partsOf(course, { hebrew, ipa }),
+      parts: index > 0 && PATACH_READ_FIRST.test(hebrew) && isLast ? undefined : partsOf(course, { hebrew, ipa }),
     };
   });
-  const places = (holdsAName(text.hebrew) ? [] : tiles).flatMap(({ parts }, tile) =>
+  const places = tiles.flatMap(({ parts }, tile) =>
     SLOTS.flatMap((slot) => (parts?.[slot] ? [{ tile, slot, sign: parts[slot] }] : [])),
   );
   return { text, tiles, places: ranked(places, ({ tile, slot }) => text.hebrew + tile + slot) };
 }
 
-const LOOK_ALIKE_SHARE = 0.6;
+const LOOK_ALIKE_SHARE = 0.75;
 
 /** Each known sign that might stand in one place, more often than not with the look-alikes first. */
 export function changesAt(known: Known, { text }: Layout, place: Place): Change[] {
@@ -88,8 +91,10 @@ export function changedTiles({ tiles }: Layout, changes: Change[]): WordTile[] |
 }
 
 export function joined(tiles: WordTile[]): Cell {
-  const sounds = tiles.map(({ ipa, after, isStressed }, index) => {
-    const needsBreak = /^[aeiou]/.test(ipa) && tiles[index - 1]?.parts?.coda && !tiles[index - 1]?.after;
+  const sounds = tiles.map(({ ipa, after, isStressed, parts }, index) => {
+    const previous = tiles[index - 1];
+    // The course's words have one at each aleph and ayin, so their near misses must too.
+    const needsBreak = /^[aeiou]/.test(ipa) && previous?.after === '' && (parts ?? previous.parts?.coda);
     return (isStressed ? 'ˈ' : '') + (needsBreak ? 'ʔ' : '') + ipa + after;
   });
   return { hebrew: tiles.map(({ hebrew, after }) => hebrew + after).join(''), ipa: sounds.join('') };

@@ -3,7 +3,7 @@ import { cardOfSkill } from '../../src/utils/course/skills';
 import { firstOf, gather } from '../../src/utils/exercise/choosing';
 import type { Cell, Spot } from '../../src/utils/exercise/grid';
 import type { Known } from '../../src/utils/exercise/known';
-import { canReadSpot, spotsIn, syllableGrid } from '../../src/utils/exercise/spots';
+import { canReadSpot, loneSyllables, spotsIn } from '../../src/utils/exercise/spots';
 import { ranked } from './ranking';
 import { isDecent } from './screen';
 
@@ -22,9 +22,9 @@ export function readsDecently(row: Cell[]): boolean {
 /** Six syllables, most of them with one of the lesson's signs, and no sound twice running. */
 export function primerRow(known: Known, lesson: Lesson, number: number): string | undefined {
   const isNew = (skill: string): boolean => lesson.teaches.includes(cardOfSkill(known.course, skill) ?? '');
-  // Shva and the hatafs are rare alone.
-  const spots = spotsIn(syllableGrid(known.course)).filter(
-    (spot) => canReadSpot(known, spot) && (isNew(spot.column) || !/shva|hataf/.test(spot.column)),
+  // The hatafs are rare alone.
+  const spots = spotsIn(loneSyllables(known.course)).filter(
+    (spot) => canReadSpot(known, spot) && (isNew(spot.column) || !spot.column.includes('hataf')),
   );
   return firstOf(Array(ATTEMPTS).keys(), (attempt) => {
     const inOrder = (some: Spot[], salt: string): Spot[] =>

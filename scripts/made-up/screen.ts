@@ -50,7 +50,7 @@ export function isBarred({ hebrew, ipa }: Text): boolean {
   );
 }
 
-/** Made-up words are voiced by syllables, so each is heard alone. An open one is on a card of its own. */
+/** A closed syllable stands out in a word, and as a tile it is heard alone. An open one is on a card of its own. */
 function hasRudeSyllable(ipa: string): boolean {
   const closed = syllableSounds(ipa).filter((syllable) => !/[aeiou]$/.test(syllable));
   return closed.map(transliterate).some((syllable) => SOUNDS.includes(syllable) || isRudeInEnglish(syllable));

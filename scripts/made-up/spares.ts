@@ -2,10 +2,11 @@ import { firstOf, preferring } from '../../src/utils/exercise/choosing';
 import { roughSound } from '../../src/utils/exercise/fairness';
 import type { Cell } from '../../src/utils/exercise/grid';
 import type { Known } from '../../src/utils/exercise/known';
+import type { Spare as ListedSpare } from '../../src/utils/exercise/madeUp';
 import { transliterate } from '../../src/utils/hebrew/transliteration';
 import { changedTiles, changesAt, layoutOf, nearMiss, type Change, type Place, type WordTile } from './nearMisses';
 import { isBarred, isDecent, lettersOf } from './screen';
-import { packCell } from './table';
+import { listedCell } from './table';
 
 interface Spare {
   change: Change;
@@ -38,7 +39,7 @@ function layDecently(tiles: Cell[], word: Cell, length: number): boolean {
 }
 
 /** A spare tile or two. Undefined for a word that can't be built: two orders would sound right, or no spare fits. */
-export function packedSpares(known: Known, word: Cell): string[] | undefined {
+export function sparesOf(known: Known, word: Cell): ListedSpare[] | undefined {
   const layout = layoutOf(word);
   const { tiles, places } = layout;
   const canSwap = (first: Cell, second: Cell): boolean =>
@@ -63,7 +64,9 @@ export function packedSpares(known: Known, word: Cell): string[] | undefined {
   const elsewhere = places.filter((place) => place.tile !== tile);
   const otherSlotsFirst = preferring(elsewhere, (place) => (place.slot === 'vowel') !== (slot === 'vowel'));
   const second = firstOf(otherSlotsFirst, (place) => spareAt(place, [first]));
-  return (second ? [first, second] : [first]).map(
-    (spare) => `${packCell(spare.tile)}=${spare.change.place.sign.skill}=${spare.change.to.skill}`,
-  );
+  return (second ? [first, second] : [first]).map(({ change, tile: spare }) => ({
+    skill: change.place.sign.skill,
+    takenFor: change.to.skill,
+    ...listedCell(spare),
+  }));
 }

@@ -34,6 +34,7 @@ const ALEPH_ENDINGS: Record<string, string> = {
   וּ: 'א',
 };
 
+export const isHataf = ({ text }: Sign): boolean => /[\u05B1-\u05B3]/.test(text);
 export const takesDageshFirst = ({ text }: Sign): boolean => 'גדת'.includes(text);
 
 function withOnset(parts: Parts, onset: Sign, { isFirst }: Position): Parts | undefined {
@@ -49,6 +50,7 @@ function withOnset(parts: Parts, onset: Sign, { isFirst }: Position): Parts | un
 }
 
 function withVowel(parts: Parts, vowel: Sign, { isLast, isBeforeDagesh }: Position): Parts | undefined {
+  if (isHataf(vowel) && isHataf(parts.vowel)) return { ...parts, vowel, vowelSound: vowel.sound };
   if (vowel.role !== 'vowel' || SHORT_VOWEL.test(vowel.text) || !/^(?:ה|י?א?)$/.test(parts.rest)) return undefined;
   if (parts.restSound) return undefined;
   const swapped = { ...parts, vowel, vowelSound: vowel.sound };

@@ -1,68 +1,62 @@
-import { firstOf, gather, preferring } from '../../src/utils/exercise/choosing';
-import { soundAlike } from '../../src/utils/exercise/fairness';
-import { NO_SKILL, type Cell } from '../../src/utils/exercise/grid';
+import { firstOf, gather } from '../../src/utils/exercise/choosing';
+import { easilyMixedUp, soundAlike } from '../../src/utils/exercise/fairness';
+import { NO_SKILL } from '../../src/utils/exercise/grid';
 import type { Known } from '../../src/utils/exercise/known';
-import { perRecord } from '../../src/utils/perRecord';
 import { changesAt, nearMiss, type Change, type Layout, type Place } from './nearMisses';
+import { bestFirst, chanceOf } from './ranking';
 import { lettersOf } from './screen';
 import type { Table } from './table';
 
-const isVowel = ({ slot }: Place): boolean => slot === 'vowel';
-const sideOf = (place: Place, changes: Change[]): string[] => [place.sign.skill, ...changes.map(({ to }) => to.skill)];
+const LOOK_ALIKE_SHARE = 0.85;
+/** One who skips the vowels says "a" for them all, so it must be wrong as often as it is right. */
+const WRONG_A_SHARE = 0.7;
 
-/**
- * Best first. With a consonant against a vowel, neither alone gives the answer. A vowel that brings or drops a letter
- * (מָ, מוֹ) comes second, since the letters alone then show it.
- */
-const SQUARES = [
-  { isMixed: true, keepsLetters: true },
-  { isMixed: true, keepsLetters: false },
-  { isMixed: false, keepsLetters: false },
-];
+const isVowel = ({ place }: Change): boolean => place.slot === 'vowel';
+const isLookAlike = ({ place, to }: Change): boolean => easilyMixedUp(place.sign, to);
+const sideOf = (place: Place, changes: Change[]): string[] => [place.sign.skill, ...changes.map(({ to }) => to.skill)];
 
 export interface Wishes {
   /** This place must be one of the two that vary. */
   place?: Place;
-  /** The third vowel is wanted in both rows, so that any cell can be asked by its vowel alone. */
-  isFull?: boolean;
+  /** No square will do that a reader of the letters alone, or of one syllable alone, could solve. */
+  isStrict?: boolean;
 }
 
-/** Two consonants by two vowels, with a third vowel where one is known. The word is the first cell. */
-export function squareOf(known: Known, layout: Layout, wishes: Wishes = {}): Table | undefined {
+/** Two consonants by two vowels. The word is the first cell. */
+export function squareOf(known: Known, layout: Layout, { place, isStrict }: Wishes = {}): Table | undefined {
   const { text, places } = layout;
-  const alone = perRecord((change: Change) => nearMiss(known, layout, [change]));
-  const usableAt = perRecord((place: Place) => changesAt(known, layout, place).filter(alone));
-  // A vowel after the first syllable makes the learner read on.
-  const laterFirst = preferring(places, ({ tile }) => tile > 0);
+  const changes = places
+    .flatMap((each) => changesAt(known, layout, each))
+    .flatMap((change) => {
+      const cell = nearMiss(known, layout, [change]);
+      return cell ? { ...change, cell } : [];
+    });
+  const pairs = changes
+    .filter((change) => !isVowel(change))
+    .flatMap((row) => changes.filter(isVowel).map((column) => ({ row, column })))
+    .filter(({ row, column }) => [row.place, column.place, undefined].includes(place));
 
-  const tableOf = (byRow: Change, byColumns: Change[]): Table | undefined => {
-    const both = (byColumn: Change): Cell | undefined => nearMiss(known, layout, [byRow, byColumn]);
-    const second = byColumns.find(both);
-    if (!second) return undefined;
-    const third = byColumns.find(
-      (other) => isVowel(other.place) && !soundAlike(other.to, second.to) && (!wishes.isFull || both(other)),
-    );
-    const columns = third ? [second, third] : [second];
-    const lowerRow = columns.map((column) => (column === second || wishes.isFull ? both(column) : undefined));
-    return {
-      rows: sideOf(byRow.place, [byRow]),
-      columns: sideOf(second.place, columns),
-      cells: [text, ...columns.map(alone), alone(byRow), ...lowerRow],
-    };
-  };
+  type Pair = (typeof pairs)[number];
+  const keepsLetters = ({ column }: Pair): boolean => lettersOf(column.cell.hebrew) === lettersOf(text.hebrew);
+  const spansSyllables = ({ row, column }: Pair): boolean => row.place.tile !== column.place.tile;
+  const wantsLookAlike = chanceOf(text.hebrew) < LOOK_ALIKE_SHARE;
+  const wantsA = chanceOf(text.ipa) < WRONG_A_SHARE;
+  // Until shuruk is known, holam male has no rival that is written with a letter too.
+  const isFair = (pair: Pair): boolean => spansSyllables(pair) && (keepsLetters(pair) || pair.column.place === place);
+  const best = bestFirst(isStrict ? pairs.filter(isFair) : pairs, [
+    keepsLetters,
+    spansSyllables,
+    ({ column }) => column.place.sign.sound !== 'a',
+    ({ row }) => wantsLookAlike && isLookAlike(row),
+    ({ column }) => wantsA && column.to.sound === 'a',
+    ({ column }) => wantsLookAlike && isLookAlike(column),
+  ]);
 
-  return firstOf(SQUARES, ({ isMixed, keepsLetters }) =>
-    firstOf(laterFirst, (column) => {
-      if (isVowel(column) !== isMixed) return undefined;
-      const byColumns = usableAt(column).filter(
-        (change) => !keepsLetters || lettersOf(alone(change)?.hebrew ?? '') === lettersOf(text.hebrew),
-      );
-      const rows = places.filter(
-        (row) => row !== column && !isVowel(row) && [row, column, undefined].includes(wishes.place),
-      );
-      return firstOf(rows, (row) => firstOf(usableAt(row), (byRow) => tableOf(byRow, byColumns)));
-    }),
-  );
+  return firstOf(best, ({ row, column }) => {
+    const both = nearMiss(known, layout, [row, column]);
+    const cells = [text, column.cell, row.cell, both];
+    return both && { rows: sideOf(row.place, [row]), columns: sideOf(column.place, [column]), cells };
+  });
 }
 
 /** Where few signs are known: one place, two or three ways. */

@@ -45,23 +45,54 @@ const soundsOf = (reading) => reading.replaceAll("'", '');
 const firstSyllable = (reading) =>
   /^[^aeiou]*[aeiou](?:[^aeiou]*$|(?:[ks]h|ts|[^aeiou])(?=(?![hs])[^aeiou]))?/.exec(reading)[0];
 
-/** The same for Say, whose options are sounds. */
-export const SOUND_GUESSERS = {
+const vowelsOf = (sound) => sound.replace(/[^aeiou]/g, '');
+const lastSyllable = (sound) => /(?:[ks]h|ts|[^aeiou' ])?[aeiou][^aeiou]*$/.exec(sound)[0];
+const readsConsonants = reading((sound) => soundsOf(sound).replace(/[aeiou]/g, ''));
+const mostAs = best((sound) => sound.split('a').length);
+
+/** The same for Say, whose options are sounds. These read one part of a word. */
+export const SOUND_READERS = {
   'reads only the first syllable': reading((sound) => firstSyllable(soundsOf(sound))),
-  'reads only the consonants': reading((sound) => soundsOf(sound).replace(/[aeiou]/g, '')),
-  'reads only the vowels': reading((sound) => sound.replace(/[^aeiou]/g, '')),
-  'picks the sound most like the others': GUESSERS['most like the others'],
-  'picks the sound least like the others': GUESSERS['least like the others'],
+  'reads only the last syllable': reading(lastSyllable),
+  'reads only the consonants': readsConsonants,
+  'reads only the vowels': reading(vowelsOf),
+  'reads the consonants, and says “a” for every vowel': (sounds, right) => mostAs(readsConsonants(sounds, right)),
 };
 
-export function expectedScore(guesser, exercises) {
-  const chances = exercises.map(({ kind, options, said }) => {
-    const face = (text) => (kind === 'say' ? text.reading : text.hebrew);
-    const left = guesser(
-      options.map((option) => face(option.said)),
-      face(said),
-    );
-    return left.includes(face(said)) ? 1 / left.length : 0;
-  });
-  return chances.reduce((sum, chance) => sum + chance, 0) / chances.length;
+/** These read nothing. */
+export const SOUND_GUESSERS = {
+  'picks at random': (sounds) => sounds,
+  'picks the sound most like the others': GUESSERS['most like the others'],
+  'picks the sound least like the others': GUESSERS['least like the others'],
+  'picks the longest sound': GUESSERS.longest,
+  'picks the shortest sound': GUESSERS.shortest,
+  'picks the sound with most “a”s': mostAs,
+};
+
+const faceIn = ({ kind }, said) => (kind === 'say' ? said.reading : said.hebrew);
+
+/** The options that the guesser is left to choose among. */
+export function optionsLeft(guesser, exercise) {
+  const faces = exercise.options.map(({ said }) => faceIn(exercise, said));
+  const left = guesser(faces, faceIn(exercise, exercise.said));
+  return exercise.options.filter((_, place) => left.includes(faces[place]));
 }
+
+function chanceOn(guesser, exercise) {
+  const left = optionsLeft(guesser, exercise);
+  return left.some(({ id }) => id === exercise.rightId) ? 1 / left.length : 0;
+}
+
+/** How likely it is to get `least` or more of them right. */
+export function chanceOfPassing(guesser, exercises, least) {
+  const byScore = exercises
+    .map((exercise) => chanceOn(guesser, exercise))
+    .reduce(
+      (odds, chance) => [...odds, 0].map((same, score) => same * (1 - chance) + (odds[score - 1] ?? 0) * chance),
+      [1],
+    );
+  return byScore.slice(least).reduce((sum, chance) => sum + chance, 0);
+}
+
+export const expectedScore = (guesser, exercises) =>
+  exercises.reduce((sum, exercise) => sum + chanceOn(guesser, exercise), 0) / exercises.length;

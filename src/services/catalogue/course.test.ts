@@ -1,11 +1,13 @@
 import { Text } from 'havarotjs';
 import forms from '../../../assets/content/forms.json';
+import practiceWords from '../../../assets/content/practice-words.json';
 import { handwritingFiles } from '../../../assets/handwritingFiles';
 import releasedIds from '../../../tests/fixtures/released-ids.json';
 import { prerequisitesOf } from '../../utils/hebrew/prerequisites';
 import { readAs } from '../../utils/hebrew/readingRules';
 import { printedWords, spellsTheName, unitsOf, withoutExtras } from '../../utils/hebrew/spelling';
 import { tilesOf } from '../../utils/hebrew/splitWord';
+import { buildForm } from '../../utils/course/buildLines';
 import { linesOf } from '../../utils/course/buildTexts';
 import { fullForm } from '../../utils/course/courseItem';
 import { syllableSounds, transliterate } from '../../utils/hebrew/transliteration';
@@ -23,7 +25,8 @@ const lines = [
 const items = Object.values(itemsByType).flat();
 const consonants = letters.flatMap(({ sounds }) => sounds);
 const inUse = [...lines.flatMap((line) => line.words), ...rules.flatMap(({ examples }) => examples)];
-const allWords = [...words, ...inUse, ...unseenWords];
+const practice = Object.values(practiceWords).flat().map(buildForm);
+const allWords = [...words, ...inUse, ...unseenWords, ...practice];
 const needing = (rule) =>
   [
     ...new Set(allWords.filter((word) => prerequisitesOf(word).includes(rule)).map((word) => word.transliteration)),
@@ -154,7 +157,7 @@ describe('pointed text, transliteration and ipa agree', () => {
   test('kamatz is read “o” only where listed', () => {
     // Each is in a closed, unstressed syllable, or before a hataf kamatz.
     expect(needing('r_kamatz_o').join(' ')).toBe(
-      "bekhol ha'oznayim khokhma kol kol yom lekhol oholo oznayim tsohorayim vekhol",
+      "bekhol bekhol dor bekhol et ha'oznayim khofshi khokhma kol kol hayamim kol yom lekhol lekhol khay oholo omnam otsma oznayim tokhnit tsohorayim vekhol",
     );
   });
 
@@ -165,7 +168,7 @@ describe('pointed text, transliteration and ipa agree', () => {
       needing('r_spoken_shva')
         .filter((word) => !/^[bvylmnr]e/.test(word))
         .join(' '),
-    ).toBe("gevina hamenahel makhshevim mishpekhoteynu tikhtevu tilmedi umekhake yishmeru ze'ev");
+    ).toBe("gevina hamenahel makhshevim mishpekhoteynu nigmera nishbera tikhtevu tilmedi umekhake yishmeru ze'ev");
   });
 
   test('a word’s tiles join back to it, and each has one vowel', () => {
@@ -194,16 +197,26 @@ describe('pointed text, transliteration and ipa agree', () => {
       HATAF_PATAH: 'a',
       SHEVA: 'e?',
     };
-    const disagreeing = [...words, ...unseenWords, ...lines, ...rules.flatMap(({ examples }) => examples)].filter(
-      ({ hebrew, transliteration }) => {
-        // The Name is not read as it is spelled.
-        if (transliteration.includes('adonay')) return false;
-        const pattern = new Text(hebrew).syllables.map(({ vowelNames }) => SOUNDS[vowelNames[0]]).join('');
-        return !new RegExp(`^${pattern}$`).test(transliteration.replace(/[^aeiou]/g, ''));
-      },
-    );
-    // havarotjs doesn't read shin's dot as a holam too.
-    expect(disagreeing.map(({ meaning }) => meaning)).toEqual(['Moses, with one dot']);
+    const disagreeing = [
+      ...words,
+      ...unseenWords,
+      ...practice,
+      ...lines,
+      ...rules.flatMap(({ examples }) => examples),
+    ].filter(({ hebrew, transliteration }) => {
+      // The Name is not read as it is spelled.
+      if (transliteration.includes('adonay')) return false;
+      const pattern = new Text(hebrew).syllables.map(({ vowelNames }) => SOUNDS[vowelNames[0]]).join('');
+      return !new RegExp(`^${pattern}$`).test(transliteration.replace(/[^aeiou]/g, ''));
+    });
+    // havarotjs lacks these three with kamatz read "o", shuruk after a geresh, and shin's dot as a holam too.
+    expect(disagreeing.map(({ meaning }) => meaning)).toEqual([
+      'plan',
+      'indeed',
+      'strength',
+      'judo',
+      'Moses, with one dot',
+    ]);
   });
 });
 

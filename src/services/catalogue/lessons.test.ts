@@ -70,7 +70,7 @@ describe.each(lessons.map((lesson, index) => [lesson.id, lesson, index]))('lesso
 
 describe.each(rules.map((rule) => [rule.id, rule]))('rule %s', (id, { emblem, explanation, examples }) => {
   test('has examples that are readable when it is met', () => {
-    // Its careful reading says the shva, which the next lesson takes further.
+    // Its careful reading says the shva, which the next rule takes further.
     const met = id === 'r_first_shva' ? [...upTo(id), 'r_spoken_shva'] : upTo(id);
     expect(examples).not.toEqual([]);
     expect(examples.flatMap((example) => tooEarly(example, met))).toEqual([]);

@@ -1,6 +1,9 @@
+import practiceWords from '../../../assets/content/practice-words.json';
 import { cardOfSkill, cardsIn } from '../../../tests/support/examiner';
 import { faults, figure, paths, runs, wordOf, wrongOptions } from '../../../tests/support/playPath';
 import { prerequisitesOf } from '../../utils/hebrew/prerequisites';
+import { NAME } from '../../utils/hebrew/readingRules';
+import { withoutExtras } from '../../utils/hebrew/spelling';
 import { skillsTaughtBy, wordsGainedIn } from '../../utils/lesson/lessonScope';
 import { planLesson } from '../../utils/lesson/planLesson';
 import { seededRandom } from '../../utils/random';
@@ -40,15 +43,17 @@ describe('the order of a lesson', () => {
       expect(words.flatMap(({ wordId, met }) => prerequisitesOf(wordOf(wordId)).filter((id) => !met.has(id)))).toEqual(
         [],
       );
-      const ending = steps.filter(({ isFinale }) => !isFinale).slice(-lesson.lineIds.length - 1);
+      const ending = steps
+        .filter(({ kind, checkWord }) => kind !== 'lastCheck' && !checkWord)
+        .slice(-lesson.lineIds.length - 1);
       expect(ending.map(({ kind, lineId }) => lineId ?? kind)).toEqual(['row', ...lesson.lineIds]);
     }
   });
 
-  it('uses each sign at once, after the first lesson', () => {
+  it('uses each sign at once, after the first lesson, but for shva, which waits for its rule', () => {
     for (const { steps } of paths.flatMap((path) => path.slice(1))) {
       for (const [index, { itemId }] of steps.entries())
-        if (itemId) expect(steps[index + 1].exercise.skills.map(cardOfSkill)).toContain(itemId);
+        if (itemId && itemId !== 'v_shva') expect(steps[index + 1].exercise.skills.map(cardOfSkill)).toContain(itemId);
     }
   });
 
@@ -99,12 +104,33 @@ describe('the order of a lesson', () => {
     const real = course.unseenWords.map(({ hebrew }) => hebrew);
     for (const path of paths) {
       const steps = path.flatMap((run) => run.steps);
-      const finale = steps.filter(({ isFinale }) => isFinale);
+      const finale = steps.filter(({ checkWord }) => checkWord);
       expect(finale).toEqual(steps.slice(-12));
-      for (const { exercise, wasShown } of finale) {
-        expect([exercise.kind, wasShown(exercise.said.hebrew)]).toEqual(['say', false]);
-        expect(real).toContain(exercise.said.hebrew);
+      expect(steps.at(-13).kind).toBe('lastCheck');
+      for (const { exercise, wasShown, checkWord } of finale) {
+        expect([exercise.kind, exercise.said.hebrew, wasShown(checkWord)]).toEqual(['say', checkWord, false]);
+        expect(real).toContain(checkWord);
       }
+    }
+  });
+
+  it('takes other words for a repeat of the last check while there are any, and then the oldest', () => {
+    const shown = [];
+    for (const seed of [1, 2, 3, 4])
+      shown.push(
+        ...planLesson(course, course.lessons.at(-1), seededRandom(seed), shown).flatMap(
+          ({ checkWord }) => checkWord ?? [],
+        ),
+      );
+    expect(new Set(shown.slice(0, 36)).size).toBe(36);
+    expect(shown.slice(36).sort()).toEqual(shown.slice(0, 12).sort());
+  });
+
+  it('is the same in whatever order its steps are reached', () => {
+    const shownBy = ({ prompt, syllables }) => prompt ?? syllables;
+    for (const lesson of course.lessons) {
+      const plan = () => planLesson(course, lesson, seededRandom(7));
+      expect(plan().reverse().map(shownBy).reverse()).toEqual(plan().map(shownBy));
     }
   });
 });
@@ -131,6 +157,50 @@ describe('what a lesson asks', () => {
       );
       expect([...new Set(handed.map(cardOfSkill))].filter(isSign)).toEqual(lesson.teaches.filter(isSign));
     }
+  });
+
+  it('turns on what it teaches a third of the time or more', () => {
+    // These rules have no exercise, and are met in words that carry their marks.
+    const MARKS = {
+      r_holam_shin: /ש\u05B9|\u05B9ש/,
+      r_maqaf: /\u05BE/,
+      r_sof_pasuk: /\u05C3/,
+      r_chant_marks: /[\u0591-\u05AF\u05BD]/,
+    };
+    const shares = runs.map(({ lesson: { teaches }, steps, exercises }) => {
+      const isOwn = ({ exercise, checkWord }) =>
+        checkWord ||
+        teaches.some((id) => exercise?.skills.map(cardOfSkill).includes(id) || MARKS[id]?.test(exercise?.said.hebrew));
+      return steps.filter(isOwn).length / exercises.length;
+    });
+    expect(figure('Own matter, in the run with least', Math.min(...shares))).toBeGreaterThanOrEqual(1 / 3);
+  });
+
+  it('sets a silent shva against a spoken one, both ways round, and never asks a shva alone', () => {
+    for (const { exercises } of runs.filter(({ lesson }) => lesson.id === 'shva')) {
+      const [silent, spoken] = ['r_silent_shva', 'r_spoken_shva'].map((id) => triesOn(id, exercises));
+      expect(Math.min(silent, spoken)).toBeGreaterThanOrEqual(2);
+      expect((silent + spoken) / exercises.length).toBeGreaterThanOrEqual(1 / 3);
+    }
+    const alone = runs.flatMap(({ steps }) =>
+      steps.filter(({ exercise }) => exercise?.kind !== 'build').flatMap(({ shown }) => shown),
+    );
+    expect(alone.filter((hebrew) => /^.\u05B0[\u05BC\u05C1\u05C2]*$/.test(hebrew))).toEqual([]);
+  });
+
+  it('asks the Name’s short form and real words in the lessons on a prayer book and a Bible', () => {
+    for (const { lesson, steps, exercises } of runs.filter((run) => ['prayer_book', 'bible'].includes(run.lesson.id))) {
+      const real = [...practiceWords[lesson.id].map(({ hebrew }) => hebrew), NAME];
+      const said = exercises.filter(({ kind }) => kind === 'say').map(({ said }) => said.hebrew);
+      expect(said.filter((hebrew) => !real.includes(hebrew))).toEqual([]);
+      expect(said.includes(NAME)).toBe(lesson.id === 'prayer_book');
+      for (const { wordId, printed } of steps.filter((step) => step.printed))
+        expect(withoutExtras(printed)).toBe(wordOf(wordId).hebrew);
+    }
+  });
+
+  it('asks no sound of a bare letter, before any vowel is known', () => {
+    for (const [{ exercises }] of paths) expect(['alef', 'bet']).toContain(exercises[0].said.reading);
   });
 
   it('is Say a third of the time or more, from the second lesson', () => {

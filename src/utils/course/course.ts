@@ -168,6 +168,8 @@ export interface Lesson {
   /** Item and rule ids, in order. */
   teaches: string[];
   wordIds: string[];
+  /** By word id, how a Bible prints it, where the lesson teaches those marks. */
+  printedAs?: Record<string, string>;
   lineIds: string[];
 }
 

@@ -11,6 +11,24 @@ export const consonantSkill = (consonantId: string): SkillId => `c_${consonantId
 export const handwritingSkill = (itemId: string): SkillId => `h_${itemId}`;
 export const isRule = (id: SkillId): boolean => id.startsWith('r_');
 
+/** A rule has an exercise only if a word sounds wrong without it. */
+const ASKED_RULES = [
+  'r_closed_syllable',
+  'r_patach_first',
+  'r_silent_shva',
+  'r_spoken_shva',
+  'r_first_shuruk',
+  'r_kamatz_o',
+  'r_ending_av',
+  'r_vav_vo',
+  'r_geresh',
+  'r_name',
+] as const;
+
+export type AskedRule = (typeof ASKED_RULES)[number];
+
+export const hasExercise = (id: string): id is AskedRule => ASKED_RULES.some((asked) => asked === id);
+
 /** Home needs them at launch, and reading `course.rules` would look up every example. */
 const ruleIdsIn = (lessons: Course['lessons']): string[] => lessons.flatMap(({ teaches }) => teaches.filter(isRule));
 

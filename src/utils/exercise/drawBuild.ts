@@ -5,7 +5,7 @@ import { shuffled } from './choosing';
 import type { BuildExercise, Option, Slip } from './exercise';
 import type { Cell } from './grid';
 import type { Known } from './known';
-import { madeUp, unpackCell } from './madeUp';
+import { madeUp } from './madeUp';
 import { skillsAgainst, spelling, utteranceOf, wordItem } from './options';
 
 const tileOption = (tile: Cell, index: number, slips: Slip[]): Option => ({
@@ -15,13 +15,12 @@ const tileOption = (tile: Cell, index: number, slips: Slip[]): Option => ({
 
 /** A spoken word, from its tiles and a spare or two. The spares take the signs of the word's own lesson for known. */
 export function drawBuild(_: Known, word: Word, random: Random): BuildExercise | undefined {
-  const packed = madeUp.spares[word.id];
-  if (!packed) return undefined;
+  const listed = madeUp.spares[word.id];
+  if (!listed) return undefined;
   const right = tilesOf(word).map((tile, index) => tileOption(tile, index, []));
-  const spares = packed.map((spare, index) => {
-    const [, , skill = '', takenFor] = spare.split('=');
-    return tileOption(unpackCell(spare), right.length + index, [{ skill, takenFor }]);
-  });
+  const spares = listed.map(({ skill, takenFor, ...tile }, index) =>
+    tileOption(tile, right.length + index, [{ skill, takenFor }]),
+  );
   return {
     kind: 'build',
     item: wordItem(word),

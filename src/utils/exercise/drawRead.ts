@@ -11,11 +11,17 @@ const areDistinct = (first: Word, second: Word): boolean =>
   !picturedAlike(first, second) &&
   !meanAlike(first, second);
 
+const startAlike = (first: Word, second: Word): boolean => first.hebrew.charAt(0) === second.hebrew.charAt(0);
+
+const picturedIn = ({ course, ids }: Known): Word[] => course.words.filter(({ id, picture }) => picture && ids.has(id));
+
+export const hasRivalThatStartsAlike = (known: Known, word: Word): boolean =>
+  picturedIn(known).some((other) => startAlike(word, other) && areDistinct(word, other));
+
 /** A word in print, among pictures. All are of known words, or the one familiar picture would give itself away. */
-export function drawRead({ course, ids }: Known, right: Word, random: Random): ChoiceExercise | undefined {
-  const pictured = course.words.filter(({ id, picture }) => picture && ids.has(id));
-  const startsAlike = ({ hebrew }: Word): boolean => hebrew.charAt(0) === right.hebrew.charAt(0);
-  const wrong = gather(preferring(shuffled(pictured, random), startsAlike), MOST_WRONG_OPTIONS, (word, others) =>
+export function drawRead(known: Known, right: Word, random: Random): ChoiceExercise | undefined {
+  const hardest = preferring(shuffled(picturedIn(known), random), (word) => startAlike(word, right));
+  const wrong = gather(hardest, MOST_WRONG_OPTIONS, (word, others) =>
     [right, ...others].every((other) => areDistinct(word, other)),
   );
   if (!right.picture || wrong.length === 0) return undefined;

@@ -76,7 +76,8 @@ export function withTileMoved(exercise: Exercise, placedIds: string[], id: strin
 
 /** What the chosen option says. Tiles say nothing together: in a wrong order they could make any word. */
 export function saidBy(exercise: Exercise, chosenIds: string[]): Utterance | undefined {
-  return exercise.kind === 'build' ? undefined : optionsOf(exercise, chosenIds)[0]?.said;
+  const chosen = optionsOf(exercise, chosenIds);
+  return chosen.length === 1 ? chosen[0]?.said : undefined;
 }
 
 /** Exercises that share it ask about the same sound, and must not follow each other. */

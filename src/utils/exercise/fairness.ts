@@ -9,8 +9,21 @@ export function soundAlike(first: Sign, second: Sign): boolean {
   return first.sounds.some((sound) => second.sounds.includes(sound));
 }
 
-/** A letter with and without its dot, or two that beginners take for each other. */
+/** Vowels that sound different, and look much the same. */
+const VOWELS_ALIKE = [
+  ['v_hirik', 'v_tsere'],
+  ['v_hirik', 'v_holam'],
+  ['v_tsere', 'v_patach'],
+  ['v_segol', 'v_kamatz'],
+  ['v_segol', 'v_kubutz'],
+  ['v_holam_male', 'v_shuruk'],
+  ['v_hataf_patach', 'v_hataf_segol', 'v_hataf_kamatz'],
+];
+
+/** A letter with and without its dot, or two signs that beginners take for each other. */
 export function easilyMixedUp(first: Sign, second: Sign): boolean {
+  if (first.role === 'vowel')
+    return VOWELS_ALIKE.some((group) => group.includes(first.skill) && group.includes(second.skill));
   return first.itemId === second.itemId || looksAlike(first.text, second.text);
 }
 

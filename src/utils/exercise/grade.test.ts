@@ -1,6 +1,6 @@
 import { grade } from './grade';
 
-const option = (id, shows, ...slips) => ({ id, shows, slips });
+const option = (id, shows, ...slips) => ({ id, said: { reading: shows.hebrew ?? id }, shows, slips });
 const vowelSlip = { skill: 'v_kamatz', takenFor: 'v_hirik' };
 const consonantSlip = { skill: 'c_bet', takenFor: 'c_mem' };
 

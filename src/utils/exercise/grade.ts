@@ -14,17 +14,15 @@ export interface Outcome {
   toldApart: Slip[];
 }
 
-/** Tiles go by their Hebrew, since twins, as in דָּ דָּ, can stand in each other's place. */
-function answerKey({ kind }: Exercise, options: Option[]): string {
-  return JSON.stringify(options.map(({ id, shows }) => (kind === 'build' ? shows.hebrew : id)));
-}
+/** Goes by what they show and say, since twin tiles, as in דָּ דָּ, can stand in each other's place. */
+const answerKey = (options: Option[]): string => JSON.stringify(options.map(({ said, shows }) => [said, shows]));
 
 /** `chosenIds` holds one option, or the tiles in the order that they were placed. */
 export function grade(exercise: Exercise, chosenIds: string[]): Outcome {
   const { item, skills, options } = exercise;
   const chosen = optionsOf(exercise, chosenIds);
   const slipsOf = (some: Option[]): Slip[] => some.flatMap((option) => option.slips);
-  if (answerKey(exercise, chosen) !== answerKey(exercise, rightOptions(exercise)))
+  if (answerKey(chosen) !== answerKey(rightOptions(exercise)))
     return { item, correct: false, passed: [], slips: slipsOf(chosen), toldApart: [] };
   const toldApart = slipsOf(options.filter(({ slips }) => slips.length === 1));
   return { item, correct: true, passed: skills, slips: [], toldApart };

@@ -6,7 +6,7 @@ import { gather, preferring, shuffled } from './choosing';
 import type { Slip } from './exercise';
 import { easilyMixedUp, soundAlike, square } from './fairness';
 import type { Known } from './known';
-import { findSign, hasVav } from './signs';
+import { findSign, takeAsManyLetters, type Sign } from './signs';
 
 /** A word or a syllable. Only one of the course's own has a clip, and perhaps a card. */
 export interface Cell {
@@ -46,7 +46,7 @@ export interface NearMiss {
   slips: Slip[];
 }
 
-const LOOK_ALIKE_SHARE = 0.6;
+const LOOK_ALIKE_SHARE = 0.75;
 
 export function isKnown({ course, ids }: Known, skill: SkillId): boolean {
   return skill === NO_SKILL || ids.has(cardOfSkill(course, skill) ?? skill);
@@ -63,13 +63,15 @@ function rivalsOf(known: Known, side: SkillId[], own: SkillId, random: Random, r
   const fair = side.filter((other) => isKnown(known, other) && areRivals(course, own, other));
   if (rival !== undefined && fair.includes(rival)) return [rival];
   const sign = findSign(course, own);
-  const prefersAlike = random() < LOOK_ALIKE_SHARE;
-  return preferring(shuffled(fair, random), (skill) => {
-    const other = findSign(course, skill);
-    if (!sign || !other) return false;
-    // A vowel of another length would show in the letters alone.
-    return sign.role === 'vowel' ? hasVav(other) === hasVav(sign) : prefersAlike && easilyMixedUp(other, sign);
-  });
+  const isSo =
+    (test: (other: Sign, sign: Sign) => boolean) =>
+    (skill: SkillId): boolean => {
+      const other = findSign(course, skill);
+      return other !== undefined && sign !== undefined && test(other, sign);
+    };
+  const mixed = shuffled(fair, random);
+  const hardest = random() < LOOK_ALIKE_SHARE ? preferring(mixed, isSo(easilyMixedUp)) : mixed;
+  return preferring(hardest, isSo(takeAsManyLetters));
 }
 
 const slipOf = (skill: SkillId, takenFor: SkillId): Slip[] =>

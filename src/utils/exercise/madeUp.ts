@@ -1,47 +1,61 @@
 import list from '../../../assets/content/made-up.json';
 import type { Course } from '../course/course';
+import type { SkillId } from '../course/skills';
 import { perRecord } from '../perRecord';
 import type { Cell, Grid } from './grid';
 
-/** `needs|rows|columns|cells`. The cells go row by row, each as `hebrew=ipa`, and a gap is empty. */
-type PackedGrid = string;
+/** A grid, written out row by row. A gap is null. */
+export interface ListedGrid extends Omit<Grid, 'at'> {
+  cells: (Cell | null)[];
+}
+
+export interface Spare extends Cell {
+  skill: SkillId;
+  takenFor: SkillId;
+}
+
+interface ListedLesson {
+  /** Primer's rows: syllables with spaces between. */
+  rows: string[];
+  /** The first cell is a real word that shows what the lesson teaches. */
+  words: ListedGrid[];
+}
 
 /** Whatever the app shows or speaks that the course doesn't hold. scripts/made-up writes and screens it. */
 export interface MadeUpList {
   /** By word id. The first cell is the word. */
-  words: Record<string, PackedGrid[]>;
+  words: Record<string, ListedGrid[]>;
   /** By rule id. The first cell needs the rule, and the second column is read without it. */
-  rules: Record<string, PackedGrid[]>;
+  rules: Record<string, ListedGrid[]>;
   /** Words of two syllables, of which any cell can be asked. */
-  drills: PackedGrid[];
+  drills: ListedGrid[];
   /** Closed syllables, with a row for each letter that can end a word. */
-  closed: PackedGrid[];
-  /** By word id, Build's spare tiles: `hebrew=ipa=skill=takenFor`. */
-  spares: Record<string, string[]>;
-  /** By lesson id, primer's rows: syllables with spaces between. */
-  rows: Record<string, string[]>;
+  closed: ListedGrid[];
+  /** Words with a silent shva, and with a hirik in its place. */
+  shva: ListedGrid[];
+  /** By word id, Build's spare tiles. */
+  spares: Record<string, Spare[]>;
+  lessons: Record<string, ListedLesson>;
   /** The first cell is one of the course's unseen words. */
-  finale: PackedGrid[];
+  lastCheck: ListedGrid[];
 }
 
 export const madeUp: MadeUpList = list;
 
-export function unpackCell(packed: string): Cell {
-  const [hebrew = '', ipa = ''] = packed.split('=');
-  return { hebrew, ipa };
+export function listedLesson(lessonId: string): ListedLesson {
+  const listed = madeUp.lessons[lessonId];
+  if (!listed) throw new Error(`made-up.json lacks the lesson "${lessonId}". Run: npm run made-up:make`);
+  return listed;
 }
 
-function unpackGrid(packed: PackedGrid): Grid {
-  const [needs = [], rows = [], columns = [], cells = []] = packed.split('|').map((field) => field.split(','));
-  const at: Grid['at'] = (row, column) => {
-    const cell = cells[rows.indexOf(row) * columns.length + columns.indexOf(column)];
-    return cell ? unpackCell(cell) : undefined;
-  };
-  return { needs: needs.filter(Boolean), rows, columns, at };
-}
-
-/** Each part of the list is unpacked when it is first asked for. */
-export const gridsIn = perRecord((packed: PackedGrid[]): Grid[] => packed.map(unpackGrid));
+export const gridsIn = perRecord((listed: ListedGrid[]): Grid[] =>
+  listed.map(({ needs, rows, columns, cells }) => ({
+    needs,
+    rows,
+    columns,
+    at: (row, column) => cells[rows.indexOf(row) * columns.length + columns.indexOf(column)] ?? undefined,
+  })),
+);
 
 export function rowSyllables({ syllables }: Course, row: string): Cell[] {
   return row.split(' ').flatMap((hebrew) => {

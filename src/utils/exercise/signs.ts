@@ -17,6 +17,8 @@ export interface Sign {
   sounds: string[];
 }
 
+export const SHVA = 'v_shva';
+
 export const signsOf = perRecord(({ letters, finalForms, vowels }: Course): Sign[] => [
   ...letters.flatMap(({ id, sounds, alsoReads }) =>
     sounds.map(({ id: consonantId, glyph, phoneme }): Sign => {
@@ -53,6 +55,10 @@ export const findSign = (course: Course, skill: SkillId): Sign | undefined => si
 
 /** Holam male and shuruk are written with a letter, and the other vowels with marks alone. */
 export const hasVav = (vowel: Sign): boolean => vowel.text.startsWith('ו');
+
+/** Where one vowel has a vav and the other none, the letters alone tell them apart. */
+export const takeAsManyLetters = (first: Sign, second: Sign): boolean =>
+  first.role !== 'vowel' || hasVav(first) === hasVav(second);
 
 const syllablesByParts = perRecord(
   ({ syllables }: Course) =>

@@ -1,11 +1,11 @@
 import type { Course, Word } from '../course/course';
-import type { SkillId } from '../course/skills';
+import { consonantSkill, type SkillId } from '../course/skills';
 import { perRecord } from '../perRecord';
 import { isKnown, NO_SKILL, type Cell, type Grid, type Spot } from './grid';
 import type { Known } from './known';
-import { gridsIn, madeUp } from './madeUp';
+import { gridsIn, listedLesson, madeUp, type ListedGrid } from './madeUp';
 import { wordItem } from './options';
-import { findSign, signsOf, syllableOf, type Sign } from './signs';
+import { findSign, SHVA, signsOf, syllableOf, type Sign } from './signs';
 
 const skillsOfRole = (course: Course, role: Sign['role']): SkillId[] =>
   signsOf(course).flatMap((sign) => (sign.role === role ? sign.skill : []));
@@ -24,20 +24,26 @@ export const syllableGrid = perRecord((course: Course): Grid => ({
   },
 }));
 
-/** Bare letters with the sounds that their cards play, for a learner who has no vowel yet. */
-export function letterGrid(course: Course): Grid {
-  const rows = skillsOfRole(course, 'consonant');
-  const sounds = course.letters.flatMap((letter) => letter.sounds);
-  const at = (row: SkillId): Cell | undefined => {
-    const sound = sounds[rows.indexOf(row)];
-    return sound && { hebrew: sound.glyph, ipa: sound.ipa, audioAsset: sound.audioAsset };
-  };
-  return { needs: [], rows, columns: [NO_SKILL], at };
+/** Bare letters with their names, for a learner who has no vowel yet. */
+export function letterGrid({ letters }: Course): Grid {
+  const named = letters.flatMap(({ sounds: [first], ipa, audioAsset }) =>
+    first ? { skill: consonantSkill(first.id), cell: { hebrew: first.glyph, ipa, audioAsset } } : [],
+  );
+  const at = (row: SkillId): Cell | undefined => named.find(({ skill }) => skill === row)?.cell;
+  return { needs: [], rows: named.map(({ skill }) => skill), columns: [NO_SKILL], at };
 }
 
-/** Where a sign is asked outside any word. A final is heard only at the end of a closed syllable. */
-export const gridsOfLoneSigns = (course: Course, ...signs: Sign[]): Grid[] =>
-  signs.some(({ role }) => role === 'final') ? gridsIn(madeUp.closed) : [syllableGrid(course)];
+/** Those that can stand alone: a lone shva would teach that it always says "e". */
+export const loneSyllables = perRecord((course: Course): Grid => {
+  const grid = syllableGrid(course);
+  return { ...grid, columns: grid.columns.filter((vowel) => vowel !== SHVA) };
+});
+
+/** The shortest texts that show a sign: a syllable, a closed one for a final, and a word for shva. */
+export function gridsOfSigns(course: Course, ...signs: Sign[]): Grid[] {
+  if (signs.some(({ skill }) => skill === SHVA)) return gridsIn(madeUp.shva);
+  return signs.some(({ role }) => role === 'final') ? gridsIn(madeUp.closed) : [loneSyllables(course)];
+}
 
 const meetsNeeds = ({ ids }: Known, { needs }: Grid): boolean => needs.every((id) => ids.has(id));
 
@@ -65,25 +71,20 @@ export function readableSpots(known: Known, grids: Grid[], aim: SkillId): Spot[]
   return grids.flatMap((grid) => spotsIn(grid, aim)).filter((spot) => canReadSpot(known, spot));
 }
 
-function knownDrills(known: Known, suits: (grid: Grid) => boolean): Grid[] {
-  const isWhole = ({ rows, columns }: Grid): boolean => [...rows, ...columns].every((skill) => isKnown(known, skill));
-  return gridsIn(madeUp.drills).filter((grid) => suits(grid) && meetsNeeds(known, grid) && isWhole(grid));
-}
-
-/** Made-up words in which `aim` is one of the two places that vary. */
+/** Made-up words in which `aim` is one of the two places that vary, and whose near misses can all be read. */
 export function drillSpots(known: Known, aim: SkillId): Spot[] {
-  const grids = knownDrills(known, ({ rows, columns }) => rows.includes(aim) || columns.includes(aim));
-  return grids.flatMap((grid) => spotsIn(grid, aim));
-}
-
-/** Made-up words that were out of reach until one of the cards was met. */
-export function drillSpotsAfter(known: Known, cardIds: string[]): Spot[] {
-  return knownDrills(known, ({ needs }) => needs.some((id) => cardIds.includes(id))).flatMap((grid) => spotsIn(grid));
+  const suits = (grid: Grid): boolean => {
+    const sides = [...grid.rows, ...grid.columns];
+    return sides.includes(aim) && meetsNeeds(known, grid) && sides.every((skill) => isKnown(known, skill));
+  };
+  return gridsIn(madeUp.drills)
+    .filter(suits)
+    .flatMap((grid) => spotsIn(grid, aim));
 }
 
 /** The first cell of each grid. If it is one of `words`, it has that word's clip and counts toward its card. */
-function firstSpots(packed: string[] | undefined, words: Word[], aim?: SkillId): Spot[] {
-  return (packed ? gridsIn(packed) : []).flatMap((grid) => {
+function firstSpots(listed: ListedGrid[] | undefined, words: Word[], aim?: SkillId): Spot[] {
+  return (listed ? gridsIn(listed) : []).flatMap((grid) => {
     const [row = NO_SKILL, column = NO_SKILL] = [grid.rows[0], grid.columns[0]];
     const cell = grid.at(row, column);
     const word = words.find(({ hebrew }) => hebrew === cell?.hebrew);
@@ -97,7 +98,6 @@ export const wordSpots = perRecord((word: Word): Spot[] => firstSpots(madeUp.wor
 
 export const ruleSpots = ({ words }: Course, ruleId: string): Spot[] => firstSpots(madeUp.rules[ruleId], words, ruleId);
 
-export const finaleSpots = (): Spot[] => firstSpots(madeUp.finale, []);
+export const lessonWordSpots = (lessonId: string): Spot[] => firstSpots(listedLesson(lessonId).words, []);
 
-/** A rule has an exercise only if a word sounds wrong without it. */
-export const hasExercise = (ruleId: string): boolean => Object.hasOwn(madeUp.rules, ruleId);
+export const lastCheckSpots = (): Spot[] => firstSpots(madeUp.lastCheck, []);

@@ -2,16 +2,20 @@ import { cardOfSkill, type SkillId } from '../course/skills';
 import { drawExercise, type Kind, type Subjects } from '../exercise/drawExercise';
 import { promptOf, type Exercise } from '../exercise/exercise';
 import type { Known } from '../exercise/known';
+import { once } from '../once';
 import type { Random } from '../random';
-import type { ExerciseStep } from './step';
+import type { ExerciseStep, Step } from './step';
 
-export type Planned = ExerciseStep & { id: string; prompt: string; asks: Kind };
+export interface Planned extends Pick<ExerciseStep, 'draw'> {
+  prompt: string;
+  asks: Kind;
+}
 
 /** Makes one lesson's exercises, and keeps count of what they show and ask. */
 export class ExercisePlanner {
   private readonly exercises: Exercise[] = [];
-  private readonly ids: string[] = [];
   private readonly shown = new Set<string>();
+  private planSoFar?: () => unknown;
 
   constructor(readonly random: Random) {}
 
@@ -21,8 +25,8 @@ export class ExercisePlanner {
     return last && promptOf(last);
   }
 
-  count(kind?: Kind): number {
-    return this.exercises.filter((exercise) => kind === undefined || exercise.kind === kind).length;
+  count(counts: (exercise: Exercise) => boolean = () => true): number {
+    return this.exercises.filter(counts).length;
   }
 
   hasTested(skill: SkillId): boolean {
@@ -30,7 +34,7 @@ export class ExercisePlanner {
   }
 
   triesOn({ course }: Known, cardId: string): number {
-    return this.exercises.filter(({ skills }) => skills.some((skill) => cardOfSkill(course, skill) === cardId)).length;
+    return this.count(({ skills }) => skills.some((skill) => cardOfSkill(course, skill) === cardId));
   }
 
   /** Notes Hebrew that another step shows. */
@@ -43,21 +47,45 @@ export class ExercisePlanner {
   }
 
   /** An exercise on the first of `subjects` that makes a fair one, and has not been asked in this way or just before. */
-  ask<Asked extends Kind>(
-    kind: Asked,
-    known: Known,
-    subjects: Iterable<Subjects[Asked]>,
-    label: string,
-  ): Planned | undefined {
+  ask<Asked extends Kind>(kind: Asked, known: Known, subjects: Iterable<Subjects[Asked]>): Planned | undefined {
     for (const subject of subjects) {
       const exercise = drawExercise(kind, known, subject, this.random);
       if (!exercise || this.repeats(exercise)) continue;
       this.exercises.push(exercise);
       this.show(exercise.said, ...exercise.options.map(({ said }) => said));
       const draw = (random: Random): Exercise => drawExercise(kind, known, subject, random) ?? exercise;
-      return { id: this.newId(`ask:${kind}:${label}`), kind: 'exercise', asks: kind, prompt: promptOf(exercise), draw };
+      return { asks: kind, prompt: promptOf(exercise), draw };
     }
     return undefined;
+  }
+
+  /** Puts `plan` off until it is wanted. All that was put off before it runs first, so one seed gives one lesson. */
+  later<Value extends object>(plan: () => Value): () => Value {
+    const earlier = this.planSoFar;
+    const planned = once(() => {
+      earlier?.();
+      return plan();
+    });
+    this.planSoFar = planned;
+    return planned;
+  }
+
+  /** A step whose exercise is chosen when it is first wanted, so that a lesson opens without choosing any. */
+  step(id: string, ask: () => Planned | undefined, checkWord?: string): Step {
+    const planned = this.later(() => {
+      const found = ask();
+      if (!found) throw new Error(`made-up.json has nothing for the step "${id}". Run: npm run made-up:make`);
+      return found;
+    });
+    return {
+      id,
+      kind: 'exercise',
+      checkWord,
+      get prompt() {
+        return planned().prompt;
+      },
+      draw: (random) => planned().draw(random),
+    };
   }
 
   private repeats(exercise: Exercise): boolean {
@@ -65,11 +93,5 @@ export class ExercisePlanner {
       promptOf(exercise) === this.lastPrompt ||
       this.exercises.some(({ kind, said }) => kind === exercise.kind && said.hebrew === exercise.said.hebrew)
     );
-  }
-
-  private newId(id: string): string {
-    this.ids.push(id);
-    const count = this.ids.filter((earlier) => earlier === id).length;
-    return count > 1 ? `${id}:${count}` : id;
   }
 }

@@ -5,12 +5,12 @@ import { writtenIn } from '../exercise/drawMatch';
 import type { Spot } from '../exercise/grid';
 import type { Known } from '../exercise/known';
 import type { Sign } from '../exercise/signs';
-import { canReadSpot, gridsOfLoneSigns, letterGrid, readableSpots, ruleSpots, wordSpots } from '../exercise/spots';
+import { canReadSpot, gridsOfSigns, letterGrid, readableSpots, ruleSpots, wordSpots } from '../exercise/spots';
 import type { ExercisePlanner, Planned } from './ExercisePlanner';
 
 // The exercises that a lesson is made of. Each is undefined where too little is known, or all of it has been asked.
 
-const unseenFirst = (planner: ExercisePlanner, spots: Spot[]): Spot[] =>
+export const unseenFirst = (planner: ExercisePlanner, spots: Spot[]): Spot[] =>
   preferring(shuffled(spots, planner.random), ({ cell }) => !planner.hasShown(cell));
 
 /** `sign` in a syllable, if possible with one of `partners`. */
@@ -21,9 +21,9 @@ export function askSyllable(
   sign: Sign,
   partners: SkillId[] = [],
 ): Planned | undefined {
-  const spots = unseenFirst(planner, readableSpots(known, gridsOfLoneSigns(known.course, sign), sign.skill));
+  const spots = unseenFirst(planner, readableSpots(known, gridsOfSigns(known.course, sign), sign.skill));
   const hasPartner = ({ row, column }: Spot): boolean => partners.includes(row === sign.skill ? column : row);
-  return planner.ask(kind, known, preferring(spots, hasPartner), sign.skill);
+  return planner.ask(kind, known, preferring(spots, hasPartner));
 }
 
 /** A sign as soon as it is met, in print. The first lesson has no second vowel sound, and asks through the consonants. */
@@ -36,11 +36,11 @@ export function askFirstUse(
   const unaimed = (grids: Spot['grid'][]): Planned | undefined => {
     const spots = readableSpots(known, grids, sign.skill).map((spot) => ({ ...spot, aim: undefined }));
     const isUntried = ({ row }: Spot): boolean => planner.triesOn(known, cardOfSkill(known.course, row) ?? row) === 0;
-    return planner.ask('hear', known, preferring(shuffled(spots, planner.random), isUntried), sign.skill);
+    return planner.ask('hear', known, preferring(shuffled(spots, planner.random), isUntried));
   };
   return (
     askSyllable(planner, known, 'hear', sign, partners) ??
-    unaimed(gridsOfLoneSigns(known.course, sign)) ??
+    unaimed(gridsOfSigns(known.course, sign)) ??
     unaimed([letterGrid(known.course)])
   );
 }
@@ -51,29 +51,21 @@ export function askDrill(planner: ExercisePlanner, known: Known, spots: Spot[]):
     spots.filter(({ cell }) => !planner.hasShown(cell)),
     planner.random,
   );
-  return planner.ask('say', known, unseen, 'drill');
+  return planner.ask('say', known, unseen);
 }
 
-export function askWord(
-  planner: ExercisePlanner,
-  known: Known,
-  kind: 'hear' | 'say',
-  words: Word[],
-): Planned | undefined {
-  function* spots(): Iterable<Spot> {
-    for (const word of words) {
-      const spot = wordSpots(word).find((each) => canReadSpot(known, each));
-      // Say is for print that is new, and longer than a syllable.
-      if (spot && (kind === 'hear' || (!planner.hasShown(word) && word.ipa.includes('ˈ')))) yield spot;
-    }
+/** One by one, since most lessons need only the first. */
+export function* spotsOfWords(known: Known, words: Word[]): Iterable<Spot> {
+  for (const word of words) {
+    const spot = wordSpots(word).find((each) => canReadSpot(known, each));
+    if (spot) yield spot;
   }
-  return planner.ask(kind, known, spots(), 'word');
 }
 
 export function askHandwriting(planner: ExercisePlanner, known: Known, itemId: string): Planned | undefined {
   if (planner.hasTested(handwritingSkill(itemId))) return undefined;
   const written = writtenIn(known.course).filter(({ id }) => id === itemId);
-  return planner.ask('match', known, written, itemId);
+  return planner.ask('match', known, written);
 }
 
 /** `comingUp` are the words that are still to be sounded out. */
@@ -86,5 +78,5 @@ export function askRule(
   const spots = ruleSpots(known.course, ruleId).filter(
     (spot) => canReadSpot(known, spot) && comingUp.every(({ hebrew }) => hebrew !== spot.cell.hebrew),
   );
-  return planner.ask('say', known, unseenFirst(planner, spots), ruleId);
+  return planner.ask('say', known, unseenFirst(planner, spots));
 }

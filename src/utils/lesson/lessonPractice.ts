@@ -1,19 +1,31 @@
 import type { Lesson, Word } from '../course/course';
+import { cardOfSkill, hasExercise } from '../course/skills';
 import { firstOf, preferring, shuffled, spreadOut } from '../exercise/choosing';
+import { hasRivalThatStartsAlike } from '../exercise/drawRead';
+import type { Exercise } from '../exercise/exercise';
 import { knownSigns, type Known } from '../exercise/known';
 import { signsOfItem, type Sign } from '../exercise/signs';
-import { drillSpots, drillSpotsAfter, hasExercise } from '../exercise/spots';
+import { drillSpots, lessonWordSpots } from '../exercise/spots';
 import type { ExercisePlanner, Planned } from './ExercisePlanner';
-import { askDrill, askHandwriting, askRule, askSyllable, askWord } from './lessonAsks';
+import { askDrill, askHandwriting, askRule, askSyllable, spotsOfWords, unseenFirst } from './lessonAsks';
 import { lessonsBefore, listedWords } from './lessonScope';
 
 const TRIES_ON_A_NEW_SIGN = 4;
+/** Of a lesson's exercises, for those that turn on what it teaches, and for Say. */
+const OWN_SHARE = 0.55;
 const SAY_SHARE = 0.4;
 
 type Ask = () => Planned | undefined;
 
+const repeated = (asks: Ask[], times: number): Ask[] => Array.from({ length: times }, () => asks).flat();
+
 /** What a lesson's practice could ask. Each list has the most needed first. */
-function asksOf(known: Known, lesson: Lesson, planner: ExercisePlanner): Record<'owed' | 'says' | 'extras', Ask[]> {
+function asksOf(
+  known: Known,
+  lesson: Lesson,
+  planner: ExercisePlanner,
+  room: number,
+): Record<'owed' | 'own' | 'says' | 'extras', Ask[]> {
   const { course } = known;
   const { random } = planner;
   const before = lessonsBefore(course, lesson);
@@ -24,6 +36,8 @@ function asksOf(known: Known, lesson: Lesson, planner: ExercisePlanner): Record<
     (sign) => recent.includes(sign),
   );
   const listed = shuffled(listedWords(course, lesson), random);
+  const ownWords = lessonWordSpots(lesson.id);
+  const ownRules = lesson.teaches.filter(hasExercise);
   // A word that some lesson sounds out is left for that lesson.
   const onThePath = new Set(course.lessons.flatMap(({ wordIds }) => wordIds));
   const unlisted = shuffled(
@@ -46,18 +60,29 @@ function asksOf(known: Known, lesson: Lesson, planner: ExercisePlanner): Record<
   const syllable = (kind: 'hear' | 'say', sign: Sign): Planned | undefined =>
     askSyllable(planner, known, kind, sign, partners());
 
+  const drill = (some: Sign[]): Planned | undefined =>
+    firstOf(some, ({ skill }) => askDrill(planner, known, drillSpots(known, skill)));
   const oneMoreTry =
     (sign: Sign): Ask =>
     () =>
       tries(sign) >= TRIES_ON_A_NEW_SIGN
         ? undefined
-        : (askDrill(planner, known, drillSpots(known, sign.skill)) ?? syllable('hear', sign) ?? syllable('say', sign));
-  const drill = (some: Sign[]): Planned | undefined =>
-    firstOf(some, ({ skill }) => askDrill(planner, known, drillSpots(known, skill)));
-  const newDrill: Ask = () =>
-    drill(leastTried(signs)) ?? askDrill(planner, known, drillSpotsAfter(known, lesson.teaches));
+        : (drill([sign]) ?? syllable('hear', sign) ?? syllable('say', sign));
+  const newDrill: Ask = () => drill(leastTried(signs));
+  const ownWord = (kind: 'hear' | 'say'): Planned | undefined =>
+    planner.ask(kind, known, unseenFirst(planner, ownWords));
   const earlierDrill: Ask = () => drill(untested(earlier));
-  const newWord: Ask = () => askWord(planner, known, 'say', unlisted);
+  const unshown = (): Word[] => unlisted.filter((word) => !planner.hasShown(word));
+  // Say is for print that is new, and longer than a syllable.
+  const newWord: Ask = () =>
+    planner.ask(
+      'say',
+      known,
+      spotsOfWords(
+        known,
+        unshown().filter(({ ipa }) => ipa.includes('ˈ')),
+      ),
+    );
   const earlierRule: Ask = () => firstOf(rules, (id) => askRule(planner, known, id));
   const saidSyllable: Ask = () => firstOf([...leastTried(signs), ...earlier], (sign) => syllable('say', sign));
   const earlierSign: Ask = () => firstOf(untested(earlier), (sign) => syllable('hear', sign));
@@ -66,11 +91,13 @@ function asksOf(known: Known, lesson: Lesson, planner: ExercisePlanner): Record<
     () =>
       tries(sign) > 0 ? undefined : syllable('hear', sign);
   // Any lesson can be opened first, so it asks the meanings of its own words only.
-  const read: Ask = () => planner.ask('read', known, listed, 'word');
-  const build: Ask = () => planner.ask('build', known, listed, 'word');
-  const hearListed: Ask = () => askWord(planner, known, 'hear', listed);
-  const unshown = (): Word[] => unlisted.filter((word) => !planner.hasShown(word));
-  const hearUnlisted: Ask = () => askWord(planner, known, 'hear', unshown());
+  const hardestToRead = preferring(listed, (word) => hasRivalThatStartsAlike(known, word));
+  const read: Ask = () => planner.ask('read', known, hardestToRead);
+  const build: Ask = () => planner.ask('build', known, listed);
+  const hearWord = (words: Word[]): Planned | undefined =>
+    ownWord('hear') ?? planner.ask('hear', known, spotsOfWords(known, words));
+  const hearListed: Ask = () => hearWord(listed);
+  const hearUnlisted: Ask = () => hearWord(unshown());
   const earlierHandwriting: Ask = () => firstOf(earlier, ({ itemId }) => askHandwriting(planner, known, itemId));
 
   return {
@@ -81,8 +108,9 @@ function asksOf(known: Known, lesson: Lesson, planner: ExercisePlanner): Record<
           () =>
             askHandwriting(planner, known, itemId),
       ),
-      ...Array.from({ length: TRIES_ON_A_NEW_SIGN - 1 }, () => signs.map(oneMoreTry)).flat(),
+      ...repeated(signs.map(oneMoreTry), TRIES_ON_A_NEW_SIGN - 1),
     ],
+    own: repeated([...ownRules.map((id) => () => askRule(planner, known, id)), () => ownWord('say'), newDrill], room),
     says: [
       newWord,
       newDrill,
@@ -112,15 +140,21 @@ function asksOf(known: Known, lesson: Lesson, planner: ExercisePlanner): Record<
       read,
       earlierSign,
       hearListed,
+      ...repeated([earlierDrill, earlierSign], room),
     ],
   };
 }
 
-/** What the new signs are owed, then Say up to its share, then words and earlier signs until `room` is full. */
+/** What the new signs are owed, the lesson's own matter and Say up to their shares, then words and earlier signs. */
 export function planPractice(known: Known, lesson: Lesson, planner: ExercisePlanner, room: number): Planned[] {
+  const { course } = known;
   const { lastPrompt, random } = planner;
-  const { owed, says, extras } = asksOf(known, lesson, planner);
-  const wantedSays = Math.ceil((planner.count() + room) * SAY_SHARE);
+  planner.show(...course.rules.flatMap(({ id, examples }) => (lesson.teaches.includes(id) ? examples : [])));
+  const { owed, own, says, extras } = asksOf(known, lesson, planner, room);
+  const total = planner.count() + room;
+  const ownWords = lessonWordSpots(lesson.id).map(({ cell }) => cell.hebrew);
+  const isOwn = ({ skills, said }: Exercise): boolean =>
+    ownWords.includes(said.hebrew) || skills.some((skill) => lesson.teaches.includes(cardOfSkill(course, skill) ?? ''));
   const practice: Planned[] = [];
   const askWhile = (asks: Ask[], isWanted: () => boolean): void => {
     for (const ask of asks) {
@@ -129,7 +163,8 @@ export function planPractice(known: Known, lesson: Lesson, planner: ExercisePlan
     }
   };
   askWhile(owed, () => true);
-  askWhile(says, () => planner.count('say') < wantedSays);
+  askWhile(own, () => planner.count(isOwn) < total * OWN_SHARE);
+  askWhile(says, () => planner.count(({ kind }) => kind === 'say') < total * SAY_SHARE);
   askWhile(extras, () => true);
   const varied = spreadOut(shuffled(practice, random), ({ asks }) => asks);
   return spreadOut(varied, ({ prompt }) => prompt, lastPrompt);

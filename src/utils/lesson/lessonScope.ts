@@ -1,8 +1,7 @@
 import type { Course, Lesson, Word } from '../course/course';
 import { canRead, knowing, type Known } from '../exercise/known';
 import { signsOfItem } from '../exercise/signs';
-import { hasExercise } from '../exercise/spots';
-import { skillsOfCard, type SkillId } from '../course/skills';
+import { hasExercise, skillsOfCard, type SkillId } from '../course/skills';
 
 export function lessonsBefore({ lessons }: Course, lesson: Lesson): Lesson[] {
   return lessons.slice(

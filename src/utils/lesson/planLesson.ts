@@ -1,12 +1,15 @@
 import type { Course, Lesson, Word } from '../course/course';
+import { hasExercise } from '../course/skills';
 import { shuffled } from '../exercise/choosing';
+import type { Spot } from '../exercise/grid';
 import { knowing, prerequisitesIn, type Known } from '../exercise/known';
-import { madeUp, rowSyllables } from '../exercise/madeUp';
+import { listedLesson, rowSyllables } from '../exercise/madeUp';
 import { utteranceOf } from '../exercise/options';
-import { signsOfItem } from '../exercise/signs';
-import { finaleSpots } from '../exercise/spots';
-import { pick, type Random } from '../random';
-import { ExercisePlanner, type Planned } from './ExercisePlanner';
+import { SHVA, signsOfItem } from '../exercise/signs';
+import { lastCheckSpots } from '../exercise/spots';
+import { once } from '../once';
+import { newSeed, pick, seededRandom, type Random } from '../random';
+import { ExercisePlanner } from './ExercisePlanner';
 import { askFirstUse, askRule } from './lessonAsks';
 import { planPractice } from './lessonPractice';
 import { knownBefore, listedWords } from './lessonScope';
@@ -16,7 +19,7 @@ import type { Step } from './step';
 const MOST_STEPS = 29;
 /** More would make a lesson with little to teach drag. */
 const MOST_PRACTICE = 15;
-const FINALE_LENGTH = 12;
+const LAST_CHECK_LENGTH = 12;
 
 const isExplanation = (step: Step | undefined): boolean => step?.kind === 'meet' || step?.kind === 'rule';
 
@@ -27,70 +30,93 @@ function planTeaching(before: Known, lesson: Lesson, planner: ExercisePlanner): 
   const steps: Step[] = [];
   let comingUp = listedWords(course, lesson);
   let known = before;
-  let putOff: (() => Planned | undefined) | undefined;
+  let putOff: (() => Step) | undefined;
+  planner.show(...comingUp);
 
-  const add = (planned: Planned | undefined): void => {
-    if (planned) steps.push(planned);
-  };
   const soundOut = (words: Word[]): void => {
     comingUp = comingUp.filter((word) => !words.includes(word));
-    planner.show(...words);
-    steps.push(...words.map(({ id }): Step => ({ id: `word:${id}`, kind: 'soundOut', wordId: id })));
+    for (const { id } of words)
+      steps.push({ id: `word:${id}`, kind: 'soundOut', wordId: id, printed: lesson.printedAs?.[id] });
   };
   // Until a newcomer has read a word, exercises only break up the explanations.
   const isHurried = (): boolean => before.ids.size === 0 && !steps.some(({ kind }) => kind === 'soundOut');
-  const lastNeedOf = (word: Word): string | undefined =>
-    lesson.teaches.findLast((id) => prerequisitesIn(word).includes(id));
+  const lastNeedOf = (word: Word): string | undefined => {
+    const needs = prerequisitesIn({ ...word, hebrew: lesson.printedAs?.[word.id] ?? word.hebrew });
+    return lesson.teaches.findLast((id) => needs.includes(id));
+  };
+  const lastNeeds = new Map(comingUp.map((word) => [word, lastNeedOf(word)]));
 
   for (const id of lesson.teaches) {
-    if (isExplanation(steps.at(-1)) && isExplanation(steps.at(-2))) add(putOff?.());
+    if (putOff && isExplanation(steps.at(-1)) && isExplanation(steps.at(-2))) steps.push(putOff());
     const now = (known = knowing(known, [id]));
-    const words = comingUp.filter((word) => lastNeedOf(word) === id);
+    const words = comingUp.filter((word) => lastNeeds.get(word) === id);
     const [sign] = signsOfItem(course, id);
     if (sign) {
       steps.push({ id: `meet:${id}`, kind: 'meet', itemId: id });
-      const firstUse = (): Planned | undefined => askFirstUse(planner, now, sign, newSkills);
+      const firstUse = (): Step => planner.step(`ask:${id}`, () => askFirstUse(planner, now, sign, newSkills));
       if (isHurried()) putOff = firstUse;
-      else add(firstUse());
+      // Shva is read only in a word, by the rule that follows it.
+      else if (id !== SHVA) steps.push(firstUse());
       soundOut(words);
     } else {
       steps.push({ id: `rule:${id}`, kind: 'rule', ruleId: id });
-      planner.show(...(course.rules.find((rule) => rule.id === id)?.examples ?? []));
       soundOut(words);
-      add(askRule(planner, now, id, comingUp));
+      const unmet = comingUp;
+      if (hasExercise(id)) steps.push(planner.step(`ask:${id}`, () => askRule(planner, now, id, unmet)));
     }
   }
   soundOut(comingUp);
   return steps;
 }
 
-function planRow(course: Course, lesson: Lesson, random: Random): Step {
-  const syllables = rowSyllables(course, pick(madeUp.rows[lesson.id] ?? [], random));
-  return { id: 'row', kind: 'row', syllables: syllables.map(utteranceOf) };
+function practiceSteps(known: Known, lesson: Lesson, planner: ExercisePlanner, room: number): Step[] {
+  const practice = planner.later(() => planPractice(known, lesson, planner, room));
+  // A lesson with too little to ask starts over.
+  return Array.from({ length: room }, (_, index) =>
+    planner.step(`ask:${index + 1}`, () => practice()[index % practice().length]),
+  );
 }
 
-function planFinale(known: Known, random: Random): Step[] {
+function planRow(course: Course, lesson: Lesson, random: Random): Step {
+  const syllables = once(() => rowSyllables(course, pick(listedLesson(lesson.id).rows, random)).map(utteranceOf));
+  return {
+    id: 'row',
+    kind: 'row',
+    get syllables() {
+      return syllables();
+    },
+  };
+}
+
+/** Words that are not in `shown` come first, and then those that were shown longest ago. */
+function planLastCheck(known: Known, shown: readonly string[], random: Random): Step[] {
   const planner = new ExercisePlanner(random);
-  return shuffled(finaleSpots(), random)
-    .slice(0, FINALE_LENGTH)
-    .flatMap((spot) => planner.ask('say', known, [spot], 'finale') ?? [])
-    .map((planned, index) => ({ ...planned, id: `finale:${index + 1}`, isFinale: true }));
+  const words = shuffled(known.course.unseenWords, random)
+    .map(({ hebrew }) => hebrew)
+    .sort((a, b) => shown.lastIndexOf(a) - shown.lastIndexOf(b));
+  const steps = shuffled(words.slice(0, LAST_CHECK_LENGTH), random).map((hebrew, index) => {
+    const spots = (): Spot[] => lastCheckSpots().filter(({ cell }) => cell.hebrew === hebrew);
+    return planner.step(`check:${index + 1}`, () => planner.ask('say', known, spots()), hebrew);
+  });
+  return [{ id: 'last-check', kind: 'lastCheck' }, ...steps];
 }
 
 /**
- * Teaching, practice, a primer's row and the lines, and in the last lesson the finale. An exercise knows only what was
- * met before its own step.
+ * Teaching, practice, a primer's row and the lines, and in the last lesson the last check, whose words in earlier runs
+ * were `shown`, the latest last. An exercise knows only what was met before its own step.
  */
-export function planLesson(course: Course, lesson: Lesson, random: Random): Step[] {
+export function planLesson(course: Course, lesson: Lesson, random: Random, shown: readonly string[] = []): Step[] {
+  // The parts are worked out in whatever order they are wanted, so each has numbers of its own.
+  const ownRandom = (): Random => seededRandom(newSeed(random));
   const before = knownBefore(course, lesson);
   const after = knowing(before, [...lesson.teaches, ...lesson.wordIds]);
-  const planner = new ExercisePlanner(random);
+  const planner = new ExercisePlanner(ownRandom());
   const teaching = planTeaching(before, lesson, planner);
   const ending = [
-    planRow(course, lesson, random),
+    planRow(course, lesson, ownRandom()),
     ...lesson.lineIds.map((id): Step => ({ id: `line:${id}`, kind: 'line', lineId: id })),
-    ...(lesson.id === course.lessons.at(-1)?.id ? planFinale(after, random) : []),
+    ...(lesson.id === course.lessons.at(-1)?.id ? planLastCheck(after, shown, ownRandom()) : []),
   ];
   const room = Math.min(MOST_PRACTICE, MOST_STEPS - teaching.length - ending.length);
-  return [...teaching, ...planPractice(after, lesson, planner, room), ...ending];
+  return [...teaching, ...practiceSteps(after, lesson, planner, room), ...ending];
 }

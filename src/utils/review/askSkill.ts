@@ -1,5 +1,5 @@
 import type { Course, Word } from '../course/course';
-import { cardOfSkill, handwritingSkill, isRule, type SkillId } from '../course/skills';
+import { cardOfSkill, handwritingSkill, hasExercise, isRule, type SkillId } from '../course/skills';
 import { firstOf, preferring, shuffled } from '../exercise/choosing';
 import { drawExercise } from '../exercise/drawExercise';
 import { writtenIn } from '../exercise/drawMatch';
@@ -7,9 +7,8 @@ import type { Exercise } from '../exercise/exercise';
 import { soundAlike } from '../exercise/fairness';
 import { NO_SKILL, type Spot } from '../exercise/grid';
 import { knowing, knownSigns, type Known } from '../exercise/known';
-import { madeUp } from '../exercise/madeUp';
 import { findSign, type Sign } from '../exercise/signs';
-import { drillSpots, gridsOfLoneSigns, hasExercise, ruleSpots, spotsIn, wordSpots } from '../exercise/spots';
+import { drillSpots, gridsOfSigns, ruleSpots, spotsIn, wordSpots } from '../exercise/spots';
 import type { Random } from '../random';
 
 export interface Wishes {
@@ -23,21 +22,16 @@ const SAY_SHARE = 0.5;
 
 const isHandwriting = (skill: SkillId): boolean => skill.startsWith(handwritingSkill(''));
 
-/** Read needs a picture, and Say needs near misses, which a word that holds a name of God doesn't get. */
-const isUnaskableWord = ({ words }: Course, skill: SkillId): boolean =>
-  madeUp.words[skill]?.length === 0 && !words.find(({ id }) => id === skill)?.picture;
-
-/** False for an id that another version of the course stored, and for a rule or a word with no exercise. */
+/** False for an id that another version of the course stored, and for a rule with no exercise. */
 export function canAsk(course: Course, skill: SkillId): boolean {
-  if (isRule(skill)) return hasExercise(skill);
-  return cardOfSkill(course, skill) !== undefined && !isUnaskableWord(course, skill);
+  return isRule(skill) ? hasExercise(skill) : cardOfSkill(course, skill) !== undefined;
 }
 
 const partnerIn = ({ row, column, aim }: Spot): SkillId => (row === aim ? column : row);
 
 /** The syllables that hold `sign`, and could hold `rival` in its place. */
 function loneSpots(course: Course, sign: Sign, rival: Sign = sign): Spot[] {
-  return gridsOfLoneSigns(course, sign, rival).flatMap((grid) => {
+  return gridsOfSigns(course, sign, rival).flatMap((grid) => {
     const shared = spotsIn(grid, rival.skill).map(partnerIn);
     return spotsIn(grid, sign.skill).filter((spot) => shared.includes(partnerIn(spot)));
   });
@@ -87,21 +81,21 @@ function askSign(known: Known, sign: Sign, { rival, wanted }: Wishes, random: Ra
   const { course } = known;
   // After the first lesson no other vowel sound is known. Say can offer one without showing its sign.
   const hasKnownRival = knownSigns(known).some((other) => other.role === sign.role && !soundAlike(other, sign));
-  const kind = !hasKnownRival || random() < SAY_SHARE ? 'say' : 'hear';
+  const isSaid = !hasKnownRival || random() < SAY_SHARE;
   const lone = shuffled(loneSpots(course, sign, rival ? findSign(course, rival) : undefined), random);
   const partner = wanted.find((skill) => lone.some((spot) => partnerIn(spot) === skill));
-  const drills = kind === 'say' && !rival && !partner ? shuffled(drillSpots(known, sign.skill), random) : [];
+  const drills = isSaid && !rival && !partner ? shuffled(drillSpots(known, sign.skill), random) : [];
   const spots = [...drills, ...preferring(lone, (spot) => partnerIn(spot) === partner)];
   return askSpot(
     known,
     spots,
     ({ row, column }) => [row, column],
-    (wider, spot) => drawExercise(kind, wider, spot, random, rival),
+    (wider, spot) => drawExercise(isSaid ? 'say' : 'hear', wider, spot, random, rival),
   );
 }
 
 function askBySay(known: Known, spots: Spot[], random: Random): Exercise | undefined {
-  const sides = ({ grid }: Spot): SkillId[] => [...grid.rows, ...grid.columns.slice(0, grid.rows.length > 1 ? 2 : 3)];
+  const sides = ({ grid }: Spot): SkillId[] => [...grid.rows, ...grid.columns];
   return askSpot(known, spots, sides, (wider, spot) => drawExercise('say', wider, spot, random));
 }
 
