@@ -43,3 +43,19 @@ test.each(['print', 'print-bold', 'cursive'])('%s centres each low vowel under i
     expect(vowel.top).toBeLessThan(carrier.bottom);
   }
 });
+
+test('print sets a meteg or a low chanting mark clear of the vowel', () => {
+  const font = open('print');
+  const letters = [...'אבגדהוזחטיכלמנסעפצקרשת', 'לּ'];
+  const words = letters.flatMap((letter) =>
+    [...'\u05BD\u0591\u0596\u05A3\u05A5'].map((mark) => `${letter}\u05B7${mark}`),
+  );
+  const overprinted = words.filter((word) => {
+    const { glyphs, positions } = font.layout(word, [], 'hebr', undefined, 'rtl');
+    const edge = (index, side) => glyphs[index].bbox[side] + positions[index].xOffset;
+    const vowel = glyphs.findIndex(({ codePoints }) => codePoints[0] === 0x5b7);
+    // The foot of a chanting mark may pass below the vowel's corner.
+    return edge(0, 'maxX') - edge(vowel, 'minX') > 30;
+  });
+  expect(overprinted).toEqual([]);
+});

@@ -4,7 +4,8 @@ import subsetFont from 'subset-font';
 import { carrier, SCHOOL_LETTERS } from './drawings';
 import { FONT_FILES, FONT_SOURCES } from './fontSources';
 import { writePrintWidths } from './printWidths';
-import { LICENCE_NAMES, redraw } from './redraw';
+import type { Point } from './penStroke';
+import { LICENCE_NAMES, redraw, type Drawing } from './redraw';
 
 const characterRange = (first: number, last: number): string =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, offset) => first + offset));
@@ -19,13 +20,35 @@ const SPARE_MARK = '\u030B';
 const SPARE_SPACE = '\u02DD';
 const STAND_INS = { [GRAPHEME_JOINER]: SPARE_MARK, '\u202F': SPARE_SPACE, '\u2011': '\u2010' };
 
+const METEG_CORNERS: Point[] = [
+  [-128, -276],
+  [-128, -73],
+  [-75, -70],
+  [-75, -273],
+];
+const LOW_MARK_ON_LAMED: Drawing = { anchorsOf: { '\u0591': 'ו' } };
+/**
+ * Noto prints a meteg on top of the vowel, which turns a patach into a kamatz, and under lamed a chanting mark too.
+ * Both go to the vowel's left. A corner that is given twice stays sharp.
+ */
+const BESIDE_THE_VOWEL: Record<string, Drawing> = {
+  '\u05BD': { outlines: [METEG_CORNERS.flatMap((corner) => [corner, corner])] },
+  ל: LOW_MARK_ON_LAMED,
+  '\uFB3C': LOW_MARK_ON_LAMED,
+};
+
 async function writeTextFonts(): Promise<void> {
   // Latin-1, punctuation with the joiners, the shekel, and a dot that some Bibles put over a letter.
   const printed = `◌${characterRange(0x20, 0xff)}${characterRange(0x2000, 0x206f)}₪\u0307${GRAPHEME_JOINER}${HEBREW}`;
   for (const weight of ['print', 'printBold'] as const) {
     const whole = await redraw(
       readFileSync(FONT_SOURCES[weight]),
-      { '◌': carrier(297), [SPARE_MARK]: { outlines: [] }, [SPARE_SPACE]: { outlines: [], advance: 130 } },
+      {
+        '◌': carrier(297),
+        [SPARE_MARK]: { outlines: [] },
+        [SPARE_SPACE]: { outlines: [], advance: 130 },
+        ...BESIDE_THE_VOWEL,
+      },
       STAND_INS,
     );
     writeFileSync(FONT_FILES[weight], await subsetFont(whole, printed, { preserveNameIds: LICENCE_NAMES }));

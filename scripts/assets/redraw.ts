@@ -3,10 +3,13 @@ import subsetFont from 'subset-font';
 import type { Point } from './penStroke';
 
 export interface Drawing {
-  outlines: Point[][];
+  /** Left out, the character keeps its own. */
+  outlines?: Point[][];
   advance?: number;
   /** Where a mark's own anchor goes. The marks that attach as it does move with it. */
   anchors?: Record<string, Point>;
+  /** For an anchor that other letters share, and so can't move: the letter whose anchor each mark takes instead. */
+  anchorsOf?: Record<string, string>;
 }
 
 type Drawings = Record<string, Drawing>;
@@ -19,6 +22,8 @@ interface Tables {
 }
 
 interface MarkToBase {
+  _startOffset: number;
+  classCount: number;
   markCoverage: Coverage;
   baseCoverage: Coverage;
   markArray: { class: number }[];
@@ -86,6 +91,17 @@ function moveAnchor(file: Buffer, tables: MarkToBase[], letterId: number, markId
   }
 }
 
+function borrowAnchor(file: Buffer, tables: MarkToBase[], letterId: number, markId: number, lenderId: number): void {
+  for (const { _startOffset, classCount, markCoverage, baseCoverage, markArray } of tables) {
+    const mark = markArray[covered(markCoverage).indexOf(markId)];
+    if (!mark) continue;
+    // A subtable's sixth field leads to its bases: a count, and then each one's offsets to its anchors.
+    const bases = _startOffset + file.readUInt16BE(_startOffset + 10) + 2;
+    const entryOf = (id: number): number => bases + 2 * (covered(baseCoverage).indexOf(id) * classCount + mark.class);
+    file.writeUInt16BE(file.readUInt16BE(entryOf(lenderId)), entryOf(letterId));
+  }
+}
+
 /** Puts a table's new contents at the end of the file, and points the directory at them. */
 function withTable(file: Buffer, tag: string, table: Buffer): Buffer {
   const longer = Buffer.concat([file, table]);
@@ -109,8 +125,11 @@ export function redraw(source: Buffer, drawings: Drawings, standIns: Record<stri
     .map((end, id) => source.subarray(glyf.offset + (offsets[id] ?? 0), glyf.offset + end));
   const file = Buffer.from(source);
 
-  for (const [character, { outlines, advance, anchors = {} }] of Object.entries(drawings)) {
+  for (const [character, { outlines, advance, anchors = {}, anchorsOf = {} }] of Object.entries(drawings)) {
     const id = idOf(character);
+    for (const [mark, lender] of Object.entries(anchorsOf))
+      borrowAnchor(file, markTables(font), id, idOf(mark), idOf(lender));
+    if (!outlines) continue;
     glyphs[id] = encodeGlyph(outlines);
     const points = outlines.flat();
     const leftBearing = points.length === 0 ? 0 : Math.min(...points.map(([x]) => x));

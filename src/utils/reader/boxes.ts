@@ -40,6 +40,8 @@ const BLANK_LINE = /\n\s*\n|\r\r/;
 const TWO_VOWELS =
   /[\u05D0-\u05EA](?=[\u0591-\u05BD\u034F\u200D]*[\u05B0\u05B4])(?=[\u0591-\u05BD\u034F\u200D]*[\u05B7\u05B8])[\u0591-\u05BD\u034F\u200D]+/g;
 const SECOND_VOWEL = /[\u05B0\u05B4]/g;
+/** A meteg or a chanting mark below the letter, which stands between the two. */
+const LOW_MARK = /[\u0591\u0596\u059A\u059B\u05A2-\u05A7\u05AA\u05AD\u05BD]/;
 const NARROW_SPACE = '\u202F';
 
 /** In ems. Kerning can only make it narrower. */
@@ -56,7 +58,7 @@ export function widthOf(text: string): number {
 function withVowelsApart(text: string): string {
   return text.replace(TWO_VOWELS, (letter) => {
     const second = letter.match(SECOND_VOWEL)?.join('');
-    return letter.replace(SECOND_VOWEL, '') + NARROW_SPACE + second;
+    return letter.replace(SECOND_VOWEL, '') + NARROW_SPACE.repeat(LOW_MARK.test(letter) ? 2 : 1) + second;
   });
 }
 

@@ -100,7 +100,7 @@ test('a position on the page comes back from its anchor, and keeps its word thro
 
 test.each([
   ['לִַם', 'לַ\u202F\u05B4ם'],
-  ['ל\u05B8\u0596\u034F\u05B4ם', 'ל\u05B8\u0596\u034F\u202F\u05B4ם'],
+  ['ל\u05B8\u0596\u034F\u05B4ם', 'ל\u05B8\u0596\u034F\u202F\u202F\u05B4ם'],
   ['ל\u05B0\u05B7מָה', 'ל\u05B7\u202F\u05B0מָה'],
   ['לַיִם', 'לַיִם'],
 ])('a second vowel is drawn after its letter, and no other is: %s', (typed, drawn) => {
