@@ -15,6 +15,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
+config.resolver.assetExts.push('qoa');
 config.resolver.blockList = [config.resolver.blockList, /scripts[\\/]voice[\\/]node_modules/].flat();
 
 config.transformer.getTransformOptions = async () => ({

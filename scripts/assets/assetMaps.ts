@@ -14,6 +14,7 @@ function writeAssetMap(folder: string, extension: string): void {
 
 export function writeAssetMaps(): void {
   writeAssetMap('audio', '.m4a');
+  writeAssetMap('voice', '.qoa');
   writeAssetMap('handwriting', '.png');
   writeAssetMap('pictures', '.png');
 }

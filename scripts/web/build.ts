@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { writeServiceWorker } from './offline';
 
@@ -33,6 +33,4 @@ execFileSync(
   },
 );
 addLinksToPage();
-// A browser asks for clips by name; see speaker.web.ts.
-cpSync('assets/audio', `${folder}/assets/assets/audio`, { recursive: true, filter: (path) => !path.endsWith('.json') });
 void writeServiceWorker(folder);

@@ -1,13 +1,11 @@
 import { cacheNames, clientsClaim } from 'workbox-core';
 import { PrecacheController, PrecacheRoute } from 'workbox-precaching';
-import { RangeRequestsPlugin } from 'workbox-range-requests';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { missingFiles, download } from './download';
 
 const PAGE = 'index.html';
 
-// Safari asks for audio by range, and won't play a whole file given in answer.
-const precache = new PrecacheController({ plugins: [new RangeRequestsPlugin()] });
+const precache = new PrecacheController();
 precache.addToCacheList(self.FILE_HASHES.map(([url, hash]) => ({ url, revision: hash, integrity: `sha256-${hash}` })));
 
 // This comes first. With the cache cleared, the host's page may be a later version's, which no hash here would pass.

@@ -1,7 +1,12 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { test as base, expect } from '@playwright/test';
 import { Builder, By } from 'selenium-webdriver';
 import { DriverService } from 'selenium-webdriver/remote';
 import { FRESH_MS } from '../../src/utils/TapRegion';
+import { watchSound } from '../support/watchSound';
 
 export { expect };
 
@@ -30,14 +35,9 @@ function shown(selector) {
 }
 
 function watchPage() {
-  Object.assign(window, { faults: [], played: [] });
+  window.faults = [];
   addEventListener('error', ({ message }) => window.faults.push(message));
   addEventListener('unhandledrejection', ({ reason }) => window.faults.push(String(reason)));
-  const { play } = HTMLMediaElement.prototype;
-  HTMLMediaElement.prototype.play = function () {
-    window.played.push(this.src);
-    return play.call(this);
-  };
 }
 
 function appOn(driver, baseURL) {
@@ -61,22 +61,38 @@ function appOn(driver, baseURL) {
     button: (name) => driver.findElement(By.xpath(`//button[contains(., "${name}")]`)),
     has: async (testID) => (await all(testID)).length > 0,
     text: async (testID) => driver.executeScript('return arguments[0].textContent', await first(testID)),
+    heard: () => driver.executeScript('return sound.heard'),
     tap: async (testID) => click(await first(testID)),
     async open(path) {
       await expectNoFaults();
       await driver.get(baseURL + path);
       await driver.executeScript(watchPage);
+      await driver.executeScript(watchSound);
     },
   };
 }
 
 /** `app` is the web build in a window 500 px wide, with scroll bars that take up room. An uncaught error fails the test. */
 export const test = base.extend({
-  app: async ({ baseURL }, run, { project, config }) => {
+  /** The address of a sound card that nobody hears. Firefox plays nothing on a machine that has none. */
+  soundServer: async ({ baseURL: _ }, run) => {
+    const folder = mkdtempSync(`${tmpdir()}/sound-`);
+    const socket = `${folder}/native`;
+    const modules = ['module-null-sink norewinds=1', `module-native-protocol-unix socket=${socket} auth-anonymous=1`];
+    const server = spawn('pulseaudio', ['-n', '--exit-idle-time=-1', ...modules.map((name) => `--load=${name}`)], {
+      env: { ...process.env, PULSE_RUNTIME_PATH: folder, PULSE_STATE_PATH: folder },
+    });
+    await expect.poll(() => existsSync(socket), 'PulseAudio has started').toBe(true);
+    await run(`unix:${socket}`);
+    server.kill();
+    await once(server, 'exit');
+    rmSync(folder, { recursive: true });
+  },
+  app: async ({ baseURL, soundServer }, run, { project, config }) => {
     // Firefox counts a page as hidden while another window covers it, and a hidden page plays nothing.
     expect(config.workers, 'The windows share one screen, so run with --workers 1').toBe(1);
     const { driver: program, capabilities } = ENGINES[project.name];
-    const env = { ...process.env, GTK_OVERLAY_SCROLLING: '0' };
+    const env = { ...process.env, GTK_OVERLAY_SCROLLING: '0', PULSE_SERVER: soundServer };
     const service = new DriverService(program, { port: PORT, args: [`--port=${PORT}`], loopback: true, env });
     const driver = await new Builder()
       .usingServer(await service.start())

@@ -17,7 +17,7 @@ async function expectCard(app, glyph, position) {
   expect([await app.driver.executeScript(cardInView), await app.text('item-position')]).toEqual([glyph, position]);
 }
 
-test('cards open on the right item, turn by one, and play their own clip', async ({ app }) => {
+test('cards open on the right item, turn by one, and play their own clip each time', async ({ app }) => {
   await app.open('/section/alphabet');
   await app.tap('cell-l_lamed');
   await expectCard(app, 'ל', '12 of 22');
@@ -25,8 +25,10 @@ test('cards open on the right item, turn by one, and play their own clip', async
     await app.tap('item-next');
     await expectCard(app, glyph, `${13 + index} of 22`);
   }
-  await app.tap('item-play');
-  await expect.poll(() => app.driver.executeScript('return played.at(-1)')).toContain('ayin');
+  for (let plays = 1; plays <= 4; plays += 1) {
+    await app.tap('item-play');
+    await expect.poll(app.heard).toEqual(Array(plays).fill('l_ayin'));
+  }
   await app.tap('item-index');
   await app.tap('cell-l_dalet');
   await expectCard(app, 'ד', '4 of 22');

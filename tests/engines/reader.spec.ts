@@ -1,3 +1,4 @@
+import { BLESSING, lengthOf } from '../support/joinedWords';
 import { hebrewOfLength, ownText, placeIn } from '../support/texts';
 import { expect, test } from './browsers';
 
@@ -8,12 +9,24 @@ function litWordIsInView() {
   return inner.top >= outer.top && inner.bottom <= outer.bottom && page.scrollWidth <= page.clientWidth;
 }
 
-test('a full text opens at its place, and a word there gets its help', async ({ app }) => {
+async function seed(app, tables: object) {
   await app.open('/read');
   await app.driver.executeScript(
-    (tables) => Object.entries(tables).forEach(([key, table]) => localStorage.setItem(key, JSON.stringify(table))),
-    { ownTexts: [ownText('a', hebrewOfLength(20_000))], readings: placeIn('a', 19_000) },
+    (all) => Object.entries(all).forEach(([key, table]) => localStorage.setItem(key, JSON.stringify(table))),
+    tables,
   );
+}
+
+test('one tap on Listen reads on past verses’ ends and an unpointed line', async ({ app }) => {
+  const verse = `${BLESSING.hebrew}\u05C3\n`;
+  await seed(app, { ownTexts: [ownText('a', `${verse}ואומרים כולם\n${verse.repeat(3)}`)] });
+  await app.open('/read/a');
+  await app.tap('text-listen');
+  await expect.poll(app.heard, { timeout: 40_000 }).toEqual(Array(4).fill(BLESSING.ipa.map(lengthOf)).flat());
+});
+
+test('a full text opens at its place, and a word there gets its help', async ({ app }) => {
+  await seed(app, { ownTexts: [ownText('a', hebrewOfLength(20_000))], readings: placeIn('a', 19_000) });
   await app.open('/read/a');
   await app.tap('text-listen');
   await app.tap('text-listen');

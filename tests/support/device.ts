@@ -1,18 +1,22 @@
+import { readFileSync } from 'node:fs';
 import { AccessibilityInfo, AppState } from 'react-native';
+import { joinedClip } from '../../src/utils/voice/clips';
 import { MemoryStorage } from './MemoryStorage';
+import { phoneFiles } from './phoneFiles';
 
 /** How long every clip plays. */
 export const CLIP_MS = 400;
 
 const fresh = () => ({
   isSilent: false,
+  /** Clips, and files of pieces, that can't be loaded. */
   brokenClips: new Set<string>(),
   /** Every clip that started. */
   heard: [] as string[],
   playing: undefined as string | undefined,
   playerCount: 0,
   /** The players on Android's own list, which it pauses and resumes with the app. */
-  players: new Set<{ moveApp: (state: string) => void }>(),
+  players: new Set<{ moveApp: (state: string) => void; interrupt: () => void }>(),
   /** How often a player was told to play after its release. */
   playsAfterRelease: 0,
   /** Whether a loop is playing. */
@@ -32,6 +36,7 @@ export const device = {
 
   reset() {
     this.storage.reset();
+    phoneFiles.reset();
     Object.assign(this, fresh());
     AppState.currentState = 'active';
     jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockImplementation(async () => this.hasScreenReader);
@@ -44,12 +49,36 @@ export const device = {
     });
   },
 
+  /** A call comes in on an iPhone, or its earbuds are pulled out. */
+  interrupt() {
+    [...this.players].forEach((player) => player.interrupt());
+  },
+
   /** Call it inside `act`. */
   moveApp(state: 'active' | 'background') {
     this.players.forEach((player) => player.moveApp(state));
     AppState.currentState = state;
     [...this.appStateListeners].forEach((listener) => listener(state));
   },
+};
+
+/** A joined word's file holds its clip's name, so that a test can tell which was said. */
+export const joinerStandIn = {
+  joinWord: (ipa: string) => joinedClip(ipa),
+  wavOf: (clip: string) => Buffer.from(clip),
+};
+
+/** Puts a bundled file where expo-file-system can read it. */
+export const assetStandIn = {
+  fromModule: ({ uri }) => ({
+    uri,
+    async downloadAsync() {
+      if (device.brokenClips.has(uri)) throw new Error(`Unable to download ${uri}`);
+      const localUri = `file:///bundle/${uri}`;
+      phoneFiles.contents.set(localUri, readFileSync(`assets/voice/${uri}`));
+      return { localUri };
+    },
+  }),
 };
 
 /**
@@ -68,6 +97,10 @@ export const audioStandIn = {
     let listener;
     let finishing;
     let [isPlaying, resumes, isReleased] = [false, false, false];
+    const report = (status = {}) => {
+      const now = { playing: isPlaying, timeControlStatus: isPlaying ? 'playing' : 'paused', ...status };
+      void Promise.resolve().then(() => listener(now));
+    };
     const pause = () => {
       isPlaying = false;
       clearTimeout(finishing);
@@ -79,15 +112,15 @@ export const audioStandIn = {
       addListener: (_, added) => (listener = added),
       replace({ uri }) {
         pause();
-        clip = device.brokenClips.has(uri) ? undefined : uri;
-        void Promise.resolve().then(() =>
-          listener(device.brokenClips.has(uri) ? { error: 'Source error' } : { isLoaded: true }),
-        );
+        const name = uri.startsWith('file:') ? String(phoneFiles.contents.get(uri)) : uri;
+        clip = device.brokenClips.has(name) ? undefined : name;
+        report(clip ? { isLoaded: true } : { error: 'Source error' });
       },
       play() {
         if (isReleased) return void (device.playsAfterRelease += 1);
         isPlaying = player.loop || clip !== undefined;
         if (player.loop) device.isOutputAwake = true;
+        report();
         if (!clip) return;
         if (!device.isSilent || device.playsInSilentMode) device.heard.push(clip);
         device.playing = clip;
@@ -98,6 +131,10 @@ export const audioStandIn = {
         }, CLIP_MS);
       },
       pause,
+      interrupt() {
+        pause();
+        report();
+      },
       remove() {
         if (isReleased) throw new Error('Cannot use shared object that was already released');
         device.players.delete(player);

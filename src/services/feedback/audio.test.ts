@@ -1,10 +1,14 @@
 import * as fc from 'fast-check';
 import { CLIP_MS, device } from '../../../tests/support/device';
+import { phoneFiles } from '../../../tests/support/phoneFiles';
+import { joinedClip } from '../../utils/voice/clips';
+import { pieceFilesOf } from '../../utils/voice/pieces';
 import { AWAKE_MS, CLIP_LIMIT_MS, ClipPlayer, GAP_MS, WAKE_MS } from './audio';
 import { CHIMES, type Speaker } from './clips';
-import { DeviceSpeaker } from './speaker';
+import { DeviceSpeaker, WORD_FILES } from './speaker';
 
 const [BA, GA, DA] = ['s_ba.m4a', 's_ga.m4a', 's_da.m4a'];
+const WORD = joinedClip('baˈʁuχ');
 const FRAME_MS = 20;
 const wait = (milliseconds: number) => jest.advanceTimersByTimeAsync(milliseconds);
 
@@ -26,7 +30,14 @@ function awakePlayer(speaker: Speaker = new DeviceSpeaker()) {
   return player;
 }
 
-const speakerThat = (play: Speaker['play']): Speaker => ({ play, keepAwake() {}, stop() {}, release() {} });
+const speakerThat = (play: Speaker['play']): Speaker => ({
+  wakesEarly: false,
+  prepare() {},
+  play,
+  keepAwake() {},
+  stop() {},
+  release() {},
+});
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -52,16 +63,17 @@ test('a pause comes before the end, and can be cancelled', async () => {
   expect(events).toEqual(['clip 0', 'cancel', 'clip 0', 'end']);
 });
 
-test('a speaker that can load ahead is told what comes next, and then what is on show', () => {
+test('the next clip is got ready while one plays', () => {
   const prepare = jest.fn();
-  const player = new ClipPlayer({ ...speakerThat(() => undefined), prepare });
-  player.prepare([DA]);
-  player.play([BA, GA]);
-  expect(prepare.mock.calls).toEqual([[[DA]], [[GA, DA]]]);
+  awakePlayer({ ...speakerThat(() => undefined), prepare }).play([BA, GA, DA]);
+  expect(prepare).toHaveBeenLastCalledWith([GA]);
 });
 
-describe('a text of 2,000 words plays to its end, on one player and one silence', () => {
-  const text = Array.from({ length: 2000 }, (_, index) => (index % 2 ? BA : GA));
+describe('a text of 2,000 words plays to its end, on one player, one silence and a few files', () => {
+  const syllables = [...'bdlmnpst'].flatMap((consonant) => [...'aeiou'].map((vowel) => consonant + vowel));
+  const text = Array.from({ length: 2000 }, (_, index) =>
+    index % 5 ? joinedClip(`${syllables[index % 40]}ˈ${syllables[Math.floor(index / 50)]}`) : BA,
+  );
   const wordByWord = (player: ClipPlayer, index = 0) =>
     player.play([text[index]], { end: () => index + 1 < text.length && wordByWord(player, index + 1) });
 
@@ -72,7 +84,57 @@ describe('a text of 2,000 words plays to its end, on one player and one silence'
     read(new ClipPlayer(new DeviceSpeaker()));
     await wait(text.length * (CLIP_MS + GAP_MS + FRAME_MS));
     expect(device).toMatchObject({ heard: text, playerCount: 2 });
+    expect([...phoneFiles.contents.keys()].filter((uri) => uri.startsWith('file:///cache'))).toHaveLength(WORD_FILES);
   });
+});
+
+describe('a joined word', () => {
+  test('reads only its own pieces, once, and can be got ready with no player', async () => {
+    const player = new ClipPlayer(new DeviceSpeaker());
+    player.prepare([WORD, BA]);
+    await wait(2 * FRAME_MS);
+    expect([phoneFiles.reads, device.playerCount]).toEqual([pieceFilesOf('baˈʁuχ').length, 0]);
+    player.play([WORD, WORD]);
+    await wait(2000);
+    expect([phoneFiles.reads, device.heard]).toEqual([pieceFilesOf('baˈʁuχ').length, [WORD, WORD]]);
+  });
+
+  test.each([
+    ['a piece can’t be loaded', () => device.brokenClips.add(pieceFilesOf('baˈʁuχ')[0])],
+    ['the disk is full', () => (phoneFiles.isFull = true)],
+  ])('fails while %s, and plays afterwards', async (_, spoil) => {
+    const { events, on } = listen();
+    const player = awakePlayer();
+    spoil();
+    player.play([WORD, BA], on);
+    await wait(2000);
+    expect(events).toEqual(['clip 0', 'failure 0', 'clip 1', 'end']);
+    device.brokenClips.clear();
+    phoneFiles.isFull = false;
+    player.play([WORD]);
+    await wait(2000);
+    expect(device.heard).toEqual([BA, WORD]);
+  });
+});
+
+test.each([
+  ['in a word', CLIP_MS / 2],
+  ['between two words', CLIP_MS + GAP_MS / 2],
+  ['in the pause at the end', 2 * CLIP_MS + GAP_MS + 200],
+])('a call or pulled earbuds %s cancel the sequence, and the next one plays', async (_, milliseconds) => {
+  const { events, on } = listen();
+  const player = awakePlayer();
+  player.play([BA, WORD], { ...on, pauseMs: 500 });
+  await wait(milliseconds);
+  device.heard.length = 0;
+  device.interrupt();
+  await wait(2 * CLIP_LIMIT_MS);
+  expect(events.filter((event) => !event.startsWith('clip'))).toEqual(['cancel']);
+  // iOS would resume a player that was only paused, once the call was over.
+  expect([device.heard, device.players.size]).toEqual([[], 0]);
+  player.play([GA]);
+  await wait(2000);
+  expect(device.heard).toEqual([GA]);
 });
 
 test('a broken or unknown clip is reported, and the rest still play', async () => {
@@ -106,7 +168,7 @@ test('a handler can start another sequence', async () => {
 });
 
 test('every sequence ends or is cancelled once, and the last plays whole', async () => {
-  const clips = fc.array(fc.constantFrom(BA, GA, DA, CHIMES.right), { maxLength: 3 });
+  const clips = fc.array(fc.constantFrom(BA, GA, WORD, CHIMES.right), { maxLength: 3 });
   const turn = fc.tuple(clips, fc.nat(1200), fc.constantFrom('cancel', 'release', undefined));
   await fc.assert(
     fc.asyncProperty(fc.array(turn, { maxLength: 4 }), clips, async (turns, lastClips) => {

@@ -3,12 +3,11 @@ import { isChime, type ClipEnding, type Speaker } from './clips';
 
 /** Each clip also ends in about 140 ms of silence. */
 export const GAP_MS = 120;
-/** A stalled download, or a phone call, leaves a clip with no ending. The longest lasts under two seconds. */
-export const CLIP_LIMIT_MS = 6000;
+/** A stalled download leaves a clip with no ending. A first word's pieces take about 10 s at 400 kbit/s. */
+export const CLIP_LIMIT_MS = 15_000;
 /** Idle Bluetooth earbuds lose the start of a sound while they wake, so the output is kept busy between clips. */
 export const AWAKE_MS = 60_000;
 export const WAKE_MS = 400;
-const CLIPS_LOADED_AHEAD = 3;
 
 type Timer = ReturnType<typeof setTimeout>;
 
@@ -30,7 +29,6 @@ export class ClipPlayer {
   private sequence?: { clips: string[]; on: SequenceHandlers };
   private timer?: Timer;
   private sleepTimer?: Timer;
-  private onShow: string[] = [];
 
   constructor(private readonly speaker: Speaker) {}
 
@@ -39,10 +37,8 @@ export class ClipPlayer {
   }
 
   prepare(clips: string[]): void {
-    if (!this.speaker.prepare) return;
-    this.onShow = clips;
     this.speaker.prepare(clips);
-    this.keepAwake();
+    if (this.speaker.wakesEarly) this.keepAwake();
   }
 
   play(clips: string[], on: SequenceHandlers = {}): void {
@@ -60,7 +56,7 @@ export class ClipPlayer {
     this.stop()?.cancel?.();
   }
 
-  /** Goes quiet while the app is idle or out of sight. */
+  /** Goes quiet while the app is idle or out of sight, and for a call or pulled earbuds. */
   release(): void {
     this.cancel();
     clearTimeout(this.sleepTimer);
@@ -70,7 +66,7 @@ export class ClipPlayer {
 
   private keepAwake(): void {
     this.putOffSleep();
-    this.speaker.keepAwake();
+    this.speaker.keepAwake(() => this.release());
   }
 
   private putOffSleep(): void {
@@ -100,8 +96,7 @@ export class ClipPlayer {
     }, CLIP_LIMIT_MS);
     this.putOffSleep();
     this.speaker.play(clip, moveOn);
-    const upcoming = sequence.clips.slice(index + 1, index + 1 + CLIPS_LOADED_AHEAD);
-    if (upcoming.length > 0) this.speaker.prepare?.([...upcoming, ...this.onShow]);
+    this.speaker.prepare(sequence.clips.slice(index + 1, index + 2));
   }
 
   private finish(): void {

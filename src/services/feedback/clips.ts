@@ -7,18 +7,20 @@ export type ClipEnding = 'finished' | 'failed' | 'refused';
 /** Plays one clip at a time. A clip that is stopped or replaced reports no ending. */
 export interface Speaker {
   /**
-   * Gets ready for clips that may be asked for soon, likeliest first. A phone's speaker has none: on Android, making a
-   * player takes over the earbuds' buttons, and setting the audio mode turns the speakerphone on.
+   * Whether the output may be woken before anything is played. A phone's may not: on Android, making a player takes over
+   * the earbuds' buttons, and setting the audio mode turns the speakerphone on.
    */
-  prepare?: (clips: string[]) => void;
-  /** Sends silence to the output until `release`, so that earbuds stay awake. */
-  keepAwake: () => void;
+  wakesEarly: boolean;
+  /** Gets ready for clips that may be asked for soon, likeliest first. */
+  prepare: (clips: string[]) => void;
+  /** Sends silence to the output until `release`, so that earbuds stay awake and a call is noticed between clips too. */
+  keepAwake: (onInterrupt: () => void) => void;
   play: (clip: string, onEnd: (ending: ClipEnding) => void) => void;
   stop: () => void;
   /** Stops for certain and frees what it holds. It can play again afterwards. */
   release: () => void;
 }
 
-export function isChime(clip: string): boolean {
+export function isChime(clip: string | undefined): boolean {
   return clip === CHIMES.right || clip === CHIMES.wrong;
 }

@@ -1,7 +1,7 @@
 import type { Settings } from '../../utils/progress/userData';
 import { afterPaint } from '../platform/afterPaint';
 import type { ClipPlayer, SequenceHandlers } from './audio';
-import { CHIMES } from './clips';
+import { CHIMES, isChime } from './clips';
 import { playHaptic, type Haptic } from './haptics';
 import { announce } from './screenReader';
 import { studied } from '../store/events';
@@ -18,8 +18,8 @@ export interface Feedback {
   /** For all other speech: on arrival, of a tile, in help. If the learner can't listen now, it ends at once. */
   speakUnasked: Feedback['speak'];
   hush: () => void;
-  /** A haptic, a chime and then the Hebrew, each as the settings allow. `on` hears nothing of the chime. */
-  judge: (correct: boolean, thenSay?: string, on?: SequenceHandlers) => void;
+  /** A haptic, a chime and then the Hebrew, each as the settings allow. */
+  judge: (correct: boolean, thenSay?: string) => void;
   /** Has a screen reader say `text` once the Hebrew has ended, so that neither talks over the other. */
   announce: (text: string) => void;
   /** Gets ready for clips that may be asked for soon. */
@@ -46,14 +46,12 @@ export function createFeedback(
     if (!player.isPlaying) for (const text of unannounced.splice(0)) announce(text);
   };
 
-  const play = (chimes: string[], speech: string[], on: SequenceHandlers = {}): void =>
-    player.play([...chimes, ...speech], {
-      pauseMs: on.pauseMs,
-      clip: (index) => index >= chimes.length && on.clip?.(index - chimes.length),
+  const play = (clips: string[], on: SequenceHandlers = {}): void =>
+    player.play(clips, {
+      ...on,
       failure: (index) => {
-        if (index < chimes.length) return;
-        show({ text: 'Sound unavailable for this item' });
-        on.failure?.(index - chimes.length);
+        if (!isChime(clips[index])) show({ text: 'Sound unavailable for this item' });
+        on.failure?.(index);
       },
       end: () => {
         on.end?.();
@@ -66,7 +64,7 @@ export function createFeedback(
     });
 
   const speak: Feedback['speak'] = (clips, on) => {
-    play([], [clips].flat(), on);
+    play([clips].flat(), on);
     if (player.isPlaying) afterPaint(() => store.dispatch(studied()));
   };
 
@@ -74,12 +72,12 @@ export function createFeedback(
     speak,
     speakUnasked: (clips, on) => speak(settings().cannotListen ? [] : clips, on),
     hush: () => player.cancel(),
-    judge: (correct, thenSay, on) => {
+    judge: (correct, thenSay) => {
       const verdict = correct ? 'right' : 'wrong';
       const { soundsOn, cannotListen } = settings();
       haptic(verdict);
-      if (cannotListen) play([], [], on);
-      else play(soundsOn ? [CHIMES[verdict]] : [], thenSay ? [thenSay] : [], on);
+      const chime = soundsOn ? CHIMES[verdict] : undefined;
+      play(cannotListen ? [] : [chime, thenSay].filter((clip) => clip !== undefined));
     },
     announce: (text) => {
       unannounced.push(text);

@@ -1,13 +1,18 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioSource, type AudioStatus } from 'expo-audio';
+import { File, Paths } from 'expo-file-system';
 import { audioFiles } from '../../../assets/audioFiles';
-import { afterPaint } from '../platform/afterPaint';
 import { joinedIpaOf } from '../../utils/voice/clips';
+import { wavOf } from '../../utils/voice/joinWord';
+import { afterPaint } from '../platform/afterPaint';
 import { SILENCE, type ClipEnding, type Speaker } from './clips';
+import { Pieces } from './Pieces';
+import { RecentSounds } from './RecentSounds';
 
 // Otherwise iOS ends the audio session just after each pause(), while the next clip is still loading.
 const OPTIONS = { keepAudioSessionActive: true };
 
-const sourceOf = (clip: string): number | undefined => audioFiles[clip]?.();
+/** Joined words take turns in this many files, so that none is overwritten while a player may still have it open. */
+export const WORD_FILES = 4;
 
 interface Request {
   onEnd: (ending: ClipEnding) => void;
@@ -16,18 +21,30 @@ interface Request {
 
 /** Plays every clip on one player: Android goes silent after about 40 unreleased ones. */
 export class DeviceSpeaker implements Speaker {
+  readonly wakesEarly = false;
+  private readonly pieces = new Pieces();
+  /** Joined words as WAV files, by their `ipa`. */
+  private readonly words = new RecentSounds(async (ipa) => {
+    await this.pieces.load(ipa);
+    return wavOf(this.pieces.join(ipa));
+  });
+  private wordFile = 0;
   private player?: AudioPlayer;
   private silence?: AudioPlayer;
   private request?: Request;
   private staysAwake = false;
   private hasAudioMode = false;
 
-  keepAwake(): void {
+  prepare(clips: string[]): void {
+    void this.words.prepare(clips.flatMap((clip) => joinedIpaOf(clip) ?? []));
+  }
+
+  keepAwake(onInterrupt: () => void): void {
     this.staysAwake = true;
     this.whenReady(() => {
       // Without the audio mode, this silence would stop the learner's music.
       if (!this.staysAwake || !this.hasAudioMode) return;
-      this.silence ??= Object.assign(createAudioPlayer(sourceOf(SILENCE), OPTIONS), { loop: true });
+      this.silence ??= this.createSilence(onInterrupt);
       this.silence.play();
     });
   }
@@ -36,12 +53,14 @@ export class DeviceSpeaker implements Speaker {
     const request: Request = { onEnd, hasStarted: false };
     this.request = request;
     this.whenReady(
-      () => {
+      async () => {
+        const ipa = joinedIpaOf(clip);
+        const wav = ipa === undefined ? undefined : await this.words.get(ipa);
         if (this.request !== request) return;
+        this.start(wav ? this.write(wav) : audioFiles[clip]?.());
         request.hasStarted = true;
-        this.start(clip);
       },
-      () => this.end('failed'),
+      () => this.request === request && this.end('failed'),
     );
   }
 
@@ -63,7 +82,7 @@ export class DeviceSpeaker implements Speaker {
   }
 
   /** On Android each call to a player waits for the UI thread, so none is made in a tap's frame. */
-  private whenReady(work: () => void, onError: () => void = () => undefined): void {
+  private whenReady(work: () => void | Promise<void>, onError: () => void = () => undefined): void {
     afterPaint(() => this.setAudioMode().then(work).catch(onError));
   }
 
@@ -76,11 +95,17 @@ export class DeviceSpeaker implements Speaker {
     );
   }
 
-  private start(clip: string): void {
+  private write(wav: Uint8Array): AudioSource {
+    this.wordFile = (this.wordFile + 1) % WORD_FILES;
+    const file = new File(Paths.cache, `word-${this.wordFile}.wav`);
+    file.write(wav);
+    return { uri: file.uri };
+  }
+
+  private start(source: AudioSource | undefined): void {
+    if (!source) throw new Error('There is no such clip.');
     const player = (this.player ??= this.createPlayer());
     player.pause();
-    const source = joinedIpaOf(clip) === undefined ? sourceOf(clip) : { uri: clip };
-    if (source === undefined) return this.end('failed');
     // Replacing also rewinds, which play() alone does not.
     player.replace(source);
     player.play();
@@ -89,15 +114,25 @@ export class DeviceSpeaker implements Speaker {
   private createPlayer(): AudioPlayer {
     const player = createAudioPlayer(null, OPTIONS);
     player.addListener('playbackStatusUpdate', ({ error, didJustFinish }: AudioStatus) => {
-      if (error || didJustFinish) this.end(error ? 'failed' : 'finished');
+      if (this.request?.hasStarted && (error || didJustFinish)) this.end(error ? 'failed' : 'finished');
     });
     return player;
   }
 
+  /** For a call or pulled earbuds, iOS pauses every player and sends no other sign. The app never pauses this one. */
+  private createSilence(onInterrupt: () => void): AudioPlayer {
+    const silence = Object.assign(createAudioPlayer(audioFiles[SILENCE]?.(), OPTIONS), { loop: true });
+    let hasPlayed = false;
+    silence.addListener('playbackStatusUpdate', ({ playing, timeControlStatus }: AudioStatus) => {
+      if (hasPlayed && timeControlStatus === 'paused' && this.silence === silence) onInterrupt();
+      hasPlayed ||= playing;
+    });
+    return silence;
+  }
+
   private end(ending: ClipEnding): void {
     const { request } = this;
-    if (!request?.hasStarted) return;
     this.request = undefined;
-    request.onEnd(ending);
+    request?.onEnd(ending);
   }
 }

@@ -1,86 +1,129 @@
-import { afterPaint } from '../platform/afterPaint';
-import { type ClipEnding, type Speaker } from './clips';
+import { audioFiles } from '../../../assets/audioFiles';
+import { joinedIpaOf } from '../../utils/voice/clips';
+import { SAMPLE_RATE } from '../../utils/voice/pieces';
+import type { ClipEnding, Speaker } from './clips';
+import { Pieces } from './Pieces';
+import { readAsset } from './readAsset';
+import { RecentSounds } from './RecentSounds';
 
-/** A browser allows a page only so many players. */
-const MAX_PREPARED = 10;
 /** Far below hearing, but not zero: Chromium closes the output after 30 seconds of zeros. */
 const AWAKE_LEVEL = 1e-6;
+/** A browser that won't start the output doesn't say so. Bluetooth can take a second or two. */
+const START_LIMIT_MS = 3000;
 
-/** Where Metro serves a clip, and the build puts it. As modules, their hashed names would add 38 kB to the script. */
-const addressOf = (clip: string): string => `${process.env.EXPO_BASE_URL ?? ''}/assets/assets/audio/${clip}`;
+interface Request {
+  onEnd: (ending: ClipEnding) => void;
+  source?: AudioBufferSourceNode;
+}
 
-/** expo-audio's web player drops the promise of play(), so that a refusal is an error that nobody can catch. */
+/** Plays through Web Audio. WebKit refuses an audio element that starts over a second after a tap or the last sound. */
 export class DeviceSpeaker implements Speaker {
-  private readonly prepared = new Map<string, HTMLAudioElement>();
-  /** Plays whatever is not loaded yet. It is kept, as Safari allows sound element by element. */
-  private spare?: HTMLAudioElement;
-  private playing?: HTMLAudioElement;
-  private onEnd?: (ending: ClipEnding) => void;
-  private silence?: AudioContext;
-  private staysAwake = false;
+  readonly wakesEarly = true;
+  private readonly pieces = new Pieces();
+  private readonly sounds = new RecentSounds((clip) => this.make(clip));
+  private output?: AudioContext;
+  private request?: Request;
 
-  prepare(clips: string[]): void {
-    const addresses = [...new Set(clips.map(addressOf))].slice(0, MAX_PREPARED);
-    for (const [address, element] of this.prepared) {
-      if (addresses.includes(address) || element === this.playing) continue;
-      element.removeAttribute('src');
-      element.load();
-      this.prepared.delete(address);
-    }
-    for (const address of addresses) if (!this.prepared.has(address)) this.prepared.set(address, new Audio(address));
+  private get context(): AudioContext {
+    return (this.output ??= openOutput());
   }
 
-  keepAwake(): void {
-    this.staysAwake = true;
-    afterPaint(() => {
-      // It stays suspended until the page has been touched.
-      if (this.staysAwake) void (this.silence ??= createSilence()).resume();
-    });
+  prepare(clips: string[]): void {
+    void this.sounds.prepare(clips);
+  }
+
+  keepAwake(onInterrupt: () => void): void {
+    const { context } = this;
+    context.onstatechange = () => context.state === 'interrupted' && onInterrupt();
+    // This has to happen inside a tap, if there is one. Until then it stays suspended.
+    context.resume().catch(() => undefined);
   }
 
   play(clip: string, onEnd: (ending: ClipEnding) => void): void {
     this.stop();
-
-    const end = (ending: ClipEnding): void => {
-      if (this.onEnd !== onEnd) return;
-      this.onEnd = this.playing = undefined;
-      onEnd(ending);
-    };
-    const element = this.elementFor(addressOf(clip));
-    this.playing = element;
-    this.onEnd = onEnd;
-    element.onended = () => end('finished');
-    element.onerror = () => end('failed');
-    element.play().catch(({ name }: DOMException) => end(name === 'NotAllowedError' ? 'refused' : 'failed'));
+    const request: Request = { onEnd };
+    this.request = request;
+    this.start(clip, request).catch(() => this.end(request, 'failed'));
   }
 
   stop(): void {
-    this.playing?.pause();
-    this.onEnd = this.playing = undefined;
+    this.request?.source?.stop();
+    this.request = undefined;
   }
 
   release(): void {
     this.stop();
-    this.staysAwake = false;
-    void this.silence?.suspend();
+    void this.output?.suspend();
+    setSessionType('auto');
   }
 
-  private elementFor(address: string): HTMLAudioElement {
-    const element = this.prepared.get(address);
-    if (element && element.readyState >= element.HAVE_CURRENT_DATA && !element.error) {
-      if (element.currentTime > 0) element.currentTime = 0;
-      return element;
+  /** Awaits nothing that is at hand, so that a tap is heard before its screen is redrawn. */
+  private async start(clip: string, request: Request): Promise<void> {
+    const { context } = this;
+    const sound = this.sounds.get(clip);
+    setSessionType('playback');
+    if (context.state !== 'running') {
+      // After a tap, what is lacking is an output device and not permission.
+      const ending = navigator.userActivation?.isActive ? 'failed' : 'refused';
+      if (!(await starts(context))) return this.end(request, ending);
     }
-    this.spare ??= new Audio();
-    this.spare.src = address;
-    return this.spare;
+    const buffer = sound instanceof Promise ? await sound : sound;
+    if (this.request !== request) return;
+    request.source = new AudioBufferSourceNode(context, { buffer });
+    request.source.onended = () => this.end(request, 'finished');
+    request.source.connect(context.destination);
+    request.source.start();
+  }
+
+  private end(request: Request, ending: ClipEnding): void {
+    if (this.request !== request) return;
+    this.request = undefined;
+    request.onEnd(ending);
+  }
+
+  private make(clip: string): AudioBuffer | Promise<AudioBuffer> {
+    const ipa = joinedIpaOf(clip);
+    if (ipa === undefined) return this.decode(clip);
+    if (this.pieces.has(ipa)) return this.join(ipa);
+    return this.pieces.load(ipa).then(() => {
+      // The next word could need any of the rest.
+      this.pieces.loadAll().catch(() => undefined);
+      return this.join(ipa);
+    });
+  }
+
+  private async decode(clip: string): Promise<AudioBuffer> {
+    const file = audioFiles[clip];
+    if (!file) throw new Error(`There is no clip ${clip}.`);
+    return this.context.decodeAudioData((await readAsset(file())).buffer);
+  }
+
+  private join(ipa: string): AudioBuffer {
+    const samples = this.pieces.join(ipa);
+    const buffer = new AudioBuffer({ length: samples.length, sampleRate: SAMPLE_RATE });
+    buffer.getChannelData(0).set(samples);
+    return buffer;
   }
 }
 
-function createSilence(): AudioContext {
-  const context = new AudioContext({ latencyHint: 'playback' });
-  const source = new ConstantSourceNode(context, { offset: AWAKE_LEVEL });
-  source.connect(context.destination);
-  source.start();
+function openOutput(): AudioContext {
+  // At the voice's own rate, as browsers resample a buffer more crudely than they do the output.
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+  const silence = new ConstantSourceNode(context, { offset: AWAKE_LEVEL });
+  silence.connect(context.destination);
+  silence.start();
   return context;
+}
+
+function starts(context: AudioContext): Promise<boolean> {
+  return new Promise((resolve, reject) => {
+    context.resume().then(() => resolve(true), reject);
+    setTimeout(() => resolve(false), START_LIMIT_MS);
+  });
+}
+
+/** An iPhone's silent switch mutes Web Audio unless it is "playback", which also pauses other music. Only Safari has this. */
+function setSessionType(type: 'playback' | 'auto'): void {
+  const { audioSession } = navigator as { audioSession?: { type: string } };
+  if (audioSession) audioSession.type = type;
 }
