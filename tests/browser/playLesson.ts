@@ -14,8 +14,9 @@ export async function currentTurn(page, lessonId: string) {
   return turnAt(await stored(page, 'lessons'), lessonId);
 }
 
-export async function answerStep(page, turn, correct: boolean, press = click) {
-  for (const place of answerPlaces(turn, correct))
+/** `answer` is right or wrong, or gives the places to tap. */
+export async function answerStep(page, turn, answer: boolean | ((turn) => number[]), press = click) {
+  for (const place of typeof answer === 'function' ? answer(turn) : answerPlaces(turn, answer))
     await press(shown(page, turn.kind === 'build' ? 'lesson-tile' : 'quiz-option').nth(place));
   if (isChecked(turn)) await press(shown(page, 'lesson-next'));
   await expect(shown(page, 'lesson-hear-right')).toBeVisible();
@@ -25,12 +26,12 @@ export async function answerStep(page, turn, correct: boolean, press = click) {
 export async function playLesson(
   page,
   lessonId: string,
-  { isRight = true, steps = Infinity, look = async () => {}, press = click },
+  { isRight = true, choose = undefined, steps = Infinity, look = async () => {}, press = click },
 ) {
   for (let index = 0; index < steps && !(await page.getByTestId('lesson-done').isVisible()); index += 1) {
     const turn = await currentTurn(page, lessonId);
     await look(turn.id);
-    if (turn.exercise) await answerStep(page, turn, isRight, press);
+    if (turn.exercise) await answerStep(page, turn, choose ?? isRight, press);
     if (isRevealed(turn)) await press(shown(page, 'lesson-next'));
     if (turn.exercise || isRevealed(turn)) await look(`${turn.id}, after`);
     const progress = await shown(page, 'lesson-progress').textContent();

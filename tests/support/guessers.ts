@@ -69,12 +69,10 @@ export const SOUND_GUESSERS = {
   'picks the sound with most “a”s': mostAs,
 };
 
-const faceIn = ({ kind }, said) => (kind === 'say' ? said.reading : said.hebrew);
-
 /** The options that the guesser is left to choose among. */
-export function optionsLeft(guesser, exercise) {
-  const faces = exercise.options.map(({ said }) => faceIn(exercise, said));
-  const left = guesser(faces, faceIn(exercise, exercise.said));
+export function optionsLeft(guesser, exercise, face = exercise.kind === 'say' ? 'reading' : 'hebrew') {
+  const faces = exercise.options.map(({ said }) => said[face]);
+  const left = guesser(faces, exercise.said[face]);
   return exercise.options.filter((_, place) => left.includes(faces[place]));
 }
 

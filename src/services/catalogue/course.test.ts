@@ -157,7 +157,7 @@ describe('pointed text, transliteration and ipa agree', () => {
   test('kamatz is read “o” only where listed', () => {
     // Each is in a closed, unstressed syllable, or before a hataf kamatz.
     expect(needing('r_kamatz_o').join(' ')).toBe(
-      "bekhol bekhol dor bekhol et ha'oznayim khofshi khokhma kol kol hayamim kol yom lekhol lekhol khay oholo omnam otsma oznayim tokhnit tsohorayim vekhol",
+      "bekhol bekhol dor bekhol et ha'oznayim khofshi khokhma kol kol hayamim kol yom lekhol lekhol khay oholo omnam oznayim ozno tokhnit tsohorayim vekhol",
     );
   });
 
@@ -168,7 +168,7 @@ describe('pointed text, transliteration and ipa agree', () => {
       needing('r_spoken_shva')
         .filter((word) => !/^[bvylmnr]e/.test(word))
         .join(' '),
-    ).toBe("gevina hamenahel makhshevim mishpekhoteynu nigmera nishbera tikhtevu tilmedi umekhake yishmeru ze'ev");
+    ).toBe("gevina hamenahel makhshevim mishpekhoteynu nishbera nishmera tikhtevu tilmedi umekhake yishmeru ze'ev");
   });
 
   test('a word’s tiles join back to it, and each has one vowel', () => {
@@ -213,7 +213,7 @@ describe('pointed text, transliteration and ipa agree', () => {
     expect(disagreeing.map(({ meaning }) => meaning)).toEqual([
       'plan',
       'indeed',
-      'strength',
+      'his ear',
       'judo',
       'Moses, with one dot',
     ]);
