@@ -11,7 +11,7 @@ const TESTS = ['**/*.test.*', 'tests/**'];
 const forbid = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'build', '.expo', '**/node_modules']),
+  globalIgnores(['dist', 'build', '.expo', 'assets/*Files.ts', '**/node_modules']),
   expo,
   {
     files: ['**/*.{ts,tsx}'],
