@@ -33,7 +33,7 @@ function syllableCard({ hebrew, label, record }: Extract<CourseItem, { itemType:
     letter.itemType === 'letter' ? letter.record.sounds.find(({ id }) => id === record.consonantId) : undefined;
   const consonantSound = consonant?.phoneme ? `says “${label.slice(0, -1)}”` : 'is silent';
   const paragraphs = [
-    `${consonant?.glyph} ${consonantSound}, and ${vowel.hebrew} says “${vowel.record.ipa}”. Together they make “${label}”.`,
+    `${consonant?.glyph} ${consonantSound}, and ${vowel.label.toLowerCase()} says “${vowel.record.ipa}”. Together they make “${label}”.`,
   ];
   if (hebrew.includes(MARK.shva)) paragraphs.push('Inside a word, shva is often silent.');
   if (hebrew.includes(MARK.holamForVav))
