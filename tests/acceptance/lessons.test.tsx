@@ -167,6 +167,13 @@ test('the card on direction has an arrow', async () => {
   expect(screen.getByRole('img', { name: 'An arrow from right to left' })).toBeVisible();
 });
 
+test('the card on chanting marks shows each mark apart from its word', async () => {
+  await launch('/rule/r_chant_marks');
+  expect(text('rule-mark')).toMatch(/^◌[\u0591-\u05AF]$/);
+  for (const example of screen.getAllByRole('button', { name: /^Play/ }))
+    expect(textOf(example)).toMatch(/^◌([\u0591-\u05AF\u05BD]).*\1/);
+});
+
 test('a placed tile can be taken back, and a second tap on a tile places nothing', async () => {
   await openStep(ofKind('build'));
   const [tile] = screen.getAllByTestId('lesson-tile');
@@ -180,8 +187,9 @@ test('a placed tile can be taken back, and a second tap on a tile places nothing
 
 test('the rule on stress shows it in bold, and Settings names the pronunciation', async () => {
   await launch('/rule/r_stress');
-  expect(screen.getByText('da')).toHaveStyle({ fontFamily: FONT.printBold });
-  expect(screen.getByText('aga')).not.toHaveStyle({ fontFamily: FONT.printBold });
+  const agada = within(screen.getByRole('button', { name: new RegExp('אַגָּדָה'.normalize('NFC')) }));
+  expect(agada.getByText('a')).toHaveStyle({ fontFamily: FONT.printBold });
+  expect(agada.getByText('agada')).not.toHaveStyle({ fontFamily: FONT.printBold });
   await relaunch('/settings');
   expect(screen.getByText(/everyday Israeli pronunciation/)).toBeVisible();
 });

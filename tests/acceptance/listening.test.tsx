@@ -1,6 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 import { course } from '../../src/services/catalogue/course';
-import { launch, press, relaunch, tap, text, textOf, wait } from '../support/app';
+import { launch, press, relaunch, tap, tapButton, text, textOf, wait } from '../support/app';
 import { device } from '../support/device';
 import { stoppedAt } from '../support/lessons';
 import { ofKind, openStep, PATH, speech, SPEECH_MS } from '../support/openStep';
@@ -16,6 +16,7 @@ test('“I can’t listen now” shows the reading, and lasts into another lesso
   expect(textOf(theSwitch()).replace('\n', '')).toContain('I can’t listen now');
   await press(theSwitch());
   expect(text('quiz-prompt')).toContain(exercise.said.reading);
+  expect(screen.getByText('Sound is off for an hour')).toBeOnTheScreen();
 
   speech();
   await relaunch(`/lesson/${course.lessons[4].id}`);
@@ -35,13 +36,37 @@ test('with it on, a whole lesson can be passed without a sound', async () => {
   expect(device.heard).toEqual([]);
 });
 
-test('with it on, Say’s sounds are readings, and the answer still plays for a tap', async () => {
+test('with it on, Say’s sounds are readings, and no tap plays before the answer or after it', async () => {
   const { exercise } = await openStep(ofKind('say'), CANNOT_LISTEN);
   exercise.options.forEach(({ said }, place) => expect(textOf(sounds()[place])).toContain(said.reading));
-  await answerStep(true);
+  await answerStep(false);
+  await press(sounds()[0]);
   await tap('lesson-hear-right');
   await wait(SPEECH_MS);
-  expect(device.heard).toEqual([exercise.said.clip]);
+  expect([device.heard, screen.queryByText(/Tap each/)]).toEqual([[], null]);
+});
+
+test('with it on, a tapped tile shows its reading in silence, and only Listen plays', async () => {
+  await openStep(({ id }) => id === 'word:w_aba', CANNOT_LISTEN);
+  const readings = () => screen.getAllByTestId('syllable-tile').map((tile) => textOf(tile).replace(/[^a-z]/g, ''));
+  expect(readings()).toEqual(['', '']);
+  await press(screen.getAllByTestId('syllable-tile')[1]);
+  expect(readings()).toEqual(['', 'ba']);
+  await tap('lesson-next');
+  await wait(SPEECH_MS);
+  expect([readings(), device.heard]).toEqual([['a', 'ba'], []]);
+  await tapButton('Listen');
+  await wait(SPEECH_MS);
+  expect(speech()).toEqual(['s_a.m4a', 's_ba.m4a', 'w_aba.m4a']);
+});
+
+test.each(['hear', 'build', 'row', 'rule'])('with it on, nothing on a %s step plays for a tap', async (kind) => {
+  if ((await openStep(ofKind(kind), CANNOT_LISTEN)).exercise) await answerStep(false);
+  const step = within(screen.getByTestId('lesson-step'));
+  const inFooter = within(screen.getByTestId('footer')).getAllByRole('button');
+  for (const button of step.getAllByRole('button')) if (!inFooter.includes(button)) await press(button);
+  await wait(SPEECH_MS);
+  expect(device.heard).toEqual([]);
 });
 
 test('a prompt whose clip fails shows its reading', async () => {

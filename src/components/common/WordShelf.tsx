@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
@@ -9,12 +8,14 @@ import { Handwriting } from './Handwriting';
 import { fittedSize, HebrewText } from './HebrewText';
 import Icon from './Icon';
 import { Picture } from './Picture';
-import { Tappable } from './Tappable';
+import { Sounding } from './Sounding';
 import { columnsFor, useLayout, useRoom } from './useLayout';
 import { Reading } from '../course/Reading';
+import { useCannotListen } from '../exercise/useCannotListen';
 
 const MIN_WIDTH = 104;
 const PICTURE_SIZE = 44;
+const MARK_SIZE = 44;
 
 export interface ShelfEntry {
   hebrew: string;
@@ -23,6 +24,8 @@ export interface ShelfEntry {
   /** Shows its reading, with the stress. */
   ipa?: string;
   picture?: string;
+  /** A mark of the word, shown by itself above it. */
+  mark?: string;
   isHandwritten?: boolean;
 }
 
@@ -37,21 +40,26 @@ interface Props {
 export function WordShelf({ entries, minWidth = MIN_WIDTH, lit }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { speak } = useFeedback();
+  const cannotListen = useCannotListen();
   const layout = useLayout();
   const { width } = columnsFor({ ...layout, contentWidth: useRoom() }, minWidth);
   return (
     <View style={styles.shelf}>
-      {entries.map(({ hebrew, name, clip, ipa, picture, isHandwritten }, index) => {
+      {entries.map(({ hebrew, name, clip, ipa, picture, mark, isHandwritten }, index) => {
         const size = fittedSize(hebrew, width - SPACE.m, 34);
         return (
-          <Tappable
+          <Sounding
             key={index}
-            aria-label={`Play ${hebrew}, ${name}`}
-            onPress={() => speak(clip ?? [])}
+            clip={clip}
+            name={`${hebrew}, ${name}`}
             style={[styles.entry, index === lit && styles.lit, { width }]}
           >
             {picture && <Picture name={picture} size={PICTURE_SIZE} />}
+            {mark !== undefined && (
+              <HebrewText size={MARK_SIZE} color="accent">
+                {mark}
+              </HebrewText>
+            )}
             {isHandwritten ? (
               <Handwriting hebrew={hebrew} size={size} />
             ) : (
@@ -61,10 +69,10 @@ export function WordShelf({ entries, minWidth = MIN_WIDTH, lit }: Props): ReactE
             <AppText variant="caption" color="fadedInk" centered fitWidth={width - SPACE.m}>
               {name}
             </AppText>
-            {clip !== undefined && (
+            {clip !== undefined && !cannotListen && (
               <Icon name="volume-high" color={colors.accent} size={16} placement={styles.speaker} />
             )}
-          </Tappable>
+          </Sounding>
         );
       })}
     </View>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE, TYPE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
 import type { Utterance } from '../../utils/exercise/exercise';
@@ -8,9 +7,10 @@ import { AppText } from '../common/AppText';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
-import { Tappable } from '../common/Tappable';
+import { Sounding } from '../common/Sounding';
 import { fitsBox, fittingScale, type Box } from './fitText';
 import { SaidReading } from './SaidReading';
+import { useCannotListen } from './useCannotListen';
 import { VERDICT_ICONS, type Verdict } from './verdict';
 
 const MAX_SIZE = 140;
@@ -22,14 +22,14 @@ interface Props {
   wrong?: Utterance;
   /** Of a word that is shown alone. */
   meaning?: string;
-  isHandwritten: boolean;
+  isHandwritten?: boolean;
   box: Box;
 }
 
 /** The right Hebrew, and after a miss the learner's own beside it. Each plays when tapped. */
 export function AnswerReveal({ right, wrong, meaning, isHandwritten, box }: Props): ReactElement {
   const colors = useColors();
-  const { speak } = useFeedback();
+  const cannotListen = useCannotListen();
   const sides: [Verdict, Utterance][] = wrong
     ? [
         ['right', right],
@@ -47,11 +47,11 @@ export function AnswerReveal({ right, wrong, meaning, isHandwritten, box }: Prop
   return (
     <View style={[styles.sides, { minHeight: box.height }]}>
       {sides.map(([verdict, said], index) => (
-        <Tappable
+        <Sounding
           key={verdict}
           testID={`lesson-hear-${verdict}`}
-          aria-label={`Play ${verdict === 'right' ? 'the answer' : 'what you chose'}, ${captions[index]}`}
-          onPress={() => speak(said.clip)}
+          clip={said.clip}
+          name={`${verdict === 'right' ? 'the answer' : 'what you chose'}, ${captions[index]}`}
           style={[styles.side, { width }]}
         >
           {isHandwritten ? (
@@ -62,10 +62,10 @@ export function AnswerReveal({ right, wrong, meaning, isHandwritten, box }: Prop
           <View style={styles.caption}>
             {wrong && <Icon name={VERDICT_ICONS[verdict]} color={colors[verdict]} size={ICON_SIZE} />}
             <SaidReading said={said} variant="body" maxScale={maxScale} />
-            <Icon name="volume-high" color={colors.accent} size={ICON_SIZE} />
+            {!cannotListen && <Icon name="volume-high" color={colors.accent} size={ICON_SIZE} />}
             {meaning !== undefined && <AppText centered maxScale={maxScale}>{`“${meaning}”`}</AppText>}
           </View>
-        </Tappable>
+        </Sounding>
       ))}
     </View>
   );

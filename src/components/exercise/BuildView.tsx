@@ -8,7 +8,8 @@ import { optionsOf, rightOptions, type Option } from '../../utils/exercise/exerc
 import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
 import { ExerciseStage, type AnswerViewProps } from './ExerciseStage';
 import type { Box } from './fitText';
-import { placeInRow, TILE_INSET, TileButton, TileRow, type TileLook } from '../common/TileButton';
+import { useCannotListen } from './useCannotListen';
+import { placeInRow, TILE_INSET, TILE_READING_HEIGHT, TileButton, TileRow, type TileLook } from '../common/TileButton';
 
 const MAX_TILE = 112;
 
@@ -24,9 +25,10 @@ interface PieceProps extends Box {
 }
 
 function Piece({ tile: { id, said }, look, size, place, isUsed, width, height, onMove }: PieceProps): ReactElement {
-  const { speak, tap } = useFeedback();
+  const { speakUnasked, tap } = useFeedback();
+  const cannotListen = useCannotListen();
   const press = (): void => {
-    if (!onMove) return speak(said.clip);
+    if (!onMove) return speakUnasked(said.clip);
     onMove(id);
     tap();
   };
@@ -37,6 +39,7 @@ function Piece({ tile: { id, said }, look, size, place, isUsed, width, height, o
       aria-label={onMove ? place && `Take back ${name}` : `Play ${name}${look === 'plain' ? '' : `, ${look}`}`}
       hebrew={said.hebrew}
       size={size}
+      reading={cannotListen && !onMove ? said.reading : undefined}
       look={look}
       disabled={isUsed}
       onPress={press}
@@ -60,7 +63,8 @@ export function BuildView({ chosenIds, isAnswered, onTap, ...framed }: AnswerVie
   const rows = 1 + Math.ceil(options.length / columns);
   const width = Math.min(MAX_TILE, Math.floor((restWidth + SPACE.s) / columns) - SPACE.s);
   const height = Math.max(TARGET, Math.min(width, (stage.height * (isSplit ? 1 : 0.45)) / rows - SPACE.m));
-  const limit = (height - 2 * TILE_INSET) / HEBREW_LINE_HEIGHT + SPACE.xs;
+  const readingHeight = useCannotListen() && isAnswered ? TILE_READING_HEIGHT : 0;
+  const limit = (height - readingHeight - 2 * TILE_INSET) / HEBREW_LINE_HEIGHT + SPACE.xs;
   const size = Math.min(...options.map(({ said }) => fittedSize(said.hebrew, width - 2 * TILE_INSET, limit)));
 
   const shape = { width, height, size, onMove: isAnswered ? undefined : onTap };

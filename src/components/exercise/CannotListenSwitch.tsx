@@ -3,7 +3,7 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch } from '../../providers/storeHooks';
 import { CORNER, SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
-import { settingsChanged } from '../../services/store/events';
+import { cannotListenSet } from '../../services/store/cannotListen';
 import { AppText } from '../common/AppText';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
@@ -13,18 +13,19 @@ import { useCannotListen } from './useCannotListen';
 /** Below this width, larger words would push the title out of the header. */
 const WIDTH_PER_SCALE = 320;
 
-/** For a header: shows readings in place of sounds, until it is switched off. */
+/** For a header: shows readings in place of sounds, for an hour or until it is switched off. */
 export function CannotListenSwitch(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const dispatch = useAppDispatch();
-  const { hush } = useFeedback();
+  const { hush, tell } = useFeedback();
   const { width } = useLayout();
   const isOn = useCannotListen();
   const ink = isOn ? 'onAccent' : 'fadedInk';
   const toggle = (): void => {
     hush();
-    dispatch(settingsChanged({ cannotListen: !isOn }));
+    dispatch(cannotListenSet(!isOn));
+    tell(isOn ? 'Sound is back on' : 'Sound is off for an hour');
   };
   return (
     <Tappable

@@ -12,7 +12,7 @@ export function OptionsView({ chosenIds, isAnswered, onTap, ...framed }: AnswerV
   const grid = optionGrid(exercise.options, stage);
   return (
     <ExerciseStage {...framed} answersHeight={grid.height}>
-      <View style={styles.options}>
+      <View style={gridStyles.grid}>
         {exercise.options.map((option) => (
           <OptionButton
             key={option.id}
@@ -27,6 +27,6 @@ export function OptionsView({ chosenIds, isAnswered, onTap, ...framed }: AnswerV
   );
 }
 
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s },
+export const gridStyles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s },
 });

@@ -7,6 +7,7 @@ import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { SaidReading } from './SaidReading';
 import type { SoundGrid } from './soundGrid';
+import { useCannotListen } from './useCannotListen';
 import { VERDICT_ICONS, type Verdict } from './verdict';
 
 interface Props {
@@ -15,15 +16,17 @@ interface Props {
   number: number;
   grid: SoundGrid;
   isPicked: boolean;
-  isWritten: boolean;
+  showsReading: boolean;
   verdict?: Verdict;
   onPress: (option: Option) => void;
 }
 
-export function SoundButton({ option, number, grid, isPicked, isWritten, verdict, onPress }: Props): ReactElement {
+export function SoundButton({ option, number, grid, isPicked, showsReading, verdict, onPress }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { isStacked, cell, speakerSize, maxScale } = grid;
+  const cannotListen = useCannotListen();
+  const isWritten = showsReading || cannotListen;
+  const { isStacked, cell, speakerSize, variant, maxScale } = grid;
   const radio = isPicked ? 'radiobox-marked' : 'radiobox-blank';
   return (
     <Tappable
@@ -36,13 +39,15 @@ export function SoundButton({ option, number, grid, isPicked, isWritten, verdict
       onPress={() => onPress(option)}
       style={[styles.sound, isPicked && styles.picked, verdict && styles[verdict], cell]}
     >
-      <Icon
-        name="volume-high"
-        color={colors.accent}
-        size={speakerSize}
-        placement={isStacked && isWritten ? styles.speakerInRow : undefined}
-      />
-      {isWritten && <SaidReading said={option.said} variant="reading" maxScale={maxScale} />}
+      {!cannotListen && (
+        <Icon
+          name="volume-high"
+          color={colors.accent}
+          size={speakerSize}
+          placement={isStacked && isWritten ? styles.speakerInRow : undefined}
+        />
+      )}
+      {isWritten && <SaidReading said={option.said} variant={variant} maxScale={maxScale} />}
       <Icon
         name={verdict ? VERDICT_ICONS[verdict] : radio}
         color={colors[verdict ?? (isPicked ? 'accent' : 'rule')]}

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE, TARGET } from '../../providers/theme';
 import { themedStyles, useColors, useFontScale } from '../../providers/ThemeProvider';
@@ -22,33 +23,33 @@ export function SoundPrompt({ exercise: { said }, box }: PromptProps): ReactElem
   const fontScale = useFontScale();
   const { speak, speakUnasked } = useFeedback();
   const [hasFailed, setFailed] = useState(false);
-  const isWritten = useCannotListen() || hasFailed;
+  const cannotListen = useCannotListen();
   const on = { failure: () => setFailed(true) };
   useOnArrival(() => speakUnasked(said.clip, on));
   const side = Math.max(TARGET, Math.min(MAX_SIDE, box.height - SPACE.s));
   const room = { width: box.width - AROUND_READING, height: side };
+  const shape = { minWidth: side, height: side, maxWidth: box.width, borderRadius: side / 2 };
+  const reading = (cannotListen || hasFailed) && (
+    <SaidReading said={said} variant="reading" maxScale={fittingScale([said.reading], 'reading', room, fontScale)} />
+  );
+  if (cannotListen)
+    return (
+      <View testID="quiz-prompt" style={[styles.speaker, styles.written, shape]}>
+        {reading}
+      </View>
+    );
   return (
     <Tappable
       testID="quiz-prompt"
-      aria-label={isWritten ? `${said.reading}. Play the sound` : 'Play the sound again'}
+      aria-label={hasFailed ? `${said.reading}. Play the sound` : 'Play the sound again'}
       onPress={() => speak(said.clip, on)}
-      style={[
-        styles.speaker,
-        isWritten && styles.written,
-        { minWidth: side, height: side, maxWidth: box.width, borderRadius: side / 2 },
-      ]}
+      style={[styles.speaker, hasFailed && styles.written, shape]}
     >
-      {isWritten && (
-        <SaidReading
-          said={said}
-          variant="reading"
-          maxScale={fittingScale([said.reading], 'reading', room, fontScale)}
-        />
-      )}
+      {reading}
       <Icon
         name="volume-high"
-        color={isWritten ? colors.accent : colors.onAccent}
-        size={isWritten ? SMALL_ICON : side / 2}
+        color={hasFailed ? colors.accent : colors.onAccent}
+        size={hasFailed ? SMALL_ICON : side / 2}
       />
     </Tappable>
   );

@@ -16,11 +16,18 @@ interface Kind {
   icon: IconName;
   Prompt: ComponentType<PromptProps>;
   View: ComponentType<AnswerViewProps>;
+  /** The prompt is a sound, and shows no Hebrew. */
+  isHeard?: boolean;
+  isHandwritten?: boolean;
+  /** Its options are sounds, which must be ready to play. */
+  playsOptions?: boolean;
   /** Where an answer waits for Check: what a tap makes of it. Elsewhere the first tap answers. */
   withTap?: (exercise: Exercise, chosenIds: string[], id: string) => string[];
   /** The wrong option's Hebrew is shown beside the right one. Say's may be spelt like the prompt. */
-  showsWrongHebrew: boolean;
-  /** What to do after a miss. Without it, the right option is named. */
+  showsWrongHebrew?: boolean;
+  /** A word's meaning follows the answer, since nothing in the question gave it. */
+  showsMeaning?: boolean;
+  /** What to do after a miss, by ear. Without it, or without sound, the right option is named. */
   afterMiss?: string;
 }
 
@@ -33,8 +40,9 @@ export const KINDS: Record<Exercise['kind'], Kind> = {
     icon: 'account-voice',
     Prompt: SayPrompt,
     View: SayView,
+    playsOptions: true,
     withTap: (_exercise, _chosenIds, id) => [id],
-    showsWrongHebrew: false,
+    showsMeaning: true,
     afterMiss: COMPARE,
   },
   hear: {
@@ -43,6 +51,7 @@ export const KINDS: Record<Exercise['kind'], Kind> = {
     icon: 'ear-hearing',
     Prompt: SoundPrompt,
     View: OptionsView,
+    isHeard: true,
     showsWrongHebrew: true,
     afterMiss: COMPARE,
   },
@@ -58,6 +67,7 @@ export const KINDS: Record<Exercise['kind'], Kind> = {
     icon: 'draw',
     Prompt: HandwrittenPrompt,
     View: OptionsView,
+    isHandwritten: true,
     showsWrongHebrew: true,
     afterMiss: COMPARE,
   },
@@ -67,8 +77,8 @@ export const KINDS: Record<Exercise['kind'], Kind> = {
     icon: 'puzzle-outline',
     Prompt: SoundPrompt,
     View: BuildView,
+    isHeard: true,
     withTap: withTileMoved,
-    showsWrongHebrew: false,
     afterMiss: 'Not quite. It goes like this.',
   },
 };

@@ -5,7 +5,7 @@ import { fitsBox, fittingScale, type Box } from './fitText';
 import type { Stage } from './useStage';
 
 /** An option's border and padding, on each side. */
-const OPTION_INSET = 2 + SPACE.xs;
+export const OPTION_INSET = 2 + SPACE.xs;
 
 /** The most of the stage's height that the options take. */
 const SHARE = { words: 0.3, hebrew: 0.42, pictures: 0.53, rows: 0.56 };
@@ -23,7 +23,9 @@ export interface OptionGrid {
   pictureSize: number;
 }
 
-function cells({ restWidth, height, isSplit }: Stage, count: number, columns: number, share: number): [Box, number] {
+/** One cell of a grid that takes `share` of the stage's height, and the grid's own height. */
+export function cells(stage: Stage, count: number, columns: number, share: number): [Box, number] {
+  const { restWidth, height, isSplit } = stage;
   const rows = Math.ceil(count / columns);
   const room = height * (isSplit ? 1 : share);
   // Two options are no taller than four.

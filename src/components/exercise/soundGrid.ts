@@ -1,13 +1,12 @@
-import { SPACE, TARGET } from '../../providers/theme';
+import { SPACE, TYPE } from '../../providers/theme';
 import type { Option } from '../../utils/exercise/exercise';
 import { fitsBox, fittingScale, type Box } from './fitText';
+import { cells, OPTION_INSET } from './optionGrid';
 import type { Stage } from './useStage';
 
-const INSET = 2 + SPACE.xs;
 const MAX_SPEAKER = 72;
-const TALLEST = { column: 180, row: 72 };
 /** Of the stage's height. */
-const SHARE = { column: 0.32, rows: 0.42 };
+const SHARE = 0.44;
 
 export interface SoundGrid {
   /** The buttons lie one above another, for readings that are too long to stand side by side. */
@@ -15,36 +14,28 @@ export interface SoundGrid {
   cell: Box;
   height: number;
   speakerSize: number;
+  variant: 'reading' | 'body';
   maxScale: number;
 }
 
-/** Lays Say's buttons out with room for their readings, so that nothing moves when those appear. */
-export function soundGrid(options: Option[], { restWidth, height, isSplit, fontScale }: Stage): SoundGrid {
+/** Lays Say's buttons out in a square, with room for their readings, so that no button moves when those appear. */
+export function soundGrid(options: Option[], stage: Stage): SoundGrid {
   const readings = options.map(({ said }) => said.reading);
-  const count = options.length;
-  const column = {
-    width: Math.floor((restWidth + SPACE.s) / count) - SPACE.s,
-    height: Math.floor(Math.min(TALLEST.column, height * (isSplit ? 1 : SHARE.column))),
-  };
-  const underSpeaker = { width: column.width - 2 * INSET, height: column.height * 0.4 };
-  if (readings.every((reading) => fitsBox(reading, 'reading', underSpeaker, Math.min(fontScale, 1.5))))
-    return {
-      isStacked: false,
-      cell: column,
-      height: column.height,
-      speakerSize: Math.min(MAX_SPEAKER, column.width / 2, column.height * 0.38),
-      maxScale: fittingScale(readings, 'reading', underSpeaker, fontScale),
-    };
+  const allFit = (variant: SoundGrid['variant'], box: Box): boolean =>
+    readings.every((reading) => fitsBox(reading, variant, box, 1));
+  const underSpeaker = ({ width, height }: Box): Box => ({
+    width: width - 2 * OPTION_INSET,
+    height: Math.max(TYPE.reading.lineHeight, height * 0.45),
+  });
 
-  const share = (height * (isSplit ? 1 : SHARE.rows) + SPACE.s) / count - SPACE.s;
-  const row = { width: restWidth, height: Math.floor(Math.max(TARGET, Math.min(TALLEST.row, share))) };
-  const speakerSize = row.height * 0.7;
-  const besideSpeaker = { width: row.width - 2 * (speakerSize + SPACE.m), height: row.height - 4 };
-  return {
-    isStacked: true,
-    cell: row,
-    height: count * (row.height + SPACE.s) - SPACE.s,
-    speakerSize,
-    maxScale: fittingScale(readings, 'reading', besideSpeaker, fontScale),
-  };
+  const square = cells(stage, options.length, options.length === 3 ? 3 : 2, SHARE);
+  // A sideways phone has no height for four rows.
+  const isStacked = !stage.isSplit && !allFit('body', underSpeaker(square[0]));
+  const [cell, height] = isStacked ? cells(stage, options.length, 1, SHARE) : square;
+  const speakerSize = Math.min(MAX_SPEAKER, Math.floor(cell.height * (isStacked ? 0.7 : 0.45)));
+  const besideSpeaker = { width: cell.width - 2 * (speakerSize + SPACE.m), height: cell.height - SPACE.xs };
+  const box = isStacked ? besideSpeaker : underSpeaker(cell);
+  const variant = allFit('reading', box) ? 'reading' : 'body';
+  const maxScale = fittingScale(readings, variant, box, stage.fontScale);
+  return { isStacked, cell, height, speakerSize, variant, maxScale };
 }

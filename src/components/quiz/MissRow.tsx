@@ -9,6 +9,7 @@ import { Button } from '../common/Button';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HebrewText } from '../common/HebrewText';
 import { Row } from '../common/Row';
+import { KINDS } from '../exercise/kinds';
 import { optionName } from '../exercise/verdict';
 
 interface Props {
@@ -21,20 +22,21 @@ interface Props {
 export function MissRow({ question, chosenIds, onOpen }: Props): ReactElement {
   const { speak } = useFeedback();
   const { kind, said, item } = question;
+  const { isHeard, isHandwritten } = KINDS[kind];
   const { label } = fullForm(getItem(item.itemId));
+  const sound = item.itemType === 'vowel' ? `${label}, the sound` : 'The sound';
   const size = fittedSize(said.hebrew, 124, 34);
-  const asked =
-    kind === 'match' ? (
-      <Handwriting hebrew={said.hebrew} size={size} />
-    ) : (
-      <HebrewText size={size}>{said.hebrew}</HebrewText>
-    );
+  const asked = isHandwritten ? (
+    <Handwriting hebrew={said.hebrew} size={size} />
+  ) : (
+    <HebrewText size={size}>{said.hebrew}</HebrewText>
+  );
   return (
     <View style={styles.miss}>
       <Row
         testID={`miss-${item.itemId}`}
         leading={asked}
-        title={kind === 'hear' ? `The sound “${said.reading}”` : label}
+        title={isHeard ? `${sound} “${said.reading}”` : label}
         detail={`You chose ${optionsOf(question, chosenIds).map(optionName).join()}`}
         onPress={onOpen}
         style={styles.row}

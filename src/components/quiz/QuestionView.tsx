@@ -5,6 +5,7 @@ import { answerQuestion } from '../../services/store/quizThunks';
 import { grade } from '../../utils/exercise/grade';
 import type { QuizQuestion, QuizType } from '../../utils/quiz/quiz';
 import { ExerciseView } from '../exercise/ExerciseView';
+import { KINDS } from '../exercise/kinds';
 import type { Stage } from '../exercise/useStage';
 import { verdictLine } from '../exercise/verdict';
 import { instruction } from './quizText';
@@ -20,7 +21,7 @@ interface Props {
 export function QuestionView({ type, index, question, chosenId, stage }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { judge, announce } = useFeedback();
-  useClipsOnShow(question.kind === 'hear' ? [question.said.clip] : []);
+  useClipsOnShow(KINDS[question.kind].isHeard ? [question.said.clip] : []);
 
   const choose = (id: string): void => {
     if (!dispatch(answerQuestion(index, id))) return;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
 import type { Rule } from '../../utils/course/course';
 import { Appear } from '../common/Appear';
@@ -9,6 +10,7 @@ import { StageFrame, StageView } from '../exercise/StageView';
 import type { Stage } from '../exercise/useStage';
 import { Explanation } from '../steps/Explanation';
 import { WordShelf } from '../common/WordShelf';
+import { onDottedCircle } from '../../utils/hebrew/hebrewText';
 import { clipOf } from '../../utils/voice/clips';
 import { ReadingArrow } from './ReadingArrow';
 
@@ -16,6 +18,12 @@ import { ReadingArrow } from './ReadingArrow';
 const EXAMPLE_WIDTH = { two: 136, three: 88 };
 
 const RIGHT_TO_LEFT = 'r_right_to_left';
+
+/** A chanting mark or a meteg, by itself. In its word a learner could not tell it from the vowels. */
+function markToReadPast(hebrew: string): string | undefined {
+  const [mark] = hebrew.match(/[\u0591-\u05AF\u05BD]/) ?? [];
+  return mark && onDottedCircle(mark);
+}
 
 interface Props {
   rule: Rule;
@@ -26,11 +34,14 @@ interface Props {
 
 export function RuleCard({ rule, stage, lit }: Props): ReactElement {
   const { emblem, title, explanation, examples } = rule;
-  const size = fittedSize(emblem, stage.frameWidth - 2 * FRAME_INSET, stage.height * (stage.isSplit ? 0.4 : 0.16));
+  const mark = markToReadPast(emblem);
+  const limit = stage.height * (stage.isSplit ? 0.4 : 0.16);
+  const size = fittedSize(mark ? `${emblem}   ${mark}` : emblem, stage.frameWidth - 2 * FRAME_INSET, limit);
   const entries = examples.map(({ hebrew, ipa, meaning, audioAsset }) => ({
     hebrew,
     ipa,
     name: meaning,
+    mark: mark && markToReadPast(hebrew),
     clip: clipOf({ ipa, audioAsset }),
   }));
   const minWidth = Math.max(
@@ -45,9 +56,16 @@ export function RuleCard({ rule, stage, lit }: Props): ReactElement {
       framed={
         <StageFrame stage={stage}>
           <Appear>
-            <HebrewText testID="rule-emblem" size={size}>
-              {emblem}
-            </HebrewText>
+            <View style={styles.emblem}>
+              <HebrewText testID="rule-emblem" size={size}>
+                {emblem}
+              </HebrewText>
+              {mark !== undefined && (
+                <HebrewText testID="rule-mark" size={size} color="accent">
+                  {mark}
+                </HebrewText>
+              )}
+            </View>
             {rule.id === RIGHT_TO_LEFT && <ReadingArrow />}
           </Appear>
         </StageFrame>
@@ -61,3 +79,5 @@ export function RuleCard({ rule, stage, lit }: Props): ReactElement {
     </StageView>
   );
 }
+
+const styles = StyleSheet.create({ emblem: { flexDirection: 'row-reverse' } });

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { getWord } from '../../services/catalogue/catalogue';
 import { CHIMES } from '../../services/feedback/clips';
-import { rightOptions, saidBy, type Exercise } from '../../utils/exercise/exercise';
+import { optionsOf, rightOptions, type Exercise } from '../../utils/exercise/exercise';
 import { grade, type Outcome } from '../../utils/exercise/grade';
 import { seededRandom, type Random } from '../../utils/random';
 import { AnswerReveal } from '../exercise/AnswerReveal';
@@ -22,7 +22,7 @@ function statusOf(exercise: Exercise, outcome: Outcome | undefined, cannotListen
       ? { text: silentInstruction, icon: 'eye-outline' }
       : { text: instruction, icon };
   const verdict = verdictLine(exercise, outcome.correct);
-  return outcome.correct ? verdict : { ...verdict, text: afterMiss ?? verdict.text };
+  return outcome.correct || cannotListen ? verdict : { ...verdict, text: afterMiss ?? verdict.text };
 }
 
 export interface ExerciseProps {
@@ -39,38 +39,31 @@ interface Props extends StepProps, ExerciseProps {
 /** Every answer is followed by the Hebrew, spoken, and then waits for the learner. */
 export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: Props): ReactElement {
   const { judge, announce } = useFeedback();
-  const [exercise] = useState(() => draw(seededRandom(seed)));
-  const [{ chosenIds, isAnswered }, setAnswer] = useState({
-    chosenIds: givenIds ?? [],
-    isAnswered: givenIds !== undefined,
-  });
-  const outcome = isAnswered ? grade(exercise, chosenIds) : undefined;
   const cannotListen = useCannotListen();
-  const status = statusOf(exercise, outcome, cannotListen);
+  const [exercise] = useState(() => draw(seededRandom(seed)));
+  const [chosenIds, setChosenIds] = useState(givenIds ?? []);
+  const [outcome, setOutcome] = useState(() => givenIds && grade(exercise, givenIds));
+  // Not state, so that two fingers at once give one answer, and the options that it leaves alone are not redrawn.
+  const isLocked = useRef(outcome !== undefined);
 
   const { kind, said, options, item } = exercise;
-  const { withTap, showsWrongHebrew } = KINDS[kind];
-  useClipsOnShow([
-    ...Object.values(CHIMES),
-    ...(kind === 'say' ? options.map((option) => option.said.clip) : []),
-    said.clip,
-  ]);
-  useOnArrival(() => announce(status.text));
+  const { withTap, playsOptions, isHandwritten, showsWrongHebrew, showsMeaning } = KINDS[kind];
+  useClipsOnShow([...Object.values(CHIMES), ...(playsOptions ? options.map((each) => each.said.clip) : []), said.clip]);
+  useOnArrival(() => announce(statusOf(exercise, outcome, cannotListen).text));
 
-  // Not state, so that two fingers at once give one answer, and the options that it leaves alone are not redrawn.
-  const isLocked = useRef(isAnswered);
   const answer = (ids: string[]): void => {
     if (isLocked.current) return;
     isLocked.current = true;
     const graded = grade(exercise, ids);
-    setAnswer({ chosenIds: ids, isAnswered: true });
+    setChosenIds(ids);
+    setOutcome(graded);
     judge(graded.correct, said.clip);
     announce(verdictLine(exercise, graded.correct).text);
     onAnswer(graded, ids);
   };
   const tap = (id: string): void => {
-    if (!withTap) return answer([id]);
-    setAnswer((last) => (last.isAnswered ? last : { ...last, chosenIds: withTap(exercise, last.chosenIds, id) }));
+    if (!withTap) answer([id]);
+    else if (!isLocked.current) setChosenIds((last) => withTap(exercise, last, id));
   };
 
   const reveal =
@@ -78,16 +71,21 @@ export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: 
     ((box: Box): ReactElement => (
       <AnswerReveal
         right={said}
-        wrong={!outcome.correct && showsWrongHebrew ? saidBy(exercise, chosenIds) : undefined}
-        meaning={kind === 'say' && item?.itemType === 'word' ? getWord(item.itemId).meaning : undefined}
-        isHandwritten={kind === 'match'}
+        wrong={!outcome.correct && showsWrongHebrew ? optionsOf(exercise, chosenIds)[0]?.said : undefined}
+        meaning={showsMeaning && item?.itemType === 'word' ? getWord(item.itemId).meaning : undefined}
+        isHandwritten={isHandwritten}
         box={box}
       />
     ));
   return (
     <>
-      <ExerciseView {...{ exercise, stage, status, reveal, chosenIds, isAnswered }} onTap={tap} />
-      {withTap && !isAnswered ? (
+      <ExerciseView
+        {...{ exercise, stage, reveal, chosenIds }}
+        status={statusOf(exercise, outcome, cannotListen)}
+        isAnswered={outcome !== undefined}
+        onTap={tap}
+      />
+      {withTap && !outcome ? (
         <StepFooter
           label="Check"
           icon="check"
@@ -95,7 +93,7 @@ export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: 
           onPress={() => answer(chosenIds)}
         />
       ) : (
-        <StepFooter disabled={!isAnswered} onPress={onNext} />
+        <StepFooter disabled={!outcome} onPress={onNext} />
       )}
     </>
   );

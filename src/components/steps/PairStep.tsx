@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { describeSkill } from '../../services/catalogue/describeSkill';
 import { pairDifference } from '../../services/catalogue/pairDifference';
@@ -9,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { FRAME_INSET } from '../common/Frame';
 import { Handwriting } from '../common/Handwriting';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
-import { Tappable } from '../common/Tappable';
+import { Sounding } from '../common/Sounding';
 import { StageFrame, StageView } from '../exercise/StageView';
 import { Explanation } from './Explanation';
 import { StepFooter, StepHelper, type StepProps } from './StepFooter';
@@ -19,7 +18,6 @@ const TITLE = 'Tell them apart';
 
 /** Two signs that the learner keeps taking for each other, side by side. */
 export function PairStep({ skills, stage, onNext }: StepProps & { skills: [SkillId, SkillId] }): ReactElement {
-  const { speak } = useFeedback();
   const pair = skills.flatMap((skill) => describeSkill(skill) ?? []);
   const { listen } = useIntroduction(
     TITLE,
@@ -40,7 +38,7 @@ export function PairStep({ skills, stage, onNext }: StepProps & { skills: [Skill
           <StageFrame stage={stage}>
             <View testID="lesson-pair" style={styles.pair}>
               {pair.map(({ hebrew, name, clip, isHandwritten }) => (
-                <Tappable key={name} onPress={() => speak(clip ?? [])} style={[styles.sign, { width }]}>
+                <Sounding key={name} clip={clip} name={name} style={[styles.sign, { width }]}>
                   {isHandwritten ? (
                     <Handwriting hebrew={hebrew} size={size} />
                   ) : (
@@ -49,7 +47,7 @@ export function PairStep({ skills, stage, onNext }: StepProps & { skills: [Skill
                   <AppText centered fitWidth={width}>
                     {name}
                   </AppText>
-                </Tappable>
+                </Sounding>
               ))}
             </View>
           </StageFrame>

@@ -4,24 +4,24 @@ import { StepFooter, StepHelper } from './StepFooter';
 
 interface Props {
   isRevealed: boolean;
-  onHear: () => void;
-  /** Reveals in silence, for a learner who can't listen. */
-  onShow: () => void;
+  /** In silence, for a learner who can't listen. */
+  onReveal: () => void;
+  onListen: () => void;
   onNext: () => void;
 }
 
 /** For a step where the learner has a go first, and then finds out. */
-export function RevealFooter({ isRevealed, onHear, onShow, onNext }: Props): ReactElement {
+export function RevealFooter({ isRevealed, onReveal, onListen, onNext }: Props): ReactElement {
   const cannotListen = useCannotListen();
   if (isRevealed)
     return (
       <StepFooter onPress={onNext}>
-        <StepHelper icon="volume-high" name="Listen" onPress={onHear} />
+        <StepHelper icon="volume-high" name="Listen" onPress={onListen} />
       </StepFooter>
     );
   return cannotListen ? (
-    <StepFooter label="Show it" icon="eye-outline" onPress={onShow} />
+    <StepFooter label="Show it" icon="eye-outline" onPress={onReveal} />
   ) : (
-    <StepFooter label="Hear it" icon="volume-high" onPress={onHear} />
+    <StepFooter label="Hear it" icon="volume-high" onPress={onReveal} />
   );
 }

@@ -31,14 +31,14 @@ export function RowStep({ syllables, stage, isPassed, onNext }: Props): ReactEle
   const styles = useStyles();
   const { announce } = useFeedback();
   const sounds = syllables.map(({ clip }) => clip);
-  const { lit, say } = useReadAlong(sounds);
+  const { lit, say, sayUnasked } = useReadAlong(sounds);
   useClipsOnShow(sounds);
   useOnArrival(() => announce(INSTRUCTION.text));
   const all = syllables.map((_, index) => index);
   const [shown, setShown] = useState(isPassed ? all : []);
   const hear = (indices: number[]): void => {
     setShown([...shown, ...indices]);
-    say(indices);
+    sayUnasked(indices);
   };
 
   // The row needs the width, so on a sideways phone too its frame takes the whole stage.
@@ -85,8 +85,8 @@ export function RowStep({ syllables, stage, isPassed, onNext }: Props): ReactEle
       />
       <RevealFooter
         isRevealed={all.every((index) => shown.includes(index))}
-        onHear={() => hear(all)}
-        onShow={() => setShown(all)}
+        onReveal={() => hear(all)}
+        onListen={() => say(all)}
         onNext={onNext}
       />
     </>

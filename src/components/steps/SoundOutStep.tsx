@@ -14,7 +14,7 @@ import { useCannotListen } from '../exercise/useCannotListen';
 import { RevealFooter } from './RevealFooter';
 import type { StepProps } from './StepFooter';
 import { Tiles } from '../common/SyllableTiles';
-import { tileSize } from '../common/TileButton';
+import { TILE_READING_HEIGHT, tileSize } from '../common/TileButton';
 import { useReadAlong } from '../common/useReadAlong';
 import { WordMeaning } from './WordMeaning';
 
@@ -24,38 +24,37 @@ const INSTRUCTION = { text: 'Sound it out, from the right. Tap a tile for help.'
 
 interface Props extends StepProps {
   wordId: string;
+  /** The word as a Bible prints it. */
+  printed?: string;
   isPassed: boolean;
 }
 
 /** A word and its syllables. Its reading and meaning wait until the learner has had a go. */
-export function SoundOutStep({ wordId, stage, isPassed, onNext }: Props): ReactElement {
+export function SoundOutStep({ wordId, printed, stage, isPassed, onNext }: Props): ReactElement {
   const { announce } = useFeedback();
   const cannotListen = useCannotListen();
-  const word = getWord(wordId);
+  const card = getWord(wordId);
+  const word = { ...card, hebrew: printed ?? card.hebrew };
   const tiles = tilesOf(word);
   const wholeWord = tiles.length;
   const sounds = [...tiles.map(({ clip }) => clip), word.audioAsset];
-  const { lit, say } = useReadAlong(sounds);
+  const { lit, say, sayUnasked } = useReadAlong(sounds);
   useClipsOnShow(sounds);
   const [heard, setHeard] = useState<number[]>([]);
-  const isRevealed = isPassed || heard.includes(wholeWord);
+  const isRevealed = isPassed || tiles.every((_, index) => heard.includes(index));
   useOnArrival(() => announce(INSTRUCTION.text));
 
-  const reveal = (): void => {
-    announce(`${word.transliteration}: ${word.meaning}`);
-    setHeard([wholeWord]);
-  };
+  const everyTile = tiles.map((_, index) => index);
+  // One syllable is the whole word already.
+  const withWord = (parts: number[]): number[] => (tiles.length > 1 ? [...parts, wholeWord] : parts);
   const hear = (parts: number[]): void => {
-    const all = [...new Set([...heard, ...parts])];
+    const all = [...heard, ...parts];
     // The last tile that was still unheard leads on to the whole word.
-    const completes = !isRevealed && tiles.every((_, index) => all.includes(index));
-    if (completes) reveal();
-    else setHeard(all);
-    const saysWord = (completes && !cannotListen) || parts.length === tiles.length;
-    // One syllable is the whole word already.
-    say(saysWord && tiles.length > 1 ? [...parts, wholeWord] : parts);
+    const completes = !isRevealed && everyTile.every((index) => all.includes(index));
+    setHeard(all);
+    sayUnasked(completes ? withWord(parts) : parts);
+    if (completes) announce(`${word.transliteration}: ${word.meaning}`);
   };
-  const hearAll = (): void => hear(tiles.map((_, index) => index));
 
   const { isSplit, restWidth, height, fontScale } = stage;
   const size = tileSize(
@@ -63,7 +62,7 @@ export function SoundOutStep({ wordId, stage, isPassed, onNext }: Props): ReactE
     restWidth,
     Math.min(MAX_TILE, height * (isSplit ? 0.22 : 0.11)),
   );
-  const tilesHeight = size * HEBREW_LINE_HEIGHT + SPACE.m;
+  const tilesHeight = size * HEBREW_LINE_HEIGHT + SPACE.m + (cannotListen ? TILE_READING_HEIGHT : 0);
   const below = { width: restWidth, height: isSplit ? height - tilesHeight - SPACE.s : height * 0.25 };
   const frame = frameBox(stage, tilesHeight + below.height);
   const wordLimit = Math.min(MAX_WORD, (frame.height - 2 * FRAME_INSET) / HEBREW_LINE_HEIGHT);
@@ -85,14 +84,25 @@ export function SoundOutStep({ wordId, stage, isPassed, onNext }: Props): ReactE
           </StageFrame>
         }
       >
-        <Tiles tiles={tiles} size={size} lit={lit} onPress={(index) => hear([index])} />
+        <Tiles
+          tiles={tiles}
+          size={size}
+          lit={lit}
+          asked={isRevealed ? undefined : heard}
+          onPress={(index) => hear([index])}
+        />
         {isRevealed ? (
           <WordMeaning word={word} box={below} fontScale={fontScale} />
         ) : (
           <Status line={INSTRUCTION} box={below} fontScale={fontScale} />
         )}
       </StageView>
-      <RevealFooter isRevealed={isRevealed} onHear={hearAll} onShow={reveal} onNext={onNext} />
+      <RevealFooter
+        isRevealed={isRevealed}
+        onReveal={() => hear(everyTile)}
+        onListen={() => say(withWord(everyTile))}
+        onNext={onNext}
+      />
     </>
   );
 }

@@ -1,10 +1,12 @@
 import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Fresh } from '../../providers/TapGuard';
+import { SPACE } from '../../providers/theme';
+import { themedStyles } from '../../providers/ThemeProvider';
 import { REVEAL_REPEAT_MS } from '../../utils/TapRegion';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
-import { Footer } from '../common/Screen';
+import { column } from '../common/Screen';
 import type { Stage } from '../exercise/useStage';
 
 /** The footer is one row of fixed height, which the stage counts on. */
@@ -27,24 +29,27 @@ interface Props extends PropsWithChildren {
 
 /** The one button that moves a step on, with the way back and any helpers beside it. */
 export function StepFooter({ label = 'Next', icon = 'arrow-right', children, ...rest }: Props): ReactElement {
+  const styles = useStyles();
   const back = use(BackContext);
   return (
-    <Footer style={styles.footer}>
-      {back && <Button testID="lesson-back" icon="arrow-left" aria-label="Previous step" onPress={back} />}
-      {children}
-      <Fresh of={label}>
-        <Button
-          {...rest}
-          testID="lesson-next"
-          kind="filled"
-          label={label}
-          icon={icon}
-          maxScale={MAX_SCALE}
-          repeatMs={REVEAL_REPEAT_MS}
-          style={styles.next}
-        />
-      </Fresh>
-    </Footer>
+    <View testID="footer" style={styles.footer}>
+      <View style={styles.controls}>
+        {back && <Button testID="lesson-back" icon="arrow-left" aria-label="Previous step" onPress={back} />}
+        {children}
+        <Fresh of={label}>
+          <Button
+            {...rest}
+            testID="lesson-next"
+            kind="filled"
+            label={label}
+            icon={icon}
+            maxScale={MAX_SCALE}
+            repeatMs={REVEAL_REPEAT_MS}
+            style={styles.next}
+          />
+        </Fresh>
+      </View>
+    </View>
   );
 }
 
@@ -52,14 +57,14 @@ interface HelperProps {
   icon: IconName;
   name: string;
   onPress: () => void;
-  repeatMs?: number;
 }
 
 export function StepHelper({ name, ...rest }: HelperProps): ReactElement {
   return <Button {...rest} aria-label={name} />;
 }
 
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row' },
+const useStyles = themedStyles((colors) => ({
+  footer: { borderTopWidth: 1, borderColor: colors.faintRule },
+  controls: { ...column, flexDirection: 'row', paddingVertical: SPACE.s, gap: SPACE.s },
   next: { flex: 1, minHeight: 56, paddingHorizontal: 0 },
-});
+}));

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
+import { getLine } from '../../services/catalogue/catalogue';
 import type { Step } from '../../utils/lesson/step';
 import { useStage } from '../exercise/useStage';
+import { PassageStep } from '../reader/PassageStep';
 import { ExerciseStep, type ExerciseProps } from './ExerciseStep';
-import { LineStep } from './LineStep';
+import { LastCheckStep } from './LastCheckStep';
 import { MeetStep } from './MeetStep';
 import { PairStep } from './PairStep';
 import { RowStep } from './RowStep';
 import { RuleStep } from './RuleStep';
 import { SoundOutStep } from './SoundOutStep';
-import { StepFooter } from './StepFooter';
 
 interface Props extends ExerciseProps {
   step: Step;
@@ -25,16 +26,21 @@ export function StepView({ step, seed, givenIds, isPassed, onAnswer, onNext }: P
     case 'rule':
       return <RuleStep ruleId={step.ruleId} {...common} />;
     case 'soundOut':
-      return <SoundOutStep wordId={step.wordId} isPassed={isPassed} {...common} />;
+      return <SoundOutStep wordId={step.wordId} printed={step.printed} isPassed={isPassed} {...common} />;
     case 'row':
       return <RowStep syllables={step.syllables} isPassed={isPassed} {...common} />;
-    case 'line':
-      return <LineStep lineId={step.lineId} {...common} />;
+    case 'line': {
+      const { hebrew, words, meaning } = getLine(step.lineId);
+      const ipa = words.map((word) => word.ipa).join(' ');
+      return <PassageStep hebrew={hebrew} translation={meaning} ipa={ipa} onNext={onNext} />;
+    }
+    case 'passage':
+      return <PassageStep {...step.passage} onNext={onNext} />;
     case 'pair':
       return <PairStep skills={step.skills} {...common} />;
+    case 'lastCheck':
+      return <LastCheckStep {...common} />;
     case 'exercise':
       return <ExerciseStep draw={step.draw} seed={seed} givenIds={givenIds} onAnswer={onAnswer} {...common} />;
-    default:
-      return <StepFooter onPress={onNext} />;
   }
 }
