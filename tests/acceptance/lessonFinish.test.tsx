@@ -44,6 +44,8 @@ test('a learner who misses everything gets retries and cards, no praise, and a l
   await tap('lesson-next');
   expect(text('lesson-progress')).toMatch(/^1 \//);
   await relaunch();
+  expect(text('continue-card')).toMatch(/Lesson 1.*Practice again/);
+  expect(text('next-lesson')).toContain('Lesson 2');
   await openTab('Learn');
   expect(text(`path-${FIRST.id}`)).toContain('Tried');
 });
@@ -59,13 +61,14 @@ test('a finish offers its story', async () => {
 test.each([
   [2, 0, 'You can read Hebrew!'],
   [2, 23, 'You can read Hebrew!'],
-  [3, 23, 'Well done!'],
+  [3, 23, 'Nearly there'],
 ])('with %i of the last twelve missed, after %i other lessons: “%s”', async (missed, count, title) => {
-  const { lessons } = stoppedAt(PATH.find(({ step }) => step.isFinale));
+  const { lessons } = stoppedAt(PATH.find(({ step }) => step.checkWord));
   for (const { id } of course.lessons.slice(0, count)) lessons[id] = { lessonId: id, finishedAt: TIME, place: null };
-  await openStep(({ step }) => step.isFinale, { lessons });
+  await openStep(({ step }) => step.checkWord, { lessons });
   let asked = 0;
   expect(await playLesson(() => (asked += 1) > missed)).toHaveLength(12);
   expect(screen.getByText(title)).toBeVisible();
-  expect(text('lesson-done').includes('the whole path')).toBe(count === 23);
+  expect(text('lesson-done').includes('the whole path')).toBe(count === 23 && missed < 3);
+  expect(text('lesson-next')).toContain(missed < 3 ? 'Home' : 'Practice again');
 });

@@ -1,13 +1,14 @@
 import { course } from '../../src/services/catalogue/course';
 import { today } from '../../src/services/store/clock';
-import { answerRecorded, reviewFinished } from '../../src/services/store/events';
-import { lessonFinished } from '../../src/services/store/lessonEvents';
+import { answerRecorded } from '../../src/services/store/events';
 import { advanceQuiz, answerQuestion, startQuiz } from '../../src/services/store/quizThunks';
 import { selectReviewStatus, selectWeakSpots } from '../../src/services/store/reviewSelectors';
+import { finishLesson, finishPassage, finishReview, saveLessonPlace } from '../../src/services/store/runThunks';
 import { openStore } from '../../src/services/store/store';
 import { grade } from '../../src/utils/exercise/grade';
-import { planLesson } from '../../src/utils/lesson/planLesson';
-import { isPass } from '../../src/utils/lesson/score';
+import { isFirstTry, openRun, placeAfter, placeOnceAnswered } from '../../src/utils/lesson/lessonRun';
+import { turnsOf } from '../../src/utils/lesson/lessonTurns';
+import { endingOf } from '../../src/utils/lesson/score';
 import { seededRandom } from '../../src/utils/random';
 import { planReview } from '../../src/utils/review/planReview';
 import { MemoryStorage } from './MemoryStorage';
@@ -43,18 +44,49 @@ export class Pupil {
     jest.setSystemTime(Date.now() + days * DAY_MS);
   }
 
-  takeLesson(lesson, answer) {
-    const taken = this.play(planLesson(course, lesson, this.random), answer);
-    const score = { right: taken.outcomes.filter(({ correct }) => correct).length, asked: taken.outcomes.length };
-    const round = this.state.lessons[lesson.id]?.round;
-    this.store.dispatch(lessonFinished(lesson.id, { round, isPass: isPass(score) }));
+  /** `stepCount` leaves it after so many steps. It gives the first tries, and the ending if it came to one. */
+  takeLesson(lesson, answer, stepCount = Infinity) {
+    return this.playRun(this.openRun(lesson), answer, stepCount);
+  }
+
+  openRun(lesson) {
+    return openRun(course, lesson, this.state.lessons[lesson.id], this.random);
+  }
+
+  playRun(run, answer, stepCount = Infinity) {
+    const taken = { exercises: [], outcomes: [], ending: undefined };
+    let place = run.opening;
+    for (let steps = 0; steps < stepCount; steps += 1) {
+      const { step, seed } = turnsOf(run.plan, place).find(({ id }) => id === place.stepId);
+      const exercise = step.draw?.(seededRandom(seed));
+      if (exercise) {
+        const chosenIds = answer(exercise, this.random, step);
+        const outcome = grade(exercise, chosenIds);
+        place = placeOnceAnswered(course, run.plan, place, outcome, chosenIds);
+        this.store.dispatch(saveLessonPlace(run, place, outcome));
+        if (isFirstTry(run.plan, place)) {
+          taken.exercises.push(exercise);
+          taken.outcomes.push(outcome);
+        }
+      }
+      const next = placeAfter(run.plan, place);
+      this.store.dispatch(next ? saveLessonPlace(run, next) : finishLesson(run, place));
+      if (!next) return { ...taken, ending: endingOf(run.plan, place) };
+      place = next;
+    }
     return taken;
   }
 
   takeReview(answer) {
-    const taken = this.play(planReview(course, { ...this.state, today: today() }, this.random), answer);
-    this.store.dispatch(reviewFinished());
-    return taken;
+    const steps = planReview(course, { ...this.state, today: today() }, this.random);
+    const exercises = steps.flatMap(({ draw }) => draw?.(this.random) ?? []);
+    const outcomes = exercises.map((exercise) => grade(exercise, answer(exercise, this.random)));
+    const passage = steps.at(-1)?.passage;
+    for (const outcome of outcomes) this.store.dispatch(answerRecorded(outcome));
+    if (outcomes.length > 0) this.store.dispatch(finishReview(outcomes));
+    if (passage) this.store.dispatch(finishPassage(passage, outcomes.length === 0));
+    const pairs = steps.flatMap(({ skills, kind }) => (kind === 'pair' ? [skills] : []));
+    return { pairs, exercises, outcomes, passage };
   }
 
   takeQuiz(type, answer) {
@@ -64,12 +96,5 @@ export class Pupil {
       this.store.dispatch(advanceQuiz());
     }
     return this.state.activeQuiz;
-  }
-
-  private play(steps, answer) {
-    const exercises = steps.flatMap(({ draw }) => draw?.(this.random) ?? []);
-    const outcomes = exercises.map((exercise) => grade(exercise, answer(exercise, this.random)));
-    for (const outcome of outcomes) this.store.dispatch(answerRecorded(outcome));
-    return { pairs: steps.flatMap(({ skills, kind }) => (kind === 'pair' ? [skills] : [])), exercises, outcomes };
   }
 }

@@ -1,6 +1,6 @@
 import { course } from '../../src/services/catalogue/course';
 import { rightOptions } from '../../src/utils/exercise/exercise';
-import { startOf } from '../../src/utils/lesson/lessonRun';
+import { hashOf, startOf } from '../../src/utils/lesson/lessonRun';
 import { turnsOf } from '../../src/utils/lesson/lessonTurns';
 import { planLesson } from '../../src/utils/lesson/planLesson';
 import { seededRandom } from '../../src/utils/random';
@@ -8,7 +8,7 @@ import { TIME } from './records';
 
 const SEED = 7;
 
-export const planOf = (lesson, seed = SEED) => planLesson(course, lesson, seededRandom(seed));
+export const planOf = (lesson, seed = SEED, shown = []) => planLesson(course, lesson, seededRandom(seed), shown);
 
 /** A turn with its exercise, and the places on the screen of its right options. */
 export function drawn(turn) {
@@ -21,7 +21,7 @@ export function drawn(turn) {
 export function turnAt(lessons, lessonId: string) {
   const lesson = course.lessons.find(({ id }) => id === lessonId);
   const saved = lessons?.[lessonId]?.place;
-  const plan = planOf(lesson, saved?.seed);
+  const plan = planOf(lesson, saved?.seed, saved?.shownBefore);
   const place = saved ?? startOf(plan, SEED);
   return drawn(turnsOf(plan, place).find(({ id }) => id === place.stepId));
 }
@@ -30,7 +30,7 @@ export function turnAt(lessons, lessonId: string) {
 export const wholePath = () =>
   course.lessons.flatMap((lesson) => {
     const plan = planOf(lesson);
-    const start = startOf(plan, SEED);
+    const start = { ...startOf(plan, SEED), plan: hashOf(plan) };
     return turnsOf(plan, start).map((turn, stepsPassed) => ({
       ...drawn(turn),
       lesson,

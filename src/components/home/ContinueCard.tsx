@@ -5,6 +5,7 @@ import { SPACE, CORNER, TARGET } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { deckOf, getItem } from '../../services/catalogue/catalogue';
 import type { ContinueTarget } from '../../services/store/continueTarget';
+import { titleOf } from '../../utils/reader/title';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
@@ -21,6 +22,7 @@ import { PathProgress } from '../lesson/PathProgress';
 
 const TITLES: Partial<Record<ContinueTarget['kind'], string>> = {
   start: 'Start with Aleph',
+  retry: 'Practice again',
   story: 'Read a story',
   again: 'Read it again',
 };
@@ -47,7 +49,7 @@ function faceOf(target: ContinueTarget): Face {
     const { text } = target;
     return {
       picture: 'pictures' in text ? text.pictures[0] : undefined,
-      detail: text.title,
+      detail: titleOf(text),
       open: () => openText(text),
     };
   }

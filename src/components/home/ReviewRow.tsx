@@ -10,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import Icon from '../common/Icon';
 import { Row } from '../common/Row';
+import { GETS_EASIER } from '../lesson/finishWords';
 
 const openReview = (): void => router.navigate('/review');
 
@@ -18,6 +19,7 @@ export function ReviewRow(): ReactElement | null {
   const colors = useColors();
   const now = useNow();
   const status = useAppSelector((state) => selectReviewStatus(state, now));
+  const wasHard = useAppSelector((state) => state.practice.wasReviewHard);
   if (status === 'none') return null;
   if (status === 'due')
     return (
@@ -32,9 +34,9 @@ export function ReviewRow(): ReactElement | null {
   return (
     <View style={styles.done}>
       <View style={styles.words}>
-        <Icon name="check-circle" color={colors.right} />
-        <AppText color="fadedInk" maxScale={2}>
-          Today’s review is done.
+        {!wasHard && <Icon name="check-circle" color={colors.right} />}
+        <AppText color="fadedInk" maxScale={2} centered style={styles.text}>
+          {wasHard ? `You have reviewed today. ${GETS_EASIER}` : 'Today’s review is done.'}
         </AppText>
       </View>
       {status === 'more' && <Button testID="review-start" kind="plain" label="Review more" onPress={openReview} />}
@@ -45,4 +47,5 @@ export function ReviewRow(): ReactElement | null {
 const styles = StyleSheet.create({
   done: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', paddingTop: SPACE.s },
   words: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, maxWidth: '100%' },
+  text: { flexShrink: 1 },
 });

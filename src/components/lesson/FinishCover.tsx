@@ -4,7 +4,7 @@ import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { Appear, type Motion } from '../common/Appear';
-import { isPass, type Score } from '../../utils/lesson/score';
+import type { Score } from '../../utils/lesson/score';
 import { AppText } from '../common/AppText';
 import { Frame, FRAME_INSET } from '../common/Frame';
 import { fittedSize, HebrewText } from '../common/HebrewText';
@@ -41,20 +41,21 @@ interface Props {
   emblem: string;
   title: string;
   message: string;
-  score: Score;
+  /** A review that was only a passage has none. */
+  score?: Score;
+  isCelebrated?: boolean;
 }
 
 /** Says how a lesson or a review went. Only a pass gets the gilded seal, its stars and a chime. */
-export function FinishCover({ emblem, title, message, score }: Props): ReactElement {
+export function FinishCover({ emblem, title, message, score, isCelebrated }: Props): ReactElement {
   const styles = useStyles();
   const { judge, announce } = useFeedback();
   const { contentWidth, height, isSidewaysPhone } = useLayout();
-  const isCelebrated = isPass(score);
-  const tally = `${score.right} of ${score.asked} right at the first try`;
+  const tally = score && `${score.right} of ${score.asked} right at the first try`;
   useHushOnLeaving();
   useOnArrival(() => {
     if (isCelebrated) judge(true);
-    announce(`${title} ${tally}. ${message}`);
+    announce(`${title} ${tally ? `${tally}. ` : ''}${message}`);
   });
 
   const side = Math.min(220, Math.max(130, height * 0.2));
@@ -72,9 +73,11 @@ export function FinishCover({ emblem, title, message, score }: Props): ReactElem
         <AppText role="heading" variant="title" color={ink} centered fitWidth={width}>
           {title}
         </AppText>
-        <AppText testID="lesson-score" variant="heading" color={ink} centered fitWidth={width}>
-          {tally}
-        </AppText>
+        {tally && (
+          <AppText testID="lesson-score" variant="heading" color={ink} centered fitWidth={width}>
+            {tally}
+          </AppText>
+        )}
         <AppText color={isCelebrated ? 'gilt' : 'fadedInk'} centered fitWidth={width}>
           {message}
         </AppText>

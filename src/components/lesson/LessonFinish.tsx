@@ -7,8 +7,7 @@ import { course } from '../../services/catalogue/course';
 import { selectIsFinished, selectLessonAfter } from '../../services/store/lessonSelectors';
 import type { Lesson } from '../../utils/course/course';
 import { wordsGainedIn } from '../../utils/lesson/lessonScope';
-import { FINALE_PASS, isPass } from '../../utils/lesson/score';
-import { Button } from '../common/Button';
+import { isPass, missesCheck, type Ending } from '../../utils/lesson/score';
 import { Heading } from '../common/Heading';
 import { Body, Screen } from '../common/Screen';
 import { WordShelf } from '../common/WordShelf';
@@ -19,7 +18,6 @@ import { FinishCover } from './FinishCover';
 import { finishWords } from './finishWords';
 import { lessonEmblem, lessonName } from './lessonName';
 import { LessonRow } from './LessonRow';
-import type { Ending } from './useLessonRun';
 
 const HOME = <StepHelper icon="home" name="Home" onPress={goHome} />;
 
@@ -30,12 +28,14 @@ interface Props extends Ending {
   onAgain: () => void;
 }
 
-export function LessonFinish({ lesson, score, finale, onAgain }: Props): ReactElement {
+export function LessonFinish({ lesson, onAgain, ...ending }: Props): ReactElement {
+  const { score } = ending;
   const next = useAppSelector((state) => selectLessonAfter(state, lesson));
   const completesPath = useAppSelector((state) =>
     course.lessons.every((other) => other === lesson || selectIsFinished(state, other)),
   );
   const hasPassed = isPass(score);
+  const isDone = hasPassed && !missesCheck(ending);
   const again = { label: 'Practice again', icon: 'refresh', onPress: onAgain } as const;
   const onward = next
     ? { label: 'Next lesson', onPress: () => goOnTo(next) }
@@ -48,24 +48,25 @@ export function LessonFinish({ lesson, score, finale, onAgain }: Props): ReactEl
           <FinishCover
             emblem={lessonEmblem(lesson)}
             score={score}
-            {...finishWords({ score, finale, next, completesPath })}
+            isCelebrated={isDone}
+            {...finishWords({ ...ending, next, completesPath })}
           />
           {!hasPassed && next && <LessonRow lesson={next} onOpen={goOnTo} />}
-          {hasPassed && finale.asked > 0 && finale.right < FINALE_PASS && <Button {...again} />}
           {texts.map((text) => (
             <TextRow key={text.id} text={text} detail={text.kind === 'story' ? 'Read the story' : 'Read this page'} />
           ))}
           <Heading>{hasPassed ? 'Now you can read' : 'Words to practice'}</Heading>
           <WordShelf
-            entries={wordsGainedIn(course, lesson).map(({ hebrew, meaning, audioAsset, picture }) => ({
+            entries={wordsGainedIn(course, lesson).map(({ hebrew, meaning, audioAsset, ipa, picture }) => ({
               hebrew,
               name: meaning,
               clip: audioAsset,
+              ipa,
               picture,
             }))}
           />
         </Body>
-        <StepFooter {...(hasPassed ? onward : again)}>{(next || !hasPassed) && HOME}</StepFooter>
+        <StepFooter {...(isDone ? onward : again)}>{(next || !isDone) && HOME}</StepFooter>
       </View>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useAppSelector } from '../../providers/storeHooks';
 import { findLesson } from '../../services/catalogue/catalogue';
 import type { Lesson } from '../../utils/course/course';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
@@ -15,7 +16,9 @@ function LessonRun({ lesson, onAgain }: { lesson: Lesson; onAgain: () => void })
 
 export function LessonScreen({ lessonId }: { lessonId: string }): ReactElement {
   const [runs, setRuns] = useState(0);
+  // After a restore or a reset in another tab, the run opens again from what is stored now.
+  const timesReplaced = useAppSelector((state) => state.storageStatus.timesReplaced);
   const lesson = findLesson(lessonId);
   if (!lesson) return <NotFoundScreen />;
-  return <LessonRun key={`${lesson.id} ${runs}`} lesson={lesson} onAgain={() => setRuns(runs + 1)} />;
+  return <LessonRun key={`${lesson.id} ${runs} ${timesReplaced}`} lesson={lesson} onAgain={() => setRuns(runs + 1)} />;
 }

@@ -1,78 +1,45 @@
-import { useEffect, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useAppStore } from '../../providers/storeHooks';
 import { course } from '../../services/catalogue/course';
 import { afterPaint } from '../../services/platform/afterPaint';
-import { answerRecorded } from '../../services/store/events';
-import { lessonFinished, lessonStepReached } from '../../services/store/lessonEvents';
+import { finishLesson, saveLessonPlace } from '../../services/store/runThunks';
 import type { Lesson } from '../../utils/course/course';
 import type { Outcome } from '../../utils/exercise/grade';
-import { isAnsweredElsewhere, roundOf } from '../../utils/lesson/lessonProgress';
-import type { LessonPlace, LessonRecord } from '../../utils/lesson/lessonRecords';
-import { canResume, placeAfter, placeOnceAnswered, startOf } from '../../utils/lesson/lessonRun';
+import type { LessonPlace } from '../../utils/lesson/lessonRecords';
+import { openRun, placeAfter, placeOnceAnswered } from '../../utils/lesson/lessonRun';
 import { turnsOf } from '../../utils/lesson/lessonTurns';
-import { planLesson } from '../../utils/lesson/planLesson';
-import { isFinale, isPass, scoreOf, type Score } from '../../utils/lesson/score';
-import type { Step } from '../../utils/lesson/step';
-import { newSeed, seededRandom } from '../../utils/random';
+import { endingOf, type Ending } from '../../utils/lesson/score';
 import type { Run } from '../steps/StepPlayer';
-
-export interface Ending {
-  score: Score;
-  /** Nothing is asked in any lesson but the last. */
-  finale: Score;
-}
-
-interface Progress {
-  place: LessonPlace;
-  /** Set by the answer that led to this place, if that one counts. */
-  firstTry?: Outcome;
-  isOver?: boolean;
-}
-
-function openRun(
-  lesson: Lesson,
-  record: LessonRecord | undefined,
-): { plan: Step[]; round: number; opening: LessonPlace } {
-  const saved = record?.place;
-  const seed = saved?.seed ?? newSeed(Math.random);
-  const plan = planLesson(course, lesson, seededRandom(seed));
-  if (saved && canResume(plan, saved)) return { plan, round: roundOf(record), opening: saved };
-  // A later round replaces a place that can't be reopened, however far on that was.
-  return { plan, round: roundOf(record) + (saved ? 1 : 0), opening: startOf(plan, seed) };
-}
 
 export function useLessonRun(lesson: Lesson): Run | Ending {
   const store = useAppStore();
-  const [{ plan, round, opening }] = useState(() => openRun(lesson, store.getState().lessons[lesson.id]));
+  const [run] = useState(() => openRun(course, lesson, store.getState().lessons[lesson.id], Math.random));
   // The store keeps a bookmark, and is not listened to: another tab must not turn this page.
-  const [{ place, firstTry, isOver }, setProgress] = useState<Progress>({ place: opening });
+  const [place, setPlace] = useState(run.opening);
+  const [isOver, setIsOver] = useState(false);
+  // The handlers go by this, so that they never change and no step is drawn again. It is empty once the run is over.
+  const latest = useRef<LessonPlace | undefined>(run.opening);
 
-  useEffect(() => {
-    if (place === opening && !isOver) return;
-    afterPaint(() => {
-      const lessonId = lesson.id;
-      if (firstTry && !isAnsweredElsewhere(store.getState().lessons[lessonId], round, place))
-        store.dispatch(answerRecorded(firstTry));
-      if (isOver) store.dispatch(lessonFinished(lessonId, { round, isPass: isPass(scoreOf(plan, place)) }));
-      else store.dispatch(lessonStepReached({ lessonId, round, ...place }));
-    });
-  }, [firstTry, isOver, lesson, opening, place, plan, round, store]);
+  const moveTo = (next: LessonPlace, outcome?: Outcome): void => {
+    latest.current = next;
+    setPlace(next);
+    afterPaint(() => store.dispatch(saveLessonPlace(run, next, outcome)));
+  };
+  const onAnswer = (outcome: Outcome, chosenIds: string[]): void => {
+    if (latest.current) moveTo(placeOnceAnswered(course, run.plan, latest.current, outcome, chosenIds), outcome);
+  };
+  const onNext = (): void => {
+    const last = latest.current;
+    if (!last) return;
+    const next = placeAfter(run.plan, last);
+    if (next) return moveTo(next);
+    latest.current = undefined;
+    setIsOver(true);
+    afterPaint(() => store.dispatch(finishLesson(run, last)));
+  };
 
-  // These two never change, so that a step is not drawn again when it comes into view.
-  const onAnswer = (outcome: Outcome, chosenIds: string[]): void =>
-    setProgress((last) => {
-      const answered = placeOnceAnswered(course, last.place, outcome, chosenIds);
-      if (answered === last.place) return last;
-      return { place: answered, firstTry: plan.some(({ id }) => id === answered.stepId) ? outcome : undefined };
-    });
-  const onNext = (): void =>
-    setProgress((last) => {
-      const next = placeAfter(plan, last.place);
-      return { place: next ?? last.place, isOver: !next };
-    });
-
-  if (isOver) return { score: scoreOf(plan, place), finale: scoreOf(plan.filter(isFinale), place) };
-  const turns = turnsOf(plan, place);
+  if (isOver) return endingOf(run.plan, place);
+  const turns = turnsOf(run.plan, place);
   const index = turns.findIndex(({ id }) => id === place.stepId);
   return { turns, index, answers: place.answers ?? {}, onAnswer, onNext };
 }

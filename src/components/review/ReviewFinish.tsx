@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { useNow } from '../../providers/useNow';
 import { describeSkill } from '../../services/catalogue/describeSkill';
-import { selectNextDue } from '../../services/store/reviewSelectors';
+import { selectNextReview } from '../../services/store/reviewSelectors';
 import type { SkillId } from '../../utils/course/skills';
-import { isPass } from '../../utils/lesson/score';
+import { isPass, scoreOfOutcomes } from '../../utils/lesson/score';
 import { missedSkills, strongerSkills } from '../../utils/review/reviewResult';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -13,7 +13,7 @@ import { Heading } from '../common/Heading';
 import { goHome } from '../navigation/navigation';
 import { Body, Screen } from '../common/Screen';
 import { FinishCover } from '../lesson/FinishCover';
-import { NOT_YET } from '../lesson/finishWords';
+import { GETS_EASIER, NOT_YET } from '../lesson/finishWords';
 import { StepFooter } from '../steps/StepFooter';
 import { WordShelf } from '../common/WordShelf';
 import type { ReviewResult } from './useReviewRun';
@@ -23,10 +23,9 @@ const EMBLEM = 'שׁוּב';
 
 function useWhenToComeBack(): string {
   const now = useNow();
-  const days = useAppSelector((state) => selectNextDue(state, now));
+  const days = useAppSelector((state) => selectNextReview(state, now));
   if (days === undefined) return 'Take a lesson, and what you learn will come back here.';
-  if (days === 0) return 'That is enough for today. Come back tomorrow.';
-  return days === 1 ? 'Come back tomorrow.' : `Come back in ${days} days.`;
+  return days <= 1 ? 'Come back tomorrow.' : `Come back in ${days} days.`;
 }
 
 function SkillShelf({ title, skills }: { title: string; skills: SkillId[] }): ReactElement | null {
@@ -39,18 +38,28 @@ function SkillShelf({ title, skills }: { title: string; skills: SkillId[] }): Re
   );
 }
 
+function ReviewCover({ outcomes }: Pick<ReviewResult, 'outcomes'>): ReactElement {
+  const comeBack = useWhenToComeBack();
+  const score = scoreOfOutcomes(outcomes);
+  if (score.asked === 0) return <FinishCover emblem={EMBLEM} title="That was today’s reading" message={comeBack} />;
+  if (isPass(score))
+    return <FinishCover emblem={EMBLEM} score={score} title="Review finished!" message={comeBack} isCelebrated />;
+  return (
+    <FinishCover
+      emblem={EMBLEM}
+      score={score}
+      title={NOT_YET}
+      message={`${GETS_EASIER} What you missed will come back.`}
+    />
+  );
+}
+
 export function ReviewFinish({ work, outcomes }: ReviewResult): ReactElement {
-  const score = { right: outcomes.filter(({ correct }) => correct).length, asked: outcomes.length };
   return (
     <Screen title="Review">
       <View testID="lesson-done" style={styles.finish}>
         <Body>
-          <FinishCover
-            emblem={EMBLEM}
-            score={score}
-            title={isPass(score) ? 'Review finished!' : NOT_YET}
-            message={useWhenToComeBack()}
-          />
+          <ReviewCover outcomes={outcomes} />
           <SkillShelf title="Stronger now" skills={strongerSkills(work, outcomes)} />
           <SkillShelf title="To practice" skills={missedSkills(outcomes)} />
         </Body>

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useAppStore } from '../../providers/storeHooks';
 import { course } from '../../services/catalogue/course';
 import { afterPaint } from '../../services/platform/afterPaint';
 import { today } from '../../services/store/clock';
-import { answerRecorded, reviewFinished } from '../../services/store/events';
+import { answerRecorded } from '../../services/store/events';
 import { selectDueWork } from '../../services/store/reviewSelectors';
+import { finishPassage, finishReview } from '../../services/store/runThunks';
 import type { RootState } from '../../services/store/store';
 import type { Outcome } from '../../utils/exercise/grade';
 import { turnsOf, type Turn } from '../../utils/lesson/lessonTurns';
@@ -29,27 +30,33 @@ function openReview(state: RootState): { turns: Turn[]; work: DueWork } {
   return { turns: turnsOf(plan, { seed: 0, missedStepIds: [] }), work: selectDueWork(state, new Date()) };
 }
 
+const outcomesOf = ({ answers }: Progress): Outcome[] => Object.values(answers).map(({ outcome }) => outcome);
+
 export function useReviewRun(): Run & ReviewResult {
   const store = useAppStore();
   const [{ turns, work }] = useState(() => openReview(store.getState()));
-  const [{ index, answers }, setProgress] = useState<Progress>({ index: 0, answers: {} });
-  const outcomes = Object.values(answers).map(({ outcome }) => outcome);
+  const [progress, setProgress] = useState<Progress>({ index: 0, answers: {} });
+  // The handlers go by this, so that they never change and no step is drawn again.
+  const latest = useRef(progress);
+  const questionCount = turns.filter(({ step }) => step.kind === 'exercise').length;
 
-  // The day's work is done with the last answer, even if the line after it is left unread.
-  const isAnswered = turns.length > 0 && turns.every(({ id, step }) => step.kind !== 'exercise' || id in answers);
-  useEffect(() => {
-    if (isAnswered) afterPaint(() => store.dispatch(reviewFinished()));
-  }, [isAnswered, store]);
-
-  // These two never change, so that a step is not drawn again when it comes into view.
   const onAnswer = (outcome: Outcome, chosenIds: string[]): void => {
-    afterPaint(() => store.dispatch(answerRecorded(outcome)));
-    setProgress((last) => {
-      const turn = turns[last.index];
-      return turn ? { ...last, answers: { ...last.answers, [turn.id]: { outcome, chosenIds } } } : last;
+    const { index, answers } = latest.current;
+    latest.current = { index, answers: { ...answers, [turns[index]?.id ?? '']: { outcome, chosenIds } } };
+    setProgress(latest.current);
+    const outcomes = outcomesOf(latest.current);
+    afterPaint(() => {
+      store.dispatch(answerRecorded(outcome));
+      // The day's work is done with the last answer, even if the passage after it is left unread.
+      if (outcomes.length === questionCount) store.dispatch(finishReview(outcomes));
     });
   };
-  const onNext = (): void => setProgress((last) => ({ ...last, index: last.index + 1 }));
+  const onNext = (): void => {
+    const step = turns[latest.current.index]?.step;
+    latest.current = { ...latest.current, index: latest.current.index + 1 };
+    setProgress(latest.current);
+    if (step?.kind === 'passage') store.dispatch(finishPassage(step.passage, questionCount === 0));
+  };
 
-  return { turns, index, answers, onAnswer, onNext, work, outcomes };
+  return { turns, ...progress, onAnswer, onNext, work, outcomes: outcomesOf(progress) };
 }

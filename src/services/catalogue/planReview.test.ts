@@ -1,15 +1,16 @@
 import * as fc from 'fast-check';
 import { soundAlikesIn, unmetIn } from '../../../tests/support/examiner';
-import { TIME } from '../../../tests/support/records';
-import { linesOf } from '../../utils/course/buildTexts';
+import { rightAnswer, TIME } from '../../../tests/support/records';
 import { cardOfSkill, skillsOfCard } from '../../utils/course/skills';
 import { promptOf } from '../../utils/exercise/exercise';
+import { grade } from '../../utils/exercise/grade';
 import { skillsTaughtBy } from '../../utils/lesson/lessonScope';
 import { addDays } from '../../utils/progress/studyDays';
+import { EMPTY_TABLES } from '../../utils/progress/userData';
 import { seededRandom } from '../../utils/random';
-import { canAsk } from '../../utils/review/askSkill';
+import { canAsk, canTellApart } from '../../utils/review/askSkill';
+import { mixUpsAfter } from '../../utils/review/credit';
 import { planReview } from '../../utils/review/planReview';
-import { getLine } from './catalogue';
 import { course } from './course';
 
 const TODAY = '2027-01-05';
@@ -18,19 +19,20 @@ const taughtBy = (lessons) =>
 const words = course.words.filter(({ id }) => canAsk(course, id));
 const wordIds = words.map(({ id }) => id);
 const everySkill = [...new Set([...taughtBy(course.lessons), ...wordIds])];
+const isWritten = (skill) => skill.startsWith('h_');
 const isWord = (skill) => wordIds.includes(skill);
 
 /** `due` has the skill that has waited longest first. */
-function review({ due = [], known = everySkill, mixUps = [], finished = [], read = [] }, seed = 1) {
+function review({ due = [], known = everySkill, mixUps = [], finished = [] }, seed = 1) {
   const record = (days) => ({ stability: 9, difficulty: 5, practisedOn: '2026-01-01', dueOn: addDays(TODAY, days) });
   const history = {
+    ...EMPTY_TABLES,
     schedule: Object.fromEntries([
       ...known.map((skill) => [skill, record(9)]),
       ...due.map((skill, index) => [skill, record(index - due.length)]),
     ]),
     mixUps: mixUps.map((mixUp) => ({ slips: 1, timesToldApart: 0, ...mixUp })),
     lessons: Object.fromEntries(finished.map(({ id }) => [id, { lessonId: id, finishedAt: TIME, place: null }])),
-    readings: Object.fromEntries(read.map(({ id }) => [id, { textId: id, finishedAt: TIME, place: null }])),
     today: TODAY,
   };
   const random = seededRandom(seed);
@@ -40,13 +42,16 @@ function review({ due = [], known = everySkill, mixUps = [], finished = [], read
 
 /** A word with no picture is asked without its meaning, so it is not among the skills. */
 const asks = ({ skills, item }, skill) => skills.includes(skill) || (isWord(skill) && item?.itemId === skill);
+/** An option that differs from the right one in that sign alone. */
 const offers = ({ options }, skill, takenFor) =>
-  options.some(({ slips }) => slips.some((slip) => slip.skill === skill && slip.takenFor === takenFor));
+  options.some(
+    ({ slips: [slip, ...others] }) => slip?.skill === skill && slip.takenFor === takenFor && others.length === 0,
+  );
 const needsEnglish = ({ options }) => options.some(({ shows }) => shows.label && !shows.picture);
 
 describe('a review', () => {
   it('is empty when nothing that can be asked is due', () => {
-    expect(review({ due: ['w_gone', 'x_later', 'r_stress'], finished: course.lessons }).steps).toEqual([]);
+    expect(review({ due: ['w_gone', 'x_later', 'r_stress'], finished: course.lessons.slice(0, -1) }).steps).toEqual([]);
   });
 
   it('is 12 questions after a year away, on the signs and rules that have waited longest', () => {
@@ -54,7 +59,10 @@ describe('a review', () => {
       fc.property(fc.shuffledSubarray(everySkill, { minLength: everySkill.length }), (due) => {
         const { exercises } = review({ due, finished: course.lessons });
         const firstAsked = due
-          .filter((skill) => !isWord(skill))
+          .filter(
+            (skill, index) =>
+              !isWord(skill) && !(isWritten(skill) && due.slice(0, index).filter(isWritten).length >= 2),
+          )
           .slice(0, 10)
           .map((skill) => exercises.findIndex(({ skills }) => skills.includes(skill)));
         expect(exercises).toHaveLength(12);
@@ -64,10 +72,10 @@ describe('a review', () => {
     );
   });
 
-  it('asks signs before words, and four words at most', () => {
-    const { exercises } = review({ due: [...wordIds, 'h_l_bet'] });
-    const asked = ['h_l_bet', ...wordIds.slice(0, 4)];
-    expect(exercises.map((exercise, index) => asks(exercise, asked[index]))).toEqual(Array(5).fill(true));
+  it('asks signs first, handwriting twice at most, and words in the room that is left', () => {
+    const { exercises } = review({ due: [...wordIds, 'h_l_bet', 'h_l_mem', 'h_l_he', 'c_bet'] });
+    const asked = ['h_l_bet', 'h_l_mem', 'c_bet', ...wordIds.slice(0, 9)];
+    expect(exercises.map((exercise, index) => asks(exercise, asked[index]))).toEqual(Array(12).fill(true));
   });
 
   it('asks a due consonant and a due vowel in one question', () => {
@@ -113,6 +121,7 @@ describe('a review', () => {
         const { steps, exercises } = review(history, seed);
         expect(exercises.length).toBeGreaterThan(0);
         expect(exercises.length).toBeLessThanOrEqual(12);
+        expect(exercises.filter(({ kind }) => kind === 'match').length).toBeLessThanOrEqual(2);
         expect(exercises.filter((exercise) => exercise.options.length < 2 || needsEnglish(exercise))).toEqual([]);
         expect(exercises.map(promptOf).filter((prompt, index, all) => prompt === all[index - 1])).toEqual([]);
         expect(new Set(steps.map(({ id }) => id)).size).toBe(steps.length);
@@ -122,28 +131,9 @@ describe('a review', () => {
   });
 });
 
-describe('a review ends', () => {
-  const finished = course.lessons.slice(0, 6);
-  const lastStep = (history, seed) => review({ due: ['c_bet'], ...history }, seed).steps.at(-1);
-
-  it('with a short line of a story that was read', () => {
-    for (const story of course.texts.filter(({ kind }) => kind === 'story')) {
-      const line = getLine(lastStep({ finished, read: [story] }).lineId);
-      expect(linesOf(story)).toContain(line);
-      expect(line.words.length).toBeLessThanOrEqual(6);
-    }
-  });
-
-  it('with a line of a finished lesson until a story is read, and with a question until a lesson is finished', () => {
-    const read = course.texts.filter(({ kind }) => kind !== 'story');
-    expect(finished.flatMap(({ lineIds }) => lineIds)).toContain(lastStep({ finished, read }).lineId);
-    expect(lastStep({}).kind).toBe('exercise');
-  });
-});
-
 describe('a mix-up', () => {
   it('that has no room to be shown brings its option back when its letter is due', () => {
-    const worse = ['h_l_mem', 'h_l_lamed', 'h_l_gimel'].map((takenFor) => ({ skill: 'h_l_bet', takenFor, slips: 2 }));
+    const worse = ['c_mem', 'c_lamed', 'c_gimel'].map((takenFor) => ({ skill: 'c_bet', takenFor, slips: 2 }));
     const { steps, exercises } = review({
       due: ['c_resh'],
       mixUps: [{ skill: 'c_dalet', takenFor: 'c_resh' }, ...worse],
@@ -163,6 +153,19 @@ describe('a mix-up', () => {
       const { steps, exercises } = review({ known, mixUps: [{ skill, takenFor }] });
       expect(steps[0]).toMatchObject({ kind: 'pair', skills: [skill, takenFor] });
       expect([offers(exercises[0], skill, takenFor), offers(exercises[1], takenFor, skill)]).toEqual([true, true]);
+    }
+  });
+
+  it('of any two signs clears by either of its questions, and by none that another sign could answer', () => {
+    const signs = everySkill.filter((skill) => /^[cfv]_/.test(skill));
+    const pairs = signs.flatMap((skill, index) => signs.slice(0, index).map((takenFor) => ({ skill, takenFor })));
+    const cleared = (exercise, mixUps) =>
+      mixUpsAfter(course, mixUps, grade(exercise, rightAnswer(exercise)), TODAY).length === 0;
+    for (const [seed, pair] of pairs.filter(({ skill, takenFor }) => canTellApart(course, skill, takenFor)).entries()) {
+      const { exercises } = review({ known: seed % 2 ? [] : signs, mixUps: [pair] }, seed);
+      expect([pair, exercises.map((exercise) => cleared(exercise, [pair]))]).toEqual([pair, [true, true]]);
+      const twoWays = { ...exercises[0], options: exercises[0].options.filter(({ slips }) => slips.length !== 1) };
+      expect([pair, cleared(twoWays, [pair])]).toEqual([pair, false]);
     }
   });
 

@@ -2,7 +2,7 @@ import { learned, ref } from '../../../tests/support/records';
 import { EMPTY_TABLES } from '../../utils/progress/userData';
 import { findItem } from '../catalogue/catalogue';
 import { course } from '../catalogue/course';
-import { selectContinue } from './continueTarget';
+import { selectContinue, selectLessonBelow, selectStoryBelow } from './continueTarget';
 import { itemViewed } from './events';
 import { lessonFinished, lessonRestarted, lessonStepReached } from './lessonEvents';
 import { selectFinishedLessonCount, selectLessonState, selectNextLesson } from './lessonSelectors';
@@ -26,9 +26,9 @@ function after(makers, tables = {}) {
   return replay({ ...EMPTY_TABLES, ...tables }, events);
 }
 const begin =
-  ({ id }, round = 0) =>
+  ({ id }, round = 0, answers = {}) =>
   () =>
-    lessonStepReached({ lessonId: id, round, seed: 7, stepId: 'row', stepsPassed: 9, missedStepIds: [] });
+    lessonStepReached({ lessonId: id, round, seed: 7, stepId: 'row', stepsPassed: 9, missedStepIds: [], answers });
 const finish = (...some) =>
   some.map(
     ({ id }) =>
@@ -57,11 +57,28 @@ describe('Continue', () => {
 
   test.each([
     ['a finish', finish(second), third],
-    ['a try', fail(second), third],
+    ['a try and a pass', [fail(second), finish(second)].flat(), third],
     ['a repeat', [finish(first, second), finish(first)].flat(), third],
     ['a lesson that the course has lost', finish(first, { id: 'gone' }), second],
   ])('goes onward after %s', (_, events, lesson) => {
     expect(selectContinue(after(events))).toEqual({ kind: 'next', lesson });
+  });
+
+  test('offers a lesson that was not passed again, with the next one below', () => {
+    const offered = (...events) => [selectContinue, selectLessonBelow].map((select) => select(after(events)));
+    expect(offered(...fail(first, first, first))).toEqual([{ kind: 'retry', lesson: first }, second]);
+    expect(offered(...finish(first, second), ...fail(first))).toEqual([{ kind: 'retry', lesson: first }, third]);
+    expect(offered(...fail(second), viewCard)).toMatchObject([{ kind: 'card' }, second]);
+    expect(offered(...fail(second), ...read(STORIES[0]))).toEqual([{ kind: 'retry', lesson: second }, third]);
+  });
+
+  test('stays with a lesson under way after a look into a finished one, but follows a real repeat', () => {
+    const midway = [finish(first, second), begin(third)].flat();
+    expect(selectContinue(after([midway, begin(first, 1, { a: {} })]))).toEqual({ kind: 'step', lesson: third });
+    const repeating = after([midway, begin(first, 1, { a: {}, b: {}, c: {} })]);
+    expect([selectContinue(repeating), selectLessonBelow(repeating)]).toEqual([{ kind: 'step', lesson: first }, third]);
+    expect(selectContinue(after([finish(first), begin(tenth), finish(first)])).lesson).toBe(tenth);
+    expect(selectContinue(after([finish(first), begin(first, 1)]))).toEqual({ kind: 'step', lesson: first });
   });
 
   test('does not offer Aleph after the last lesson alone, which the row below does', () => {
@@ -89,6 +106,19 @@ describe('Continue', () => {
   });
 });
 
+test('Home offers the first unread story that the learner has the signs for, once', () => {
+  const [one, two] = STORIES;
+  const upTo = ({ afterLessonId }) => lessons.slice(0, lessons.findIndex(({ id }) => id === afterLessonId) + 1);
+  const offered = (...events) => selectStoryBelow(after(events));
+  expect([offered(), offered(finish(...upTo(one).slice(0, -1))), offered(fail(...upTo(two)))]).toEqual(
+    Array(3).fill(undefined),
+  );
+  expect([offered(finish(...upTo(two))), offered(finish(...upTo(two)), read(one))]).toEqual([one, two]);
+  expect([offered(finish(...upTo(one)), read(one)), offered(finish(...lessons))]).toEqual([undefined, undefined]);
+  expect(offered(finish(...upTo(one)), () => textPlaceReached(one.id, 3))).toBeUndefined();
+  expect(selectStoryBelow(after([], ALL_SIGNS))).toBe(one);
+});
+
 describe('the path', () => {
   test('a half-done later lesson is next when Continue has moved to a card, and stays begun after another', () => {
     expect(selectNextLesson(after([begin(tenth), viewCard]))).toBe(tenth);
@@ -104,14 +134,14 @@ describe('the path', () => {
   test('tried lessons are not counted as finished, and are offered again when nothing is new', () => {
     const state = after([finish(first), fail(...lessons.slice(1))]);
     expect([selectFinishedLessonCount(state), selectLessonState(state, last)]).toEqual([1, 'tried']);
-    expect(selectNextLesson(state)).toBe(second);
+    expect(selectNextLesson(after([finish(first), fail(...lessons.slice(1)), finish(last)]))).toBe(second);
     expect(selectNextLesson(after(finish(...lessons)))).toBeUndefined();
   });
 
   test('knowing the signs passes over no rule', () => {
     const state = after([], ALL_SIGNS);
     const passedOver = lessons.filter((lesson) => selectLessonState(state, lesson) === 'passedOver');
-    expect(passedOver.map(({ id }) => id)).toEqual(['lamed_tav', 'holam', 'pe', 'kuf_zayin', 'tsadi', 'hatafs']);
+    expect(passedOver.map(({ id }) => id)).toEqual(['lamed_tav', 'holam', 'vav', 'pe', 'kuf_zayin', 'tsadi', 'hatafs']);
     expect(course.rules.filter(({ id }) => passedOver.some(({ teaches }) => teaches.includes(id)))).toEqual([]);
   });
 

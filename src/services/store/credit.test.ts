@@ -1,11 +1,14 @@
 import * as fc from 'fast-check';
 import { Pupil } from '../../../tests/support/Pupil';
-import { ref, right, rightAnswer, wrong, wrongAnswer } from '../../../tests/support/records';
+import { ref, right, rightAnswer, TIME, wrong, wrongAnswer } from '../../../tests/support/records';
+import { checkWordsIn, isPass, scoreOfOutcomes } from '../../utils/lesson/score';
 import { QUIZ_TYPES } from '../../utils/quiz/quiz';
 import { strongerSkills } from '../../utils/review/reviewResult';
 import { course } from '../catalogue/course';
 import { today } from './clock';
-import { answerRecorded, learnedSet } from './events';
+import { answerRecorded, itemViewed, learnedSet } from './events';
+import { lessonRestarted } from './lessonEvents';
+import { finishReview } from './runThunks';
 import { selectTotalAnswers } from './selectors';
 
 const NOW = new Date(2027, 0, 5, 12);
@@ -15,6 +18,8 @@ beforeEach(() => jest.useFakeTimers({ now: NOW }));
 afterEach(() => jest.restoreAllMocks());
 
 const record = (pupil, ...outcomes) => outcomes.forEach((outcome) => pupil.store.dispatch(answerRecorded(outcome)));
+const openCards = (pupil, cards) => cards.forEach(({ id }) => pupil.store.dispatch(itemViewed(ref(id))));
+const streaks = ({ state }) => Object.values(state.progress).filter(({ correctStreak }) => correctStreak > 0);
 const stronger = (pupil, { outcomes }) =>
   strongerSkills({ dueSkills: Object.keys(pupil.state.schedule), mixUps: [] }, outcomes);
 const sorted = (pair) => [...pair].sort().join(' ');
@@ -74,8 +79,126 @@ describe('a learner who is always wrong', () => {
   });
 });
 
+describe('three in a row', () => {
+  const atRandom = (exercise, random) => (random() < 0.5 ? rightAnswer(exercise) : wrongAnswer(exercise, random));
+
+  test('gains nothing from lessons and reviews that are not passed', async () => {
+    let failedRuns = 0;
+    for (let seed = 1; seed <= 30; seed += 1) {
+      const pupil = await Pupil.open({}, seed);
+      const runs = [pupil.takeLesson(first, atRandom), pupil.takeLesson(first, atRandom), pupil.takeReview(atRandom)];
+      if (runs.some(({ outcomes }) => isPass(scoreOfOutcomes(outcomes)))) continue;
+      failedRuns += 1;
+      expect(streaks(pupil)).toEqual([]);
+      expect(Object.values(pupil.state.progress).filter(({ learned }) => learned)).toEqual([]);
+    }
+    expect(failedRuns).toBeGreaterThan(10);
+  });
+
+  test('waits for the pass, across a reopening, and then has every right first try', async () => {
+    const pupil = await Pupil.open();
+    expect(pupil.takeLesson(first, rightAnswer, 15).outcomes.length).toBeGreaterThan(2);
+    expect(streaks(pupil)).toEqual([]);
+    pupil.takeLesson(first, rightAnswer);
+    const records = Object.values(pupil.state.progress);
+    expect(records.map(({ correctStreak }) => correctStreak)).toEqual(records.map(({ timesSeen }) => timesSeen));
+    expect(pupil.state.progress['letter:l_bet'].learned).toBe(true);
+  });
+
+  test('counts only what was right since a card’s last miss, and a miss ends it at once', async () => {
+    const pupil = await Pupil.open();
+    const outcomes = [right('c_bet', 'c_vet'), right('c_bet'), wrong('c_vet'), right('c_bet', 'c_vet'), right('c_mem')];
+    pupil.store.dispatch(finishReview(outcomes));
+    expect(streaks(pupil)).toMatchObject(['l_bet', 'l_mem'].map((itemId) => ({ itemId, correctStreak: 1 })));
+    record(pupil, wrong('c_mem'));
+    expect(streaks(pupil)).toMatchObject([{ itemId: 'l_bet' }]);
+  });
+});
+
+test('a run that another tab has overtaken counts whole, and what both were resumed with counts once', async () => {
+  const pupil = await Pupil.open();
+  const begun = pupil.takeLesson(first, rightAnswer, 15);
+  const runs = [pupil.openRun(first), pupil.openRun(first)].map((run) => pupil.playRun(run, rightAnswer));
+  expect(selectTotalAnswers(pupil.state)).toBe([begun, ...runs].flatMap(({ outcomes }) => outcomes).length);
+  const records = Object.values(pupil.state.progress);
+  expect(records.map(({ correctStreak }) => correctStreak)).toEqual(records.map(({ timesSeen }) => timesSeen));
+  expect(pupil.state.lessons[first.id].place).toBeNull();
+});
+
+test('a lesson that 0.3.0 left half done starts afresh, even if its plan is the same', async () => {
+  const pupil = await Pupil.open();
+  pupil.takeLesson(first, rightAnswer, 15);
+  const lessons = JSON.parse(
+    JSON.stringify(pupil.state.lessons, (key, value) => (key === 'cardIds' ? undefined : value)),
+  );
+  const updated = await Pupil.open({ lessons });
+  expect([pupil.openRun(first).opening.stepsPassed, updated.openRun(first).opening]).toMatchObject([
+    15,
+    { stepsPassed: 0, answers: {}, missedStepIds: [] },
+  ]);
+  updated.takeLesson(first, rightAnswer, 1);
+  expect(updated.state.lessons[first.id].place.stepsPassed).toBe(1);
+});
+
+describe('the last check', () => {
+  const last = course.lessons.at(-1);
+
+  test('takes other words while there are any, and calls them unseen only then', async () => {
+    const pupil = await Pupil.open();
+    const seen = new Set();
+    const verdicts = [];
+    // The first run is given up at the check's third word.
+    const abandoned = pupil.openRun(last);
+    pupil.playRun(abandoned, rightAnswer, abandoned.plan.length - 10);
+    for (const word of checkWordsIn(abandoned.plan).slice(0, 3)) seen.add(word);
+    pupil.store.dispatch(lessonRestarted({ lessonId: last.id, round: 0 }));
+    while (verdicts.at(-1) !== false) {
+      pupil.takeLesson(last, rightAnswer, 3);
+      const run = pupil.openRun(last);
+      const words = checkWordsIn(run.plan);
+      const { isUnseen } = pupil.playRun(run, rightAnswer).ending;
+      expect([words.length, isUnseen]).toEqual([12, words.every((word) => !seen.has(word))]);
+      verdicts.push(isUnseen);
+      for (const word of words) seen.add(word);
+    }
+    expect(verdicts[0]).toBe(true);
+    expect(seen).toEqual(new Set(course.unseenWords.map(({ hebrew }) => hebrew)));
+  });
+
+  test('calls nothing unseen for a learner who took it before the words were listed', async () => {
+    const pupil = await Pupil.open({ lessons: { [last.id]: { lessonId: last.id, finishedAt: TIME, place: null } } });
+    expect([1, 2].map(() => pupil.takeLesson(last, rightAnswer).ending.isUnseen)).toEqual([false, false]);
+  });
+});
+
+describe('a quiz feeds Review', () => {
+  const types = QUIZ_TYPES.filter((type) => type !== 'favorites');
+  const inReview = ({ schedule, mixUps }) =>
+    new Set([...Object.keys(schedule), ...mixUps.flatMap(({ skill, takenFor }) => [skill, takenFor])]);
+
+  test('with nothing that was not taught, marked or opened before', async () => {
+    const pupil = await Pupil.open();
+    for (const lesson of course.lessons.slice(0, 2)) pupil.takeLesson(lesson, rightAnswer);
+    const taught = inReview(pupil.state);
+    for (const type of types) for (const answer of [rightAnswer, wrongAnswer]) pupil.takeQuiz(type, answer);
+    expect(inReview(pupil.state)).toEqual(taught);
+    expect(pupil.weakSpots.length).toBeGreaterThan(0);
+  });
+
+  test('with an opened card, and a launch adds no other', async () => {
+    const pupil = await Pupil.open();
+    pupil.takeQuiz('finals', wrongAnswer);
+    const { progress, quizAttempts, practice } = pupil.state;
+    expect((await Pupil.open({ progress, quizAttempts, practice })).state.schedule).toEqual({});
+    openCards(pupil, [{ id: 'f_mem' }]);
+    pupil.takeQuiz('finals', wrongAnswer);
+    expect(inReview(pupil.state)).toEqual(new Set(['f_mem']));
+  });
+});
+
 test('missing all of Review three days after a letter quiz gains nothing', async () => {
   const pupil = await Pupil.open();
+  openCards(pupil, course.letters);
   pupil.takeQuiz('letters', rightAnswer);
   pupil.waitDays(4);
   const before = pupil.state;
@@ -95,6 +218,7 @@ test('an answer credits no sign that its options all share', async () => {
 
 test('after 10 of 10, nothing needs practice, then or a month later', async () => {
   const pupil = await Pupil.open();
+  openCards(pupil, course.letters);
   pupil.takeQuiz('letters', rightAnswer);
   expect(pupil.weakSpots).toEqual([]);
   pupil.waitDays(30);

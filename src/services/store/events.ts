@@ -36,11 +36,17 @@ export const answerRecorded = createAction('answerRecorded', (outcome: Outcome) 
   payload: { outcome, time: now(), day: today() },
 }));
 
-export const reviewFinished = createAction('reviewFinished', () => ({ payload: { day: today() } }));
+/** `earnedIds` are the cards whose three in a row grows by one, as often as each is listed. */
+export const reviewFinished = createAction('reviewFinished', (isPass: boolean = true, earnedIds: string[] = []) => ({
+  payload: { isPass, earnedIds, time: now(), day: today() },
+}));
 
-export const quizFinished = createAction<{ attempt: QuizAttempt; outcomes: Outcome[]; isNewBest: boolean }>(
-  'quizFinished',
-);
+export const quizFinished = createAction<{
+  attempt: QuizAttempt;
+  /** Each is cut down to the skills that were met before the quiz. */
+  outcomes: Outcome[];
+  isNewBest: boolean;
+}>('quizFinished');
 
 export const settingsChanged = createAction<Partial<Settings>>('settingsChanged');
 export const progressReset = createAction<{ includeFavorites: boolean }>('progressReset');

@@ -1,39 +1,46 @@
-import { itemKey, itemRef } from '../../utils/course/courseItem';
+import type { ItemRef } from '../../utils/course/courseItem';
 import { skillsOfCard } from '../../utils/course/skills';
-import type { Outcome } from '../../utils/exercise/grade';
 import { skillsTaughtBy } from '../../utils/lesson/lessonScope';
-import { newProgress, withAnswers, withLearned, type ItemAnswer } from '../../utils/progress/learning';
+import { withAnswer, withEach, withLearned, withStreak, withTry } from '../../utils/progress/learning';
 import { studyDay } from '../../utils/progress/studyDays';
-import type { QuizAttempt } from '../../utils/progress/userData';
+import type { QuizAttempt, Tables } from '../../utils/progress/userData';
 import { cardsAnswered, mixUpsAfter, scheduleAfter } from '../../utils/review/credit';
 import { withMark, withoutMark, withSkillsMet } from '../../utils/review/schedule';
-import { findItem, findLesson } from '../catalogue/catalogue';
+import { findItem, findLesson, findText } from '../catalogue/catalogue';
 import { course } from '../catalogue/course';
-import { answerRecorded, learnedSet, quizFinished, reviewFinished } from './events';
+import { answerRecorded, itemViewed, learnedSet, quizFinished, reviewFinished } from './events';
 import { lessonFinished } from './lessonEvents';
 import { table, type TableReducers } from './table';
+import { textPlaceReached } from './textTables';
 
-/** A quiz counts for the item that it asked, and for no other. */
-function quizAnswer({ item, correct }: Outcome): ItemAnswer[] {
-  return item ? [{ ...itemRef(item), correct }] : [];
-}
+const itemsOf = (cardIds: string[]): ItemRef[] => cardIds.flatMap((cardId) => findItem(cardId) ?? []);
 
-function practiceAnswers(outcome: Outcome): ItemAnswer[] {
-  const items = cardsAnswered(course, outcome).flatMap((cardId) => findItem(cardId) ?? []);
-  return items.map((item) => ({ ...itemRef(item), correct: outcome.correct }));
+function withEarned(
+  progress: Tables['progress'],
+  { isPass, earnedIds, time }: { isPass: boolean; earnedIds: string[]; time: string },
+): Tables['progress'] {
+  return isPass ? withEach(progress, itemsOf(earnedIds), (record) => withStreak(record, time)) : progress;
 }
 
 const dayOf = ({ finishedAt }: QuizAttempt): string => studyDay(new Date(finishedAt));
 
 export const learningTables: TableReducers<'progress' | 'schedule' | 'mixUps' | 'practice'> = {
   progress: table('progress', (on) => [
-    on(learnedSet, (progress, { item, learned, time }) => ({
-      ...progress,
-      [itemKey(item)]: withLearned(progress[itemKey(item)] ?? newProgress(item), learned, time),
-    })),
-    on(answerRecorded, (progress, { outcome, time }) => withAnswers(progress, practiceAnswers(outcome), time)),
+    on(learnedSet, (progress, { item, learned, time }) =>
+      withEach(progress, [item], (record) => withLearned(record, learned, time)),
+    ),
+    on(answerRecorded, (progress, { outcome }) =>
+      withEach(progress, itemsOf(cardsAnswered(course, outcome)), (record) => withTry(record, outcome.correct)),
+    ),
+    on(lessonFinished, withEarned),
+    on(reviewFinished, withEarned),
+    // A quiz counts for the item that it asked, and for no other.
     on(quizFinished, (progress, { outcomes, attempt }) =>
-      withAnswers(progress, outcomes.flatMap(quizAnswer), attempt.finishedAt),
+      withEach(
+        progress,
+        outcomes.flatMap(({ item, correct }) => (item ? { ...item, correct } : [])),
+        (record, { correct }) => withAnswer(record, correct, attempt.finishedAt),
+      ),
     ),
   ]),
 
@@ -60,6 +67,16 @@ export const learningTables: TableReducers<'progress' | 'schedule' | 'mixUps' | 
 
   practice: table('practice', (on) => [
     on(answerRecorded, (practice) => ({ ...practice, answers: practice.answers + 1 })),
-    on(reviewFinished, (practice, { day }) => ({ ...practice, reviewedOn: day })),
+    on(reviewFinished, (practice, { day, isPass }) => ({ ...practice, reviewedOn: day, wasReviewHard: !isPass })),
+    on(itemViewed, (practice, { pointer: { itemId } }) =>
+      practice.openedIds?.includes(itemId)
+        ? practice
+        : { ...practice, openedIds: [...(practice.openedIds ?? []), itemId] },
+    ),
+    // With no list, a launch would take these answers for an earlier release's, and schedule them.
+    on(quizFinished, (practice) => (practice.openedIds ? practice : { ...practice, openedIds: [] })),
+    on(textPlaceReached, (practice, { textId }) =>
+      practice.ownTextId === textId || findText(textId) ? practice : { ...practice, ownTextId: textId },
+    ),
   ]),
 };

@@ -4,19 +4,33 @@ import { now, today } from './clock';
 
 // `round` is the record's round when the run opened.
 
+interface Reached extends LessonPlace {
+  lessonId: string;
+  round?: number;
+  /** Only where the lesson has the last check. */
+  shownWords?: string[];
+}
+
 /** Work in a lesson: an answer, or a step on. Opening one is none. */
 export const lessonStepReached = createAction(
   'lessonStepReached',
-  ({ lessonId, round = 0, ...place }: LessonPlace & { lessonId: string; round?: number }) => ({
-    payload: { lessonId, round, place, time: now(), day: today() },
+  ({ lessonId, round = 0, shownWords, ...place }: Reached) => ({
+    payload: { lessonId, round, shownWords, place, time: now(), day: today() },
   }),
 );
+
+interface Ended {
+  round?: number;
+  isPass?: boolean;
+  /** As in `reviewFinished`. */
+  earnedIds?: string[];
+}
 
 /** A run has come to its end. Without a pass, the lesson is only tried. */
 export const lessonFinished = createAction(
   'lessonFinished',
-  (lessonId: string, { round = 0, isPass = true }: { round?: number; isPass?: boolean } = {}) => ({
-    payload: { lessonId, round, isPass, time: now(), day: today() },
+  (lessonId: string, { round = 0, isPass = true, earnedIds = [] }: Ended = {}) => ({
+    payload: { lessonId, round, isPass, earnedIds, time: now(), day: today() },
   }),
 );
 

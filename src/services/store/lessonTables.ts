@@ -1,4 +1,4 @@
-import { newRecord, withEnding, withPlace, withRoundOver } from '../../utils/lesson/lessonProgress';
+import { newRecord, withEnding, withPlace, withRoundOver, withWordsShown } from '../../utils/lesson/lessonProgress';
 import type { LessonRecord } from '../../utils/lesson/lessonRecords';
 import { lessonFinished, lessonRestarted, lessonStepReached } from './lessonEvents';
 import { table, type TableReducers } from './table';
@@ -11,8 +11,8 @@ function changed(lessons: Lessons, lessonId: string, change: (record: LessonReco
 
 export const lessonTables: TableReducers<'lessons'> = {
   lessons: table('lessons', (on) => [
-    on(lessonStepReached, (lessons, { lessonId, round, place, time }) =>
-      changed(lessons, lessonId, (record) => withPlace(record, round, place, time)),
+    on(lessonStepReached, (lessons, { lessonId, round, place, shownWords, time }) =>
+      changed(lessons, lessonId, (record) => withPlace(withWordsShown(record, shownWords), round, place, time)),
     ),
     on(lessonFinished, (lessons, { lessonId, round, isPass, time }) =>
       changed(lessons, lessonId, (record) => withEnding(record, round, isPass, time)),

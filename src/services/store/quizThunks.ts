@@ -3,6 +3,7 @@ import { drawAsked, drawQuestion, type QuizSource } from '../../utils/quiz/drawQ
 import { grade } from '../../utils/exercise/grade';
 import { MIN_POOL, type QuizScope, type QuizType } from '../../utils/quiz/quiz';
 import { percent } from '../../utils/quiz/scoring';
+import { outcomeOn, skillsLookedUp } from '../../utils/review/credit';
 import { afterPaint } from '../platform/afterPaint';
 import { itemsByType } from '../catalogue/catalogue';
 import { course } from '../catalogue/course';
@@ -51,7 +52,7 @@ export function answerQuestion(index: number, chosenId: string): AppThunk<boolea
 /** Moves past an answered question, and after the last one records the attempt. */
 export function advanceQuiz(): AppThunk {
   return (dispatch, getState) => {
-    const { activeQuiz: quiz, bestScores } = getState();
+    const { activeQuiz: quiz, bestScores, schedule } = getState();
     if (quiz.status !== 'running' || !isLocked(quiz)) return;
     const { type, scope, startedAt, asked, questions, chosenIds } = quiz;
     const next = asked[questions.length];
@@ -59,7 +60,10 @@ export function advanceQuiz(): AppThunk {
       dispatch(questionAdvanced(drawQuestion(next, quizSource(getState(), type, scope), Math.random)));
       return;
     }
-    const outcomes = questions.map((question, index) => grade(question, chosenIds.slice(index, index + 1)));
+    const met = new Set([...Object.keys(schedule), ...skillsLookedUp(course, getState())]);
+    const outcomes = questions.map((question, index) =>
+      outcomeOn(met, grade(question, chosenIds.slice(index, index + 1))),
+    );
     const missedIds = outcomes.flatMap(({ correct, item }) => (correct || !item ? [] : item.itemId));
     const attempt = {
       id: newId(),

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { studyDay } from '../../utils/progress/studyDays';
 import { askableRecords, daysToNextReview, dueWork, weakSpots } from '../../utils/review/dueWork';
+import { readsDaily } from '../../utils/review/passage';
 import { course } from '../catalogue/course';
 import type { RootState } from './store';
 
@@ -16,13 +17,19 @@ export const selectDueWork = createSelector([selectRecords, selectToday], dueWor
 /** In days from now: zero if something is due, and undefined if nothing is scheduled. */
 export const selectNextDue = createSelector([selectRecords, selectToday], daysToNextReview);
 
-/** "more" and "done" follow today's review, with and without anything left. "none" is a day with nothing due. */
+/** The same, for a learner who may also have a passage each day. */
+export function selectNextReview(state: RootState, now: Date): number | undefined {
+  const days = selectNextDue(state, now);
+  return readsDaily(course, state) ? Math.min(days ?? 1, 1) : days;
+}
+
+/** "more" and "done" follow today's review, with and without anything left. "none" is a day with nothing to do. */
 export type ReviewStatus = 'due' | 'more' | 'done' | 'none';
 
 export function selectReviewStatus(state: RootState, now: Date): ReviewStatus {
   const isDue = selectNextDue(state, now) === 0;
   if (state.practice.reviewedOn === studyDay(now)) return isDue ? 'more' : 'done';
-  return isDue ? 'due' : 'none';
+  return isDue || readsDaily(course, state) ? 'due' : 'none';
 }
 
 export const selectWeakSpots = createSelector([selectRecords, selectToday], weakSpots);

@@ -16,7 +16,7 @@ test('in whatever order tabs report, the furthest place is kept', () => {
 test('a tab that comes late to a step takes back no answer, and its own does not count', () => {
   const record = withPlace(NEW, 0, at(5, { answers: { step5: ANSWER } }), 'now');
   expect(withPlace(record, 0, at(5), 'later')).toBe(record);
-  expect([at(5), at(6), at(5, { seed: 2 })].map((place) => isAnsweredElsewhere(record, 0, place))).toEqual([
+  expect([at(5), at(6), at(5, { seed: 2 })].map((place) => isAnsweredElsewhere(record, place))).toEqual([
     true,
     false,
     false,
@@ -28,7 +28,7 @@ test.each([
   ['started afresh', withRoundOver(withPlace(NEW, 0, at(9), 'now'), 0)],
 ])('a run that was %s stays over, and a new one can begin', (_, record) => {
   expect(withPlace(record, 0, at(20), 'later').place).toBeNull();
-  expect(isAnsweredElsewhere(record, 0, at(20))).toBe(true);
+  expect(isAnsweredElsewhere(record, at(20))).toBe(false);
   const repeating = withPlace(record, 1, at(1), 'later');
   expect(withEnding(repeating, 0, true, 'last').place).toEqual(at(1));
 });

@@ -18,12 +18,16 @@ export function withRoundOver(record: LessonRecord, round: number): LessonRecord
 }
 
 export function withEnding(record: LessonRecord, round: number, isPass: boolean, time: string): LessonRecord {
-  const ending = isPass ? { finishedAt: record.finishedAt ?? time } : { triedAt: record.triedAt ?? time };
+  const ending = isPass ? { finishedAt: record.finishedAt ?? time } : { triedAt: time };
   return { ...withRoundOver(record, round), ...ending, workedAt: time };
 }
 
-/** Whether another tab has already answered this step of this run, or has ended the run. */
-export function isAnsweredElsewhere(record: LessonRecord | undefined, round: number, place: LessonPlace): boolean {
-  const saved = round === roundOf(record) ? record?.place : undefined;
-  return round < roundOf(record) || (saved?.seed === place.seed && saved.answers?.[place.stepId] !== undefined);
+export function withWordsShown(record: LessonRecord, words: string[] | undefined): LessonRecord {
+  if (!words) return record;
+  return { ...record, shownWords: [...(record.shownWords ?? []).filter((word) => !words.includes(word)), ...words] };
+}
+
+/** Whether another tab that shows the same run has already answered this step. */
+export function isAnsweredElsewhere(record: LessonRecord | undefined, { seed, stepId }: LessonPlace): boolean {
+  return record?.place?.seed === seed && record.place.answers?.[stepId] !== undefined;
 }

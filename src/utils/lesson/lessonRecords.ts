@@ -7,6 +7,8 @@ const answerSchema = v.object({
   chosenIds: v.array(v.string()),
   /** The cards of the signs and rules that it got wrong. */
   missedCardIds: v.array(v.string()),
+  /** The cards whose three in a row it ends, or adds to once the run is passed. 0.3.0 has none. */
+  cardIds: v.optional(v.array(v.string())),
 });
 
 const lessonPlaceSchema = v.object({
@@ -19,6 +21,8 @@ const lessonPlaceSchema = v.object({
   stepsPassed: v.optional(count),
   missedStepIds: v.array(v.string()),
   answers: v.optional(v.record(v.string(), answerSchema)),
+  /** The record's `shownWords` when the run began, which the plan depends on too. */
+  shownBefore: v.optional(v.array(v.string())),
   /** Unused, but 0.2.0 in another tab would take a record without it for damaged. */
   isTried: v.boolean(),
 });
@@ -27,11 +31,13 @@ export const lessonRecordSchema = v.object({
   lessonId: v.string(),
   /** The first time that it ended with a pass. */
   finishedAt: v.nullable(time),
-  /** The first time that it ended without one. */
+  /** The last time that it ended without one. */
   triedAt: v.optional(time),
   workedAt: v.optional(time),
   /** Goes up whenever a run ends or is given up, so that a tab which still shows that run can't bring it back. */
   round: v.optional(count),
+  /** The Hebrew of the last check's words that have been shown, the latest last. */
+  shownWords: v.optional(v.array(v.string())),
   place: v.nullable(lessonPlaceSchema),
 });
 

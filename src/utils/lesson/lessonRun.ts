@@ -1,23 +1,62 @@
-import type { Course } from '../course/course';
+import type { Course, Lesson } from '../course/course';
 import { cardOfSkill } from '../course/skills';
 import type { Outcome } from '../exercise/grade';
-import type { LessonPlace } from './lessonRecords';
+import { perRecord } from '../perRecord';
+import { newSeed, seededRandom, type Random } from '../random';
+import { cardsAnswered } from '../review/credit';
+import { roundOf } from './lessonProgress';
+import type { LessonPlace, LessonRecord } from './lessonRecords';
 import { turnsOf } from './lessonTurns';
+import { planLesson } from './planLesson';
 import type { Step } from './step';
 
-function hashOf(plan: Step[]): number {
+/** One going through a lesson. */
+export interface LessonRun {
+  lessonId: string;
+  plan: Step[];
+  /** The record's round when it opened. */
+  round: number;
+  opening: LessonPlace;
+}
+
+/** Goes into a saved place, and shows when an update has given its seed another meaning. */
+export const hashOf = perRecord((plan: Step[]): number => {
   const text = JSON.stringify(plan.map((step) => [step.id, step.kind === 'exercise' && step.prompt]));
   return [...text].reduce((hash, character) => (Math.imul(hash, 31) + character.charCodeAt(0)) | 0, 0);
-}
+});
 
 export function startOf(plan: Step[], seed: number): LessonPlace {
-  const stepId = plan[0]?.id ?? '';
-  return { seed, plan: hashOf(plan), stepId, stepsPassed: 0, missedStepIds: [], answers: {}, isTried: false };
+  return { seed, stepId: plan[0]?.id ?? '', stepsPassed: 0, missedStepIds: [], answers: {}, isTried: false };
 }
 
-/** False once an update has changed the plan, or taken the step away. */
-export function canResume(plan: Step[], saved: LessonPlace): boolean {
-  return saved.plan === hashOf(plan) && turnsOf(plan, saved).some(({ id }) => id === saved.stepId);
+/** An answer without `cardIds` is 0.3.0's: it was chosen among other options, and has had its credit. */
+function canResume(plan: Step[], saved: LessonPlace): boolean {
+  return (
+    Object.values(saved.answers ?? {}).every(({ cardIds }) => cardIds) &&
+    saved.plan === hashOf(plan) &&
+    turnsOf(plan, saved).some(({ id }) => id === saved.stepId)
+  );
+}
+
+/** Undefined but for the last lesson. Before 0.4.0 no list was kept, so any of the words may have been shown. */
+function wordsShown(course: Course, lesson: Lesson, record: LessonRecord | undefined): string[] | undefined {
+  if (lesson !== course.lessons.at(-1)) return undefined;
+  return record ? (record.shownWords ?? course.unseenWords.map(({ hebrew }) => hebrew)) : [];
+}
+
+/** At the saved place, or else at the start. */
+export function openRun(course: Course, lesson: Lesson, record: LessonRecord | undefined, random: Random): LessonRun {
+  const saved = record?.place;
+  const lessonId = lesson.id;
+  if (saved) {
+    const plan = planLesson(course, lesson, seededRandom(saved.seed), saved.shownBefore);
+    if (canResume(plan, saved)) return { lessonId, plan, round: roundOf(record), opening: saved };
+  }
+  const [seed, shownBefore] = [newSeed(random), wordsShown(course, lesson, record)];
+  const plan = planLesson(course, lesson, seededRandom(seed), shownBefore);
+  // A later round replaces a place that can't be reopened, however far on that was.
+  const round = roundOf(record) + (saved ? 1 : 0);
+  return { lessonId, plan, round, opening: { ...startOf(plan, seed), ...(shownBefore && { shownBefore }) } };
 }
 
 /** A word's meaning has a card too, but it is no sign, and no step can show it. */
@@ -26,19 +65,22 @@ function missedCards(course: Course, { slips }: Outcome): string[] {
   return [...new Set(cardIds)].filter((cardId) => !course.words.some(({ id }) => id === cardId));
 }
 
-/** An answer already given stands. */
+/** A miss that comes back is no first try. */
+export const isFirstTry = (plan: Step[], { stepId }: LessonPlace): boolean => plan.some(({ id }) => id === stepId);
+
 export function placeOnceAnswered(
   course: Course,
+  plan: Step[],
   place: LessonPlace,
   outcome: Outcome,
   chosenIds: string[],
 ): LessonPlace {
   const { stepId, missedStepIds, answers } = place;
-  if (answers?.[stepId]) return place;
+  const cardIds = isFirstTry(plan, place) ? cardsAnswered(course, outcome) : [];
   return {
     ...place,
     missedStepIds: outcome.correct ? missedStepIds : [...missedStepIds, stepId],
-    answers: { ...answers, [stepId]: { chosenIds, missedCardIds: missedCards(course, outcome) } },
+    answers: { ...answers, [stepId]: { chosenIds, missedCardIds: missedCards(course, outcome), cardIds } },
   };
 }
 

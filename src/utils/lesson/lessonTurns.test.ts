@@ -4,7 +4,7 @@ import { turnsOf } from './lessonTurns';
 const ask = (id, prompt = id) => ({ id, kind: 'exercise', prompt });
 const ROW = { id: 'row', kind: 'row' };
 const LINES = ['line:1', 'line:2'].map((id) => ({ id, kind: 'line' }));
-const FINALE = ['finale:1', 'finale:2'].map((id) => ({ ...ask(id), isFinale: true }));
+const FINALE = ['finale:1', 'finale:2'].map((id) => ({ ...ask(id), checkWord: id }));
 
 /** `misses` gives the cards that each missed turn got wrong. */
 const placeWith = (misses) => ({

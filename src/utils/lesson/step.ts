@@ -14,8 +14,6 @@ export interface ExerciseStep {
   draw: (random: Random) => Exercise;
   /** Steps that share it ask the same thing, and must not follow each other. */
   prompt?: string;
-  /** One of the words that end the path, which no lesson has shown. */
-  isFinale?: boolean;
   /** The Hebrew of a word of the last check, which no lesson has shown. */
   checkWord?: string;
 }

@@ -1,6 +1,7 @@
 import type { Course } from '../course/course';
-import { cardOfSkill, type SkillId } from '../course/skills';
+import { cardOfSkill, skillsOfCard, type SkillId } from '../course/skills';
 import type { Outcome } from '../exercise/grade';
+import type { Tables } from '../progress/userData';
 import { canTellApart } from './askSkill';
 import { withMixUps } from './mixUps';
 import type { MixUp, Schedule } from './reviewRecords';
@@ -14,6 +15,35 @@ export function cardsAnswered(course: Course, { item, passed, slips }: Outcome):
   const skills: SkillId[] = [...passed, ...slips.map(({ skill }) => skill)];
   const cardIds = skills.flatMap((skill) => cardOfSkill(course, skill) ?? []);
   return [...new Set(item?.itemType === 'syllable' ? [...cardIds, item.itemId] : cardIds)];
+}
+
+/** What a passed run adds to three in a row: each card once for every right first try since its last miss. */
+export function cardsEarned(answers: { cardIds: string[]; correct: boolean }[]): string[] {
+  return answers.reduce<string[]>(
+    (earned, { cardIds, correct }) =>
+      correct ? [...earned, ...cardIds] : earned.filter((id) => !cardIds.includes(id)),
+    [],
+  );
+}
+
+export const cardsEarnedBy = (course: Course, outcomes: Outcome[]): string[] =>
+  cardsEarned(outcomes.map((outcome) => ({ cardIds: cardsAnswered(course, outcome), correct: outcome.correct })));
+
+/** What a quiz's answer says of the skills that were `met` before it. A guess at any other is no work for Review. */
+export function outcomeOn(met: ReadonlySet<SkillId>, outcome: Outcome): Outcome {
+  const slips = outcome.slips
+    .filter(({ skill }) => met.has(skill))
+    .map(({ skill, takenFor }) => (takenFor && met.has(takenFor) ? { skill, takenFor } : { skill }));
+  return { ...outcome, passed: outcome.passed.filter((skill) => met.has(skill)), slips };
+}
+
+/** The skills of every card that was opened or is learned. */
+export function skillsLookedUp(
+  course: Course,
+  { progress, practice }: Pick<Tables, 'progress' | 'practice'>,
+): SkillId[] {
+  const learnedIds = Object.values(progress).flatMap(({ itemId, learned }) => (learned ? itemId : []));
+  return [...learnedIds, ...(practice.openedIds ?? [])].flatMap((itemId) => skillsOfCard(course, itemId));
 }
 
 /**

@@ -1,21 +1,23 @@
-import { linesOf } from '../course/buildTexts';
-import type { Course, Line } from '../course/course';
-import { cardOfSkill, type SkillId } from '../course/skills';
+import type { Course } from '../course/course';
+import { cardOfSkill, handwritingSkill, type SkillId } from '../course/skills';
+import { preferring } from '../exercise/choosing';
 import { promptOf, type Exercise } from '../exercise/exercise';
 import type { Known } from '../exercise/known';
 import type { Step } from '../lesson/step';
+import { once } from '../once';
 import type { Tables } from '../progress/userData';
-import { pick, type Random } from '../random';
+import type { Random } from '../random';
 import { askSkill } from './askSkill';
 import { askableRecords, dueWork } from './dueWork';
 import { lessonsTaken } from './lessonsTaken';
+import { isPassageDue, passageFor, type Reading } from './passage';
 import type { MixUp } from './reviewRecords';
 
 /** What a learner has done, up to today. */
-export type History = Pick<Tables, 'schedule' | 'mixUps' | 'lessons' | 'readings'> & { today: string };
+export type History = Pick<Tables, 'schedule' | 'mixUps'> & Reading & { today: string };
 
 export const MOST_QUESTIONS = 12;
-const MOST_MEANINGS = 4;
+const MOST_HANDWRITING = 2;
 /** Each takes two questions, which leaves half of a review for what else is due. */
 const MOST_PAIRS = 3;
 const DRAWS_FOR_A_NEW_PROMPT = 8;
@@ -24,6 +26,8 @@ const DRAWS_FOR_A_NEW_PROMPT = 8;
 class Questions {
   readonly steps: Step[] = [];
   private readonly prompts: string[] = [];
+  private pairs = 0;
+  private handwritten = 0;
 
   /** `wanted` holds the due skills that no question has tested yet. */
   constructor(
@@ -32,20 +36,19 @@ class Questions {
     private readonly random: Random,
   ) {}
 
-  get count(): number {
-    return this.prompts.length;
-  }
-
   wants(skill: SkillId): boolean {
-    return this.count < MOST_QUESTIONS && this.wanted.includes(skill);
+    return this.hasRoom(skill, 1) && this.wanted.includes(skill);
   }
 
-  addPair({ skill, takenFor }: MixUp): void {
+  /** Adds nothing, and says so, if there is no room for it. */
+  addPair({ skill, takenFor }: MixUp): boolean {
+    if (this.pairs === MOST_PAIRS || !this.hasRoom(skill, 2)) return false;
+    this.pairs += 1;
     this.steps.push({ id: `pair:${skill}:${takenFor}`, kind: 'pair', skills: [skill, takenFor] });
-    // A handwritten letter has one prompt, so it goes second if it has just been asked.
     const isAsked = this.add(skill, takenFor);
     this.add(takenFor, skill);
     if (!isAsked) this.add(skill, takenFor);
+    return true;
   }
 
   /** Adds nothing, and says so, if it could only repeat the last prompt. */
@@ -53,9 +56,17 @@ class Questions {
     const exercise = this.draw(skill, rival);
     if (!exercise) return false;
     this.prompts.push(promptOf(exercise));
+    if (exercise.kind === 'match') this.handwritten += 1;
     this.wanted = this.wanted.filter((other) => other !== skill && !exercise.skills.includes(other));
-    this.steps.push({ id: `ask:${this.count}:${skill}`, kind: 'exercise', draw: () => exercise });
+    this.steps.push({ id: `ask:${this.prompts.length}:${skill}`, kind: 'exercise', draw: () => exercise });
     return true;
+  }
+
+  private hasRoom(skill: SkillId, count: number): boolean {
+    const isHandwriting = skill.startsWith(handwritingSkill(''));
+    return (
+      this.prompts.length + count <= MOST_QUESTIONS && !(isHandwriting && this.handwritten + count > MOST_HANDWRITING)
+    );
   }
 
   private draw(skill: SkillId, rival: SkillId | undefined): Exercise | undefined {
@@ -76,39 +87,37 @@ function knownFrom(course: Course, history: History): Known {
   return { course, ids: new Set([...scheduled, ...taught]) };
 }
 
-/** As long as a lesson's lines are. A quotation that runs on past the line would be cut off. */
-function isShortLine({ words, hebrew }: Line): boolean {
-  return words.length >= 2 && words.length <= 6 && hebrew.split('"').length % 2 === 1;
-}
-
-/** Of one story that was read to its end, or with none yet, of the lessons taken. */
-function linesRead(course: Course, history: History, random: Random): string[] {
-  const stories = course.texts.filter(({ id, kind }) => kind === 'story' && history.readings[id]?.finishedAt);
-  const lines = stories.length > 0 ? linesOf(pick(stories, random)).filter(isShortLine) : [];
-  if (lines.length > 0) return lines.map(({ id }) => id);
-  return lessonsTaken(course, history.lessons).flatMap(({ lesson }) => lesson.lineIds);
-}
-
 function rivalOf(skill: SkillId, mixUps: MixUp[]): SkillId | undefined {
   const mixUp = mixUps.find((each) => each.skill === skill || each.takenFor === skill);
   return mixUp && (mixUp.skill === skill ? mixUp.takenFor : mixUp.skill);
 }
 
-/** Mixed-up pairs, then the signs and rules that are due, then a few words, and a line to read. Empty if nothing is due. */
-export function planReview(course: Course, history: History, random: Random): Step[] {
+function planQuestions(course: Course, history: History, random: Random): Step[] {
   const { dueSkills, mixUps } = dueWork(askableRecords(course, history.schedule, history.mixUps), history.today);
   const questions = new Questions(knownFrom(course, history), dueSkills, random);
   const wordIds = new Set(course.words.map(({ id }) => id));
 
-  for (const mixUp of mixUps.slice(0, MOST_PAIRS)) questions.addPair(mixUp);
-  for (const skill of dueSkills.filter((id) => !wordIds.has(id))) {
-    if (questions.wants(skill)) questions.add(skill, rivalOf(skill, mixUps.slice(MOST_PAIRS)));
+  const waiting = mixUps.filter((mixUp) => !questions.addPair(mixUp));
+  for (const skill of preferring(dueSkills, (id) => !wordIds.has(id))) {
+    if (questions.wants(skill)) questions.add(skill, rivalOf(skill, waiting));
   }
-  for (const word of dueSkills.filter((id) => wordIds.has(id)).slice(0, MOST_MEANINGS)) {
-    if (questions.wants(word)) questions.add(word, undefined);
-  }
+  return questions.steps;
+}
 
-  const lineIds = linesRead(course, history, random);
-  if (questions.count === 0 || lineIds.length === 0) return questions.steps;
-  return [...questions.steps, { id: 'line', kind: 'line', lineId: pick(lineIds, random) }];
+/** Mixed-up pairs, then the signs and rules that are due, then words, and a passage. Empty if there is nothing to do. */
+export function planReview(course: Course, history: History, random: Random): Step[] {
+  const questions = planQuestions(course, history, random);
+  const cut = passageFor(course, history, history.today);
+  if (!cut || (questions.length === 0 && !isPassageDue(course, history, history.today))) return questions;
+  const passage = once(cut);
+  return [
+    ...questions,
+    {
+      id: 'passage',
+      kind: 'passage',
+      get passage() {
+        return passage();
+      },
+    },
+  ];
 }

@@ -3,14 +3,14 @@ import { handwritingSkill, skillsOfCard, type SkillId } from '../course/skills';
 import { skillsTaughtBy } from '../lesson/lessonScope';
 import { studyDay } from '../progress/studyDays';
 import type { Tables } from '../progress/userData';
+import { skillsLookedUp } from './credit';
 import { lessonsTaken } from './lessonsTaken';
 import type { Schedule } from './reviewRecords';
 import { withMark, withMisses, withSkillsMet } from './schedule';
 
-function fromOtherTables(course: Course, { progress, lessons, quizAttempts, mixUps }: Tables, today: string): Schedule {
+function fromOtherTables(course: Course, tables: Tables, today: string): Schedule {
+  const { progress, lessons, quizAttempts, mixUps, practice } = tables;
   const dayOf = (time?: string | null): string => (time && Date.parse(time) > 0 ? studyDay(new Date(time)) : today);
-  const inPrint = (itemId: string): SkillId[] =>
-    skillsOfCard(course, itemId).filter((skill) => skill !== handwritingSkill(itemId));
   const items = Object.values(progress);
   const missedIds = new Set(quizAttempts.flatMap((attempt) => attempt.missedIds));
   let schedule: Schedule = {};
@@ -21,6 +21,9 @@ function fromOtherTables(course: Course, { progress, lessons, quizAttempts, mixU
   for (const { lesson, takenAt } of lessonsTaken(course, lessons)) {
     schedule = withSkillsMet(schedule, skillsTaughtBy(course, lesson), dayOf(takenAt));
   }
+  const met = practice.openedIds && new Set([...Object.keys(schedule), ...skillsLookedUp(course, tables)]);
+  const inPrint = (itemId: string): SkillId[] =>
+    skillsOfCard(course, itemId).filter((skill) => skill !== handwritingSkill(itemId) && (!met || met.has(skill)));
   for (const { itemId, timesSeen, timesCorrect, correctStreak } of items) {
     if (timesSeen > 0) schedule = withSkillsMet(schedule, inPrint(itemId), today);
     if (correctStreak > 0) missedIds.delete(itemId);
@@ -32,7 +35,7 @@ function fromOtherTables(course: Course, { progress, lessons, quizAttempts, mixU
 
 /**
  * The schedule, with every skill that it lacks and that the other tables tell of: what was learned, taught by a
- * lesson, or answered. What was missed and not answered rightly since is due.
+ * lesson, or met and answered. What was missed and not answered rightly since is due.
  */
 export function rebuiltSchedule(course: Course, tables: Tables, today: string): Schedule {
   const implied = fromOtherTables(course, tables, today);

@@ -34,6 +34,12 @@ export const practiceSchema = v.object({
   answers: count,
   /** The day of the last finished review. */
   reviewedOn: v.nullable(day),
+  /** That review ended without a pass. */
+  wasReviewHard: v.optional(v.boolean()),
+  /** The items whose cards have been opened. Before 0.4.0 no list was kept, and every quiz answer fed Review. */
+  openedIds: v.optional(v.array(v.string())),
+  /** The learner's own text that was last worked on. */
+  ownTextId: v.optional(v.string()),
 });
 
 export type SkillRecord = v.InferOutput<typeof skillRecordSchema>;

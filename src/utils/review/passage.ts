@@ -1,0 +1,102 @@
+import { linesOf } from '../course/buildTexts';
+import type { Course, CourseText, Line } from '../course/course';
+import type { ReviewPassage } from '../lesson/step';
+import { daysBetween } from '../progress/studyDays';
+import type { OwnText } from '../progress/textRecords';
+import type { Tables } from '../progress/userData';
+import { pick } from '../random';
+import { boxParagraphs, wordsIn, type PageWord } from '../reader/boxes';
+import { storyText } from '../reader/passages';
+import { lessonsTaken } from './lessonsTaken';
+
+export type Reading = Pick<Tables, 'lessons' | 'ownTexts' | 'readings' | 'practice'>;
+
+export const MOST_WORDS = 40;
+/** A passage is cut no shorter than this for the sake of a good ending. */
+const FEWEST_WORDS = 26;
+/** Best first: the end of a sentence, a verse or a line; a comma or an etnahta; a space, which a maqaf doesn't have. */
+const ENDINGS = [/[.!?:\u05C3\n]/, /[,;\u0591]/, /\s/];
+
+/** The one last worked on, or else the newest, of those that are not marked as read or have been begun again. */
+function ownTextBeingRead({ ownTexts, readings, practice }: Reading): OwnText | undefined {
+  const open = ownTexts.filter(({ id }) => !readings[id]?.finishedAt || readings[id].place !== null);
+  return open.find(({ id }) => id === practice.ownTextId) ?? open.at(-1);
+}
+
+const isPathOver = ({ lessons }: Course, records: Reading['lessons']): boolean =>
+  Boolean(records[lessons.at(-1)?.id ?? '']?.finishedAt);
+
+/** Such a learner has a passage even on a day with nothing due. */
+export const readsDaily = (course: Course, tables: Reading): boolean =>
+  isPathOver(course, tables.lessons) || ownTextBeingRead(tables) !== undefined;
+
+export const isPassageDue = (course: Course, tables: Reading, today: string): boolean =>
+  tables.practice.reviewedOn !== today && readsDaily(course, tables);
+
+/** How many of `words` make a passage. */
+function lengthOfPassage(hebrew: string, words: PageWord[]): number {
+  if (words.length <= MOST_WORDS) return words.length;
+  const withGaps = words.slice(0, MOST_WORDS).map(({ place }, index) => hebrew.slice(place, words[index + 1]?.place));
+  const lengths = ENDINGS.map((ending) => withGaps.findLastIndex((word) => ending.test(word)) + 1);
+  return lengths.find((length) => length >= FEWEST_WORDS) ?? MOST_WORDS;
+}
+
+/** From the learner's place. After its end the text starts again, since a portion is practised until it is known. */
+function ownPassage({ id, title, hebrew }: OwnText, place: number): ReviewPassage {
+  const all = wordsIn(boxParagraphs(hebrew));
+  const words = all.slice(
+    Math.max(
+      0,
+      all.findIndex((word) => word.place >= place),
+    ),
+  );
+  const length = lengthOfPassage(hebrew, words);
+  const last = words[length - 1];
+  const next = { textId: id, place: words[length]?.place ?? 0 };
+  return { hebrew: hebrew.slice(words[0]?.place, last && last.place + last.text.length), title, isOwn: true, next };
+}
+
+/** As many of the first lines as make a passage. */
+function linesThatFit(lines: Line[]): Line[] {
+  let count = 0;
+  return lines.filter(({ words }, index) => (count += words.length) <= MOST_WORDS || index === 0);
+}
+
+/** The last is filled from the end backwards, so that no day gets only a scrap. */
+function inPassages(lines: Line[], from = 0): Line[][] {
+  const first = linesThatFit(lines.slice(from));
+  if (from + first.length < lines.length) return [first, ...inPassages(lines, from + first.length)];
+  return [linesThatFit([...lines].reverse()).reverse()];
+}
+
+/** Each in turn, one a day. */
+const todays = <Item>(items: Item[], today: string): Item =>
+  pick(items, () => (Math.abs(daysBetween('1970-01-01', today) % items.length) + 0.5) / items.length);
+
+function storyPassage(stories: CourseText[], today: string): ReviewPassage {
+  const all = stories.flatMap((story) => inPassages(linesOf(story)).map((lines) => ({ lines, title: story.title })));
+  const { lines, title } = todays(all, today);
+  return { hebrew: storyText(lines), translation: storyText(lines, 'meaning'), title };
+}
+
+/** One line while the path lasts, and as many as fit after it. */
+function lessonPassage(course: Course, lineIds: string[], isOver: boolean, today: string): ReviewPassage {
+  const taken = course.lines.filter(({ id }) => lineIds.includes(id));
+  const lines = todays(isOver ? inPassages(taken) : taken.map((line) => [line]), today);
+  const apart = (side: 'hebrew' | 'meaning'): string => lines.map((line) => line[side]).join('\n');
+  return { hebrew: apart('hebrew'), translation: apart('meaning') };
+}
+
+/**
+ * The next of the learner's own text, else part of a story that was read, else a lesson's line. It is cut out only when
+ * it is called for, which keeps that work from a review's opening.
+ */
+export function passageFor(course: Course, tables: Reading, today: string): (() => ReviewPassage) | undefined {
+  const own = ownTextBeingRead(tables);
+  if (own) return () => ownPassage(own, tables.readings[own.id]?.place ?? 0);
+  const stories = course.texts.filter(({ id, kind }) => kind === 'story' && tables.readings[id]?.finishedAt);
+  if (stories.length > 0) return () => storyPassage(stories, today);
+  const lineIds = lessonsTaken(course, tables.lessons).flatMap(({ lesson }) => lesson.lineIds);
+  if (lineIds.length === 0) return undefined;
+  return () => lessonPassage(course, lineIds, isPathOver(course, tables.lessons), today);
+}
