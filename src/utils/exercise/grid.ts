@@ -20,7 +20,7 @@ export interface Cell {
 export const NO_SKILL = '';
 
 /**
- * Texts that differ in two places. A row is a consonant in one of them, and a column most often a vowel in the other.
+ * Texts that differ in two places. A row is a consonant in one of them, and a column a vowel or a rule in the other.
  * All of Hear's and Say's options come from one.
  */
 export interface Grid {

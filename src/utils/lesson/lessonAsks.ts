@@ -5,7 +5,15 @@ import { writtenIn } from '../exercise/drawMatch';
 import type { Spot } from '../exercise/grid';
 import type { Known } from '../exercise/known';
 import type { Sign } from '../exercise/signs';
-import { canReadSpot, gridsOfSigns, letterGrid, readableSpots, ruleSpots, wordSpots } from '../exercise/spots';
+import {
+  canReadSpot,
+  drillSpots,
+  gridsOfSigns,
+  letterGrid,
+  readableSpots,
+  ruleSpots,
+  wordSpots,
+} from '../exercise/spots';
 import type { ExercisePlanner, Planned } from './ExercisePlanner';
 
 // The exercises that a lesson is made of. Each is undefined where too little is known, or all of it has been asked.
@@ -46,12 +54,9 @@ export function askFirstUse(
 }
 
 /** Say, on a made-up word that is new to this lesson. */
-export function askDrill(planner: ExercisePlanner, known: Known, spots: Spot[]): Planned | undefined {
-  const unseen = shuffled(
-    spots.filter(({ cell }) => !planner.hasShown(cell)),
-    planner.random,
-  );
-  return planner.ask('say', known, unseen);
+export function askDrill(planner: ExercisePlanner, known: Known, { skill }: Sign): Planned | undefined {
+  const unseen = drillSpots(known, skill).filter(({ cell }) => !planner.hasShown(cell));
+  return planner.ask('say', known, shuffled(unseen, planner.random));
 }
 
 /** One by one, since most lessons need only the first. */

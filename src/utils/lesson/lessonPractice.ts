@@ -5,7 +5,7 @@ import { hasRivalThatStartsAlike } from '../exercise/drawRead';
 import type { Exercise } from '../exercise/exercise';
 import { knownSigns, type Known } from '../exercise/known';
 import { signsOfItem, type Sign } from '../exercise/signs';
-import { drillSpots, lessonWordSpots } from '../exercise/spots';
+import { lessonWordSpots } from '../exercise/spots';
 import type { ExercisePlanner, Planned } from './ExercisePlanner';
 import { askDrill, askHandwriting, askRule, askSyllable, spotsOfWords, unseenFirst } from './lessonAsks';
 import { lessonsBefore, listedWords } from './lessonScope';
@@ -60,8 +60,7 @@ function asksOf(
   const syllable = (kind: 'hear' | 'say', sign: Sign): Planned | undefined =>
     askSyllable(planner, known, kind, sign, partners());
 
-  const drill = (some: Sign[]): Planned | undefined =>
-    firstOf(some, ({ skill }) => askDrill(planner, known, drillSpots(known, skill)));
+  const drill = (some: Sign[]): Planned | undefined => firstOf(some, (sign) => askDrill(planner, known, sign));
   const oneMoreTry =
     (sign: Sign): Ask =>
     () =>
@@ -74,15 +73,8 @@ function asksOf(
   const earlierDrill: Ask = () => drill(untested(earlier));
   const unshown = (): Word[] => unlisted.filter((word) => !planner.hasShown(word));
   // Say is for print that is new, and longer than a syllable.
-  const newWord: Ask = () =>
-    planner.ask(
-      'say',
-      known,
-      spotsOfWords(
-        known,
-        unshown().filter(({ ipa }) => ipa.includes('ˈ')),
-      ),
-    );
+  const isLong = ({ ipa }: Word): boolean => ipa.includes('ˈ');
+  const newWord: Ask = () => planner.ask('say', known, spotsOfWords(known, unshown().filter(isLong)));
   const earlierRule: Ask = () => firstOf(rules, (id) => askRule(planner, known, id));
   const saidSyllable: Ask = () => firstOf([...leastTried(signs), ...earlier], (sign) => syllable('say', sign));
   const earlierSign: Ask = () => firstOf(untested(earlier), (sign) => syllable('hear', sign));
@@ -103,30 +95,11 @@ function asksOf(
   return {
     owed: [
       ...signs.map((sign) => () => (planner.hasTested(sign.skill) ? undefined : syllable('hear', sign))),
-      ...signs.map(
-        ({ itemId }) =>
-          () =>
-            askHandwriting(planner, known, itemId),
-      ),
+      ...signs.map((sign) => () => askHandwriting(planner, known, sign.itemId)),
       ...repeated(signs.map(oneMoreTry), TRIES_ON_A_NEW_SIGN - 1),
     ],
     own: repeated([...ownRules.map((id) => () => askRule(planner, known, id)), () => ownWord('say'), newDrill], room),
-    says: [
-      newWord,
-      newDrill,
-      earlierDrill,
-      newDrill,
-      newWord,
-      earlierRule,
-      newDrill,
-      earlierDrill,
-      newDrill,
-      earlierDrill,
-      earlierDrill,
-      saidSyllable,
-      saidSyllable,
-      saidSyllable,
-    ],
+    says: [...repeated([newWord, earlierDrill, earlierRule, newDrill], 3), ...repeated([saidSyllable], 3)],
     extras: [
       read,
       build,
