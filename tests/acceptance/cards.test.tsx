@@ -3,9 +3,9 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Dimensions, ScrollView, StyleSheet } from 'react-native';
 import { openMisses } from '../../src/components/navigation/navigation';
 import { deckOf, itemsByType } from '../../src/services/catalogue/catalogue';
-import { FRAME_MS, launch, press, relaunch, tap, tapButton, text, wait, wake } from '../support/app';
+import { FRAME_MS, launch, openTab, press, relaunch, tap, tapButton, text, wait, wake } from '../support/app';
 import { device } from '../support/device';
-import { TIME } from '../support/records';
+import { favorites, TIME } from '../support/records';
 import { joinedClip } from '../../src/utils/voice/clips';
 
 const PHONE = Dimensions.get('window');
@@ -203,4 +203,13 @@ test('at the largest text size, a footer’s text stops at double', async () => 
   const label = within(screen.getByTestId('footer')).getByText('Listen');
   expect(label).toHaveStyle({ fontSize: 34, lineHeight: 48 });
   expect(label.props.allowFontScaling).toBe(false);
+});
+
+test('Favorites keeps its chip when the last row goes, and leaves an empty list only out of sight', async () => {
+  await launch('/favorites', { favorites: favorites('l_bet', 'w_toda') });
+  await tapButton('Remove Bet from favorites');
+  expect(screen.getByTestId('favorites-filter-letters')).toBeSelected();
+  await openTab('Home');
+  await openTab('Favorites');
+  expect(screen.getByTestId('favorites-filter-words')).toBeSelected();
 });

@@ -69,13 +69,18 @@ test('the index jumps far, and the arrows go on from there', async ({ page }) =>
 });
 
 test('the index shows its last item and draws its first, whether or not it has to scroll', async ({ page }) => {
-  await page.goto('/item/letter/l_tav');
-  for (let height = 560; height <= 920; height += 10) {
-    await page.setViewportSize({ width: 390, height });
-    await tap(page.getByTestId('item-index'));
-    await expect(page.getByTestId('cell-l_tav'), `at ${height}`).toBeInViewport({ ratio: 1 });
-    await expect(page.getByTestId('cell-l_aleph'), `at ${height}`).toBeAttached();
-    await tap(page.getByRole('button', { name: 'Close the index' }));
+  for (const [type, last, step] of [
+    ['letter', 'l_tav', 10],
+    ['syllable', 's_tav_shva', 60],
+  ] as const) {
+    await page.goto(`/item/${type}/${last}`);
+    for (let height = 560; height <= 920; height += step) {
+      await page.setViewportSize({ width: 390, height });
+      await page.getByTestId('item-index').dispatchEvent('click');
+      await expect(page.getByTestId(`cell-${last}`), `at ${height}`).toBeInViewport({ ratio: 1 });
+      if (type === 'letter') await expect(page.getByTestId('cell-l_aleph'), `at ${height}`).toBeAttached();
+      await page.getByRole('button', { name: 'Close the index' }).dispatchEvent('click');
+    }
   }
 });
 

@@ -9,20 +9,21 @@ import { boxStyle } from './boxStyle';
 import { barScale } from './maxScale';
 import { useLayout } from './useLayout';
 
-interface ChoiceProps {
+interface ChoiceProps<Value> {
   testID: string;
   label: string;
+  choice: Value;
   isChosen: boolean;
-  onChoose: () => void;
+  onChoose: (choice: Value) => void;
 }
 
-function ChoiceChip({ testID, label, isChosen, onChoose }: ChoiceProps): ReactElement {
+function ChoiceChip<Value>({ testID, label, choice, isChosen, onChoose }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   const { tap } = useFeedback();
   const { height } = useLayout();
   const guard = useTapGuard(() => {
     tap();
-    onChoose();
+    onChoose(choice);
   });
   return (
     <Chip
@@ -63,7 +64,8 @@ export function Chips<Value extends string>({ name, labels, counts, value, onCha
           testID={`${name}-${choice}`}
           label={counts ? `${labels[choice]} ${counts[choice]}` : labels[choice]}
           isChosen={choice === value}
-          onChoose={() => onChange(choice)}
+          choice={choice}
+          onChoose={onChange}
         />
       ))}
     </View>

@@ -52,7 +52,7 @@ export function Screen({ title, isTab, leading = BACK, trailing, children }: Pro
         <MaxScaleContext value={HEADER_SCALE}>
           <View style={[styles.header, isTab && styles.tabHeader]}>
             {!isTab && leading}
-            <AppText role="heading" variant="title" color="accent" numberOfLines={2} style={styles.title}>
+            <AppText role="heading" variant="title" color="accent" style={styles.title}>
               {title}
             </AppText>
             {trailing}
@@ -122,6 +122,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.xs,
   },
   tabHeader: { paddingHorizontal: SPACE.l },
-  title: { flex: 1 },
+  // In a browser, one long word would otherwise push the controls out.
+  title: { flex: 1, minWidth: 0 },
   footer: { flexGrow: 0, flexShrink: 0, maxHeight: '50%', borderTopWidth: 1, borderColor: colors.faintRule },
 }));

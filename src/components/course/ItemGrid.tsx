@@ -85,9 +85,10 @@ export function ItemGrid({ items, onOpen, current, footer }: Props): ReactElemen
   const currentRow = rows.findIndex((row) => current && row.items.includes(current));
   // Near the top, the current row is in view already.
   const isNearTop = currentRow < 1 || offsetOf(currentRow + 2) < room;
-  const firstRow = isNearTop
-    ? 0
-    : Math.max(0, Math.min(visibleRows > 3 ? currentRow - 1 : currentRow, rows.length - visibleRows + 1));
+  // The row above is shown too if there is room, and at the end as many as fit.
+  const roomyRow = offsetOf(currentRow + 2) - offsetOf(currentRow - 1) < room ? currentRow - 1 : currentRow;
+  const lastFirstRow = offsets.findIndex((offset) => offsetOf(rows.length) - offset < room);
+  const firstRow = isNearTop ? 0 : Math.min(roomyRow, lastFirstRow);
   // A list draws the rows above its initial one only after a scroll, which never comes if they all fit.
   const mayFit = rows.length <= visibleRows;
   const scrollToRow = (index: number): void => list.current?.scrollToIndex({ index, animated: false });

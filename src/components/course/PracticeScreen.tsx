@@ -57,7 +57,7 @@ function Practice({ first }: { first: Syllable }): ReactElement {
     vowelId: first.vowelId,
     hasLanded: false,
   });
-  const { speak } = useFeedback();
+  const { speakUnasked } = useFeedback();
   const { height, fontScale, isLandscape } = useLayout();
   const syllable = nearestSyllable(syllablesOf(choice.consonantId), getItem(choice.vowelId).record) ?? first;
   const { audioAsset } = syllable;
@@ -65,8 +65,8 @@ function Practice({ first }: { first: Syllable }): ReactElement {
   useViewedItem(item, 'wheels');
   useClipsOnShow([audioAsset]);
   useEffect(() => {
-    if (choice.hasLanded) speak(audioAsset);
-  }, [choice, audioAsset, speak]);
+    if (choice.hasLanded) speakUnasked(audioAsset);
+  }, [choice, audioAsset, speakUnasked]);
 
   const reach = height / fontScale > (isLandscape ? 480 : 760) ? 2 : 1;
   return (

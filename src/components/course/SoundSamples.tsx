@@ -10,12 +10,14 @@ import { HebrewText } from '../common/HebrewText';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { useRoom } from '../common/useLayout';
+import { useCannotListen } from '../exercise/useCannotListen';
 
 /** Examples that speak when tapped. */
 export function SoundSamples({ samples }: { samples: Sample[] }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { speak } = useFeedback();
+  const { speakUnasked } = useFeedback();
+  const cannotListen = useCannotListen();
   const width = useRoom() / Math.min(2, samples.length) - SPACE.s;
   return (
     <View style={styles.samples}>
@@ -23,12 +25,12 @@ export function SoundSamples({ samples }: { samples: Sample[] }): ReactElement {
         <Tappable
           key={hebrew}
           aria-label={`Play ${hebrew}, ${reading}`}
-          onPress={() => speak(audioAsset)}
+          onPress={() => speakUnasked(audioAsset)}
           style={styles.sample}
         >
           <HebrewText size={34}>{hebrew}</HebrewText>
           <AppText fitWidth={width}>{reading}</AppText>
-          <Icon name="volume-high" color={colors.accent} size={20} />
+          <Icon name={cannotListen ? 'ear-hearing-off' : 'volume-high'} color={colors.accent} size={20} />
         </Tappable>
       ))}
     </View>

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { useAppSelector } from '../../providers/storeHooks';
 import { Fresh } from '../../providers/TapGuard';
 import { SPACE } from '../../providers/theme';
@@ -28,24 +29,9 @@ const FILTER_OF: Record<ItemType, Filter> = {
 /** The least that a row and the gap below it take. */
 const ROW_HEIGHT = 76;
 
-function FavoriteList({ items }: { items: CourseItem[] }): ReactElement {
-  const { height } = useLayout();
-  return (
-    <List
-      {...KEYBOARD_SCROLLS}
-
-      data={items}
-      keyExtractor={({ itemId }) => itemId}
-      renderItem={({ item }) => <FavoriteRow item={item} />}
-      initialNumToRender={Math.ceil(height / ROW_HEIGHT) - 1}
-      windowSize={5}
-      contentContainerStyle={styles.list}
-      ListEmptyComponent={
-        <EmptyState icon="star-outline" message="Tap the star on any letter, syllable or word to save it here." />
-      }
-    />
-  );
-}
+const EMPTY = (
+  <EmptyState icon="star-outline" message="Tap the star on any letter, syllable or word to save it here." />
+);
 
 function useFavoritesByFilter(): Record<Filter, CourseItem[]> {
   const newestFirst = [...useAppSelector(selectFavoriteItems)].reverse();
@@ -60,17 +46,34 @@ export function FavoritesScreen(): ReactElement {
     syllables: favorites.syllables.length,
     words: favorites.words.length,
   };
-  const [chosenFilter, setFilter] = useState<Filter>();
-  // Until the learner chooses, it shows the first filter that has anything.
-  const filter = chosenFilter ?? (Object.keys(FILTERS) as Filter[]).find((name) => counts[name] > 0) ?? 'letters';
+  const { height } = useLayout();
+  const list = useRef<FlatList<CourseItem>>(null);
+  const firstFilled = (Object.keys(FILTERS) as Filter[]).find((name) => counts[name] > 0);
+  const [filter, setFilter] = useState(firstFilled ?? 'letters');
+  // An empty list gives way to a filled one only out of sight, never under a finger.
+  if (!useIsFocused() && counts[filter] === 0 && firstFilled) setFilter(firstFilled);
+  const choose = (choice: Filter): void => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    setFilter(choice);
+  };
 
   return (
     <Screen title="Favorites" isTab>
       <View style={styles.filters}>
-        <Chips name="favorites-filter" labels={FILTERS} counts={counts} value={filter} onChange={setFilter} />
+        <Chips name="favorites-filter" labels={FILTERS} counts={counts} value={filter} onChange={choose} />
       </View>
-      <Fresh key={filter} of={counts[filter]}>
-        <FavoriteList items={favorites[filter]} />
+      <Fresh of={`${filter} ${counts[filter]}`}>
+        <List
+          {...KEYBOARD_SCROLLS}
+          ref={list}
+          data={favorites[filter]}
+          keyExtractor={({ itemId }) => itemId}
+          renderItem={({ item }) => <FavoriteRow item={item} />}
+          initialNumToRender={Math.ceil(height / ROW_HEIGHT) - 1}
+          windowSize={5}
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={EMPTY}
+        />
       </Fresh>
     </Screen>
   );

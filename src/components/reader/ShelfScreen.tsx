@@ -10,6 +10,7 @@ import { ownTextDeleted } from '../../services/store/textTables';
 import type { CourseText } from '../../utils/course/course';
 import type { OwnText } from '../../utils/progress/textRecords';
 import { shelfProblem } from '../../utils/reader/ownText';
+import { titleOf } from '../../utils/reader/title';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -42,7 +43,7 @@ function OwnRow({ text }: { text: OwnText }): ReactElement {
       {isAsking && (
         <ConfirmDialog
           title="Delete this text?"
-          message={`“${text.title}” will be erased from this device. This can’t be undone.`}
+          message={`“${titleOf(text)}” will be erased from this device. This can’t be undone.`}
           cancelLabel="Keep it"
           confirmLabel="Delete"
           onCancel={() => setAsking(false)}

@@ -18,6 +18,7 @@ import {
   titleProblem,
   type Draft,
 } from '../../utils/reader/ownText';
+import { titleOf } from '../../utils/reader/title';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -72,7 +73,7 @@ function TextForm({ edited }: { edited?: OwnText }): ReactElement {
     const draft = storable({ title: isSecond && title === stored.title ? '' : title, hebrew }, others);
     dispatch(ownTextSaved({ id, ...draft }, edited));
     if (isSecond)
-      tell(`This text was changed in another tab too. Your version is saved beside it, as “${draft.title}”.`);
+      tell(`This text was changed in another tab too. Your version is saved beside it, as “${titleOf(draft)}”.`);
     setExit({ leave: () => (id === edited?.id ? router.dismissTo(`/read/${id}`) : router.replace(`/read/${id}`)) });
   };
 

@@ -7,6 +7,7 @@ import { useColors } from '../../providers/ThemeProvider';
 import { selectIsRead, selectPlace } from '../../services/store/textSelectors';
 import type { CourseText } from '../../utils/course/course';
 import type { OwnText } from '../../utils/progress/textRecords';
+import { titleOf } from '../../utils/reader/title';
 import { AppText } from '../common/AppText';
 import Icon from '../common/Icon';
 import { Picture } from '../common/Picture';
@@ -28,7 +29,7 @@ export function TextRow({ text, detail }: { text: CourseText | OwnText; detail?:
   return (
     <Row
       testID={`text-${text.id}`}
-      title={text.title}
+      title={titleOf(text)}
       detail={detail}
       leading={
         picture ? (

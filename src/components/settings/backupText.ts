@@ -5,6 +5,7 @@ import { MAX_FILE_MB, type FileFault, type RestoreOutcome } from '../../services
 import type { OwnText } from '../../utils/progress/textRecords';
 import type { Tables } from '../../utils/progress/userData';
 import { sumAttempts } from '../../utils/quiz/scoring';
+import { titleOf } from '../../utils/reader/title';
 
 export type Refusal = FileFault | Exclude<RestoreOutcome, 'done'> | 'undoLost';
 
@@ -37,7 +38,7 @@ function countsOf(counts: Count[]): string {
   );
 }
 
-export const nameTexts = (texts: OwnText[]): string => listOf(texts.map(({ title }) => `“${title}”`));
+export const nameTexts = (texts: OwnText[]): string => listOf(texts.map((text) => `“${titleOf(text)}”`));
 
 /** What was done after the time `since`, or empty if nothing was. Like the other screens, it counts no unknown id. */
 function describeWork(
