@@ -52,7 +52,7 @@ export function Screen({ title, isTab, leading = BACK, trailing, children }: Pro
         <MaxScaleContext value={HEADER_SCALE}>
           <View style={[styles.header, isTab && styles.tabHeader]}>
             {!isTab && leading}
-            <AppText role="heading" variant="title" color="accent" style={styles.title}>
+            <AppText role="heading" variant="title" color="accent" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
             {trailing}

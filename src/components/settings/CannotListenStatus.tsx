@@ -16,7 +16,7 @@ export function CannotListenStatus(): ReactElement {
       <Button
         testID="can-listen"
         icon="volume-high"
-        label="Turn the sound back on"
+        label="Turn sound on"
         onPress={() => dispatch(cannotListenSet(false))}
       />
     </Panel>

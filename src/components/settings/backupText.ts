@@ -2,6 +2,7 @@ import moment from 'moment';
 import { findItem, findLesson } from '../../services/catalogue/catalogue';
 import type { Backup } from '../../services/storage/backup';
 import { MAX_FILE_MB, type FileFault, type RestoreOutcome } from '../../services/store/backupThunks';
+import { now } from '../../services/store/clock';
 import type { OwnText } from '../../utils/progress/textRecords';
 import type { Tables } from '../../utils/progress/userData';
 import { sumAttempts } from '../../utils/quiz/scoring';
@@ -40,31 +41,31 @@ function countsOf(counts: Count[]): string {
 
 export const nameTexts = (texts: OwnText[]): string => listOf(texts.map((text) => `“${titleOf(text)}”`));
 
-/** What was done after the time `since`, or empty if nothing was. Like the other screens, it counts no unknown id. */
+/** What was done at the times that count, or empty if nothing was. Like the other screens, it counts no unknown id. */
 function describeWork(
   { lessons, progress, quizAttempts, studyDays, favorites, ownTexts }: Tables,
-  since: string,
+  counts: (time: string) => boolean,
 ): string {
-  const isLater = (time?: string | null): boolean => (time ?? '') >= since;
+  const isCounted = (time?: string | null): boolean => counts(time ?? '');
   const finished = Object.values(lessons).filter(({ lessonId, finishedAt }) => finishedAt && findLesson(lessonId));
   const learned = Object.values(progress).filter((record) => record.learned && findItem(record.itemId));
-  const starred = favorites.filter(({ itemId, addedAt }) => findItem(itemId) && isLater(addedAt));
-  const texts = ownTexts.filter(({ addedAt }) => isLater(addedAt));
+  const starred = favorites.filter(({ itemId, addedAt }) => findItem(itemId) && isCounted(addedAt));
+  const texts = ownTexts.filter(({ addedAt }) => isCounted(addedAt));
   return countsOf([
-    [finished.filter(({ finishedAt }) => isLater(finishedAt)).length, 'finished lesson', 'finished lessons'],
-    [learned.filter(({ learnedAt }) => isLater(learnedAt)).length, 'learned card', 'learned cards'],
-    [sumAttempts(quizAttempts.filter(({ finishedAt }) => isLater(finishedAt))).quizzes, 'quiz', 'quizzes'],
+    [finished.filter(({ finishedAt }) => isCounted(finishedAt)).length, 'finished lesson', 'finished lessons'],
+    [learned.filter(({ learnedAt }) => isCounted(learnedAt)).length, 'learned card', 'learned cards'],
+    [sumAttempts(quizAttempts.filter(({ finishedAt }) => isCounted(finishedAt))).quizzes, 'quiz', 'quizzes'],
     [starred.length, 'favorite', 'favorites'],
     [texts.length, `text of your own (${nameTexts(texts)})`, `texts of your own (${nameTexts(texts)})`],
-    [studyDays.filter(isLater).length, 'study day', 'study days'],
+    [studyDays.filter(isCounted).length, 'study day', 'study days'],
   ]);
 }
 
-export const describeProgress = (tables: Tables): string => describeWork(tables, '') || 'no progress';
+export const describeProgress = (tables: Tables): string => describeWork(tables, () => true) || 'no progress';
 
 /** For a step that keeps nothing of what is here. Edits and reviews have no time to count them by. */
 export function describeLoss(tables: Tables): string {
-  const work = describeWork(tables, tables.lastRestore.restoredAt ?? '');
+  const work = describeWork(tables, (time) => time >= (tables.lastRestore.restoredAt ?? '') && time <= now());
   return `Anything done since the last restore will be lost for good${work && `, including ${work}`}.`;
 }
 
