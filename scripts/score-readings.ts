@@ -1,48 +1,86 @@
-// Scores the reader on a TSV with a header row and three columns: pointed word, its sounds, its stress from the end.
-// Usage: tsx scripts/score-readings.ts FILE [--misses]
+// Scores the reader on TSV files with a header row. The header says what a file holds:
+//   pointed, sounds, stress_from_end   a dictionary's readings
+//   pointed, count                     running words, with an optional column `source`
+// Usage: tsx scripts/score-readings.ts FILE... [--misses]
 import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import { course } from '../src/services/catalogue/course';
-import { readWord } from '../src/utils/hebrew/readWord';
+import { readWord, type WordReading } from '../src/utils/hebrew/readWord';
+
+type TsvRow = Partial<Record<string, string>>;
+
+interface Word {
+  pointed: string;
+  count: number;
+  row: TsvRow;
+  reading?: WordReading;
+}
 
 const { positionals, values } = parseArgs({ allowPositionals: true, options: { misses: { type: 'boolean' } } });
-const [path] = positionals;
-if (!path) throw new Error('Usage: tsx scripts/score-readings.ts FILE [--misses]');
+if (positionals.length === 0) throw new Error('Usage: tsx scripts/score-readings.ts FILE... [--misses]');
 
-const plain = (transliteration: string): string => transliteration.replaceAll("'", '');
-
-const results = readFileSync(path, 'utf8')
-  .trim()
-  .split(/\r?\n/)
-  .slice(1)
-  .map((row) => {
-    const [pointed = '', sounds = '', stress = ''] = row.split('\t');
-    const result = readWord(pointed, course.glossary);
-    const reading = result.source === 'unread' ? undefined : result;
-    const others = reading?.otherReadings.map(({ transliteration }) => plain(transliteration)) ?? [];
-    return {
-      line: [pointed, sounds, stress, reading?.transliteration, reading?.stressFromEnd, ...others].join('\t'),
-      soundsRight: reading !== undefined && plain(reading.transliteration) === sounds,
-      stressShown: typeof reading?.stressFromEnd === 'number',
-      stressRight: (reading?.stressFromEnd ?? 1) === Number(stress),
-      hasOthers: others.length > 0,
-    };
-  });
-type Result = (typeof results)[number];
-
-function report(label: string, among: Result[], counts: (result: Result) => boolean): void {
-  const count = among.filter(counts).length;
-  console.log(`${label}: ${((100 * count) / among.length).toFixed(1)}% (${count} of ${among.length})`);
+function read(pointed: string): WordReading | undefined {
+  const reading = readWord(pointed, course.glossary);
+  return reading.source === 'unread' ? undefined : reading;
 }
 
-if (values.misses) {
-  for (const { line, soundsRight, stressRight } of results) {
-    if (!soundsRight || !stressRight) console.log(`${soundsRight ? 'stress' : 'sounds'}\t${line}`);
+function wordsOf(path: string): Word[] {
+  const [header = [], ...lines] = readFileSync(path, 'utf8')
+    .trim()
+    .split(/\r?\n/)
+    .map((line) => line.split('\t'));
+  return lines.map((cells) => {
+    const row: TsvRow = Object.fromEntries(header.map((name, index) => [name, cells[index]]));
+    const { pointed = '', count = '1' } = row;
+    return { pointed, count: Number(count), row, reading: read(pointed) };
+  });
+}
+
+const total = (words: Word[]): number => words.reduce((sum, { count }) => sum + count, 0);
+
+function report(label: string, among: Word[], passes: (word: Word) => boolean): void {
+  const misses = among.filter((word) => !passes(word));
+  const passed = total(among) - total(misses);
+  console.log(`  ${label}: ${((100 * passed) / total(among)).toFixed(2)}% (${passed} of ${total(among)})`);
+  if (!values.misses) return;
+  for (const { row, reading } of misses) console.log(['   ', ...Object.values(row), reading?.ipa].join('\t'));
+}
+
+const showsStress = ({ reading }: Word): boolean => typeof reading?.stressFromEnd === 'number';
+const hasSeveralVowels = ({ reading }: Word): boolean => /[aeiou].*[aeiou]/.test(reading?.ipa ?? '');
+
+function scoreDictionary(words: Word[]): void {
+  report('Every sound right', words, ({ row, reading }) => reading?.transliteration.replaceAll("'", '') === row.sounds);
+  report(
+    'Shown stress right',
+    words.filter(showsStress),
+    ({ row, reading }) => reading?.stressFromEnd === Number(row.stress_from_end),
+  );
+}
+
+const withoutDots = (pointed: string): string => pointed.replace(/[\u05B9\u05BA\u05C2]/g, '');
+/** A word such as טוֹב has no vowel left, and is never guessed. */
+const keepsAVowel = ({ pointed }: Word): boolean => /[\u05B0-\u05B8\u05BB\u05C7]|ו\u05BC/.test(pointed);
+const readsTheSame = ({ pointed, reading }: Word): boolean =>
+  read(withoutDots(pointed))?.transliteration === reading?.transliteration;
+
+function scoreRunningWords(words: Word[]): void {
+  const readable = words.filter(({ reading }) => reading);
+  report('Given a reading', words, ({ reading }) => reading !== undefined);
+  report(
+    'The same without holam and sin’s dot, of those that keep a vowel',
+    readable.filter(keepsAVowel),
+    readsTheSame,
+  );
+}
+
+for (const path of positionals) {
+  const all = wordsOf(path);
+  for (const source of new Set(all.map(({ row }) => row.source))) {
+    const words = all.filter(({ row }) => row.source === source);
+    console.log(source ?? basename(path));
+    (words[0]?.row.sounds === undefined ? scoreRunningWords : scoreDictionary)(words);
+    report('Stress shown, of two syllables or more', words.filter(hasSeveralVowels), showsStress);
   }
 }
-const shown = results.filter(({ stressShown }) => stressShown);
-report('Every sound right', results, ({ soundsRight }) => soundsRight);
-report('With the stress too', results, ({ soundsRight, stressRight }) => soundsRight && stressRight);
-report('Stress shown', results, ({ stressShown }) => stressShown);
-report('Shown stress right', shown, ({ stressRight }) => stressRight);
-report('Given a second reading', results, ({ hasOthers }) => hasOthers);

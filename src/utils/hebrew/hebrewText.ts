@@ -1,6 +1,7 @@
 export const MARK = {
   shva: '\u05B0',
   hatafSegol: '\u05B1',
+  hatafPatach: '\u05B2',
   hatafKamatz: '\u05B3',
   hirik: '\u05B4',
   tsere: '\u05B5',

@@ -1,4 +1,5 @@
-import { firstVerdict, type Patterns } from './wordShape';
+import { LISTED, listed } from './listedWords';
+import { firstVerdict, type Row } from './wordShape';
 
 export interface KamatzVerdict {
   isO: boolean;
@@ -10,53 +11,49 @@ const O = { isO: true, isSure: true };
 const LIKELY_A = { isO: false, isSure: false };
 const LIKELY_O = { isO: true, isSure: false };
 
+const firstKamatzOf = (list: string): string => listed(list, (shape) => shape.replace('ā', '_'));
+
 /**
  * Kamatz is "o" in a closed syllable with no stress, and the spelling shows neither for certain.
  * In these shapes _ is the kamatz in question, ! is that kamatz with a meteg or a chanting mark, and - is a maqaf.
  */
-const PATTERNS: Patterns<KamatzVerdict> = [
-  ['(?:P|^d·?ə)k·?[_!]l-?$', O], // כָּל
-  ['P(?:q·?[_!]dāš|š·?[_!]rāš)(?:iym|[aāeē]y)', LIKELY_O], // קָדָשִׁים
-  ['^(?:wə|û)?(?:mē)?h[_!]Gŏ', A], // הָאֳנִיָּה
-  ['^(?:wə|û)?[bkl]·?[_!]Gŏ', LIKELY_A], // בָּאֳנִיָּה
-  ['[_!]Cŏ', LIKELY_O], // צָהֳרַיִם
-  ['!', A],
+export const KAMATZ_ROWS: Row<KamatzVerdict>[] = [
+  ['"All", even with a meteg', '(?:P|^d·?ə)k·?[_!]l-?$', O, 'כָּל דְּכָל כָּֽל־'],
+  ['A listed "o"', firstKamatzOf(LISTED.kamatzO), O, 'קָדְשׁוֹ'],
+  ['A listed "o" that has a twin with "a"', firstKamatzOf(LISTED.kamatzLikelyO), LIKELY_O, 'חָכְמָה קָדָשִׁים'],
+  ['A listed "a"', firstKamatzOf(LISTED.kamatzA), A, 'צָרְפַת בָּרְכִי בָּתִּים'],
+  ['A prefix before a hataf kamatz', 'W(?:mē)?[hbkl]·?[_!]Gŏ', LIKELY_A, 'הָאֳנִיָּה בָּאֳנִיָּה'],
+  ['Before a hataf kamatz', '[_!]Cŏ', LIKELY_O, 'פָּעֳלוֹ'],
 
   // At the end of a word
-  ['^wa[ytn]·āC_Cə?-?$', O], // וַיָּקָם
-  ['P(?:ḥ_q|ʿ_z|r_b|t·?_m)-$', LIKELY_O], // חָק־
-  ['^(?:w[aə])?(?:[ytlʾ]·?[iea]C[əăĕ]|C[əăĕ])C_[^ʾhyw]ə?-$', LIKELY_O], // יִשְׁמָר־
-  ['_Cə?-?$|_Cə(?:t·ə|ʾ)-?$', A],
+  ['A short verb in a story', '^wa[ytn]·āC_Cə?-?$', O, 'וַיָּקָם'],
+  ['A short noun before a maqaf', 'P(?:ḥ_q|ʿ_z|r_b|t·?_m)-$', LIKELY_O, 'חָק־'],
+  ['A verb before a maqaf', 'W(?:[ytlʾ]·?[iea]C[əăĕ]|C[əăĕ])C_[^ʾhyw]ə?-$', LIKELY_O, 'יִשְׁמָר־'],
+  ['Any other last syllable', '_Cə?-?$|_Cə(?:t·ə|ʾ)-?$', A, 'לָךְ שָׁוְא'],
 
   // Before a dagesh
-  ['_C·(?:ā[hʾ]|ə)?-?$|b·?_t·', A], // לָמָּה, בָּתִּים
-  ['_[^ʾhy]·(?:ēn[ûi]|ək|[ēe]y?kā|ānû|ān|iy-?$)', O], // חָנֵּנוּ, עָזִּי
-  ['_[^ʾhy]·', LIKELY_A],
+  ['Before a dagesh and "me", "us" or "you"', '_[^ʾhy]·(?:ēn[ûi]|ək|[ēe]y?kā|ānû|iy-?$)', O, 'חָנֵּנוּ עָזִּי'],
+  ['Before a dagesh inside a word', '_[^ʾhy]·(?!(?:ā[hʾ]|ə)?-?$)', LIKELY_A, 'עָזּוֹ'],
 
   // Before a shva
-  ['_yə|_Cəyāh$', A], // לַיְלָה in pause, הָיְתָה
-  ['b·?_rək[^·]|q·?_rəbē|š·?_rət[^·]|ʿ_ləm(?:āʾ|ay|iyn|ēy)', A], // בָּרְכוּ, קָרְבֵנוּ, מְשָׁרְתָיו, עָלְמָא
-  ['^(?:wə|û)?(?:mē)?[hbkl]·?_rəC(?:iy|[āôûuo])C', A], // הָרְשָׁעִים
-  ['(?:mə|[ytn]·?ə|it?əC·?)C_[rʾ]ə', A], // מְפָרְשִׁים
-  ['_Cə(?:t·(?:ā|iy)|nû)-?$', A], // אָכָלְתָּ, נָתְנוּ
-  ['_tə[kn][^·]|Ph(?:iC·|ēC)_Cə|m·?_ʿəlāh|_CəCiyn$', A], // יִרְאָתְךָ, הִשָּׁמְדָם
-  ['_CəCə|_Cə[bgdkpt]·', O], // קָדְשְׁךָ, קָרְבָּן
-  ['(?:[ytn]·?[ia]|ʾe)C[əăĕ][^ʾhḥʿ]·?_Cək[āe]|l·?(?:išəm_r|aʿăb_d)ək', O], // יִשְׁמָרְךָ, לִשְׁמָרְךָ
-  ['_Cək(?:ā|e[mn])-?$', A], // יָדְךָ
-  ['P(?:ḥ_kəm|ʿ_rəl|ʿ_ṣəm|ʿ_rəm|ḥ_rəb|y·?_zəm|ʾ_pən)āh-?$', LIKELY_O], // חָכְמָה
-  ['^(?:wə|û)?l[əi]C_CəCāh', O], // לְעָבְדָהּ
-  ['_CəCāh·-?$', LIKELY_O],
-  ['P(?:ʾ_kəl|ḥ_CəC)āh-?$', LIKELY_A], // אָכְלָה is "she ate", or "food"
-  ['_CəCāʾ-?$', LIKELY_A], // סָבְתָא
-  ['_CəC(?:āh-?$|û(?!t-?$))', A], // שָׁמְרָה, שָׁמְרוּ
-  ['^(?:w[aə])?[th]·?[iē]C_CəCiy-?$', A], // תִּשָּׁמְרִי
-  ['_CəC(?:ā|a)t(?:ô|āh|ək|ēn|ām|eh|an)', LIKELY_O],
-  ['P(?:Cə)?C_Cə', O], // קָדְשׁוֹ, זָכְרֵנוּ
-  ['_Cə', LIKELY_O], // צִפָּרְנַיִם, but also many loanwords
+  ['Before yod', '_yə|_Cəyāh$', A, 'הָיְתָה'],
+  ['"The" before resh', 'W(?:mē)?[hbkl]·?_rəC(?:iy|[āôûuoē])C', A, 'הָרְשָׁעִים'],
+  ['In place of a dagesh in resh or aleph', '(?:mə|[ytn]·?ə|it?əC·?|i[sšṣz]ə(?=[tṭd]))C_[rʾ]ə', A, 'מְפָרְשִׁים'],
+  ['A past verb at a pause', '_Cə(?:t·(?:ā|iy)|nû)-?$', A, 'אָכָלְתָּ'],
+  ['A feminine noun with "your"', '_tək[^·]', A, 'נַחֲלָתְךָ'],
+  ['A verb like הִשָּׁמֵר', 'Ph(?:iC·|ēC)_Cə|W[th]·?[iē]C_CəCiy-?$', A, 'הִשָּׁמְדָם תִּשָּׁמְרִי'],
+  ['An Aramaic plural', '_CəCiyn$', A, 'אָמְרִין'],
+  ['A syllable that is surely closed', '_CəCə|_Cə[bgdkpt]·', O, 'אָכְלְךָ קָרְבָּן'],
+  ['A future verb with "you"', '(?:[ytn]·?[ia]|ʾe)C[əăĕ][^ʾhḥʿ]·?_Cək[āe]', O, 'יִשְׁמָרְךָ'],
+  ['A noun with "your"', '_Cək(?:ā|e[mn])-?$', A, 'יָדְךָ'],
+  ['A noun like חָכְמָה, shown by its prefix', 'W(?:[bkl]·?[əiaā]|m·?[iē]|h[aāe])C_CəCāh', LIKELY_O, 'לְאָכְלָה בְּחָזְקָה'],
+  ['"She did", or a noun like חָכְמָה', '_CəCā[hʾ]-?$', LIKELY_A, 'אָכְלָה'],
+  ['"They did"', '_CəCû(?!t-?$)', A, 'שָׁמְרוּ'],
+  ['Any other before a shva', '_Cə', LIKELY_O, 'מָתְנַיִם כָּתְנֹת'],
 ];
 
 /** `shape` has _ or ! in place of the kamatz. */
 export function kamatzVerdict(shape: string, isLoanword: boolean): KamatzVerdict {
-  const verdict = firstVerdict(shape, PATTERNS) ?? A;
+  const verdict = firstVerdict(shape, KAMATZ_ROWS) ?? A;
   return isLoanword && verdict.isO ? LIKELY_A : verdict;
 }

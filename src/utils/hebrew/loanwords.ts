@@ -1,52 +1,57 @@
-import { fits } from './wordShape';
+import { firstVerdict, type Row } from './wordShape';
 
-/** Loanwords aren't spelled with ע, שׂ or a hataf. */
-const NATIVE_SIGN = '[ʿśăĕŏ]';
+/** A loanword keeps its own stress and its own runs of consonants. Some spellings would suit either kind of word. */
+type Origin = 'hebrew' | 'foreign' | 'either';
 
-/** Spellings that Hebrew's own words don't have. */
-const FOREIGN = [
-  'j', // ג׳ ז׳ צ׳
-  '(?:^|ə)CəCə|əCəy[ûô]', // סְטְרָטֶגְיָה
-  '(?:[ēôû]|iy|āʾ)[bp]·(?![eaē]|$)', // a hard ב or פ after a long vowel
-  '.(?:[ôû]|iy)Cə(?:[bdgp]·|Cə)', // a long vowel in a closed syllable
-  '(?:[^·]|[^w]·)[aā]ʾ[bgpqṣrlmsṭ]', // aleph for "a"
-  '(?:[eēô]|iy|ʾa)[nsq]əṭ|āsəṭ|[əe]ṭər', // אֶלֶקְטְרוֹן
-  '(?:[āeēôû]|iy|V.*a)C(?:əC)?əyāh$', // רוּסְיָה
-  'iyzəm', // אוֹפְּטִימִיזְם
-  '.(?:[ôûeēā]|iy)C(?:[ôe]|iy)C(?:[ôāe]|iy)[^k][ôāei]', // a run of open syllables that are never shortened
-].join('|');
+export const ORIGIN_ROWS: Row<Origin>[] = [
+  ['Signs that loanwords lack', '[ʿś]|(?<!^ʾ)[ăĕŏ]', 'hebrew', 'חֲמִשָּׁה'],
 
-/** A loanword keeps its own stress and its own runs of consonants. */
-export const isForeign = (shape: string): boolean => fits(shape, FOREIGN) && !fits(shape, `ḥ|${NATIVE_SIGN}`);
+  // Spellings that Hebrew's own words don't have
+  ['A geresh', 'j', 'foreign', 'פִּיגָ׳מָה'],
+  [
+    'A run of consonants',
+    '(?:^|ə)CəCə|əCəy[ûô]|nə[gdq]·?ə[lr]|Cə[sṭ]ə[ṭhr]|^[^ytnmʾhlwbk]·?[iu]CəCəC[ēa]C$',
+    'foreign',
+    'אַנְגְּלִיָּה',
+  ],
+  ['A hard ב or פ after a long vowel', '(?:[ēô]|āʾ)[bp]·(?![eaē]|$)', 'foreign', 'אֵירוֹפָּה'],
+  ['A long vowel in a closed syllable', '.(?:[ôû]|iy)Cə(?:[bdgp]·|Cə)', 'foreign', 'בְּלוֹנְדִּינִי'],
+  ['Aleph for "a"', '(?:[^·]|[^w]·)[aā]ʾ[bgpqṣrlmsṭ]', 'foreign', 'פָארְסָה'],
+  ['"nt", "st", "kt" or "tr"', '(?:[eēô]|iy|ʾa)[nsq]əṭ|āsəṭ|[əe]ṭər', 'foreign', 'פָּסְטָה'],
+  ['The ending "ya"', '(?:[āeēôû]|iy|V.*a)C(?:əC)?əyāh$', 'foreign', 'רוּסְיָה'],
+  ['A run of long, open syllables', '.(?:[ôûeēā]|iy)C(?:[ôe]|iy)C(?:[ôāe]|iy)[^k][ôāei]', 'foreign', 'לֶגִיטִימִי'],
 
-/** Spellings that are far commoner in loanwords and names than in Hebrew's own words. */
-const UNUSUAL = [
-  '^p[^·]|p·$', // פָלָאפֶל, טֶלֶסְקוֹפּ
-  '(?:[ôûā]|iy)s$|[nṭ]iyq$|Cə[^ʾt]ə?$', // חוּמוּס, מַסְטִיק, קוֹבַּלְט
-  'V.*əy(?:ô(?![nt])|û[^nt]|āh)|[^wh]ayəC[ôāi]', // תּוּלְיוּם, נַיְלוֹן
-  '^[^mnhytʾwbkl]·?(?:[ôû]Cā|iyC[āē])C$', // גּוּלָשׁ
-  '^[^hwbklm]·?[āē][^ʾhḥʿr·](?:V|iy)CV', // קָנָדָה
-  '(?:iyn|[aā]nəd·|ān)iyt$', // הוֹלַנְדִּית
-  '(?:[āeēô]|iy)C(?:[āeēô]|iy)C(?:əC)?iy·āh$', // בָּטָרִיָּה
-  'V.*Cə(?:C(?:[ôû]|iy)){2}Cāh$', // מַנְדּוֹלִינָה
-  '[aā]ʾy$', // בּוֹנְסַאי
-].join('|');
+  // Spellings that are far commoner in loanwords and names
+  ['A foreign ending', '(?:[ôûā]|iy)s$|[nṭ]iyq$|Cə[^ʾt]ə?$|[aā]ʾy$|p·$|[ôe]C(?:əC)?iyn$', 'either', 'מַסְטִיק קוֹבַּלְט'],
+  ['"y" beside another consonant', 'V.*əy(?:ô(?![nt])|û[^nt]|āh)|[^wh]ayəC[ôāi]', 'either', 'רַדְיוֹ'],
+  ['Two long vowels', '^[^mnhytʾwbkl]·?(?:[ôû]Cā|iyC[āē])[^mh]$', 'either', 'גּוּלָשׁ'],
+  ['A long vowel far from the end', '^[^hwbklm]·?[āē][^ʾhḥʿr·](?:V|iy)CV', 'either', 'אָנִימֶה'],
+  ['The name of a language', '(?:iyn|[aā]nəd·|ān)iyt$', 'either', 'יַפָּנִית'],
 
-/** The endings that loanwords and names share with Hebrew's own words. */
-const SHARED_ENDING = '(?:āh|iy|ô|ô[rn]|û[mq]|[āa][rlṭqgnp]|iyn)$';
+  // Stems of Hebrew's own
+  ['A first aleph with a hataf', '^ʾ[ăĕŏ]', 'hebrew', 'אֲדָמָה'],
+  ['A ת at the start, or before the ending', 'Wt·?[əiaô]|V.*(?:t·?(?:iy|ô|ān|āh)|[kh]ôn)$', 'hebrew', 'תּוֹדָה אוֹתוֹ'],
+  [
+    'A prefix in a closed syllable',
+    'P(?:[mnhyl]·?[iu]|[mhy]·?a|[hn]e|[ʾy][ie])(?:Cə|C·)(?!y|.*ə.*(?:iy|ô)$)',
+    'hebrew',
+    'מַזְמֵרָה',
+  ],
+  ['Like בְּרָכָה', 'PCəC(?:[āēôûo]|[iē]y|[ui]C·)C?(?:āh|iy|ô)$', 'hebrew', 'נְשָׁמָה'],
+  ['Like שָׁמְרָה and עֶלְיוֹן', 'P(?:C[āēôoåie]|C[iua]C·)C?əC(?:āh|ô[nr]|ān)$', 'hebrew', 'שָׁמְרָה'],
+  ['Like סֻכָּה and בַּקָּשָׁה', 'PC(?:[iu]C·|aC·[āē]C)āh$|^(?!.*āCā)P(?:C(?:[aāiuəôû]|iy)){1,3}Ciy·āh$', 'hebrew', 'צוֹפִיָּה'],
+  [
+    'Like שָׁמַר and גִּבּוֹר',
+    'P(?:(?:CāC|CaG)(?:[aāôû]|iy)|(?:m·?ə)?C[iua]C·(?:[aāôû]|iy)|[mn][ôû]C[aā]|hēCiy|CəC[aāô]|C[uå]CəC[aā]|[ytnʾ]·?oʾ?Ca)C$',
+    'hebrew',
+    'שָׁמַר גִּבּוֹר',
+  ],
+  ['Like זִכָּרוֹן', 'P(?:CiC·āC|r·?iʾš)ôn$', 'hebrew', 'זִכָּרוֹן'],
+  ['Like נַפְשִׁי and יָדוֹ', 'P(?:C[iåa]CəC(?:āC)?|C[iau]C·|C(?:[āē]|ēy|oʾ)C|Cə?C?)(?:iy|ô)$', 'hebrew', 'נַפְשִׁי יָדוֹ'],
+  ['Like שָׁנָה, or one syllable', 'P(?:C[āē]Cāh|Cə?C?VC)$', 'hebrew', 'שֵׁנָה'],
 
-/** Stems that show a word with such an ending to be Hebrew's own. */
-const NATIVE_STEM = [
-  '^(?:w[əa]|û)?t·?[əiaô]|V.*t(?:iy|ô|ān|āh)$', // תּוֹרָה, בְּרִיתִי
-  'P(?:[mnhyl]·?[iu]|[mhy]·?a|[hn]e|[ʾy][ie])(?:Cə|C·)(?!y)', // מִצְוָה, הַגָּדוֹל
-  'PCəC(?:[āēôûo]|[iē]y)C(?:āh|iy|ô)$', // בְּרָכָה
-  'P(?:C[āēôoåie]|C[iua]C·)C?əC(?:āh|ô[nr]|ān)$', // שָׁמְרָה, עֶלְיוֹן
-  'PC(?:[iu]C·|aC·[āē]C)āh$|iy·āh$', // סֻכָּה, בַּקָּשָׁה
-  'P(?:(?:CāC|CaG)(?:[aāôû]|iy)|C[iua]C·(?:[aāôû]|iy)|[mn][ôû]C[aā]|hēCiy|CəC[aāô]|C[uå]CəCā)C$', // שָׁמַר, גִּבּוֹר
-  'P(?:CiC·āC|r·?iʾš)ôn$|y·?əhiy$', // זִכָּרוֹן, וַיְהִי
-  'P(?:C[iåa]CəC|C[ia]C·)(?:iy|ô)$', // נַפְשִׁי, עַמּוֹ
-].join('|');
+  ['A first "f"', '^p[^·]', 'either', 'פִילִים'],
+  ['An ending that both kinds have', '(?:āh|iy|ô|ô[rn]|û[mq]|[āa][rlṭqgnp])$', 'either', 'פִּיקְנִיקָר'],
+];
 
-/** Its spelling would suit a loanword or a name as well, so its stress can't be told. */
-export const mayBeForeign = (shape: string): boolean =>
-  !fits(shape, NATIVE_SIGN) && (fits(shape, UNUSUAL) || (fits(shape, SHARED_ENDING) && !fits(shape, NATIVE_STEM)));
+export const originOf = (shape: string): Origin => firstVerdict(shape, ORIGIN_ROWS) ?? 'hebrew';

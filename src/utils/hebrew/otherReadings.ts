@@ -1,7 +1,7 @@
 import { MARK } from './hebrewText';
 import type { RuleReading } from './readByRule';
 import type { ReadUnit } from './readingRules';
-import { wordIpa } from './splitWord';
+import { hasVowel, wordIpa } from './splitWord';
 import { transliterate } from './transliteration';
 
 export interface OtherReading {
@@ -18,14 +18,20 @@ const KINDS: [isOfKind: (other: ReadUnit) => boolean, note: string][] = [
   [({ vowel, rules }) => vowel === MARK.shva && !rules.includes('r_spoken_shva'), 'The shva may also be silent.'],
 ];
 
-export function otherReadings({ units, doubts }: RuleReading): OtherReading[] {
+/** The same vowel keeps the stress, though a shva after it may add a syllable or lose one. */
+function stressIn(others: ReadUnit[], units: ReadUnit[], stress: number | null): number | null {
+  if (stress === null) return null;
+  const vowelsFrom = (list: ReadUnit[], index: number): number => list.slice(index).filter(hasVowel).length;
+  const stressed = units.findIndex((unit, index) => hasVowel(unit) && vowelsFrom(units, index) === stress);
+  return stressed < 0 ? null : vowelsFrom(others, stressed);
+}
+
+export function otherReadings({ units, doubts }: RuleReading, stress: number | null): OtherReading[] {
   return KINDS.flatMap(([isOfKind, note]) => {
-    const others = new Map(doubts.filter(({ other }) => isOfKind(other)).map(({ index, other }) => [index, other]));
-    if (others.size === 0) return [];
-    const ipa = wordIpa(
-      units.map((unit, index) => others.get(index) ?? unit),
-      null,
-    );
+    const changes = new Map(doubts.filter(({ other }) => isOfKind(other)).map(({ index, other }) => [index, other]));
+    if (changes.size === 0) return [];
+    const others = units.map((unit, index) => changes.get(index) ?? unit);
+    const ipa = wordIpa(others, stressIn(others, units, stress));
     return [{ ipa, transliteration: transliterate(ipa), note }];
   });
 }

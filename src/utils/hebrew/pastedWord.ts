@@ -16,8 +16,10 @@ export interface TypedLetter {
 
 export interface PastedWord {
   letters: TypedLetter[];
-  /** It has the stroke or the double stroke of an abbreviation. */
+  /** It has the single stroke of a word that is cut short. */
   isShortened: boolean;
+  /** It has a double stroke before its last letter. */
+  isAcronym: boolean;
   /** A maqaf or a hyphen joins it to the next word. */
   isJoined: boolean;
   /** A sof pasuk follows it, or a colon that stands for one, as it does after a meteg or a chanting mark. */
@@ -71,16 +73,14 @@ export function parseWord(word: string): PastedWord {
   const clusters = plain.match(CLUSTER) ?? [];
   const letters = clusters.map(typedLetter);
   const last = letters.at(-1);
-  const isShortened =
-    (clusters.at(-2) ?? '').includes('"') ||
-    letters.some(
-      (typed) =>
-        typed.geresh && !TAKES_GERESH.includes(typed.letter) && (typed !== last || endsInGeresh(word, letters)),
-    );
+  const isShortened = letters.some(
+    (typed) => typed.geresh && !TAKES_GERESH.includes(typed.letter) && (typed !== last || endsInGeresh(word, letters)),
+  );
   if (last && TAKES_GERESH.includes(last.letter)) last.geresh &&= endsInGeresh(word, letters);
   return {
     letters,
     isShortened,
+    isAcronym: (clusters.at(-2) ?? '').includes('"'),
     isJoined: /[-\u2010\u05BE]$/.test(plain),
     endsVerse: plain.includes(SOF_PASUK) || (plain.includes(':') && CHANT_MARK.test(plain)),
   };

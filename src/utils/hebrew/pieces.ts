@@ -16,7 +16,30 @@ const WORD = new RegExp(
     `[.,:;!?…)\\]}»\\u05C3${QUOTES}${UNSEEN}]*[-\\u2010\\u2011\\u05BE]?`,
   'g',
 );
+/** The letters that end a paragraph of the Bible. */
+const PARAGRAPH_MARK = new RegExp(`^[([{]?(?:פ+|ס+)[)\\]}.:\\u05C3${UNSEEN}]*$`);
 const SEEN = new RegExp(`[^\\s${UNSEEN}](?:[\\s\\S]*[^\\s${UNSEEN}])?`);
+
+/** The names of God that some books part with a hyphen. Each dash here may be one, and each letter may have marks. */
+const NAMES_OF_GOD =
+  'א-ל-(?:ו-)?(?:ה|ק)-(?:ים|י|ינו|יך|יכם|יהם|יהן|יו)|א-לו-ה|א-לי?|א-ד-(?:ו-)?נ-י|ש-ד-י|צ-באו?ת|י-ה(?:-ו-ה)?|י-י';
+const HYPHEN = '[-\\u2010-\\u2013\\u05BE]';
+const ANY_MARKS = `[${MARKS}${UNSEEN}]*`;
+/** After אֶל, כִּי, לִי or מִי, a hyphen joins two words. */
+const INNER_HYPHEN = `(?:(?<!א${ANY_MARKS}\\u05B6${ANY_MARKS}ל${ANY_MARKS}|\\u05B4${ANY_MARKS}י${ANY_MARKS})${HYPHEN})?`;
+const NAME_OF_GOD = new RegExp(
+  `(?<![${LETTERS}${MARKS}])(?:[ובכלמהשד]${ANY_MARKS}){0,3}` +
+    `(?:${NAMES_OF_GOD.replace(/[א-ת]\??|-/g, (sign) => (sign === '-' ? INNER_HYPHEN : sign + ANY_MARKS))})` +
+    `(?![${LETTERS}${MARKS}'’\\u05F3])`,
+  'g',
+);
+const HYPHENS = new RegExp(HYPHEN, 'g');
+
+/** Of the same length, with a joiner for each hyphen that stands inside a name of God. */
+function withNamesJoined(paragraph: string): string {
+  if (paragraph.search(HYPHENS) < 0) return paragraph;
+  return paragraph.replace(NAME_OF_GOD, (name) => name.replace(HYPHENS, '\u200D'));
+}
 
 /** Each keeps the line ends that follow it, so that joined they give the text back. */
 export function paragraphsOf(text: string): string[] {
@@ -37,7 +60,9 @@ function piecesBetweenWords(gap: string): Piece[] {
 export function piecesOf(paragraph: string): Piece[] {
   const pieces: Piece[] = [];
   let end = 0;
-  for (const { 0: text, index } of paragraph.matchAll(WORD)) {
+  for (const { 0: word, index } of withNamesJoined(paragraph).matchAll(WORD)) {
+    if (PARAGRAPH_MARK.test(word)) continue;
+    const text = paragraph.slice(index, index + word.length);
     pieces.push(...piecesBetweenWords(paragraph.slice(end, index)), { kind: 'word', text });
     end = index + text.length;
   }

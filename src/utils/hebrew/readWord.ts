@@ -1,19 +1,20 @@
 import type { Glossary, Tile } from '../course/course';
 import { clipOf, joinedClip, syllableClip } from '../voice/clips';
 import { MARK } from './hebrewText';
+import { helpLinks } from './helpLinks';
 import { markedStress } from './markedStress';
+import { withMissingMarks } from './missingMarks';
 import { otherReadings, type OtherReading } from './otherReadings';
 import { parseWord, type PastedWord } from './pastedWord';
-import { silentMarkRules } from './prerequisites';
 import { readByRule } from './readByRule';
 import { readAs, type ReadUnit } from './readingRules';
-import { MAQAF, SOF_PASUK, spellsTheName, unitsOf, withoutExtras } from './spelling';
+import { spellsTheName, SPOKEN_SHVA, unitsOf, withoutExtras } from './spelling';
 import { syllablesOf, wordIpa } from './splitWord';
 import { mendPointing, spellingOf } from './standardSpelling';
 import { stressByPattern } from './stressPatterns';
 import { readName, type NameReading } from './theName';
 import { stressFromEnd, transliterate, withStress } from './transliteration';
-import { LONGEST_WORD, pointingProblem, unread, type UnreadWord } from './unreadWord';
+import { hasGap, LONGEST_WORD, pointingProblem, unread, type UnreadWord } from './unreadWord';
 
 export interface WordReading {
   source: 'course' | 'rule' | 'name';
@@ -30,6 +31,7 @@ export interface WordReading {
   otherReadings: OtherReading[];
 }
 
+const NO_DOT = /ש(?![^א-ת]*[\u05C1\u05C2])/g;
 const NO_DOT_NOTE = 'The ש has no dot here, so it may be “sh” or “s”.';
 
 const said = (ipa: string): Pick<WordReading, 'ipa' | 'transliteration' | 'stressFromEnd' | 'clip'> => ({
@@ -39,14 +41,9 @@ const said = (ipa: string): Pick<WordReading, 'ipa' | 'transliteration' | 'stres
   clip: joinedClip(ipa),
 });
 
-function ruleIdsOf(rules: string[], word: PastedWord): string[] {
-  const marks = spellingOf(word.letters) + (word.isJoined ? MAQAF : '') + (word.endsVerse ? SOF_PASUK : '');
-  return [...new Set([...rules, ...silentMarkRules(marks)])];
-}
-
 function nameReading({ syllables }: NameReading, word: PastedWord): WordReading {
   const ipa = withStress(syllables, 1);
-  const ruleIds = ruleIdsOf(['r_name'], word);
+  const ruleIds = ['r_name', ...helpLinks([], word)];
   return { source: 'name', ...said(ipa), tiles: [], meaning: 'the name of God', ruleIds, otherReadings: [] };
 }
 
@@ -56,17 +53,7 @@ function readingOf(units: ReadUnit[], ipa: string, word: PastedWord): WordReadin
     ipa: syllable.ipa,
     clip: syllableClip(syllable.ipa),
   }));
-  const ruleIds = ruleIdsOf(
-    units.flatMap(({ rules }) => rules),
-    word,
-  );
-  return {
-    source: 'rule',
-    ...said(ipa),
-    tiles,
-    ruleIds,
-    otherReadings: [],
-  };
+  return { source: 'rule', ...said(ipa), tiles, ruleIds: helpLinks(units, word), otherReadings: [] };
 }
 
 /** Counted from the end. */
@@ -88,16 +75,17 @@ function courseReading(spelling: string, word: PastedWord, glossary: Glossary): 
     ({ text, rules }, index) =>
       rules.includes('r_kamatz_o') && text.includes(MARK.meteg) && units[index + 1]?.vowel === MARK.shva,
   );
-  if (metegSaysA || (marked !== undefined && marked !== stressFromEnd(entry.ipa))) return undefined;
+  const dropsMarkedShva = units.some(({ text, ipa }) => text.includes(SPOKEN_SHVA) && !ipa.endsWith('e'));
+  if (metegSaysA || dropsMarkedShva || (marked !== undefined && marked !== stressFromEnd(entry.ipa))) return undefined;
   return { ...readingOf(units, entry.ipa, word), source: 'course', clip: clipOf(entry), meaning: entry.meaning };
 }
 
 function ruleReading(spelling: string, word: PastedWord): WordReading | undefined {
   const reading = readByRule(unitsOf(spelling), word.isJoined);
   if (!reading) return undefined;
-  const stress = stressFromMarks(reading.units, word) ?? stressByPattern(reading.shape);
+  const stress = stressFromMarks(reading.units, word) ?? (word.isAcronym ? null : stressByPattern(reading.shape));
   const ipa = wordIpa(reading.units, stress);
-  return { ...readingOf(reading.units, ipa, word), otherReadings: otherReadings(reading) };
+  return { ...readingOf(reading.units, ipa, word), otherReadings: otherReadings(reading, stress) };
 }
 
 /** A ש with no dot is likelier to be shin, unless the course has the word only with sin. */
@@ -113,13 +101,18 @@ export function readWord(piece: string, glossary: Glossary): WordReading | Unrea
   const word = parseWord(piece);
   const name = readName(word);
   if (name) return nameReading(name, word);
-  if (word.isShortened) return unread('abbreviation');
+  if (word.isShortened || (word.isAcronym && hasGap(spellingOf(word.letters)))) return unread('abbreviation');
   const letters = mendPointing(word.letters);
   if (spellsTheName(spellingOf(word.letters)) || spellsTheName(spellingOf(letters))) return unread('holdsTheName');
   const problem = pointingProblem(word.letters, letters);
   if (problem) return problem;
-  const spellings = new Set([spellingOf(letters), spellingOf(letters, MARK.sinDot)]);
-  const [asShin, asSin] = [...spellings].map((one) => courseReading(one, word, glossary) ?? ruleReading(one, word));
+  const hasHolam = word.letters.some(({ vowels }) => vowels.includes(MARK.holam));
+  const spelling = withMissingMarks(spellingOf(letters), hasHolam);
+  if (hasGap(spelling)) return unread('tooFewVowels');
+  const spellings = [MARK.shinDot, MARK.sinDot].map((dot) => spelling.replace(NO_DOT, `ש${dot}`).normalize('NFC'));
+  const [asShin, asSin] = [...new Set(spellings)].map(
+    (one) => courseReading(one, word, glossary) ?? ruleReading(one, word),
+  );
   if (!asShin) return unread('tooFewVowels');
   return asSin ? eitherShin(asShin, asSin) : asShin;
 }

@@ -1,4 +1,5 @@
-import { firstVerdict, fits, type Patterns } from './wordShape';
+import { LISTED, listed } from './listedWords';
+import { firstVerdict, fits, type Row } from './wordShape';
 
 export interface ShvaVerdict {
   isSaid: boolean;
@@ -13,39 +14,51 @@ const USUALLY_SILENT = { isSaid: false, isSure: false };
 
 /** The start of a word, or of its stem after a prefix that doubles the first letter. */
 const START = '(?:^|^(?:w[əa]|û)?(?:še)?(?:mē)?(?:[hbklw]·?a|m·?i|še)!?(?=.·))';
-/** Common words whose first ב is their own, and not the prefix "in". */
-const BET_STEMS = '(?:n[ēôiə]|rāk|riy[tʾk]|lûl|rûk|rēk|rôš|liy$|kôr|gādiy|hēm|śôr|ḥiy[nr]|diy[qḥd]|ʿāy)';
+/** No more than an ending follows: so בְּגָדִים is "clothes", and בְּגָדוֹל has a prefix. */
+const ONLY_AN_ENDING = '(?=[^ʾbgdzḥṭlsʿpṣqršś]*$)';
+const OWN_FIRST_LETTER = listed(LISTED.ownFirstLetter, (shape) => shape.replace('ə', '_') + ONLY_AN_ENDING, START);
 
 /** In these shapes _ is the shva in question, and ! is a meteg on the vowel before it. */
-const PATTERNS: Patterns<ShvaVerdict> = [
-  ['_(?:Cə|ʾ)?$', SILENT], // אָמַרְתְּ, חֵטְא
-  ['ə!?C_', SAID], // יִשְׁמְרוּ
-  ['_Cə', SILENT],
-  ['([^·])·?_\\1(?!·)', SAID], // הַלְלוּ
-  ['[āēôo][kḥ]_[kḥ](?!·)', USUALLY_SAID], // נוֹכְחוּת
-  ['^š_t·', SILENT], // שְׁתַּיִם
+export const SHVA_ROWS: Row<ShvaVerdict>[] = [
+  ['At the end', '_(?:Cə|ʾ)?$', SILENT, 'חֵטְא'],
+  ['The second of two', 'ə!?C_', SAID, 'יִשְׁמְרוּ'],
+  ['Between a letter and its twin', '([^·])·?_\\1(?!·)', SAID, 'סוֹבְבִים'],
+  ['Before a hard ת', '^C_t·', SILENT, 'שְׁתַּיִם'],
 
-  [`^[wylmnr]·?_|${START}C_[ʾhʿ]`, SAID], // לְךָ, מְאֹד
-  [`${START}(?:[tdṭ]·?_[tdṭ]|[szšśṣ]·?_[szšśṣ]|[bp]·?_[bpmw])`, SAID], // תְּדַבֵּר
-  [`${START}b·?_${BET_STEMS}`, USUALLY_SILENT], // בְּרָכָה
-  ['^(?:(?:wə)?še)?b·?_|^d·?_(?:kål|qud)', SAID], // בְּיוֹם
-  ['^k·?_(?:še|[ykqgḥ]|C[aiue]C[·ə]|CeCe|Ca[ḥh])', SAID], // כְּשֶׁ, כְּמַלְאָךְ
-  ['^t·?_C(?:[au].·|[aā][rʾhḥʿ][ēăə]|[ôo].ē|(?:iy|û).ēn)', SAID], // תְּבַקֵּשׁ
-  ['^(?:wə|û)?mi!?l·_|[lm]·_kā$', USUALLY_SILENT], // מִלְּפָנֶיךָ, מִמְּךָ
-  ['^way·?_|^wa!y_', USUALLY_SAID], // וַיְהִי
-  [`${START}[wylmnr]·_`, SAID], // הַמְּלָכִים
-  ['^(?:wə|û)?(?:[hbkl]·?a!?)(?:y_(?!lāh|tāh)|l_wiy|m_C(?:[au]|[oô]C[āēəa]|āC[ēăə]))', SAID], // הַמְבֹרָךְ
-  ['^(?:wə|û)?(?:mē)?[hbkl]·?ā!?r_(?!k[^·])C(?:iy|[āôûuo])C', USUALLY_SAID], // הָרְשָׁעִים
-  ['^û!?(?:[ylmn]_|C_[ʾhʿ])', USUALLY_SAID], // וּמְחַכֶּה, וּרְאֵה
-  ['^C_', USUALLY_SILENT], // שְׁמַע
+  // Under a first letter
+  ['"From before"', 'Wmi!?l·_', USUALLY_SILENT, 'מִלְּפָנֶיךָ'],
+  ['"From you" and "yours"', '[lm]·_kā$', USUALLY_SILENT, 'מִמְּךָ'],
+  ['Under ו, י, ל, מ, נ or ר', `^[wylmnr]·?_|${START}[wylmnr]·_`, SAID, 'לְבָנִים הַמְּלָכִים'],
+  ['Before a guttural', `${START}C_[ʾhʿ]`, SAID, 'שְׁאֵלָה'],
+  ['Between like sounds', `${START}(?:[tdṭ]·?_[tdṭ]|[szšśṣ]·?_[szšśṣ]|[bp]·?_[bpmw])`, SAID, 'תְּדִירוּת'],
+  ['A listed word', OWN_FIRST_LETTER, USUALLY_SILENT, 'בְּרָכָה כְּבוֹדוֹ'],
+  [
+    'Like כְּנִיסָה and כְּחַלְחַל',
+    '^k·?_(?:[blmnprt]iy[^·](?:āh|at|ôt|ût|iy)$|(.)a(.)ə\\1·?[aā]\\2)',
+    USUALLY_SILENT,
+    'כְּנִיסָה כְּחַלְחַל',
+  ],
+  ['The prefixes "in" and "like"', '^(?:(?:wə)?še)?[bk]·?_', SAID, 'בְּנוֹגֵעַ כְּשֵׁם כְּתוֹצָאָה'],
+  ['The Aramaic prefix "of"', '^d·?_(?:k|[^r][aiue](?:.·|Cə)|bēy|.*(?:āʾ[wy]?|iyn|ēh·)$)', SAID, 'דְּזַבִּין דְּלָא'],
+  ['The prefix "you will"', '^t·?_C(?:[au].·|[aā][rʾhḥʿ][ēăə]|[ôo].ē|(?:iy|û).ēn)', SAID, 'תְּבַקֵּשׁ'],
+  ['Any other first letter', '^C_', USUALLY_SILENT, 'שְׁמַע'],
 
-  ['_[bgdkpt]·|[ḥʿʾh]_', SILENT], // מִשְׁפָּט
-  ['·_', USUALLY_SILENT], // דִּבְּרוּ
-  ['(?:[āēoôû]|[^ae]!|[iē]!?y|[āēo]!?ʾ)[^y·]_|ā!?y_t', USUALLY_SILENT], // שׁוֹמְרִים, וּבְכָל
+  // After a prefix
+  ['The prefix "he will", in a story', '^way·?_|^wa!y_', USUALLY_SAID, 'וַיְהִי'],
+  ['"The" with no dagesh', 'W[hbkl]·?a!?(?:y_(?!lāh|tāh)|l_wiy|m_C(?:[au]|[oô]C[āēəa]|āC[ēăə]))', SAID, 'הַמְבֹרָךְ'],
+  ['"The" before resh', 'W(?:mē)?[hbkl]·?ā!?r_(?!k[^·])C(?:iy|[āôûuoē])C', USUALLY_SAID, 'הָרְשָׁעִים'],
+  ['After "and"', '^û!?(?:[ylmn]_|C_[ʾhʿ])', USUALLY_SAID, 'וּמְחַכֶּה וּרְאֵה'],
+
+  // Inside a word
+  ['Before a hard letter, or under a guttural', '_[bgdkpt]·|G_', SILENT, 'שָׁמָעְתָּ'],
+  ['Under a dagesh', '·_', USUALLY_SILENT, 'דִּבְּרוּ'],
+  ['After a long vowel', '(?:[āēoôû]|[^ae]!|[iē]!?y|[āēo]!?ʾ)[^y·]_|ā!?y_t', USUALLY_SILENT, 'שׁוֹמְרִים'],
 ];
 
 /** `shape` has _ in place of the shva. A shva after a short vowel closes its syllable. */
 export function shvaVerdict(shape: string, isLoanword: boolean): ShvaVerdict {
-  const verdict = firstVerdict(shape, PATTERNS) ?? SILENT;
-  return isLoanword && !fits(shape, '^(?:[wylmnr]_|b·?_[^rl])') ? { isSaid: false, isSure: !verdict.isSaid } : verdict;
+  const verdict = firstVerdict(shape, SHVA_ROWS) ?? SILENT;
+  return isLoanword && !fits(shape, '^(?:[wylmnr]_|[bk]·?_[^rl])')
+    ? { isSaid: false, isSure: !verdict.isSaid }
+    : verdict;
 }

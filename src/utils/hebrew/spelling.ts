@@ -5,6 +5,8 @@ export const SHURUK = `ו${MARK.dagesh}`;
 export const MAQAF = '\u05BE';
 export const SOF_PASUK = '\u05C3';
 export const GERESH = '\u05F3';
+/** A small circle above a letter. Whatever a book puts on a shva to show that it is said becomes this. */
+export const SPOKEN_SHVA = '\u05AF';
 export const VOWEL_MARK = /[\u05B0-\u05BB\u05C7]/;
 /** Meteg and the chanting marks. */
 export const CHANT_MARK = /[\u0591-\u05AF\u05BD]/;
@@ -48,7 +50,10 @@ export function unitsOf(word: string): Unit[] {
   return units;
 }
 
+/** A verb such as "they raised him" has the same letters, with a shuruk and the ending "hu" or "ha". */
+const VERB_ENDING = /\u05D5\u05BC[\u0591-\u05AF\u05BD]*\u05D4(?=\u05D5\u05BC|\u05B8)/g;
+
 /** Whether its letters hold yod, he, vav, he in a row: the Name, which the app never prints. */
 export function spellsTheName(text: string): boolean {
-  return /\u05D9\u05D4\u05D5\u05D4/.test(text.replace(/[^\u05D0-\u05EA ]/g, ''));
+  return /\u05D9\u05D4\u05D5\u05D4/.test(text.replace(VERB_ENDING, ' ').replace(/[^\u05D0-\u05EA ]/g, ''));
 }

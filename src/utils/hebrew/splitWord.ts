@@ -3,7 +3,7 @@ import { syllableClip } from '../voice/clips';
 import { mustReadAs, type ReadUnit } from './readingRules';
 import { transliterate, withStress } from './transliteration';
 
-const hasVowel = ({ ipa }: { ipa: string }): boolean => /[aeiou]/.test(ipa);
+export const hasVowel = ({ ipa }: { ipa: string }): boolean => /[aeiou]/.test(ipa);
 
 /** Each vowel opens a syllable. A letter with none closes the one before, or at the start joins the one after. */
 export function syllablesOf(units: ReadUnit[]): Omit<Tile, 'clip'>[] {

@@ -1,9 +1,12 @@
 import { MARK } from './hebrewText';
 import { lettersOnly, TAKES_GERESH, type TypedLetter } from './pastedWord';
-import { GERESH } from './spelling';
+import { GERESH, SPOKEN_SHVA } from './spelling';
 
-/** Rewrites one letter, perhaps changing the one before it. It returns the letters that take its place. */
-type Mend = (typed: TypedLetter, previous: TypedLetter | undefined, after: TypedLetter[]) => TypedLetter[];
+/**
+ * Rewrites one letter, perhaps changing the one before it. It gets its neighbours nearest first, and returns the
+ * letters that take its place.
+ */
+type Mend = (typed: TypedLetter, before: TypedLetter[], after: TypedLetter[]) => TypedLetter[];
 
 const has = (typed: TypedLetter | undefined, ...vowels: string[]): boolean =>
   typed !== undefined && vowels.some((vowel) => typed.vowels.includes(vowel));
@@ -11,6 +14,8 @@ const isBare = (typed: TypedLetter | undefined, letter = typed?.letter): boolean
   typed !== undefined && typed.letter === letter && typed.vowels.length === 0;
 const isShuruk = (typed: TypedLetter | undefined): boolean => isBare(typed, 'ו') && typed?.dagesh === true;
 const isPlainVav = (typed: TypedLetter | undefined): boolean => isBare(typed, 'ו') && !isShuruk(typed);
+const isVowelVav = (typed: TypedLetter | undefined): boolean =>
+  isShuruk(typed) || (typed?.letter === 'ו' && has(typed, MARK.holam));
 /** A consonant that still lacks its vowel, as a silent aleph or yod does not. */
 const wantsVowel = (typed: TypedLetter | undefined): boolean =>
   isBare(typed) && !isShuruk(typed) && !isBare(typed, 'א') && !isBare(typed, 'י');
@@ -27,12 +32,20 @@ const bare = (letter: string): TypedLetter => ({
   geresh: false,
 });
 
-const oneKindOfHolam: Mend = (typed) => [
-  { ...typed, vowels: [...new Set(typed.vowels.map((vowel) => (vowel === MARK.holamForVav ? MARK.holam : vowel)))] },
-];
+/** Holam has two signs, and some books put both signs of kamatz on a letter that says "o". */
+const oneSignForEachVowel: Mend = (typed) => {
+  const { vowels } = has(typed, MARK.kamatzKatan) ? without(typed, MARK.kamatz) : typed;
+  return [{ ...typed, vowels: [...new Set(vowels.map((vowel) => (vowel === MARK.holamForVav ? MARK.holam : vowel)))] }];
+};
+
+/** Prayer books borrow a chanting mark, segolta, to show that a shva is said. The real one is on a last letter. */
+const spokenShva: Mend = (typed, _, after) =>
+  has(typed, MARK.shva) && after.length > 0
+    ? [{ ...typed, chant: typed.chant.replace('\u0592', SPOKEN_SHVA) }]
+    : [typed];
 
 /** A holam typed in place of sin's dot, or on the letter after its own: לאֹ. */
-const strayHolam: Mend = (typed, previous) => {
+const strayHolam: Mend = (typed, [previous]) => {
   if (!has(typed, MARK.holam)) return [typed];
   const isExtra = typed.vowels.length > 1;
   if (previous && wantsVowel(previous) && (isExtra || typed.letter === 'א')) {
@@ -43,32 +56,12 @@ const strayHolam: Mend = (typed, previous) => {
 };
 
 /** A holam typed before its vav, or on both letters. */
-const earlyHolam: Mend = (typed, previous, after) => {
-  const isVowelVav = isPlainVav(typed) || (typed.letter === 'ו' && typed.vowels.join('') === MARK.holam);
-  const startsSyllable = isShuruk(after[0]) || (after[0]?.letter === 'ו' && has(after[0], MARK.holam));
-  if (!previous || !has(previous, MARK.holam) || !isVowelVav || startsSyllable) return [typed];
+const earlyHolam: Mend = (typed, [previous], [next]) => {
+  const canTakeIt = isPlainVav(typed) || (typed.letter === 'ו' && typed.vowels.join('') === MARK.holam);
+  if (!previous || !has(previous, MARK.holam) || !canTakeIt || isVowelVav(next)) return [typed];
   previous.vowels = [];
   return [{ ...typed, vowels: [MARK.holam] }];
 };
-
-/** On a first letter a missing vowel is likelier, unless the word is shaped like משֶׁה or ישֵׁב and has no prefix. */
-const startsWithHolam = ({ letter }: TypedLetter, shin: TypedLetter, rest: TypedLetter[]): boolean =>
-  has(shin, MARK.segol, MARK.tsere, MARK.shva) && (!'אובכלה'.includes(letter) || letter + lettersOnly(rest) === 'בת');
-
-/** One dot for a holam and for the ש beside it: משֶׁה, שׂנֵא. */
-const sharedDot: Mend = (typed, previous, [next, ...rest]) => {
-  if (!next || !isBare(typed) || isShuruk(typed) || next.letter === 'ו') return [typed];
-  const beforeShin =
-    next.dot === MARK.shinDot && !next.dagesh && (previous ? wantsVowel(typed) : startsWithHolam(typed, next, rest));
-  const onSin = typed.dot === MARK.sinDot && (next.vowels.length > 0 || next.letter === 'א');
-  return beforeShin || onSin ? [{ ...typed, vowels: [MARK.holam] }] : [typed];
-};
-
-/** Many fonts lose the holam of אֱלֹהִים against the lamed, and typists then leave it out. */
-const holamOfElohim: Mend = (typed, previous, [next]) =>
-  isBare(typed, 'ל') && previous?.letter === 'א' && has(previous, MARK.hatafSegol) && next?.letter === 'ה'
-    ? [{ ...typed, vowels: [MARK.holam] }]
-    : [typed];
 
 /** Two vowels under one letter stand for a yod that isn't written: יְרוּשָׁלִַם. */
 const unwrittenYod: Mend = (typed) => {
@@ -78,66 +71,109 @@ const unwrittenYod: Mend = (typed) => {
 };
 
 /** The Torah's הִוא is read as הִיא. */
-const vavForYod: Mend = (typed, previous, after) =>
+const vavForYod: Mend = (typed, [previous], after) =>
   isPlainVav(typed) && previous?.letter === 'ה' && has(previous, MARK.hirik) && lettersOnly(after) === 'א'
     ? [{ ...typed, letter: 'י' }]
     : [typed];
 
-/** Letters that full spelling adds, and that points make needless: תִּקְוָוה, חַיָּיב, שֻׁולְחָן. So too the second ש of יִשָּׂשכָר. */
-const needlessLetter: Mend = (typed, previous, after) => {
-  if (!previous || !isBare(typed) || typed.dagesh || after.length === 0 || after[0]?.letter === 'ו') return [typed];
-  const isDoubled =
-    typed.letter === previous.letter &&
-    'ויש'.includes(typed.letter) &&
-    has(previous, MARK.patach, MARK.kamatz, ...(typed.letter === 'ו' ? [MARK.hirik, MARK.tsere, MARK.segol] : [])) &&
-    typed.dot === '';
-  const repeatsVowel = typed.letter === 'ו' && has(previous, MARK.kubutz, MARK.kamatzKatan, MARK.hatafKamatz);
-  return isDoubled || repeatsVowel ? [] : [typed];
+/** Full spelling writes a "v" twice, and the vowel may be on either: דַּוְוקָא, תִּקְווָה. */
+const doubledVav: Mend = (typed, [previous, earlier], [next]) => {
+  if (!isPlainVav(typed) || !previous || isVowelVav(next)) return [typed];
+  const isSecond = previous.letter === 'ו' && previous.vowels.length > 0 && !isVowelVav(previous);
+  const followsVowel = previous.vowels.length > 0 || (isBare(previous, 'י') && has(earlier, MARK.hirik, MARK.tsere));
+  const isFirst = followsVowel && next?.letter === 'ו' && next.vowels.length > 0;
+  return isSecond || isFirst ? [] : [typed];
+};
+
+/** After a yod that is a consonant, these endings have a yod of their own: חַיַּי, חַיָּיו, חַיֵּינוּ. */
+const PLURAL_ENDING = /^(?:ו|נו|ה|ך|[הכ]ו?[םן])?$/;
+
+/** So too a "y": הָיְיתָה, חַיָּיב, עֲדַיִין, עֵינַיי, חַייָב. */
+const doubledYod: Mend = (typed, [previous], after) => {
+  if (!isBare(typed, 'י') || typed.dagesh || !previous) return [typed];
+  const [next] = after;
+  if (previous.letter !== 'י') {
+    const isFirst = has(previous, MARK.patach, MARK.kamatz, MARK.shva) && next?.letter === 'י' && !isBare(next);
+    return isFirst ? [] : [typed];
+  }
+  if (has(previous, MARK.hirik)) return !previous.dagesh && next && after.length === 1 ? [] : [typed];
+  if (isBare(previous)) return previous.dagesh || isVowelVav(next) ? [typed] : [];
+  const isEnding = PLURAL_ENDING.test(lettersOnly(after)) && !isBare(next, 'ה');
+  return isEnding || isVowelVav(next) ? [typed] : [];
+};
+
+/** Full spelling adds a vav or a yod for a vowel that the points give: שֻׁולְחָן, חָוכְמָה, כִּיוּוּן. */
+const addedVowelLetter: Mend = (typed, [previous], [next, later]) => {
+  if (!previous || !next) return [typed];
+  if (isBare(typed, 'י') && has(previous, MARK.hirik) && isShuruk(next) && isVowelVav(later)) return [];
+  if (!isPlainVav(typed) || next.letter === 'ו') return [typed];
+  if (has(previous, MARK.kamatz) && has(next, MARK.shva, MARK.hatafKamatz) && later)
+    previous.vowels = [MARK.kamatzKatan];
+  return has(previous, MARK.kubutz, MARK.kamatzKatan, MARK.hatafKamatz) ? [] : [typed];
+};
+
+/** The second ש of יִשָּׂשכָר isn't read. */
+const silentSin: Mend = (typed, [previous], [next]) =>
+  isBare(typed, 'ש') && !typed.dot && previous?.letter === 'ש' && next?.letter === 'כ' ? [] : [typed];
+
+/** Some books have no holam, so a bare vav is "o", or "vo" after a vowel: שָׁלום, מִצְות. It is "v" in עָלָיו, לָאו and שָׁוא. */
+const vavWithoutHolam: Mend = (typed, [previous, earlier], after) => {
+  if (!isPlainVav(typed) || !previous || isVowelVav(after[0])) return [typed];
+  const endsInV =
+    after.length === 0 &&
+    earlier !== undefined &&
+    ((isBare(previous, 'י') && !previous.dagesh && !isShuruk(earlier) && !has(earlier, MARK.shva, MARK.holam)) ||
+      (isBare(previous, 'א') && has(earlier, MARK.kamatz) && 'לות'.includes(earlier.letter)));
+  const isVo = has(previous, MARK.shva, MARK.hatafPatach, MARK.kamatz) && !/^(?:ו|א?$)/.test(lettersOnly(after));
+  return (isBare(previous) && !endsInV) || isVo ? [{ ...typed, vowels: [MARK.holam] }] : [typed];
 };
 
 /** A last ה with patach is one whose dot was left out: גָּבוֹהַ. */
-const missingMappiq: Mend = (typed, previous, after) =>
+const missingMappiq: Mend = (typed, [previous], after) =>
   typed.letter === 'ה' && has(typed, MARK.patach) && after.length === 0 && has(previous, MARK.holam, MARK.tsere)
     ? [{ ...typed, dagesh: true }]
     : [typed];
 
 /** After a vowel, vav with holam is "vo", which has a mark of its own. */
-const vavAsConsonant: Mend = (typed, previous) =>
+const vavAsConsonant: Mend = (typed, [previous]) =>
   typed.letter === 'ו' && has(typed, MARK.holam) && previous && previous.vowels.length > 0
     ? [{ ...typed, vowels: [MARK.holamForVav] }]
     : [typed];
 
 const MENDS = [
-  oneKindOfHolam,
+  oneSignForEachVowel,
+  spokenShva,
   strayHolam,
   earlyHolam,
-  needlessLetter,
-  sharedDot,
-  holamOfElohim,
-  unwrittenYod,
   vavForYod,
+  doubledVav,
+  doubledYod,
+  addedVowelLetter,
+  silentSin,
+  vavWithoutHolam,
+  unwrittenYod,
   missingMappiq,
   vavAsConsonant,
 ];
 
-/** The letters as the course would point them. Only what has one possible meaning is mended. */
+/** The letters as the course would point them. */
 export function mendPointing(letters: TypedLetter[]): TypedLetter[] {
   return MENDS.reduce((word, mend) => {
     const mended: TypedLetter[] = [];
-    word.forEach((typed, index) => mended.push(...mend({ ...typed }, mended.at(-1), word.slice(index + 1))));
+    word.forEach((typed, index) => mended.push(...mend({ ...typed }, [...mended].reverse(), word.slice(index + 1))));
     return mended;
   }, letters);
 }
 
-/** In NFC, with its chanting marks. A shin with no dot is given `plainShin`. */
-export function spellingOf(letters: TypedLetter[], plainShin: string = MARK.shinDot): string {
+/** In NFC, with its chanting marks. */
+export function spellingOf(letters: TypedLetter[]): string {
   return letters
     .map(({ letter, vowels, dagesh, dot, chant, geresh }) =>
       [
         letter,
         ...vowels,
         dagesh ? MARK.dagesh : '',
-        letter === 'ש' ? dot || plainShin : '',
+        dot,
         chant,
         geresh && TAKES_GERESH.includes(letter) ? GERESH : '',
       ].join(''),

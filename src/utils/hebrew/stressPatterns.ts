@@ -1,64 +1,71 @@
-import { isForeign, mayBeForeign } from './loanwords';
-import { firstVerdict, type Patterns } from './wordShape';
+import { LISTED, listed } from './listedWords';
+import { originOf } from './loanwords';
+import { firstVerdict, type Row } from './wordShape';
 
 const LAST = 1;
-const NEXT_TO_LAST = 2;
+const BEFORE_LAST = 2;
 const UNKNOWN = null;
 
-const LOANWORD: Patterns<number | null> = [
-  ['(?:iyq|ēr|iyṭ)āh$', UNKNOWN], // אָמֶרִיקָה
-  ['āh$|[^ə]Ciy$', NEXT_TO_LAST], // בִּיּוֹלוֹגְיָה
+const SHORT_VERB = listed(LISTED.shortVerbs, (shape) => `${shape}(?:āh|û)`, 'W(?:ha)?');
+
+export const LOANWORD_STRESS_ROWS: Row<number | null>[] = [
+  ['Like אָמֶרִיקָה', '(?:iyq|ēr|iyṭ|iy·)āh$', UNKNOWN, 'אָמֶרִיקָה'],
+  ['Ending in "a" or "i"', 'āh$|[^ə]Ciy$', BEFORE_LAST, 'בִּיּוֹלוֹגְיָה'],
 ];
 
-const NATIVE: Patterns<number | null> = [
-  // Common words that the patterns would get wrong
-  [
-    'P(?:ʾēl·(?:eh|û)|h·?ēm·āh|[lš]·?ām·āh|s·?elāh|ʾān·?ā[ʾh]|ʾāt·āh|k·?ākāh|ḥāliylāh|hărēyniy|məʾûmāh|(?:ʾim·|[ʾs]·?ab·|s·?ābət)āʾ)$',
-    NEXT_TO_LAST,
-  ],
-  ['P(?:l·?[aā]yəl|(?:l·?ə)?m·?[aā]ʿəl|l·?əm[aā]ṭ·|ʾ[aā]rəṣ|qēdəm|negəb·|ḥûṣ|p·?əniym)āh$', NEXT_TO_LAST],
-  ['P(?:ʾaḥa[trd]|wāʿed|b·?aʿad|ʾānokiy|š·?ēniy|b·?ābel|b·?arəzel|k·?arəmel)$', LAST],
-  ['P[ʿqpḥ]·?ānû$', LAST], // עָנוּ: the nun is the verb's own
-  ['P(?:ʾel·āʾ|(?:ʾ|ʾăp)iy?l·û|hēn·āh|m·?aṭ·āh|y·?ām·āh|lāmāh|ʾēypoh|ḥēṣiy|m·?iyšehû|m·?aš·ehû)$', UNKNOWN],
+export const STRESS_ROWS: Row<number | null>[] = [
+  ['A short verb in a story', '^wa[ytn]·(?:[āôē]Ca|oʾCa|išət·aḥû)', UNKNOWN, 'וַיָּסַר'],
+  ['Listed as stressed before the end', listed(LISTED.stressBeforeLast), BEFORE_LAST, 'אֵלֶּה לְמַעְלָה'],
+  ['Listed as stressed last', listed(LISTED.stressLast), LAST, 'אַחַת דַּעְתִּי אוֹתִי'],
+  ['Listed as stressed either way', listed(LISTED.stressUnknown), UNKNOWN, 'הֵנָּה'],
 
   // Endings
-  ['(?:^Cə|[ăĕŏ])CVC?ə?$', LAST], // אֲשֶׁר, וְאֶת: a shva or a hataf is never stressed
-  ['(?:[ēiôoûu]|[iē]y)(?:[ḥʿ]|h·)a$', NEXT_TO_LAST], // רוּחַ
-  ['[aā]yi(?:Cə?|ym)$', NEXT_TO_LAST], // מַיִם
-  ['(?:ay|[^h]āy)əCāh$', NEXT_TO_LAST], // הַבַּיְתָה
-  ['(?:[^eo]|^e)[hkt]·?e[mn]$', LAST], // לָכֶם
-  ['^(?:wə|wa|û).*t·?(?:ā|iy)$', UNKNOWN], // וְאָהַבְתָּ has its stress last, but only when it speaks of the future
-  ['[əă]kā$', LAST], // עַמְּךָ
-  ['[kthn]·?ā$', NEXT_TO_LAST], // אֵלֶיךָ, עָשִׂיתָ
-  ['Pm(?:[ia]Cə|·?ô).*t·iy$|ṭ·āʾtiy$|V.*(?:āt|iyt|ət·|at·)āh$|āCənû$', UNKNOWN], // מִשְׁפַּחְתִּי, נָתַתָּה, נָתְנוּ
-  ['[aāo]Cət·iy$|[aā]t·iy$|(?:V.*[iē]y|[āē]ʾ)tiy$', NEXT_TO_LAST], // אָמַרְתִּי
-  ['(?:[ēe]y?|iy|[ûuôāa]ʾ?)[nh]·?û$|aCənû$|(?:V|ə).*ēy?mô$', NEXT_TO_LAST], // עָלֵינוּ
-  ['(?:V|ə).*(?:[ēûue]|[^a].a)n·?iy$|en·āh$|eynāh$', NEXT_TO_LAST], // עֲנֵנִי
-  ['^(?:w[aə])?t.*(?:[aāēo]Cə|[oe]ʾ)nāh$', NEXT_TO_LAST], // תֵּלַכְנָה
-  ['V.*(?:[āa]n|[ôo][nr]|[āe]l)iy$|(?:[ôā]n|[ôe]l)āh$', UNKNOWN], // יַפָּנִי, שְׁמוֹנָה
+  ['One vowel, after a shva or a hataf', '(?:^Cə|[ăĕŏ])CVC?ə?$', LAST, 'אֲשֶׁר'],
+  ['A patach that is read first', '(?:[ēiôoûu]|[iē]y)(?:[ḥʿ]|h·)a$', BEFORE_LAST, 'רוּחַ'],
+  ['The ending "ayi"', '[aā]yiCə?$', BEFORE_LAST, 'מַיִם'],
+  ['Like הַבַּיְתָה', '(?:ay|[^h]āy)əCāh$', BEFORE_LAST, 'הַבַּיְתָה'],
+  ['"You" or "them", of many', '(?:[^eoô]|^e)[hkt]·?e[mn]$|mô[hk]e[mn]$', LAST, 'לָכֶם'],
+  ['"And you shall", or "and you did"', '^(?:wə|wa|û).*[əa]t·(?:ā|iy)$', UNKNOWN, 'וְאָהַבְתָּ'],
+  ['"Your" after a shva', '[əă]kā$', LAST, 'עַמְּךָ'],
+  ['Any other ending with a bare kamatz', '[kthn]·?ā$', BEFORE_LAST, 'אֵלֶיךָ עָשִׂיתָ'],
+  ['A feminine noun with "my"', '(?:Pm·?[ia]Cə|P[mt]·?ô|WC[əă])CaCət·iy$', LAST, 'מִשְׁפַּחְתִּי'],
+  ['"I did"', '[aāo]Cət·iy$|[aā]t·iy$|(?:V.*[iē]y|[āē]ʾ)tiy$', BEFORE_LAST, 'אָמַרְתִּי'],
+  ['"You did", or "she did"', 'V.*(?:āt|iyt|ət·|at·)āh$', UNKNOWN, 'הֶעֱמַדְתָּה'],
+  ['"They did", of a root that ends in nun', 'WCāCənû$', LAST, 'נָתְנוּ'],
+  ['"We", "us" or "him"', '(?:[ēe]y?|iy|[ûuôāa]ʾ?)[nh]·?û$|[aā]Cənû$|(?:V|ə).*ēy?mô$', BEFORE_LAST, 'עָלֵינוּ'],
+  ['"Me" or "her"', '(?:V|ə).*(?:[ēûue]|ēy|[^a].a|tā)n·?iy$|en·āh$|eynāh$', BEFORE_LAST, 'עֲנֵנִי'],
+  ['"They will", of women', 'Wt.*(?:[aāēo]Cə|[oe]ʾ)nāh$', BEFORE_LAST, 'תֵּלַכְנָה'],
+  ['The past of a short verb', SHORT_VERB, UNKNOWN, 'קָמָה'],
+  ['Like שָׁנָה and עָשׂוּ', 'W(?:[hbkl]·?[aə])?CāC(?:āh|û)$', LAST, 'הַשָּׁנָה עָשׂוּ'],
+  ['Endings that names share', 'V.*(?:[āa]n|[ôo][nr]|[āe]l)iy$|V.*(?:[ôā]n|[ôe]l)āh$', UNKNOWN, 'עֲמוֹנִי'],
 
   // Words like מֶלֶךְ, whose last vowel only parts two consonants
-  ['[eēoā]ʾ?[^·]e[^h]ə?$|[ôe][^·]et$|^wa[ytn]·[āi][^·][eå][^h]ə?$', NEXT_TO_LAST], // וַיֹּאמֶר
-  ['^(?:w[aə])?[ytnm]·?əCaGaC$|[āô]GaCə?$|ô[^·]a[ḥʿ]$', UNKNOWN], // תְּאַחַר, שָׁאַל
-  ['(?:a[hḥʿ]|oG)a[^hy]ə?$|[eo][^·]a[ḥʿ]$', NEXT_TO_LAST], // נַעַר, פֶּסַח
-  ['[ēā][^·]a[ḥʿ]$|e[^h]ə?$|[eoā][^·]iy$', UNKNOWN], // נֵצַח, קֹשִׁי
+  [
+    'Like מֶלֶךְ and חוֹדֶשׁ',
+    '(?:[eēoā]ʾ?|PCô)[^·]e[^h]ə?$|ô[^·]et$|^wa[ytn]·[āi][^·][eå][^h]ə?$',
+    BEFORE_LAST,
+    'כֶּלֶב בּוֹקֶר וַיֹּאמֶר',
+  ],
+  ['A verb with a guttural', 'W(?:[ytnm]·?əCa|(?:[ytnmh]·?i(?:tə|C·ā)?)?C?ā)GaCə?$', LAST, 'תְּאַחַר שָׁאַל'],
+  ['Like נַעַר and פֶּסַח', '(?:a[hḥʿ]|[āoô]G)a[^hy]ə?$|[eo][^·]a[ḥʿ]$', BEFORE_LAST, 'נַעַר פֶּסַח'],
+  ['A noun like those, or a verb', '[ēô][^·]a[ḥʿ]$|e[^h]ə?$|PC[eo][^·]iy$', UNKNOWN, 'כּוֹבַע'],
 
   // Verbs that keep a long vowel before their ending
-  ['(?:iy|[ûēu]|[āə]C[ôo]|V.*i)ʾ?[^·]û$|āC[ôoa]C·û$', NEXT_TO_LAST], // יָקוּמוּ
-  ['^(?:w[əa])?h(?:[ôē]|[iea][^·y][əĕ]|a[ʾʿ]ă|i(?=.·))Ciy[^·]āh$', NEXT_TO_LAST], // הוֹשִׁיעָה
-  ['^wa[ytn]·(?:[āi]Ca|oʾCa|išət·aḥû)|^(?:w[əa])?(?:[ʾn](?:[āēoă]|iC·ā)|ʾeCə).*[ēo][^·]āh$', UNKNOWN], // וַיָּסַר, נֵלֵכָה
-  ['Phāy(?:āh|û)$', LAST], // הָיוּ
-  ['^(?:w[əaā])?(?:[ʾnh]āC(?:iy|û|ô)|ha(?:C·|[hḥ]ăC)iy|C(?:[ûāē]|iy))[^·]āh$', UNKNOWN], // קוּמָה, בָּאָה
-  ['^(?:w[əa])?(?:[th]·?(?:[ôā]|a[^·][əă]|a(?=.·)))?C(?:iy|û|ô)[^·]iy$', UNKNOWN], // קוּמִי
-  ['[āôo][^·]û$|āC·û$', UNKNOWN], // עָשׂוּ, קָמוּ
-  ['P(?:CāC|n·?ôr|[ytnʾm]·?[ie](?:CəC|C·))āʾ$', LAST], // וַיִּקְרָא
-  ['āʾ$', UNKNOWN], // Aramaic
+  ['Like יָקוּמוּ', '(?:iy|[ûēu]|[āēə]C[ôo]|[āə]Cā|V.*i)ʾ?[^·]û$|āC[ôoa]C·û$', BEFORE_LAST, 'יָקוּמוּ'],
+  ['Like הוֹשִׁיעָה', 'Wh(?:[ôē]|ā(?![ʾʿrl])|[iea][^·y][əĕ]|a[ʾʿ]ă|i(?=.·))Ciy[^·]āh$', BEFORE_LAST, 'הוֹשִׁיעָה'],
+  ['"Let me", or "let us"', 'W(?:[ʾn](?:[āēoă]|iC·ā)|ʾeCə).*[ēo][^·]āh$|W[ʾn]āC(?:iy|û|ô)[^·]āh$', UNKNOWN, 'אָשִׂיחָה'],
+  ['A command like קוּמָה, or a noun', 'W(?:ha(?:C·|[hḥ]ăC)iy|C(?:û|iy))[^·]āh$', UNKNOWN, 'עוּרָה'],
+  ['A command like קוּמִי, or a noun', 'W(?:[th]·?(?:[ôā]|a[^·][əă]|a(?=.·)))?C(?:iy|û|ô)[^·]iy$', UNKNOWN, 'עוּרִי'],
+  ['A verb like בֹּאוּ or יֵרָאוּ', '[āôo][^·]û$|āC·û$', UNKNOWN, 'בֹּאוּ'],
+  ['A verb that ends in aleph', 'P(?:C|CāC|n·?ôr|[ytnʾm]·?[ie](?:CəC|C·|yr))āʾ$', LAST, 'וַיִּקְרָא'],
+  ['The Aramaic plural, as prayer books stress it', '(?:āt|ay·)āʾ$', LAST, 'שְׁמַיָּא שִׁירָתָא'],
+  ['Other Aramaic', 'āʾ$', UNKNOWN, 'חֲמִירָא'],
 ];
 
 /** Where the stress falls, counted from the end, for the shapes in which it nearly always falls there. */
 export function stressByPattern(shape: string): number | null {
-  if (isForeign(shape)) return firstVerdict(shape, LOANWORD) ?? UNKNOWN;
-  const verdict = firstVerdict(shape, NATIVE);
+  const origin = originOf(shape);
+  const verdict = firstVerdict(shape, origin === 'foreign' ? LOANWORD_STRESS_ROWS : STRESS_ROWS);
   if (verdict !== undefined) return verdict;
-  return mayBeForeign(shape) ? UNKNOWN : LAST;
+  return origin === 'hebrew' ? LAST : UNKNOWN;
 }

@@ -6,6 +6,7 @@ test.each([
   ['Hello, 123 🐟', 'no Hebrew'],
   ['הדג בא אל הגן', 'no vowel marks'],
   ['הד֣ג ב֑א', 'no vowel marks'],
+  [`${'הדג בא אל הגן '.repeat(40)}דָּג`, 'Hardly any'],
   ['{\\rtf1\\ansi \\u1491?\\u1464?}', 'RTF'],
   [Buffer.from('דָּג גָּדוֹל').toString('latin1'), 'wrong encoding'],
   ['ãÌÈâ âÌÈãåÉì', 'wrong encoding'],

@@ -6,9 +6,15 @@ const POINTED_LETTER =
 const GARBLED = /\uFFFD|\u0000|[\u00D6\u00D7][^\s\w][\u00D6\u00D7]|[\u00C0-\u00FA]{5}/;
 const POINTED_TEXT = 'Pointed text has dots and dashes around its letters, like שָׁלוֹם.';
 
-/** Why a text can't make a page, in words for the learner. One pointed word is enough for a page. */
+/** A prayer book's instructions have no vowels, so much of a good page may lack them. */
+const LEAST_POINTED_SHARE = 0.2;
+
+/** Why a text can't make a page, in words for the learner. */
 export function textProblem(text: string): string | undefined {
-  if (POINTED_LETTER.test(text)) return undefined;
+  const words = text.split(/\s/).filter((word) => HEBREW_LETTER.test(word));
+  const pointedShare = words.filter((word) => POINTED_LETTER.test(word)).length / words.length;
+  if (pointedShare >= LEAST_POINTED_SHARE) return undefined;
+  if (pointedShare > 0) return `Hardly any of this Hebrew has vowel marks, so it can’t be read aloud. ${POINTED_TEXT}`;
   if (text.trim() === '') return `There is no text yet. Paste some pointed Hebrew. ${POINTED_TEXT}`;
   if (text.startsWith('{\\rtf')) {
     return `This is the code of an RTF document, with no pointed Hebrew to read. Open the document and copy its words. ${POINTED_TEXT}`;

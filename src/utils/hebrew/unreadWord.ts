@@ -1,7 +1,6 @@
 import { MARK } from './hebrewText';
 import type { TypedLetter } from './pastedWord';
-import { spellingOf } from './standardSpelling';
-import { unitsOf, type Unit } from './spelling';
+import { unitsOf } from './spelling';
 
 /** In characters, marks included. */
 export const LONGEST_WORD = 120;
@@ -33,11 +32,12 @@ export const unread = (reason: UnreadWord['reason']): UnreadWord => ({
 const isPointed = ({ letter, vowels, dagesh }: TypedLetter): boolean => vowels.length > 0 || (letter === 'ו' && dagesh);
 
 /** The course's rules would read some of these, but in a pasted word a vowel left out is far likelier. */
-function hasGap(units: Unit[]): boolean {
+export function hasGap(spelling: string): boolean {
+  const units = unitsOf(spelling);
   const [beforeLast, last] = [units.at(-2), units.at(-1)];
   return (
     units[0]?.vowel === '' ||
-    units.slice(0, -1).some(({ consonant, vowel }) => vowel === '' && consonant !== 'א' && consonant !== 'י') ||
+    units.slice(0, -1).some(({ consonant, vowel }) => vowel === '' && !/^[אהי]$/.test(consonant)) ||
     (units.length > 1 && units.every(({ vowel }) => vowel === '' || vowel === MARK.shva)) ||
     (beforeLast?.vowel === MARK.shva && last?.vowel === '' && /[ךהי]/.test(last.consonant))
   );
@@ -47,6 +47,5 @@ function hasGap(units: Unit[]): boolean {
 export function pointingProblem(typed: TypedLetter[], mended: TypedLetter[]): UnreadWord | undefined {
   if (typed.length > MOST_LETTERS) return unread('tooLong');
   if (!typed.some(isPointed)) return unread('noVowels');
-  if (mended.some(({ vowels }) => vowels.length > 1)) return unread('unclear');
-  return hasGap(unitsOf(spellingOf(mended))) ? unread('tooFewVowels') : undefined;
+  return mended.some(({ vowels }) => vowels.length > 1) ? unread('unclear') : undefined;
 }

@@ -1,0 +1,83 @@
+import { MARK } from './hebrewText';
+import { LISTED, listed, wordsIn } from './listedWords';
+import { unitsOf, type Unit } from './spelling';
+import { firstVerdict, joinShape, unitShape, withVowel, type Row } from './wordShape';
+import { once } from '../once';
+
+interface Missing {
+  marks: string;
+  /** A book that has no holam has none anywhere, so a word with one lacks something else. */
+  unlessHolam?: boolean;
+}
+
+const NOTHING: Missing = { marks: '' };
+const SHVA = { marks: MARK.shva };
+const HOLAM = { marks: MARK.holam, unlessHolam: true };
+const HIDDEN_HOLAM = { marks: MARK.holam };
+const SIN_WITH_HIRIK = { marks: MARK.hirik + MARK.sinDot };
+const SIN_WITH_SHVA = { marks: MARK.shva + MARK.sinDot };
+
+const HOLAM_WORDS = listed(LISTED.holam, (shape) => shape.replace('o', '_'));
+
+/** In these shapes _ follows a letter that has no vowel, and is not the last. */
+export const MISSING_VOWEL_ROWS: Row<Missing>[] = [
+  ['A listed word', HOLAM_WORDS, HOLAM, 'כּהֵן בּקֶר פַּרְעה'],
+  ['A prefix before a whole word', '^(?:û|(?:wə)?še)?[wbkl]·?_[^·][aāeēioôuû]', SHVA, 'לרָצוֹן והִלַּלְתֶּם וּבכָל'],
+  ['The prefix of a verb like יְדַבֵּר', 'W[ytmn]·?_[^·](?:[au].·|ār[ēə])', SHVA, 'מבָרֵךְ שֶׁיּכַפֵּר'],
+  ['Aleph after "the"', 'W[hbkl]·?āʾ_C[eēăə]', HOLAM, 'הָאהֶל'],
+  ['Aleph or yod after its vowel', 'Vʾ_|[iēeā]y_|ēh_', NOTHING, 'רִאשׁוֹן דִּין יְפֵהפֶה'],
+  ['Yod that closes a syllable', '[aôo]y_CV', SHVA, 'הַבַּיתָה אוֹיבֵי'],
+  ['Sin before yod', 'ʃ·?_y', SIN_WITH_HIRIK, 'הַשּיא'],
+  ['Sin after a short vowel', '[aei]ʃ_CV', SIN_WITH_SHVA, 'מִשגָּב'],
+  ['Any other ש with no dot', 'ʃ·?_', NOTHING, 'בְּשלֵם'],
+  ['One dot for holam and ש', '(?:V|ə)C_š(?!·)|^[^ʾwbkl]·?_š[eēə]|ś·?_', HIDDEN_HOLAM, 'שְׁלשׁוֹם'],
+  ['No vowel nearby', '^[^aāeēiəăĕŏu]*$|_y(?!V|ə)|_[^ʾ]·?C(?:C|(?<![th])$)', NOTHING, 'עבוּר מְדבר'],
+  ['Before a hard letter', '_[bgdkpt]·[^ûô]', NOTHING, 'דוּשָׁנבֶּה'],
+  ['A last syllable that may be "a"', '_h$', NOTHING, 'אַתּה'],
+  ['After a short vowel, where no holam can be', '(?:[aiu]|(?<!š)e)[^·hḥy]_', NOTHING, 'כֶּלב אֶזרָח'],
+  ['After a vowel', '(?:V|ə)[ʾy]?C_', HOLAM, 'וְלא וְנאמַר יַעֲקב'],
+  ['A first ב, כ or ל in a word like בּוֹטְחִים', '^[bkl]·?_C[əă]C(?:iym|ēy)', HOLAM, 'בּטְחִים'],
+  ['Any other first letter that could be a prefix', '^[wbkl]', NOTHING, 'לעֲשׂה'],
+  ['A first letter that takes no shva', '^[ʾḥʿ]_', HOLAM, 'אתָנוּ'],
+  [
+    'A first syllable like those of שֹׁמֵר and קֹדֶשׁ',
+    '^C_(?:C[ēəă]|Ce(?:Ce)?Cə?$|ʾC|CC|Ga|Ca[ḥʿt]$|C(?:ā[hm]|iym?|û)$)',
+    HOLAM,
+    'קדֶשׁ',
+  ],
+];
+
+const sinRows = once(() =>
+  wordsIn(LISTED.sin).map((word): Row<string> => {
+    const vowel = unitsOf(word).find(({ consonant }) => consonant.includes(MARK.sinDot))?.vowel ?? '';
+    // A book that loses the dot of sin may lose its vowel too.
+    const pattern = listed(word, (shape) =>
+      shape.replace(/ś(·\??)?([aāeēioə])?/g, (_, dagesh = '', own) => `[ʃś]${dagesh}${own ? `${own}?` : ''}`),
+    );
+    return [word, pattern, vowel.length === 1 ? vowel : '', word];
+  }),
+);
+
+const hasNoDot = ({ consonant }: Unit): boolean =>
+  unitShape({ text: '', consonant, vowel: '' }).consonant.startsWith('ʃ');
+
+function missingMarks(units: Unit[], index: number, hasHolam: boolean): string {
+  const [unit, shapes] = [units[index], units.map(unitShape)];
+  const sinVowel = unit && hasNoDot(unit) ? firstVerdict(joinShape(shapes), sinRows()) : undefined;
+  const dot = sinVowel === undefined ? '' : MARK.sinDot;
+  if (unit?.vowel || index === units.length - 1) return dot;
+  if (sinVowel) return sinVowel + dot;
+  const { marks, unlessHolam } = firstVerdict(joinShape(withVowel(shapes, index, '_')), MISSING_VOWEL_ROWS) ?? NOTHING;
+  return (unlessHolam && hasHolam) || marks === '' ? '' : marks;
+}
+
+/** Puts back what some books leave out: holam, the dot of sin, and the shva of a prefix. */
+export function withMissingMarks(spelling: string, hasHolam: boolean): string {
+  const units = unitsOf(spelling);
+  for (const [index, { text }] of units.entries()) {
+    const marks = missingMarks(units, index, hasHolam);
+    const [mended] = marks ? unitsOf((text.charAt(0) + marks + text.slice(1)).normalize('NFC')) : [];
+    if (mended) units[index] = mended;
+  }
+  return units.map(({ text }) => text).join('');
+}
