@@ -1,5 +1,5 @@
 import { LISTED, listed } from './listedWords';
-import { firstVerdict, type Row } from './wordShape';
+import { firstVerdict, type Pattern, type Row } from './wordShape';
 
 export interface KamatzVerdict {
   isO: boolean;
@@ -11,7 +11,7 @@ const O = { isO: true, isSure: true };
 const LIKELY_A = { isO: false, isSure: false };
 const LIKELY_O = { isO: true, isSure: false };
 
-const firstKamatzOf = (list: string): string => listed(list, (shape) => shape.replace('ā', '_'));
+const firstKamatzOf = (list: string): Pattern => listed(list, (shape) => shape.replace('ā', '_'));
 
 /**
  * Kamatz is "o" in a closed syllable with no stress, and the spelling shows neither for certain.

@@ -1,5 +1,5 @@
 import { unitsOf } from './spelling';
-import { joinShape, unitShape } from './wordShape';
+import { joinShape, unitShape, type Pattern } from './wordShape';
 
 /**
  * Common words that no pattern gets right. Each also stands for its forms with prefixes. Three dots stand for any
@@ -82,11 +82,13 @@ export const wordsIn = (list: string): string[] => list.trim().split(/\s+/);
  * A pattern that fits any word of `list`. `reshape` can change each word's shape, to mark the vowel in question.
  * `start` is what may come before a word.
  */
-export function listed(list: string, reshape = (shape: string): string => shape, start = 'P'): string {
+export function listed(list: string, reshape = (shape: string): string => shape, start = 'P'): Pattern {
   const patternOf = (word: string): string =>
     reshape(shapeOf(word)).replace(/[oô]/g, '[oô]') + (word.endsWith(ANY) ? '' : '-?$');
-  const words = wordsIn(list);
-  const whole = words.filter((word) => !word.startsWith(ANY)).map(patternOf);
-  const parts = words.filter((word) => word.startsWith(ANY)).map(patternOf);
-  return [...(whole.length > 0 ? [`${start}(?:${whole.join('|')})`] : []), ...parts].join('|');
+  return () => {
+    const words = wordsIn(list);
+    const whole = words.filter((word) => !word.startsWith(ANY)).map(patternOf);
+    const parts = words.filter((word) => word.startsWith(ANY)).map(patternOf);
+    return [...(whole.length > 0 ? [`${start}(?:${whole.join('|')})`] : []), ...parts].join('|');
+  };
 }

@@ -1,8 +1,8 @@
+import { once } from '../once';
 import { MARK } from './hebrewText';
 import { LISTED, listed, wordsIn } from './listedWords';
 import { unitsOf, type Unit } from './spelling';
 import { firstVerdict, joinShape, unitShape, withVowel, type Row } from './wordShape';
-import { once } from '../once';
 
 interface Missing {
   marks: string;
@@ -25,7 +25,7 @@ export const MISSING_VOWEL_ROWS: Row<Missing>[] = [
   ['A prefix before a whole word', '^(?:û|(?:wə)?še)?[wbkl]·?_[^·][aāeēioôuû]', SHVA, 'לרָצוֹן והִלַּלְתֶּם וּבכָל'],
   ['The prefix of a verb like יְדַבֵּר', 'W[ytmn]·?_[^·](?:[au].·|ār[ēə])', SHVA, 'מבָרֵךְ שֶׁיּכַפֵּר'],
   ['Aleph after "the"', 'W[hbkl]·?āʾ_C[eēăə]', HOLAM, 'הָאהֶל'],
-  ['Aleph or yod after its vowel', 'Vʾ_|[iēeā]y_|ēh_', NOTHING, 'רִאשׁוֹן דִּין יְפֵהפֶה'],
+  ['A silent letter after its vowel', 'Vʾ_|[iēeā]y_|[ēā]h_CV', NOTHING, 'רִאשׁוֹן דִּין יְפֵהפֶה'],
   ['Yod that closes a syllable', '[aôo]y_CV', SHVA, 'הַבַּיתָה אוֹיבֵי'],
   ['Sin before yod', 'ʃ·?_y', SIN_WITH_HIRIK, 'הַשּיא'],
   ['Sin after a short vowel', '[aei]ʃ_CV', SIN_WITH_SHVA, 'מִשגָּב'],
@@ -47,28 +47,25 @@ export const MISSING_VOWEL_ROWS: Row<Missing>[] = [
   ],
 ];
 
+/** A book that loses the dot of sin may lose its vowel too. */
+const withLooseSin = (shape: string): string => shape.replace(/(ś(?:·\??)?[aāeēioə])/g, '$1?').replaceAll('ś', '[ʃś]');
+
+/** Each gives the vowel of its sin, if it has a mark for one. */
 const sinRows = once(() =>
   wordsIn(LISTED.sin).map((word): Row<string> => {
-    const vowel = unitsOf(word).find(({ consonant }) => consonant.includes(MARK.sinDot))?.vowel ?? '';
-    // A book that loses the dot of sin may lose its vowel too.
-    const pattern = listed(word, (shape) =>
-      shape.replace(/ś(·\??)?([aāeēioə])?/g, (_, dagesh = '', own) => `[ʃś]${dagesh}${own ? `${own}?` : ''}`),
-    );
-    return [word, pattern, vowel.length === 1 ? vowel : '', word];
+    const sin = unitsOf(word).find(({ consonant }) => consonant.includes(MARK.sinDot));
+    return [word, listed(word, withLooseSin), sin?.vowel.length === 1 ? sin.vowel : '', word];
   }),
 );
 
-const hasNoDot = ({ consonant }: Unit): boolean =>
-  unitShape({ text: '', consonant, vowel: '' }).consonant.startsWith('ʃ');
-
 function missingMarks(units: Unit[], index: number, hasHolam: boolean): string {
   const [unit, shapes] = [units[index], units.map(unitShape)];
-  const sinVowel = unit && hasNoDot(unit) ? firstVerdict(joinShape(shapes), sinRows()) : undefined;
+  const sinVowel = shapes[index]?.consonant.startsWith('ʃ') ? firstVerdict(joinShape(shapes), sinRows()) : undefined;
   const dot = sinVowel === undefined ? '' : MARK.sinDot;
   if (unit?.vowel || index === units.length - 1) return dot;
   if (sinVowel) return sinVowel + dot;
   const { marks, unlessHolam } = firstVerdict(joinShape(withVowel(shapes, index, '_')), MISSING_VOWEL_ROWS) ?? NOTHING;
-  return (unlessHolam && hasHolam) || marks === '' ? '' : marks;
+  return unlessHolam && hasHolam ? '' : marks;
 }
 
 /** Puts back what some books leave out: holam, the dot of sin, and the shva of a prefix. */

@@ -22,9 +22,9 @@ const SEEN = new RegExp(`[^\\s${UNSEEN}](?:[\\s\\S]*[^\\s${UNSEEN}])?`);
 
 /** The names of God that some books part with a hyphen. Each dash here may be one, and each letter may have marks. */
 const NAMES_OF_GOD =
-  'א-ל-(?:ו-)?(?:ה|ק)-(?:ים|י|ינו|יך|יכם|יהם|יהן|יו)|א-לו-ה|א-לי?|א-ד-(?:ו-)?נ-י|ש-ד-י|צ-באו?ת|י-ה(?:-ו-ה)?|י-י';
+  'א-ל-(?:ו-)?(?:ה|ק)-(?:ים|י|ינו|יך|יכם|יהם|יהן|יו)|א-לו-ה|א\u05B5-לי|א-ל|א-ד-(?:ו-)?נ-י|ש-ד-י|צ-באו?ת|י-ה(?:-ו-ה)?|י-י';
 const HYPHEN = '[-\\u2010-\\u2013\\u05BE]';
-const ANY_MARKS = `[${MARKS}${UNSEEN}]*`;
+const ANY_MARKS = `[${MARKS}${UNSEEN}]{0,6}`;
 /** After אֶל, כִּי, לִי or מִי, a hyphen joins two words. */
 const INNER_HYPHEN = `(?:(?<!א${ANY_MARKS}\\u05B6${ANY_MARKS}ל${ANY_MARKS}|\\u05B4${ANY_MARKS}י${ANY_MARKS})${HYPHEN})?`;
 const NAME_OF_GOD = new RegExp(

@@ -183,6 +183,8 @@ describe('as people paste it', () => {
     ['a doubled yod', 'הָיְיתָה', 'הָיְתָה'],
     ['a doubled yod at the end', 'עֵינַיי', 'עֵינַי'],
     ['a doubled yod with tsere', 'לְצַיֵּין', 'לְצַיֵּן'],
+    ['yod before a dagesh', 'אִימָּא', 'אִמָּא'],
+    ['shuruk before a dagesh', 'מְצוּיָּן', 'מְצֻיָּן'],
     ['a hyphen in a name of God', 'אֱ-לֹהֵינוּ', 'אֱלֹהֵינוּ'],
     ['a prefix with no shva', 'לרָצוֹן', 'לְרָצוֹן'],
     ['"and" with no shva', 'והִלַּלְתֶּם', 'וְהִלַּלְתֶּם'],

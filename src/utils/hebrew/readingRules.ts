@@ -112,7 +112,8 @@ export function unitSounds(unit: Unit, index: number, units: Unit[]): Sound[] {
   if (previous && (isBare(unit, 'א') || isBare(unit, 'ע'))) return [sound('', 'r_silent_aleph')];
   if (endsWord && (isBare(unit, 'ה') || isBare(unit, DOTTED_HE))) return [sound('', 'r_silent_he')];
   // Two words that have grown together keep the first one's silent end: יְפֵהפֶה.
-  if (previous?.vowel === MARK.tsere && isBare(unit, 'ה')) return [sound('', 'r_silent_he')];
+  const followsLongVowel = previous?.vowel === MARK.tsere || previous?.vowel === MARK.kamatz;
+  if (followsLongVowel && isBare(unit, 'ה')) return [sound('', 'r_silent_he')];
   if (endsWord && unit.vowel === MARK.patach && ['ח', 'ע', DOTTED_HE].includes(unit.consonant)) {
     return [unit.consonant === 'ח' ? sound('aχ', 'r_patach_first') : sound('a', 'r_patach_alone')];
   }

@@ -112,6 +112,17 @@ const addedVowelLetter: Mend = (typed, [previous], [next, later]) => {
   return has(previous, MARK.kubutz, MARK.kamatzKatan, MARK.hatafKamatz) ? [] : [typed];
 };
 
+/** A dagesh follows only a short vowel, so the yod of אִימָּא and the vav of סוּכָּה were added too. */
+const addedBeforeDagesh: Mend = (typed, [previous], [next]) => {
+  if (!previous || !next?.dagesh || isBare(next) || next.letter === 'ה') return [typed];
+  // Loanwords have a hard ב or פ after any vowel.
+  if ('בפ'.includes(next.letter) && !has(next, MARK.tsere, MARK.patach)) return [typed];
+  if (isBare(typed, 'י') && !typed.dagesh && has(previous, MARK.hirik)) return [];
+  if (!isShuruk(typed) || !isBare(previous)) return [typed];
+  previous.vowels = [MARK.kubutz];
+  return [];
+};
+
 /** The second ש of יִשָּׂשכָר isn't read. */
 const silentSin: Mend = (typed, [previous], [next]) =>
   isBare(typed, 'ש') && !typed.dot && previous?.letter === 'ש' && next?.letter === 'כ' ? [] : [typed];
@@ -149,6 +160,7 @@ const MENDS = [
   doubledVav,
   doubledYod,
   addedVowelLetter,
+  addedBeforeDagesh,
   silentSin,
   vavWithoutHolam,
   unwrittenYod,

@@ -47,7 +47,7 @@ export const STRESS_ROWS: Row<number | null>[] = [
     'כֶּלֶב בּוֹקֶר וַיֹּאמֶר',
   ],
   ['A verb with a guttural', 'W(?:[ytnm]·?əCa|(?:[ytnmh]·?i(?:tə|C·ā)?)?C?ā)GaCə?$', LAST, 'תְּאַחַר שָׁאַל'],
-  ['Like נַעַר and פֶּסַח', '(?:a[hḥʿ]|[āoô]G)a[^hy]ə?$|[eo][^·]a[ḥʿ]$', BEFORE_LAST, 'נַעַר פֶּסַח'],
+  ['Like נַעַר and פֶּסַח', '(?:a[hḥʿ]|[āoô]G)a[^hy]ə?$|[eo][^·]a[ḥʿ]$|[oô][^·]ah·$', BEFORE_LAST, 'נַעַר פֶּסַח גּוֹבַהּ'],
   ['A noun like those, or a verb', '[ēô][^·]a[ḥʿ]$|e[^h]ə?$|PC[eo][^·]iy$', UNKNOWN, 'כּוֹבַע'],
 
   // Verbs that keep a long vowel before their ending

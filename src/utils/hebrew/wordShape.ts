@@ -61,13 +61,21 @@ export const joinShape = (shapes: UnitShape[]): string =>
 export const withVowel = (shapes: UnitShape[], at: number, vowel: string): UnitShape[] =>
   shapes.map((shape, index) => (index === at ? { ...shape, vowel } : shape));
 
+/** A long one is made when it is first needed. */
+export type Pattern = string | (() => string);
+
 /** Its examples are parted by spaces. A test checks that each is decided by this row, and reads otherwise without it. */
-export type Row<Verdict> = [name: string, pattern: string, verdict: Verdict, examples: string];
+export type Row<Verdict> = [name: string, pattern: Pattern, verdict: Verdict, examples: string];
 
-const compiled = new Map<string, RegExp>();
+const compiled = new Map<Pattern, RegExp>();
 
-export function fits(shape: string, pattern: string): boolean {
-  const expression = compiled.get(pattern) ?? new RegExp(pattern.replace(/[CVGWP]/g, (name) => CLASSES[name] ?? name));
+function compile(pattern: Pattern): RegExp {
+  const source = typeof pattern === 'string' ? pattern : pattern();
+  return new RegExp(source.replace(/[CVGWP]/g, (name) => CLASSES[name] ?? name));
+}
+
+export function fits(shape: string, pattern: Pattern): boolean {
+  const expression = compiled.get(pattern) ?? compile(pattern);
   compiled.set(pattern, expression);
   return expression.test(shape);
 }
