@@ -15,7 +15,7 @@ import { useCannotListen } from '../exercise/useCannotListen';
 
 const MIN_WIDTH = 104;
 const PICTURE_SIZE = 44;
-const MARK_SIZE = 44;
+const MARK_SIZE = 56;
 
 export interface ShelfEntry {
   hebrew: string;

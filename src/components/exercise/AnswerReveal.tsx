@@ -39,7 +39,10 @@ export function AnswerReveal({ right, wrong, meaning, isHandwritten, box }: Prop
   const width = box.width / sides.length;
   const captions = sides.map(([, { reading }]) => (meaning === undefined ? reading : `${reading} “${meaning}”`));
   const line = { width: width - 2 * (ICON_SIZE + SPACE.xs), height: TYPE.body.lineHeight };
-  const lines = meaning === undefined || captions.every((text) => fitsBox(text, 'body', line, 1)) ? 1 : 2;
+  const isOneLine = captions.every((text) => fitsBox(text, 'body', line, 1));
+  const lines = meaning === undefined || isOneLine ? 1 : 2;
+  // Beside a long reading it would drop to a line of its own, and lift one word above the other.
+  const showsSpeaker = !cannotListen && (isOneLine || !wrong);
   const caption = { ...line, height: Math.max(lines * line.height, box.height / 4) };
   const limit = Math.min(MAX_SIZE, width / HEBREW_LINE_HEIGHT, (box.height - caption.height) / HEBREW_LINE_HEIGHT);
   const size = Math.min(...sides.map(([, { hebrew }]) => fittedSize(hebrew, width, limit)));
@@ -62,7 +65,7 @@ export function AnswerReveal({ right, wrong, meaning, isHandwritten, box }: Prop
           <View style={styles.caption}>
             {wrong && <Icon name={VERDICT_ICONS[verdict]} color={colors[verdict]} size={ICON_SIZE} />}
             <SaidReading said={said} variant="body" maxScale={maxScale} />
-            {!cannotListen && <Icon name="volume-high" color={colors.accent} size={ICON_SIZE} />}
+            {showsSpeaker && <Icon name="volume-high" color={colors.accent} size={ICON_SIZE} />}
             {meaning !== undefined && <AppText centered maxScale={maxScale}>{`“${meaning}”`}</AppText>}
           </View>
         </Sounding>

@@ -27,7 +27,7 @@ interface Kind {
   showsWrongHebrew?: boolean;
   /** A word's meaning follows the answer, since nothing in the question gave it. */
   showsMeaning?: boolean;
-  /** What to do after a miss, by ear. Without it, or without sound, the right option is named. */
+  /** What to do after a miss. Without it, the right option is named. */
   afterMiss?: string;
 }
 

@@ -22,7 +22,8 @@ function statusOf(exercise: Exercise, outcome: Outcome | undefined, cannotListen
       ? { text: silentInstruction, icon: 'eye-outline' }
       : { text: instruction, icon };
   const verdict = verdictLine(exercise, outcome.correct);
-  return outcome.correct || cannotListen ? verdict : { ...verdict, text: afterMiss ?? verdict.text };
+  if (outcome.correct || !afterMiss) return verdict;
+  return { ...verdict, text: cannotListen ? 'Not quite. Look again.' : afterMiss };
 }
 
 export interface ExerciseProps {

@@ -37,7 +37,7 @@ export function PairStep({ skills, stage, onNext }: StepProps & { skills: [Skill
         framed={
           <StageFrame stage={stage}>
             <View testID="lesson-pair" style={styles.pair}>
-              {pair.map(({ hebrew, name, clip, isHandwritten }) => (
+              {pair.map(({ hebrew, name, label, clip, isHandwritten }) => (
                 <Sounding key={name} clip={clip} name={name} style={[styles.sign, { width }]}>
                   {isHandwritten ? (
                     <Handwriting hebrew={hebrew} size={size} />
@@ -45,7 +45,7 @@ export function PairStep({ skills, stage, onNext }: StepProps & { skills: [Skill
                     <HebrewText size={size}>{hebrew}</HebrewText>
                   )}
                   <AppText centered fitWidth={width}>
-                    {name}
+                    {label}
                   </AppText>
                 </Sounding>
               ))}

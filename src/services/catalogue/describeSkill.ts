@@ -9,6 +9,8 @@ export interface SkillDescription {
   /** The skill is reading `hebrew` in handwriting. */
   isHandwritten: boolean;
   name: string;
+  /** The name, less the word that says it is handwritten. */
+  label: string;
   /** A rule's is its first example. */
   clip: string | undefined;
   /** Of a word's meaning. */
@@ -28,6 +30,7 @@ export function describeSkill(skill: SkillId): SkillDescription | undefined {
       hebrew: rule.emblem,
       isHandwritten: false,
       name: rule.title,
+      label: rule.title,
       clip,
       href: `/rule/${rule.id}`,
     };
@@ -35,10 +38,12 @@ export function describeSkill(skill: SkillId): SkillDescription | undefined {
   const isHandwritten = skill === handwritingSkill(item.itemId);
   const sound =
     item.itemType === 'letter' ? item.record.sounds.find(({ id }) => consonantSkill(id) === skill) : undefined;
+  const label = sound?.name ?? item.label;
   return {
     hebrew: sound?.glyph ?? item.hebrew,
     isHandwritten,
-    name: isHandwritten ? `Handwritten ${item.label}` : (sound?.name ?? item.label),
+    name: isHandwritten ? `Handwritten ${label}` : label,
+    label,
     clip: (sound ?? item.record).audioAsset,
     picture: item.itemType === 'word' ? item.record.picture : undefined,
     href: `/item/${item.itemType}/${item.itemId}`,

@@ -1,10 +1,12 @@
 import type { SkillId } from '../../utils/course/skills';
-import { findSign } from '../../utils/exercise/signs';
+import { findSign, type Sign } from '../../utils/exercise/signs';
 import { lookAlikeDifference } from '../../utils/hebrew/lookAlikes';
 import { transliterate } from '../../utils/hebrew/transliteration';
 import { course } from './course';
 import { describeSkill } from './describeSkill';
 import { itemOfSkill } from './skillItems';
+
+const BY_HAND = 'Follow each one with your finger, and say its name.';
 
 const VOWEL_SHAPES: Record<SkillId, string> = {
   v_kamatz: 'a tiny T',
@@ -23,13 +25,12 @@ const VOWEL_SHAPES: Record<SkillId, string> = {
 };
 
 /** One sentence about one sign, which names no other. */
-function aboutSign(skill: SkillId): string {
-  const item = itemOfSkill(skill);
-  const sign = findSign(course, skill);
-  if (!sign) return `${item?.label} is ${item?.hebrew} in print.`;
+function aboutSign(sign: Sign): string {
+  const { skill } = sign;
+  const name = describeSkill(skill)?.name;
   const says = sign.sound === '' ? 'has no sound of its own' : `says “${transliterate(sign.sound)}”`;
-  if (sign.role !== 'vowel') return `${describeSkill(skill)?.name}, ${sign.text}, ${says}.`;
-  return `${item?.label} is ${VOWEL_SHAPES[skill]}, and ${skill === 'v_shva' ? 'is silent or ' : ''}${says}.`;
+  if (sign.role !== 'vowel') return `${name}, ${sign.text}, ${says}.`;
+  return `${name} is ${VOWEL_SHAPES[skill]}, and ${skill === 'v_shva' ? 'is silent or ' : ''}${says}.`;
 }
 
 /** What sets two mixed-up signs apart: a dot or their shapes if they look alike, and what each one is. */
@@ -38,5 +39,7 @@ export function pairDifference(skills: [SkillId, SkillId]): string {
   const [card, otherCard] = skills.map(itemOfSkill);
   if (card?.itemType === 'letter' && card.itemId === otherCard?.itemId) return card.record.intro;
   const inShape = lookAlikeDifference(first?.hebrew ?? '', second?.hebrew ?? '', first?.isHandwritten);
-  return [inShape ?? [], ...skills.map(aboutSign)].flat().join(' ');
+  if (first?.isHandwritten) return `${inShape ?? BY_HAND} In print they are ${first.hebrew} and ${second?.hebrew}.`;
+  const signs = skills.flatMap((skill) => findSign(course, skill) ?? []);
+  return [inShape ?? [], ...signs.map(aboutSign)].flat().join(' ');
 }
