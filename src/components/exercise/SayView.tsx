@@ -1,7 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFeedback } from '../../providers/FeedbackProvider';
-import type { Option } from '../../utils/exercise/exercise';
 import { ExerciseStage, type AnswerViewProps } from './ExerciseStage';
 import { gridStyles } from './OptionsView';
 import { SoundButton } from './SoundButton';
@@ -11,15 +9,9 @@ import { verdictOn } from './verdict';
 /** Sounds to choose from. A tap plays one and picks it; once Check has answered, a tap only plays. */
 export function SayView({ chosenIds, isAnswered, onTap, ...framed }: AnswerViewProps): ReactElement {
   const { exercise, stage } = framed;
-  const { speakUnasked } = useFeedback();
   // One failed clip writes them all out, or its reading would set it apart.
-  const [hasFailed, setFailed] = useState(false);
+  const [hasFailed, fail] = useReducer(() => true, false);
   const grid = soundGrid(exercise.options, stage);
-
-  const press = ({ id, said }: Option): void => {
-    speakUnasked(said.clip, { failure: () => setFailed(true) });
-    onTap(id);
-  };
   return (
     <ExerciseStage {...framed} answersHeight={grid.height}>
       <View role="radiogroup" aria-label="Sounds" style={gridStyles.grid}>
@@ -32,7 +24,8 @@ export function SayView({ chosenIds, isAnswered, onTap, ...framed }: AnswerViewP
             isPicked={chosenIds.includes(option.id)}
             showsReading={isAnswered || hasFailed}
             verdict={isAnswered ? verdictOn(option, exercise, chosenIds) : undefined}
-            onPress={press}
+            onTap={onTap}
+            onFailure={fail}
           />
         ))}
       </View>

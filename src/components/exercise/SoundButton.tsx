@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import type { Option } from '../../utils/exercise/exercise';
@@ -18,16 +19,31 @@ interface Props {
   isPicked: boolean;
   showsReading: boolean;
   verdict?: Verdict;
-  onPress: (option: Option) => void;
+  onTap: (optionId: string) => void;
+  onFailure: () => void;
 }
 
-export function SoundButton({ option, number, grid, isPicked, showsReading, verdict, onPress }: Props): ReactElement {
+export function SoundButton({
+  option,
+  number,
+  grid,
+  isPicked,
+  showsReading,
+  verdict,
+  onTap,
+  onFailure,
+}: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const { speakUnasked } = useFeedback();
   const cannotListen = useCannotListen();
   const isWritten = showsReading || cannotListen;
   const { isStacked, cell, speakerSize, variant, maxScale } = grid;
   const radio = isPicked ? 'radiobox-marked' : 'radiobox-blank';
+  const press = (): void => {
+    speakUnasked(option.said.clip, { failure: onFailure });
+    onTap(option.id);
+  };
   return (
     <Tappable
       testID="quiz-option"
@@ -36,7 +52,7 @@ export function SoundButton({ option, number, grid, isPicked, showsReading, verd
       aria-label={[`Sound ${number}`, isWritten && option.said.reading, verdict && `${verdict} answer`]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => onPress(option)}
+      onPress={press}
       style={[styles.sound, isPicked && styles.picked, verdict && styles[verdict], cell]}
     >
       {!cannotListen && (

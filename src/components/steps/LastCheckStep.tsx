@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { useColors } from '../../providers/ThemeProvider';
-import { FINALE_PASS } from '../../utils/lesson/score';
+import { FINALE_LENGTH, FINALE_PASS } from '../../utils/lesson/score';
 import { FRAME_INSET } from '../common/Frame';
 import Icon from '../common/Icon';
 import { StageFrame, StageView } from '../exercise/StageView';
@@ -10,7 +10,6 @@ import { useOnArrival } from '../exercise/useOnArrival';
 import { Explanation } from './Explanation';
 import { StepFooter, type StepProps } from './StepFooter';
 
-const FINALE_LENGTH = 12;
 const TEXT = `${FINALE_LENGTH} words are next, with one try at each. You need ${FINALE_PASS} right to pass.`;
 const STARS_IN_ROW = 4;
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
-import { getWord } from '../../services/catalogue/catalogue';
+import type { Word } from '../../utils/course/course';
 import { tilesOf } from '../../utils/hebrew/splitWord';
 import { Appear } from '../common/Appear';
 import { FRAME_INSET } from '../common/Frame';
@@ -23,18 +23,14 @@ const MAX_TILE = 60;
 const INSTRUCTION = { text: 'Sound it out, from the right. Tap a tile for help.', icon: 'arrow-left' } as const;
 
 interface Props extends StepProps {
-  wordId: string;
-  /** The word as a Bible prints it. */
-  printed?: string;
+  word: Word;
   isPassed: boolean;
 }
 
 /** A word and its syllables. Its reading and meaning wait until the learner has had a go. */
-export function SoundOutStep({ wordId, printed, stage, isPassed, onNext }: Props): ReactElement {
+export function SoundOutStep({ word, stage, isPassed, onNext }: Props): ReactElement {
   const { announce } = useFeedback();
   const cannotListen = useCannotListen();
-  const card = getWord(wordId);
-  const word = { ...card, hebrew: printed ?? card.hebrew };
   const tiles = tilesOf(word);
   const wholeWord = tiles.length;
   const sounds = [...tiles.map(({ clip }) => clip), word.audioAsset];

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { getLine } from '../../services/catalogue/catalogue';
+import { getLine, getWord } from '../../services/catalogue/catalogue';
 import type { Step } from '../../utils/lesson/step';
 import { useStage } from '../exercise/useStage';
 import { PassageStep } from '../reader/PassageStep';
@@ -25,8 +25,10 @@ export function StepView({ step, seed, givenIds, isPassed, onAnswer, onNext }: P
       return <MeetStep itemId={step.itemId} {...common} />;
     case 'rule':
       return <RuleStep ruleId={step.ruleId} {...common} />;
-    case 'soundOut':
-      return <SoundOutStep wordId={step.wordId} printed={step.printed} isPassed={isPassed} {...common} />;
+    case 'soundOut': {
+      const word = getWord(step.wordId);
+      return <SoundOutStep word={{ ...word, hebrew: step.printed ?? word.hebrew }} isPassed={isPassed} {...common} />;
+    }
     case 'row':
       return <RowStep syllables={step.syllables} isPassed={isPassed} {...common} />;
     case 'line': {
