@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, startQuiz, test } from './fixtures';
-import { hiddenChoices, layoutFaults, reportTextScale, scaleText } from './layout';
-import { openScreen, SCREENS } from './screens';
+import { expect, test } from './fixtures';
+import { hiddenChoices, layoutFaults, reportTextScale, resize, scaleText, settle } from './layout';
+import { openScreen, SCREENS, startQuiz } from './screens';
 
 /** A text size, and the screens that it is tried on. 3.571 is the largest on iOS, whose narrowest phone is 375 wide. */
 const LARGE_TEXT = [
@@ -13,11 +13,14 @@ const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 for (const name of Object.keys(SCREENS)) {
   test(`${name}: passes axe in both themes, and holds at 320 px and at 200% and 357% text`, async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 640 });
+    await reportTextScale(page, 1);
     await openScreen(page, name);
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(200);
-      const { violations } = await new AxeBuilder({ page }).withTags(WCAG_22_AA).analyze();
+      await settle(page);
+      // Legacy mode opens no second page, which only a screen with frames would need.
+      const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+      const { violations } = await axe.withTags(WCAG_22_AA).analyze();
       expect
         .soft(
           violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
@@ -28,15 +31,9 @@ for (const name of Object.keys(SCREENS)) {
     expect.soft(await page.evaluate(layoutFaults), 'at normal size').toEqual([]);
 
     for (const [scale, ...sizes] of LARGE_TEXT) {
-      await reportTextScale(page, scale);
-      await openScreen(page, name);
-      for (const [width, height] of sizes) {
-        await page.setViewportSize({ width, height });
-        await page.waitForTimeout(300);
-        await page.evaluate(scaleText, scale);
-        // Parts that fit themselves to their box have yet to hear that the text around them grew.
-        await page.waitForTimeout(100);
-        expect.soft(await page.evaluate(layoutFaults), `at ${scale}x, ${width} x ${height}`).toEqual([]);
+      for (const size of sizes) {
+        await resize(page, size, scale);
+        expect.soft(await page.evaluate(layoutFaults), `at ${scale}x, ${size.join(' x ')}`).toEqual([]);
       }
     }
   });

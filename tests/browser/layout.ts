@@ -1,13 +1,38 @@
-/** The web build has no system text size, so this makes it report one. */
+/** The web build has no system text size, so this makes it report one. `resize` can change it later. */
 export async function reportTextScale(page, scale: number) {
   await page.route('**/*.js', async (route) => {
     const script = await (await route.fetch()).text();
     if (!script.includes('fontScale:1')) throw new Error('The bundle no longer sets fontScale in the expected way.');
     await route.fulfill({
       contentType: 'text/javascript',
-      body: script.replaceAll('fontScale:1', `fontScale:${scale}`),
+      body: script.replaceAll('fontScale:1', `fontScale:window.textScale??${scale}`),
     });
   });
+}
+
+/** Waits until nothing has been drawn for a while: lists have filled, and whatever moves has come to rest. */
+export const settle = (page) =>
+  page.evaluate(async () => {
+    const QUIET_FRAMES = 8;
+    let frames = 0;
+    const watcher = new MutationObserver(() => (frames = 0));
+    watcher.observe(document, { subtree: true, childList: true, attributes: true, characterData: true });
+    while ((frames += 1) <= QUIET_FRAMES) await new Promise(requestAnimationFrame);
+    watcher.disconnect();
+  });
+
+/** Gives a page that reports a text size another screen and another text size. */
+export async function resize(page, [width, height]: number[], scale: number) {
+  await page.evaluate((setting) => {
+    window.undoScaleText?.();
+    Object.assign(window, { undoScaleText: undefined, textScale: setting });
+    visualViewport.dispatchEvent(new Event('resize'));
+  }, scale);
+  await page.setViewportSize({ width, height });
+  await settle(page);
+  await page.evaluate(scaleText, scale);
+  // Parts that fit themselves to their box have yet to hear that the text around them grew.
+  await settle(page);
 }
 
 // The rest run in the page.

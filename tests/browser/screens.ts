@@ -1,7 +1,8 @@
 import { course } from '../../src/services/catalogue/course';
 import { stoppedAt, wholePath } from '../support/lessons';
 import { attempts, favorites, learned, TIME } from '../support/records';
-import { finishQuiz, seed, shown, startQuiz, tap } from './fixtures';
+import { seed, shown } from './fixtures';
+import { settle } from './layout';
 import { answerStep, click } from './playLesson';
 import { READER_SCREENS } from './readerScreens';
 
@@ -58,6 +59,21 @@ async function scrollToPath(page) {
   await page.getByText('The path').evaluate((heading) => heading.scrollIntoView());
 }
 
+export async function startQuiz(page, type: string) {
+  await click(page.getByTestId(`quiz-type-${type}`));
+  await click(page.getByTestId('quiz-start'));
+  await page.getByTestId('quiz-option').nth(3).waitFor();
+}
+
+/** The quiz on finals has five questions. */
+async function finishQuiz(page) {
+  for (let question = 1; question <= 5; question += 1) {
+    await page.getByText(`${question} / 5`).waitFor();
+    await click(page.getByTestId('quiz-option').first());
+  }
+  await page.getByTestId('quiz-score').waitFor();
+}
+
 async function finishReview(page) {
   while (!(await page.getByTestId('lesson-done').isVisible())) {
     await click(shown(page, 'quiz-option').getByText('ב', { exact: true }));
@@ -79,6 +95,7 @@ export const SCREENS = {
   direction: step(({ id }) => id === 'rule:r_right_to_left'),
   soundOut: step(({ id }) => id === 'word:w_aba'),
   soundedOut: step(({ id }) => id === 'word:w_aba', clickNext),
+  soundedOutUnheard: step(({ step }) => step.printed, clickNext, CANNOT_LISTEN),
   say: step(ofKind('say'), (page) => click(shown(page, 'quiz-option').first())),
   missaid: step(({ kind, exercise }) => kind === 'say' && exercise.item?.itemType === 'word', miss),
   sayUnheard: step(ofKind('say'), undefined, CANNOT_LISTEN),
@@ -91,11 +108,13 @@ export const SCREENS = {
   misbuilt: step(ofKind('build'), miss),
   row: step(ofKind('row'), (page) => click(shown(page, 'row-syllable').first())),
   line: step(ofKind('line'), (page) => click(page.getByRole('button', { name: 'Show the translation' }))),
+  lastCheck: step(ofKind('lastCheck')),
   lessonDone: step(endOf(course.lessons[8]), clickNext),
   lessonTried: triedLesson(),
   pair: ['/review', undefined, MIXED_UP],
   reviewDone: ['/review', finishReview, due('h_l_bet')],
   rules: ['/rules'],
+  chantMarks: ['/rule/r_chant_marks'],
   alphabet: ['/section/alphabet'],
   vowels: ['/section/vowels'],
   syllables: ['/section/syllables'],
@@ -106,18 +125,18 @@ export const SCREENS = {
   vowel: ['/item/vowel/v_hataf_patach'],
   syllable: ['/item/syllable/s_kuf_kubutz'],
   word: ['/item/word/w_lehitraot'],
-  index: ['/item/letter/l_bet', (page) => tap(page.getByTestId('item-index'))],
+  index: ['/item/letter/l_bet', (page) => click(page.getByTestId('item-index'))],
   practice: ['/practice?itemId=s_lamed_holam'],
-  setup: ['/', (page) => tap(page.getByRole('tab', { name: 'Quiz' }))],
+  setup: ['/', (page) => click(page.getByRole('tab', { name: 'Quiz' }))],
   question: ['/quiz', (page) => startQuiz(page, 'vocabulary')],
   listening: ['/quiz', (page) => startQuiz(page, 'sounds')],
-  leaving: ['/quiz', (page) => startQuiz(page, 'letters').then(() => tap(page.getByTestId('quiz-exit')))],
-  result: ['/quiz', (page) => startQuiz(page, 'finals').then(() => finishQuiz(page, 5))],
+  leaving: ['/quiz', (page) => startQuiz(page, 'letters').then(() => click(page.getByTestId('quiz-exit')))],
+  result: ['/quiz', (page) => startQuiz(page, 'finals').then(() => finishQuiz(page))],
   favorites: ['/favorites'],
-  noFavorites: ['/favorites', (page) => tap(page.getByTestId('favorites-filter-syllables'))],
+  noFavorites: ['/favorites', (page) => click(page.getByTestId('favorites-filter-syllables'))],
   statistics: ['/statistics'],
   settings: ['/settings'],
-  reset: ['/settings', (page) => tap(page.getByRole('button', { name: 'Reset progress' }))],
+  reset: ['/settings', (page) => click(page.getByRole('button', { name: 'Reset progress' }))],
   ...READER_SCREENS,
   notFoundWithNotice: [
     '/nowhere',
@@ -127,14 +146,10 @@ export const SCREENS = {
 
 export async function openScreen(page, name) {
   const [url, reach, tables = SOME_PROGRESS] = SCREENS[name];
-  // An earlier visit has moved on from these tables.
-  await seed(page, {});
-  await page.evaluate(() => localStorage.clear());
   await seed(page, tables);
   await page.goto(url);
   await page.getByRole('heading').first().waitFor();
   await reach?.(page);
   await page.getByRole('heading').first().waitFor();
-  // Lets lists fill and transitions end.
-  await page.waitForTimeout(500);
+  await settle(page);
 }

@@ -1,8 +1,9 @@
 import { favorites, learned } from '../support/records';
 import { expect, finger, look, middleOf, seed, shown, startQuiz, stored, tap, test } from './fixtures';
-import { reportTextScale, scaleText } from './layout';
+import { reportTextScale, scaleText, settle } from './layout';
+import { click } from './playLesson';
 
-/** Longer than a question waits to move on, and than any save. */
+/** Longer than a question waits to move on. */
 const AFTERWARDS_MS = 1200;
 
 /** The spot where two controls overlap that show one after the other, or the test would prove nothing. */
@@ -25,7 +26,7 @@ async function doubleTap(page, spot, between) {
   await between();
   await page.touchscreen.tap(spot.x, spot.y);
   await page.evaluate(() => delete performance.now);
-  await page.waitForTimeout(AFTERWARDS_MS);
+  await settle(page);
 }
 
 test('a double tap on Start leaves question 1 waiting', async ({ page }) => {
@@ -36,6 +37,7 @@ test('a double tap on Start leaves question 1 waiting', async ({ page }) => {
     const options = await Promise.all([0, 2].map((index) => page.getByTestId('quiz-option').nth(index).boundingBox()));
     expect(options.some(({ y, height }) => spot.y > y && spot.y < y + height)).toBe(true);
   });
+  await page.waitForTimeout(AFTERWARDS_MS);
   await expect(page.getByTestId('quiz-progress')).toHaveText('1 / 10');
 });
 
@@ -128,11 +130,11 @@ for (const [width, height] of [
       await button(name).scrollIntoViewIfNeeded();
       return button(name).boundingBox();
     };
-    const open = () => tap(page.getByRole('button', { name: 'Reset progress' }));
+    const open = () => click(page.getByRole('button', { name: 'Reset progress' }));
     await open();
-    await tap(button('Continue'));
+    await click(button('Continue'));
     const reset = await boxOf('Reset');
-    await tap(button('Cancel'));
+    await click(button('Cancel'));
     await open();
     const first = await boxOf('Continue');
     await doubleTap(page, overlap(first, width > height ? reset : first), () => boxOf('Reset'));
@@ -171,6 +173,6 @@ test('a mouse’s double click is guarded too', async ({ page }) => {
   await remove.waitFor();
   await look(page);
   await remove.dblclick();
-  await page.waitForTimeout(AFTERWARDS_MS);
+  await settle(page);
   expect(await stored(page, 'favorites')).toEqual(favorites('l_aleph', 'l_gimel'));
 });
