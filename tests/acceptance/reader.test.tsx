@@ -325,7 +325,7 @@ describe('an own text', () => {
   });
 
   test('its help gives both readings where it could go either way, and none where it can’t be read', async () => {
-    await openOwn('שָׁמְרָה מקלדת');
+    await openOwn('שָׁמְרוּ מקלדת');
     await press(words()[0]);
     expect(help().getByText(/^or /)).toBeOnTheScreen();
     await wait(5000);

@@ -1,8 +1,10 @@
-import { hebrewOfLength, ownText, placeIn } from '../support/texts';
+import { findText } from '../../src/services/catalogue/catalogue';
+import { ownText, placeIn } from '../support/texts';
 import { expect, look, seed, shown, stored, tap, test } from './fixtures';
 import { ODD_TEXT } from './readerScreens';
 
-const FULL = hebrewOfLength(20_000);
+// Every word of it needs a rule.
+const FULL = 'הִתְכַּתַּבְנוּ יִשְׁמְרוּ מִקְלֶדֶת. '.repeat(520);
 
 const word = (page, hebrew) => shown(page, 'text-word').filter({ hasText: hebrew }).first();
 const litWord = (page) => shown(page, 'text-word').filter({ has: page.getByTestId('lit-word') });
@@ -76,6 +78,48 @@ test('a full text opens at its place, and keeps it through a rule’s card, a tu
   await page.reload();
   await expect(litWord(page)).toBeInViewport({ ratio: 1 });
   expect(Math.abs((await scrollTop(page)) - left)).toBeLessThan(100);
+
+  await shown(page, 'text-page').evaluate((view) => (view.scrollTop = 0));
+  await expect(shown(page, 'text-word').first()).toBeInViewport({ ratio: 1 });
+});
+
+test('the chosen word stays in view through the translation and a turn of the phone, and so does a question’s Next', async ({
+  page,
+}) => {
+  await page.goto('/read/t_big_fish');
+  const chosen = shown(page, 'text-word').nth(45);
+  await chosen.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  await tap(chosen);
+  await page.getByRole('switch').tap();
+  await expect(shown(page, 'text-translation').last()).toBeAttached();
+  for (const [width, height] of [
+    [390, 800],
+    [568, 320],
+    [320, 568],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await look(page);
+    await expect(litWord(page)).toBeInViewport({ ratio: 1 });
+  }
+
+  await tap(shown(page, 'text-end'));
+  const { options, answerId } = findText('t_big_fish').questions[0];
+  await tap(shown(page, 'story-option').nth(options.findIndex(({ id }) => id === answerId)));
+  await expect(shown(page, 'story-next')).toBeInViewport({ ratio: 1 });
+});
+
+test('a name keeps its own order, and leaves Edit on the screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await seed(page, { ownTexts: [ownText('a', 'בָּא', 'W'.repeat(40)), ownText('b', 'בָּא', 'מִי בָּא?')] });
+  await page.goto('/read/a');
+  await expect(page.getByRole('button', { name: 'Edit this text' })).toBeInViewport({ ratio: 1 });
+  await page.goto('/read/b');
+  const [words, mark] = await page.getByRole('heading').evaluate((heading) => {
+    const range = new Range();
+    range.selectNode(heading.lastChild);
+    return [heading.lastElementChild, range].map((part) => part.getBoundingClientRect().left);
+  });
+  expect(mark).toBeLessThan(words);
 });
 
 test('Listen follows its word down the page', async ({ page }) => {

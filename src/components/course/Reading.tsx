@@ -21,11 +21,15 @@ export function Reading({ ipa, isSmall, isOther }: Props): ReactElement {
       centered
     >
       {isOther && 'or '}
-      {readingParts(ipa).map(({ text, stressed }, index) => (
-        <Text key={index} style={stressed && styles.stressed}>
-          {text}
-        </Text>
-      ))}
+      {readingParts(ipa).map(({ text, stressed }, index) =>
+        stressed ? (
+          <Text key={index} style={styles.stressed}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
     </AppText>
   );
 }

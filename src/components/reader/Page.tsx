@@ -15,6 +15,11 @@ import { usePageScroll, type PageView } from './usePageScroll';
 const FEW_LINES = 150;
 /** How many views' worth of lines are drawn. */
 const WINDOW = { few: FEW_LINES, many: 5 };
+/** A page that opens at its place draws one batch more before its first frame, so a batch is small. */
+const LINES_AT_ONCE = 3;
+/** That of a story's pictures. Whatever stands above a line is taken for as tall, until it has been measured. */
+export const HEAD_HEIGHT = 80;
+const UNMEASURED = { above: HEAD_HEIGHT, below: 0 };
 
 /** A line, with any pictures or English that go with it. */
 export interface Row extends SetLine {
@@ -42,7 +47,8 @@ type Heights = Partial<Record<string, number>>;
 function usePageMap(rows: Row[], heights: Heights, size: number): PageMap {
   // A hook, so that the compiler keeps the map while the page scrolls.
   'use memo';
-  const heightOf = (row: Row, side: Side): number => (row[side] ? (heights[row[side].key + side] ?? 0) : 0);
+  const heightOf = (row: Row, side: Side): number =>
+    row[side] ? (heights[row[side].key + side] ?? UNMEASURED[side]) : 0;
   const mapped = rows.map((row) => ({
     place: row.place,
     above: gapAbove(row, size) + heightOf(row, 'above'),
@@ -64,7 +70,11 @@ export function Page({ rows, size, isCentered, children, ...rest }: Props): Reac
       <View
         onLayout={({ nativeEvent: { layout } }) => {
           // A browser gives no size to a screen that is covered.
-          if (layout.width > 0) setHeights((old) => ({ ...old, [part.key + side]: layout.height }));
+          if (layout.width === 0) return;
+          const name = part.key + side;
+          setHeights((old) =>
+            (old[name] ?? UNMEASURED[side]) === layout.height ? old : { ...old, [name]: layout.height },
+          );
         }}
       >
         {part}
@@ -80,6 +90,7 @@ export function Page({ rows, size, isCentered, children, ...rest }: Props): Reac
         data={rows}
         getItemLayout={(_, index) => map.rows[index] ?? { index, offset: map.height, length: 0 }}
         CellRendererComponent={UnmeasuredCell}
+        maxToRenderPerBatch={LINES_AT_ONCE}
         windowSize={WINDOW[rows.length <= FEW_LINES ? 'few' : 'many']}
         contentContainerStyle={[styles.content, isCentered && styles.centered, { width: textWidth }]}
         renderItem={({ item }) => (

@@ -43,7 +43,7 @@ export function useSpread(): SpreadSizes {
     isSplit,
     width,
     textWidth: pageWidth - 2 * (FRAME_RULES + MARGIN[isTablet ? 'tablet' : 'phone']),
-    textHeight: height - top - bottom - HEADER_HEIGHT - 2 * FRAME_RULES - (isSplit ? 0 : helpHeight + FOOTER_HEIGHT),
+    textHeight: height - top - bottom - HEADER_HEIGHT - 2 * FRAME_RULES - (isSplit ? SPACE.s : helpHeight + FOOTER_HEIGHT),
     helpWidth,
     helpHeight,
   };

@@ -24,7 +24,7 @@ interface Options<Row> {
 }
 
 /** In lines: what a word needs between its top and the view's foot, to be seen whole above the strip that scrolls. */
-const CLEARANCE = 1.7;
+const CLEARANCE = 2;
 
 /** At the lit word, with a line above to read into it from, unless the word can be seen from the top. */
 function opening({ state }: Guide, map: PageMap, height: number): Anchor {
@@ -101,7 +101,7 @@ export function usePageScroll<Row>(options: Options<Row>): Partial<FlatListProps
     },
     onScroll: ({ nativeEvent: { contentOffset, contentSize } }) => {
       now.current.y = contentOffset.y;
-      setFirstRow(0);
+      if (contentOffset.y <= 0) setFirstRow(0);
       // The view also scrolls by itself when its content changes, before `map` knows of it.
       if (Math.abs(contentSize.height - now.current.contentHeight) > 2) return;
       holdPlace();

@@ -7,10 +7,10 @@ import type { Passage } from '../../utils/reader/passages';
 import { GAP } from '../../utils/reader/typeset';
 import { AppText } from '../common/AppText';
 import { Picture } from '../common/Picture';
-import type { Row } from './Page';
+import { HEAD_HEIGHT, type Row } from './Page';
 import { useTypeset } from './useTypeset';
 
-const PICTURE_SIZE = 72;
+const PICTURE_SIZE = HEAD_HEIGHT - SPACE.s;
 
 function Head({ pictures = [], heading, note }: Passage): ReactElement {
   const styles = useStyles();
