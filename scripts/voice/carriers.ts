@@ -11,6 +11,7 @@ export interface Carrier {
 const stressed = (vowel: string): string => STRESS + vowel;
 const carrier = (sounds: string[], ...cuts: Carrier['cuts']): Carrier => ({ sounds, cuts });
 
+/** An unstressed vowel is said twice over, so that it reaches its own quality whatever its neighbours. */
 function syllableCarriers(c: string, v: string): Carrier[] {
   if (c === 'ʔ') {
     return [
@@ -18,19 +19,10 @@ function syllableCarriers(c: string, v: string): Carrier[] {
       carrier([stressed(v), c, v], [-1, 0], [0, 1], [1, 2], [2, 3]),
     ];
   }
-  const last: Carrier['cuts'] = c === 'h' ? [] : [[3, 5]];
-  if (process.env.NEUTRAL) {
-    const n = process.env.NEUTRAL;
-    return [
-      carrier([c, v, n, stressed(v), c], [-1, 1], ...last),
-      carrier([c, stressed(v), n, v, c], [-1, 1], ...last),
-      carrier([n, v, c, stressed(v), n], [1, 2], [2, 3]),
-      carrier([n, stressed(v), c, v, n], [1, 2], [2, 3]),
-    ];
-  }
+  const last: Carrier['cuts'] = c === 'h' ? [] : [[4, 6]];
   return [
-    carrier([c, v, c, stressed(v), c], [-1, 1], [1, 2], [2, 3], ...last),
-    carrier([c, stressed(v), c, v, c], [-1, 1], [1, 2], [2, 3], ...last),
+    carrier([c, v, v, c, stressed(v), c], [-1, 1], [2, 3], [3, 4], ...last),
+    carrier([c, stressed(v), c, v, v, c], [-1, 1], [1, 2], [2, 3], ...last),
   ];
 }
 
@@ -39,8 +31,9 @@ function glideCarriers(v: string): Carrier[] {
 }
 
 function clusterCarriers(c: string): Carrier[] {
+  const last: Carrier['cuts'] = c === 'h' ? [] : [[5, 6]];
   return [
-    carrier([c, c === 't' ? 'k' : 't', 'e', 't', stressed('e'), c === 't' ? 's' : 't', c], [-1, 0], [6, 7]),
+    carrier([c, stressed('e'), c, 'e', 'e', c], [-1, 0], ...last),
     ...CONSONANTS.map((next) => carrier(['e', c, next, 'e'], [1, 2])),
   ];
 }

@@ -1,9 +1,9 @@
 import { execSync } from 'node:child_process';
-import { existsSync,mkdirSync,readdirSync,readFileSync,rmSync,writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { listClips,planClips,type Manifest } from './clips';
+import { listClips, planClips, type Manifest } from './clips';
 import { EFFECTS } from './effects';
 import { loadSpeaker } from './kokoro';
 import { writeM4a } from './m4a';
@@ -29,7 +29,9 @@ function writeManifest(manifest: Manifest): void {
 }
 
 async function main(): Promise<void> {
-  const { all: remakeAll, pieces } = parseArgs({ options: { all: { type: 'boolean' }, pieces: { type: 'boolean' } } }).values;
+  const { all: remakeAll, pieces } = parseArgs({
+    options: { all: { type: 'boolean' }, pieces: { type: 'boolean' } },
+  }).values;
   mkdirSync(AUDIO_FOLDER, { recursive: true });
   const files = new Set(readdirSync(AUDIO_FOLDER));
   const manifest = readManifest();

@@ -52,7 +52,10 @@ export const pieceMelody: Melody = (segments, frame) => {
     .filter(({ start }) => start <= lastVowel.start)
     .flatMap((segment): Point[] => {
       const [joint, pitch] = [jointOf(segment), segment.stressed ? ACCENT : UNACCENTED];
-      return [[joint - STEADY_FRAMES, pitch], [joint + STEADY_FRAMES, pitch]];
+      return [
+        [joint - STEADY_FRAMES, pitch],
+        [joint + STEADY_FRAMES, pitch],
+      ];
     });
   const end = lastVowel.stressed ? FINAL : AFTER_ACCENT;
   const contour: Point[] = [...joints, [lastVowel.end - (last === lastVowel ? 1 : 0), AFTER_ACCENT], [last.end, end]];

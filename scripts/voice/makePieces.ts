@@ -2,18 +2,21 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { encode } from 'qoa-format';
 
-import { fileOf, nameOf, OVERLAP, SAMPLE_RATE, type Piece } from '../../src/utils/voice/pieces';
+import { fileOf, nameOf, OVERLAP, SAMPLE_RATE, STRESS, type Piece } from '../../src/utils/voice/pieces';
 import { CARRIERS, pieceAt } from './carriers';
 import { pieceMelody } from './intonation';
-import { fitJoints, gainNear, type Cut, type Joint } from './joints';
+import { fitJoints, gainNear, type Cut, type Joint, type Kind } from './joints';
 import type { Speaker } from './kokoro';
-import { findSpeech, samplesIn, type Speech } from './mastering';
+import { findSpeech, limitPeaks, samplesIn, type Speech } from './mastering';
 import { phonemesOf } from './phonemes';
 import { writeScore } from './score';
 import { jointOf, placeInTime, type Segment } from './segments';
 
 const FRAME_MS = 25;
-const CLOSURES = ['p', 't', 'k', 'ts', 'ʧ'];
+const MODEL_LEAD_MS = 17.5;
+/** A level word is turned up, which one high peak would prevent. */
+const HIGHEST_UNSTRESSED_PEAK = 0.4;
+const CLOSURES = ['p', 't', 'k', 'ts', 'ʧ', 'ʔ'];
 
 interface SoundCut extends Cut {
   segment: Segment;
@@ -27,6 +30,9 @@ interface Take {
   to?: SoundCut;
 }
 
+/** The model speaks a little ahead of its score, but follows the pitch on time, so a cut in the accent stays put. */
+const cutMs = (segment: Segment): number => jointOf(segment) * FRAME_MS - (segment.stressed ? 0 : MODEL_LEAD_MS);
+
 async function sayCarriers(speak: Speaker): Promise<Take[]> {
   const takes: Take[] = [];
   for (const carrier of CARRIERS) {
@@ -34,7 +40,7 @@ async function sayCarriers(speak: Speaker): Promise<Take[]> {
     const segments = placeInTime(phonemes);
     const speech = findSpeech(await speak(writeScore(phonemes, pieceMelody)));
     const cutIn = (segment?: Segment): SoundCut | undefined =>
-      segment && { segment, samples: speech.samples, at: samplesIn(jointOf(segment) * FRAME_MS) };
+      segment && { segment, samples: speech.samples, at: samplesIn(cutMs(segment)) };
     for (const cut of carrier.cuts) {
       takes.push({ piece: pieceAt(carrier, cut), speech, from: cutIn(segments[cut[0]]), to: cutIn(segments[cut[1]]) });
     }
@@ -42,9 +48,18 @@ async function sayCarriers(speak: Speaker): Promise<Take[]> {
   return takes;
 }
 
-function groupBy<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
+function kindOf({ symbol, voiced }: Segment): Kind {
+  if (CLOSURES.includes(symbol)) return 'closure';
+  return voiced ? 'voiced' : 'noise';
+}
+
+function groupBy<T>(items: T[], keyOf: (item: T) => string): Map<string, [T, ...T[]]> {
+  const groups = new Map<string, [T, ...T[]]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
   return groups;
 }
 
@@ -53,9 +68,7 @@ function jointsOf(takes: Take[]): Map<Cut | undefined, Joint | undefined> {
   const bySound = groupBy(cuts, ({ segment }) => `${segment.symbol} ${segment.stressed}`);
   return new Map(
     [...bySound.values()].flatMap((alike) => {
-      const isClosure = alike.some(({ segment }) => CLOSURES.includes(segment.symbol));
-      const isVoiced = alike.some(({ segment }) => segment.voiced);
-      const joints = fitJoints(alike, isClosure ? 'closure' : isVoiced ? 'voiced' : 'noise');
+      const joints = fitJoints(alike, kindOf(alike[0].segment));
       return alike.map((cut, index) => [cut, joints[index]] as const);
     }),
   );
@@ -81,7 +94,8 @@ export async function makePieces(speak: Speaker, folder: string): Promise<void> 
     let bytes = Buffer.alloc(0);
     for (const { piece, speech, from, to } of filed) {
       const start = bytes.length;
-      const samples = cutOut(speech, joints.get(from), joints.get(to));
+      const ceiling = piece.some((sound) => sound.startsWith(STRESS)) ? 1 : HIGHEST_UNSTRESSED_PEAK;
+      const samples = limitPeaks(cutOut(speech, joints.get(from), joints.get(to)), ceiling);
       bytes = Buffer.concat([bytes, encode({ sampleRate: SAMPLE_RATE, channelData: [samples] })]);
       lines.push(`  "${nameOf(piece)}": [${start}, ${bytes.length}]`);
     }

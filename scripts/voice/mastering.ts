@@ -5,6 +5,7 @@ export const samplesIn = (milliseconds: number): number => Math.round((milliseco
 
 /** -45 dB from the speech's level, which keeps a final f or the release of a stop. */
 const SILENCE_BELOW_LEVEL = 10 ** (-45 / 20);
+const LIMITER_REACH = samplesIn(10);
 const FADE_IN = samplesIn(10);
 const FADE_OUT = samplesIn(20);
 const LEAD_IN = samplesIn(20);
@@ -28,6 +29,18 @@ export function applyVolume(samples: Float32Array, volume: number[]): Float32Arr
   });
 }
 
+/** Eases the gain down around each sample that is above `ceiling`. */
+export function limitPeaks(samples: Float32Array, ceiling: number): Float32Array {
+  const gains = samples.map(() => 1);
+  samples.forEach((sample, peak) => {
+    const dip = 1 - ceiling / Math.abs(sample);
+    for (let at = Math.max(0, peak - LIMITER_REACH); dip > 0 && at < peak + LIMITER_REACH; at += 1) {
+      gains[at] = Math.min(gains[at] ?? 1, 1 - dip * Math.cos((Math.PI * (at - peak)) / (2 * LIMITER_REACH)) ** 2);
+    }
+  });
+  return samples.map((sample, at) => sample * (gains[at] ?? 1));
+}
+
 /** Finds the speech in what the model made, and fades its edges. */
 export function findSpeech(raw: Float32Array): Speech {
   const { level } = loudnessOf(raw);
@@ -47,6 +60,9 @@ export function master(raw: Float32Array): Float32Array {
   const { samples, start, end } = findSpeech(raw);
   const { gain } = loudnessOf(samples);
   const clip = new Float32Array(LEAD_IN + end - start + TAIL);
-  clip.set(samples.subarray(start, end).map((sample) => sample * gain), LEAD_IN);
+  clip.set(
+    samples.subarray(start, end).map((sample) => sample * gain),
+    LEAD_IN,
+  );
   return clip;
 }

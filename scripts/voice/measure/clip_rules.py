@@ -22,12 +22,6 @@ CONSONANT_PEAKS = {
     "s_zi.m4a": 1,  # the voicing of z, 23 dB below the vowel
     "w_brakha.m4a": 1,  # 30 ms between the release of b and the roll of r
 }
-# What counts as a click in these is a tap of a rolled r, a pulse of the creak between vowels, or a stop's burst.
-ROLLED_TAPS = {"s_fer.m4a", "w_akhar.m4a", "w_mutar.m4a"}
-CREAKS = {"w_baa.m4a", "w_beahava.m4a", "w_hoshia.m4a", "w_veakhshav.m4a"}
-BURSTS = {"w_baotobus.m4a"}
-# A known miss: the AAC encoder adds 3 dB to this clip's u.
-OVERSHOT = {"w_taut.m4a"}
 
 
 def _is_mono_aac(path: Path) -> bool:
@@ -66,17 +60,17 @@ def check_clips() -> list[str]:
             "starts late": onsets[-1] > MAX_ONSET_MS,
             "ends in too little silence": tails[-1] < MIN_TAIL_MS,
             "is near clipping": peaks[-1] > MAX_PEAK_DB,
-            "has a click": has_click(samples) and file not in ROLLED_TAPS | CREAKS | BURSTS,
+            "has a click": has_click(samples),
             "has an added syllable": count_syllables(samples) > expected_peaks,
         }
         faults += [f"{file} {rule}" for rule, is_broken in broken.items() if is_broken]
 
-    quietest, loudest = min(levels, key=levels.get), max(levels.keys() - OVERSHOT, key=levels.get)
+    quietest, loudest = min(levels, key=levels.get), max(levels, key=levels.get)
     if levels[loudest] - levels[quietest] > MAX_LEVEL_SPREAD_DB:
         faults.append(f"{loudest} is over {MAX_LEVEL_SPREAD_DB} dB louder than {quietest}")
     total_bytes = sum(path.stat().st_size for path in AUDIO_FOLDER.glob("*.m4a"))
 
-    print(f"{len(clips())} whole clips, {total_bytes / 1e6:.2f} MB with the parts and effects")
+    print(f"{len(clips())} clips, {total_bytes / 1e6:.2f} MB with the effects")
     print(f"  latest start {max(onsets):.0f} ms, shortest tail {min(tails):.0f} ms, highest peak {max(peaks):.1f} dB")
     print(f"  levels {levels[quietest]:.1f} to {levels[loudest]:.1f} dB")
     return faults

@@ -1,31 +1,45 @@
-"""Draws clips side by side, for a look at those that acoustics.py flags."""
+"""Draws cards' clips, or joined words above the model's whole words."""
 
 import argparse
 import math
+import tempfile
 from pathlib import Path
 
+import numpy as np
 from matplotlib.figure import Figure
 from scipy import signal
 
-from course import AUDIO_FOLDER, SAMPLE_RATE, decode
+from course import AUDIO_FOLDER, SAMPLE_RATE, Item, decode
 from levels import decibels
+from voices import say
 
 COLUMNS = 6
 RANGE_DB = 65
 
 
+def sounds_of(clips: list[str]) -> dict[str, np.ndarray]:
+    sounds = {clip: decode(AUDIO_FOLDER / clip) for clip in clips if clip.endswith(".m4a")}
+    words = [Item("", clip) for clip in clips if clip not in sounds]
+    for voice in "joined", "whole":
+        with tempfile.TemporaryDirectory() as folder:
+            sounds |= {f"{word.ipa}, {voice}": decode(word.path) for word in say(words, Path(folder), voice)}
+    return sounds
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("picture", type=Path, help="the PNG file to write")
-    parser.add_argument("clips", nargs="+", help="file names in assets/audio")
+    parser.add_argument("clips", nargs="+", help="file names in assets/audio, or the ipa of words")
     options = parser.parse_args()
 
-    rows = math.ceil(len(options.clips) / COLUMNS)
-    figure = Figure(figsize=(3 * COLUMNS, 2.2 * rows), layout="tight")
-    for index, clip in enumerate(options.clips):
-        hertz, seconds, power = signal.spectrogram(decode(AUDIO_FOLDER / clip), SAMPLE_RATE, "hann", 160, 130, 512)
+    sounds = sounds_of(options.clips)
+    columns = min(COLUMNS, len(options.clips))
+    rows = math.ceil(len(sounds) / columns)
+    figure = Figure(figsize=(3 * columns, 2.2 * rows), layout="tight")
+    for index, (title, samples) in enumerate(sounds.items()):
+        hertz, seconds, power = signal.spectrogram(samples, SAMPLE_RATE, "hann", 160, 130, 512)
         levels = decibels(power)
-        axes = figure.add_subplot(rows, COLUMNS, index + 1, title=clip)
+        axes = figure.add_subplot(rows, columns, index + 1, title=title)
         axes.pcolormesh(seconds, hertz / 1000, levels, cmap="gray_r", vmin=levels.max() - RANGE_DB)
     figure.savefig(options.picture)
 

@@ -1,27 +1,24 @@
 """Whether the pitch accent, found in the audio alone, falls on the syllable that `ipa` marks."""
 
+import argparse
+import json
 import re
-from dataclasses import dataclass
+import subprocess
+import tempfile
+from pathlib import Path
 
 import numpy as np
 import parselmouth
 
-from course import AUDIO_FOLDER, SAMPLE_RATE, VOWELS, clips, decode
+from course import AUDIO_FOLDER, ROOT, SAMPLE_RATE, VOWELS, clips, decode, words_in
 from levels import BLOCK_SECONDS, band, block_levels, loudness_peaks
+from voices import say
 
-# Adjacent vowels, as in taˈpuaχ, make one peak of loudness. F1 at the accent tells them apart.
-NUCLEUS = re.compile(f"[{VOWELS}]+")
-SHOWN = ["ˈjeled", "ˈsefeʁ", "taˈpuaχ", "ʃaˈlom", "toˈda"]
+# A last vowel that glides into a, as in taˈpuaχ, makes one peak of loudness with it.
+NUCLEUS = re.compile(f"[eiou]a(?=χ?$)|[{VOWELS}]")
 # Voicing weaker than this is a closure or a fricative, where the tracker can read an octave too high.
 PITCH_RANGE_DB = 12
-# The tracker reads the creak before the stressed vowel as 320 Hz, far above the accent.
-MISTRACKED = {"tsoˈʔek"}
-
-
-@dataclass(frozen=True)
-class Accent:
-    syllable: int
-    first_formant: float
+HALF_VOWEL_SECONDS = 0.07
 
 
 def pitch_peak(samples: np.ndarray) -> float:
@@ -32,26 +29,40 @@ def pitch_peak(samples: np.ndarray) -> float:
     return pitch.xs()[np.convolve(hertz, np.ones(5), "same").argmax()]
 
 
-def find_accent(samples: np.ndarray, syllable_count: int) -> Accent | None:
+def find_accent(samples: np.ndarray, syllable_count: int) -> int | None:
     """The syllable nearest to the highest pitch, or None where the syllables run together and can't be counted."""
-    sound = parselmouth.Sound(samples.astype(float), SAMPLE_RATE)
-    pitch = sound.to_pitch(pitch_floor=100, pitch_ceiling=400)
+    pitch = parselmouth.Sound(samples.astype(float), SAMPLE_RATE).to_pitch(pitch_floor=100, pitch_ceiling=400)
     voiced_peaks = [time for time, _ in loudness_peaks(samples) if not np.isnan(pitch.get_value_at_time(time))]
     if len(voiced_peaks) < syllable_count:
         return None
     nuclei = np.sort(voiced_peaks[:syllable_count])
-    highest = pitch_peak(samples)
-    return Accent(int(np.abs(nuclei - highest).argmin()), sound.to_formant_burg().get_value_at_time(1, highest))
+    return int(np.abs(nuclei - pitch_peak(samples)).argmin())
 
 
 def check_stress() -> list[str]:
-    paths = {ipa: AUDIO_FOLDER / file for file, ipa in clips().items() if " " not in ipa}
+    paths = {ipa: AUDIO_FOLDER / file for file, ipa in clips().items() if "ˈ" in ipa and " " not in ipa}
     counts = {ipa: len(NUCLEUS.findall(ipa)) for ipa in paths}
     accents = {ipa: find_accent(decode(paths[ipa]), count) for ipa, count in counts.items() if count > 1}
-    found = {ipa: accent for ipa, accent in accents.items() if accent}
-    wrong = [ipa for ipa, accent in found.items() if accent.syllable != len(NUCLEUS.findall(ipa.split("ˈ")[0]))]
+    found = {ipa: accent for ipa, accent in accents.items() if accent is not None}
+    wrong = [ipa for ipa, accent in found.items() if accent != len(NUCLEUS.findall(ipa.split("ˈ")[0]))]
     print(f"Stress: on the marked syllable in {len(found) - len(wrong)} of {len(accents)} words")
     print(f"  syllables not separable: {', '.join(ipa for ipa in accents if ipa not in found) or 'none'}")
-    for ipa in filter(found.__contains__, SHOWN):
-        print(f"  {ipa:10} syllable {found[ipa].syllable + 1}, F1 {found[ipa].first_formant:.0f} Hz")
-    return [f"{ipa} is highest on syllable {found[ipa].syllable + 1}" for ipa in wrong if ipa not in MISTRACKED]
+    return [f"{ipa} is highest on syllable {found[ipa] + 1}" for ipa in wrong]
+
+
+def report_joined(text_file: Path) -> None:
+    """A joined word needs no counting of syllables, since its pieces tell where its stressed vowel lies."""
+    words = [word for word in words_in(text_file) if "ˈ" in word.ipa]
+    request = json.dumps([word.ipa for word in words]).encode()
+    command = ["npm", "run", "-s", "stress-times"]
+    stresses = json.loads(subprocess.check_output(command, cwd=ROOT / "scripts" / "voice", input=request))
+    with tempfile.TemporaryDirectory() as folder:
+        peaks = [pitch_peak(decode(word.path)) for word in say(words, Path(folder), "joined")]
+    wrong = [word.ipa for word, peak, stress in zip(words, peaks, stresses) if abs(peak - stress) > HALF_VOWEL_SECONDS]
+    print(f"The pitch peaks in the stressed vowel of {len(words) - len(wrong)} of {len(words)} words", *wrong, sep="\n  ")
+
+
+if __name__ == "__main__":
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("text", type=Path, help="a file of pointed words, which are joined from pieces")
+    report_joined(parser.parse_args().text)

@@ -11,9 +11,6 @@ import course
 from course import SAMPLE_RATE, VOWELS, decode
 from levels import BLOCK_SECONDS, band, block_levels, clip_level, decibels, speech_span
 
-# After these nasals the tracker reads an F2 of 1.5 kHz, which the spectrogram doesn't show.
-MISTRACKED = {("closed syllables", "bnej"), ("short syllables", "mo")}
-
 
 def vowel_start(samples: np.ndarray) -> float:
     """The start of the unbroken stretch around the loudest moment of the first formant's band."""
@@ -62,24 +59,22 @@ CONTRASTS: list[tuple[str, str, Callable[[np.ndarray], float]]] = [
 ]
 
 
-def formants(samples: np.ndarray, from_end_seconds: float = 0.18) -> list[float]:
+def formants(samples: np.ndarray) -> list[float]:
     """Median F1 and F2 near the end, clear of the consonant and of the last 60 ms."""
     tracks = parselmouth.Sound(samples.astype(float), SAMPLE_RATE).to_formant_burg(0.005, 5, 5500)
-    times = speech_span(samples)[1] - np.linspace(0.06, from_end_seconds, 13)
+    times = speech_span(samples)[1] - np.linspace(0.06, 0.18, 13)
     return [np.nanmedian([tracks.get_value_at_time(number, time) for time in times]) for number in (1, 2)]
 
 
-def check_vowels(points: dict[str, np.ndarray], kind: str) -> list[str]:
+def _check_vowels(points: dict[str, np.ndarray]) -> list[str]:
     """`points` holds each syllable's F1 and F2."""
     own = {ipa: re.findall(f"[{VOWELS}]", ipa)[0] for ipa in points}
     centres = {vowel: np.median([at for ipa, at in points.items() if own[ipa] == vowel], axis=0) for vowel in VOWELS}
     nearest = {ipa: min(VOWELS, key=lambda v: np.linalg.norm(np.log(at / centres[v]))) for ipa, at in points.items()}
     strays = [ipa for ipa in points if nearest[ipa] != own[ipa]]
-    print(f"Vowels: {len(points) - len(strays)} of {len(points)} {kind} lie nearest their own vowel's median")
+    print(f"Vowels: {len(points) - len(strays)} of {len(points)} syllables lie nearest their own vowel's median")
     print("  F1/F2 in Hz: " + ", ".join(f"{vowel} {f1:.0f}/{f2:.0f}" for vowel, (f1, f2) in centres.items()))
-    return [
-        f"{ipa} has the formants of {nearest[ipa]}: {points[ipa].round()}" for ipa in strays if (kind, ipa) not in MISTRACKED
-    ]
+    return [f"{ipa} has the formants of {nearest[ipa]}: {points[ipa].round()}" for ipa in strays]
 
 
 def _check_consonants(clips: dict[str, np.ndarray]) -> list[str]:
@@ -98,4 +93,4 @@ def _check_consonants(clips: dict[str, np.ndarray]) -> list[str]:
 def check_syllables() -> list[str]:
     clips = {item.ipa: decode(item.path) for item in course.syllables()}
     points = {ipa: np.array(formants(samples)) for ipa, samples in clips.items()}
-    return check_vowels(points, "open syllables") + _check_consonants(clips)
+    return _check_vowels(points) + _check_consonants(clips)

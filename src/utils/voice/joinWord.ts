@@ -8,7 +8,7 @@ import { fileOf, nameOf, OVERLAP, piecesOf, SAMPLE_RATE, type Piece } from './pi
 /** The bytes of each file that `pieceFilesOf` names. */
 export type PieceFiles = ReadonlyMap<string, Uint8Array>;
 
-const LEAD_IN = 0.02 * SAMPLE_RATE;
+export const LEAD_IN = 0.02 * SAMPLE_RATE;
 /** Some players stop early, and would cut the last consonant. */
 const TAIL = 0.1 * SAMPLE_RATE;
 

@@ -19,7 +19,7 @@ export const isVowel = (sound = ''): boolean => /[aeiou]/.test(sound);
 /** A word of one vowel is stressed, and a longer one with no mark is level. */
 function soundsOfWord(word: string): string[] {
   const marked = /ˈ|[aeiou].*[aeiou]/.test(word) ? word : STRESS + word;
-  const spoken = marked.replace(/ˈ([^aeiou]*)/, '$1ˈ').replace(/h$/, '');
+  const spoken = marked.replace(/ˈ([^aeiou]*)/, '$1ˈ').replace(/[hʔ]+$/, '');
   return spoken.match(/ts|ˈ[aeiou]|[^ˈ]/g) ?? [];
 }
 
