@@ -17,7 +17,7 @@ export function RestartDialog({ lesson, onClose }: { lesson: Lesson; onClose: ()
   return (
     <ConfirmDialog
       title={`Start ${lessonName(lesson)} afresh?`}
-      message="It will open at its first step. The answers that you gave still count."
+      message="It will open at its first step. Your answers so far stay in Statistics."
       cancelLabel="Keep my place"
       confirmLabel="Start afresh"
       onCancel={onClose}

@@ -25,7 +25,3 @@ export const QUIZ_ITEM_TYPES: Record<QuizType, ItemType[]> = {
 
 /** A quiz asks about one item at a time. */
 export type QuizQuestion = ChoiceExercise & { item: ItemRef };
-
-export interface Answer extends ItemRef {
-  correct: boolean;
-}

@@ -11,7 +11,7 @@ import { lessonsTaken } from './lessonsTaken';
 
 export type Reading = Pick<Tables, 'lessons' | 'ownTexts' | 'readings' | 'practice'>;
 
-export const MOST_WORDS = 40;
+const MOST_WORDS = 40;
 /** A passage is cut no shorter than this for the sake of a good ending. */
 const FEWEST_WORDS = 26;
 /** Best first: the end of a sentence, a verse or a line; a comma or an etnahta; a space, which a maqaf doesn't have. */

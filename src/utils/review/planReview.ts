@@ -45,6 +45,7 @@ class Questions {
     if (this.pairs === MOST_PAIRS || !this.hasRoom(skill, 2)) return false;
     this.pairs += 1;
     this.steps.push({ id: `pair:${skill}:${takenFor}`, kind: 'pair', skills: [skill, takenFor] });
+    // With few signs known, the first may have only the prompt that has just been asked, and then goes second.
     const isAsked = this.add(skill, takenFor);
     this.add(takenFor, skill);
     if (!isAsked) this.add(skill, takenFor);
