@@ -5,6 +5,7 @@ type Origin = 'hebrew' | 'foreign' | 'either';
 
 export const ORIGIN_ROWS: Row<Origin>[] = [
   ['Signs that loanwords lack', '[ʿś]|(?<!^ʾ)[ăĕŏ]', 'hebrew', 'חֲמִשָּׁה'],
+  ['Khet, in full spelling', '^(?=.*ḥ).*ûCə', 'hebrew', 'הוּכְרְחוּ'],
 
   // Spellings that Hebrew's own words don't have
   ['A geresh', 'j', 'foreign', 'פִּיגָ׳מָה'],
@@ -26,6 +27,7 @@ export const ORIGIN_ROWS: Row<Origin>[] = [
   ['"y" beside another consonant', 'V.*əy(?:ô(?![nt])|û[^nt]|āh)|[^wh]ayəC[ôāi]', 'either', 'רַדְיוֹ'],
   ['Two long vowels', '^[^mnhytʾwbkl]·?(?:[ôû]Cā|iyC[āē])[^mh]$', 'either', 'גּוּלָשׁ'],
   ['A long vowel far from the end', '^[^hwbklm]·?[āē][^ʾhḥʿr·](?:V|iy)CV', 'either', 'אָנִימֶה'],
+  ['Two long vowels before "a"', 'V.*Cə(?:C(?:[ôû]|iy)){2}Cāh$', 'either', 'מַנְדּוֹלִינָה'],
   ['The name of a language', '(?:iyn|[aā]nəd·|ān)iyt$', 'either', 'יַפָּנִית'],
 
   // Stems of Hebrew's own

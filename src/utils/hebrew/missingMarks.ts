@@ -22,12 +22,12 @@ const HOLAM_WORDS = listed(LISTED.holam, (shape) => shape.replace('o', '_'));
 /** In these shapes _ follows a letter that has no vowel, and is not the last. */
 export const MISSING_VOWEL_ROWS: Row<Missing>[] = [
   ['A listed word', HOLAM_WORDS, HOLAM, 'כּהֵן בּקֶר פַּרְעה'],
-  ['A prefix before a whole word', '^(?:û|(?:wə)?še)?[wbkl]·?_[^·][aāeēioôuû]', SHVA, 'לרָצוֹן והִלַּלְתֶּם וּבכָל'],
-  ['The prefix of a verb like יְדַבֵּר', 'W[ytmn]·?_[^·](?:[au].·|ār[ēə])', SHVA, 'מבָרֵךְ שֶׁיּכַפֵּר'],
+  ['A prefix before a whole word', '^(?:û|(?:wə)?še)?[wbkl]·?_[^·][aāåeēioôuû]', SHVA, 'לרָצוֹן והִלַּלְתֶּם וּבכָל'],
   ['Aleph after "the"', 'W[hbkl]·?āʾ_C[eēăə]', HOLAM, 'הָאהֶל'],
   ['A silent letter after its vowel', 'Vʾ_|[iēeā]y_|[ēā]h_CV', NOTHING, 'רִאשׁוֹן דִּין יְפֵהפֶה'],
+  ['The prefix of a verb like יְדַבֵּר', 'W[ytmn]·?_[^·](?:[au].·|ār[ēə])', SHVA, 'מבָרֵךְ שֶׁיּכַפֵּר'],
   ['Yod that closes a syllable', '[aôo]y_CV', SHVA, 'הַבַּיתָה אוֹיבֵי'],
-  ['Sin before yod', 'ʃ·?_y', SIN_WITH_HIRIK, 'הַשּיא'],
+  ['Sin before yod', 'ʃ·?_y', SIN_WITH_HIRIK, 'חֲרָשים'],
   ['Sin after a short vowel', '[aei]ʃ_CV', SIN_WITH_SHVA, 'מִשגָּב'],
   ['Any other ש with no dot', 'ʃ·?_', NOTHING, 'בְּשלֵם'],
   ['One dot for holam and ש', '(?:V|ə)C_š(?!·)|^[^ʾwbkl]·?_š[eēə]|ś·?_', HIDDEN_HOLAM, 'שְׁלשׁוֹם'],

@@ -5,7 +5,7 @@ import { helpLinks } from './helpLinks';
 import { markedStress } from './markedStress';
 import { withMissingMarks } from './missingMarks';
 import { otherReadings, type OtherReading } from './otherReadings';
-import { parseWord, type PastedWord } from './pastedWord';
+import { parseWord, type PastedWord, type TypedLetter } from './pastedWord';
 import { readByRule } from './readByRule';
 import { readAs, type ReadUnit } from './readingRules';
 import { spellsTheName, SPOKEN_SHVA, unitsOf, withoutExtras } from './spelling';
@@ -88,9 +88,21 @@ function ruleReading(spelling: string, word: PastedWord): WordReading | undefine
   return { ...readingOf(reading.units, ipa, word), otherReadings: otherReadings(reading, stress) };
 }
 
-/** A ש with no dot is likelier to be shin, unless the course has the word only with sin. */
-function eitherShin(asShin: WordReading, asSin: WordReading): WordReading {
-  const [main, other] = asSin.source === 'course' && asShin.source !== 'course' ? [asSin, asShin] : [asShin, asSin];
+/** The spellings that a word may stand for, the likelier first. A ש with no dot is shin, but for the listed words. */
+function spellingsOf(letters: TypedLetter[], hasHolam: boolean): string[] {
+  const dotted = (spelling: string, dot: string): string => spelling.replace(NO_DOT, `ש${dot}`).normalize('NFC');
+  const typed = spellingOf(letters);
+  const mended = withMissingMarks(typed, hasHolam);
+  // Only sin loses its vowel along with its dot.
+  const mayBeShin = letters.some(({ letter, dot, vowels }) => letter === 'ש' && !dot && vowels.length > 0);
+  const asShin = mayBeShin ? [withMissingMarks(dotted(typed, MARK.shinDot), hasHolam)] : [];
+  return [...new Set([dotted(mended, MARK.shinDot), dotted(mended, MARK.sinDot), ...asShin])];
+}
+
+/** The likelier reading comes first, unless the course has only the other. */
+function eitherShin(likelier: WordReading, rarer: WordReading): WordReading {
+  const [main, other] =
+    rarer.source === 'course' && likelier.source !== 'course' ? [rarer, likelier] : [likelier, rarer];
   const { ipa, transliteration } = other;
   return { ...main, otherReadings: [{ ipa, transliteration, note: NO_DOT_NOTE }, ...main.otherReadings] };
 }
@@ -107,12 +119,9 @@ export function readWord(piece: string, glossary: Glossary): WordReading | Unrea
   const problem = pointingProblem(word.letters, letters);
   if (problem) return problem;
   const hasHolam = word.letters.some(({ vowels }) => vowels.includes(MARK.holam));
-  const spelling = withMissingMarks(spellingOf(letters), hasHolam);
-  if (hasGap(spelling)) return unread('tooFewVowels');
-  const spellings = [MARK.shinDot, MARK.sinDot].map((dot) => spelling.replace(NO_DOT, `ש${dot}`).normalize('NFC'));
-  const [asShin, asSin] = [...new Set(spellings)].map(
-    (one) => courseReading(one, word, glossary) ?? ruleReading(one, word),
+  const [likelier, rarer] = spellingsOf(letters, hasHolam).map((spelling) =>
+    hasGap(spelling) ? undefined : (courseReading(spelling, word, glossary) ?? ruleReading(spelling, word)),
   );
-  if (!asShin) return unread('tooFewVowels');
-  return asSin ? eitherShin(asShin, asSin) : asShin;
+  if (!likelier) return unread('tooFewVowels');
+  return rarer ? eitherShin(likelier, rarer) : likelier;
 }

@@ -23,11 +23,11 @@ export const SHVA_ROWS: Row<ShvaVerdict>[] = [
   ['At the end', '_(?:Cə|ʾ)?$', SILENT, 'חֵטְא'],
   ['The second of two', 'ə!?C_', SAID, 'יִשְׁמְרוּ'],
   ['Between a letter and its twin', '([^·])·?_\\1(?!·)', SAID, 'סוֹבְבִים'],
-  ['Before a hard ת', '^C_t·', SILENT, 'שְׁתַּיִם'],
+  ['Shin before a hard ת', '^š_t·', SILENT, 'שְׁתַּיִם'],
 
   // Under a first letter
   ['"From before"', 'Wmi!?l·_', USUALLY_SILENT, 'מִלְּפָנֶיךָ'],
-  ['"From you" and "yours"', '[lm]·_kā$', USUALLY_SILENT, 'מִמְּךָ'],
+  ['"From you" and "yours"', 'V[lm]·_kā$', USUALLY_SILENT, 'מִמְּךָ'],
   ['Under ו, י, ל, מ, נ or ר', `^[wylmnr]·?_|${START}[wylmnr]·_`, SAID, 'לְבָנִים הַמְּלָכִים'],
   ['Before a guttural', `${START}C_[ʾhʿ]`, SAID, 'שְׁאֵלָה'],
   ['Between like sounds', `${START}(?:[tdṭ]·?_[tdṭ]|[szšśṣ]·?_[szšśṣ]|[bp]·?_[bpmw])`, SAID, 'תְּדִירוּת'],

@@ -45,10 +45,11 @@ const spokenShva: Mend = (typed, _, after) =>
     : [typed];
 
 /** A holam typed in place of sin's dot, or on the letter after its own: לאֹ. */
-const strayHolam: Mend = (typed, [previous]) => {
+const strayHolam: Mend = (typed, [previous, ...earlier], after) => {
   if (!has(typed, MARK.holam)) return [typed];
   const isExtra = typed.vowels.length > 1;
-  if (previous && wantsVowel(previous) && (isExtra || typed.letter === 'א')) {
+  const mayFollowPrefix = 'ובכל'.includes(previous?.letter ?? '') && earlier.every(isShuruk) && after.length > 0;
+  if (previous && wantsVowel(previous) && (isExtra || (typed.letter === 'א' && !mayFollowPrefix))) {
     previous.vowels = [MARK.holam];
     return [without(typed, MARK.holam)];
   }
@@ -85,18 +86,23 @@ const doubledVav: Mend = (typed, [previous, earlier], [next]) => {
   return isSecond || isFirst ? [] : [typed];
 };
 
-/** After a yod that is a consonant, these endings have a yod of their own: חַיַּי, חַיָּיו, חַיֵּינוּ. */
-const PLURAL_ENDING = /^(?:ו|נו|ה|ך|[הכ]ו?[םן])?$/;
+/** After a yod that is a consonant, these endings have a yod of their own: חַיַּי, חַיָּיו, חַיֵּינוּ, תִּהְיֶינָה. */
+const PLURAL_ENDING = /^(?:ו|נ[הוי]|ה|ך|[הכ]ו?[םן])?$/;
 
 /** So too a "y": הָיְיתָה, חַיָּיב, עֲדַיִין, עֵינַיי, חַייָב. */
-const doubledYod: Mend = (typed, [previous], after) => {
+const doubledYod: Mend = (typed, [previous, earlier, earliest], after) => {
   if (!isBare(typed, 'י') || typed.dagesh || !previous) return [typed];
   const [next] = after;
   if (previous.letter !== 'י') {
     const isFirst = has(previous, MARK.patach, MARK.kamatz, MARK.shva) && next?.letter === 'י' && !isBare(next);
     return isFirst ? [] : [typed];
   }
-  if (has(previous, MARK.hirik)) return !previous.dagesh && next && after.length === 1 ? [] : [typed];
+  // A first yod isn't doubled: יֵין, בְּיֵין.
+  if (!earlier || (!earliest && has(earlier, MARK.shva) && has(previous, MARK.tsere))) return [typed];
+  if (has(previous, MARK.hirik)) {
+    const isAyi = has(earlier, MARK.patach) || (has(earlier, MARK.kamatz) && next?.letter !== 'ת');
+    return isAyi && !previous.dagesh && after.length === 1 ? [] : [typed];
+  }
   if (isBare(previous)) return previous.dagesh || isVowelVav(next) ? [typed] : [];
   const isEnding = PLURAL_ENDING.test(lettersOnly(after)) && !isBare(next, 'ה');
   return isEnding || isVowelVav(next) ? [typed] : [];
