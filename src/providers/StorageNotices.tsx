@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '../services/feedback/screenReader';
 import { saveAgain } from '../services/store/saveAgain';
-import { damageReported, replacementReported } from '../services/store/storageStatus';
+import { damageReported } from '../services/store/storageStatus';
 import { NoticeBar, type Notice } from './NoticeBar';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 import { Fresh } from './TapGuard';
@@ -14,16 +14,17 @@ type Stage = 'open' | 'folded' | 'confirming';
 
 function useNotice(): Notice | undefined {
   const dispatch = useAppDispatch();
-  const { saving, damageToReport, replacementToReport } = useAppSelector((state) => state.storageStatus);
+  const { saving, damageToReport, timesReplaced } = useAppSelector((state) => state.storageStatus);
+  const [timesTold, setTimesTold] = useState(0);
   const [stage, setStage] = useState<Stage>('open');
   if (saving === 'working' && stage !== 'open') setStage('open');
   const goTo = (label: string, next: Stage): Notice['actions'][number] => ({ label, onPress: () => setStage(next) });
 
   if (saving === 'working') {
-    if (replacementToReport)
+    if (timesReplaced > timesTold)
       return {
         text: 'Your progress was restored or reset in another tab. Any lesson or review that was open here starts again from that.',
-        actions: [{ label: 'OK', onPress: () => dispatch(replacementReported()) }],
+        actions: [{ label: 'OK', onPress: () => setTimesTold(timesReplaced) }],
       };
     if (!damageToReport) return undefined;
     return {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../providers/storeHooks';
 import { Fresh } from '../../providers/TapGuard';
-import { selectCannotListen } from '../../services/store/cannotListen';
 import { settingsChanged } from '../../services/store/events';
 import { AppText } from '../common/AppText';
 import { Chips } from '../common/Chips';
 import { Panel } from '../common/Panel';
 import { Body, Screen } from '../common/Screen';
+import { useCannotListen } from '../exercise/useCannotListen';
 import { CannotListenStatus } from './CannotListenStatus';
 import { Copies } from './Copies';
 import { InstallHint } from './InstallHint';
@@ -21,7 +21,7 @@ export function SettingsScreen(): ReactElement {
   const theme = useAppSelector((state) => state.settings.theme);
   // A question that is open no longer holds once another tab has replaced the progress.
   const timesReplaced = useAppSelector((state) => state.storageStatus.timesReplaced);
-  const cannotListen = useAppSelector(selectCannotListen);
+  const cannotListen = useCannotListen();
   return (
     <Screen title="Settings" isTab>
       <Fresh of={cannotListen}>

@@ -1,4 +1,3 @@
-import type { Tables } from '../../utils/progress/userData';
 import { now } from './clock';
 import { settingsChanged } from './events';
 
@@ -7,5 +6,3 @@ export const CANNOT_LISTEN_MS = 3_600_000;
 
 export const cannotListenSet = (isOn: boolean): ReturnType<typeof settingsChanged> =>
   settingsChanged({ cannotListen: isOn, cannotListenSince: isOn ? now() : undefined });
-
-export const selectCannotListen = ({ settings }: Pick<Tables, 'settings'>): boolean => settings.cannotListen;

@@ -6,19 +6,13 @@ export interface StorageStatus {
   damageToReport: boolean;
   /** By a restore, an Undo or a Reset in another tab. A run that began before one must start again. */
   timesReplaced: number;
-  replacementToReport: boolean;
 }
 
-export const ALL_WELL: StorageStatus = {
-  saving: 'working',
-  damageToReport: false,
-  timesReplaced: 0,
-  replacementToReport: false,
-};
+const initialState: StorageStatus = { saving: 'working', damageToReport: false, timesReplaced: 0 };
 
 const slice = createSlice({
   name: 'storageStatus',
-  initialState: ALL_WELL,
+  initialState,
   reducers: {
     savingChanged: (status, { payload }: PayloadAction<StorageStatus['saving']>) => {
       status.saving = payload;
@@ -31,13 +25,9 @@ const slice = createSlice({
     },
     replacementFound: (status) => {
       status.timesReplaced += 1;
-      status.replacementToReport = true;
-    },
-    replacementReported: (status) => {
-      status.replacementToReport = false;
     },
   },
 });
 
 export const storageStatusReducer = slice.reducer;
-export const { savingChanged, damageFound, damageReported, replacementFound, replacementReported } = slice.actions;
+export const { savingChanged, damageFound, damageReported, replacementFound } = slice.actions;

@@ -4,7 +4,7 @@ import { readStored } from '../storage/readStored';
 import { Saver, type SaverOptions } from '../storage/Saver';
 import type { Storage } from '../storage/Storage';
 import { activeQuizReducer } from './activeQuiz';
-import { ALL_WELL, storageStatusReducer, type StorageStatus } from './storageStatus';
+import { storageStatusReducer, type StorageStatus } from './storageStatus';
 import { tableReducers } from './tables';
 
 const reducer = combineReducers({
@@ -25,7 +25,7 @@ export interface OpenStore {
 export async function openStore(storage: Storage, options: SaverOptions = {}): Promise<OpenStore> {
   const { stored, current, readFailed } = await readStored(storage);
   const storageStatus: StorageStatus = {
-    ...ALL_WELL,
+    timesReplaced: 0,
     saving: readFailed ? 'paused' : 'working',
     damageToReport: Object.values(stored.tables).some(({ damaged }) => damaged),
   };
