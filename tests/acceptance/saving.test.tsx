@@ -5,9 +5,11 @@ import { openStore } from '../../src/services/store/store';
 import sample from '../fixtures/stored-v1.json';
 import sampleV2 from '../fixtures/stored-v2.json';
 import sampleV3 from '../fixtures/stored-v3.json';
+import sampleV4 from '../fixtures/stored-v4.json';
 import { launch, openTab, press, relaunch, tap, tapButton, text, textOf, wait } from '../support/app';
 import { device } from '../support/device';
 import { favorites, learned } from '../support/records';
+import { playLesson } from '../support/playLesson';
 
 const asTexts = (tables) =>
   Object.fromEntries(Object.entries(tables).map(([key, value]) => [key, JSON.stringify(value)]));
@@ -63,6 +65,30 @@ test('what version 0.3.0 stored opens whole, and gains only a time for “I can�
   expect(state).toMatchObject(Object.fromEntries(tables));
   expect(selectContinue(state)).toMatchObject({ kind: 'text', text: { title: 'From Savta' } });
   expect(Object.keys(sampleV3.schedule).filter((skill) => !describeSkill(skill))).toEqual([]);
+});
+
+test('a lesson that 0.3.0 left half done opens at its start, and can be passed', async () => {
+  await launch('/lesson/dalet_gimel', sampleV3);
+  expect(text('lesson-progress')).toMatch(/^1 \//);
+  await playLesson();
+  await wait(100);
+  expect(device.storage.json('lessons')).toEqual({
+    ...sampleV3.lessons,
+    dalet_gimel: expect.objectContaining({ finishedAt: expect.any(String), place: null }),
+  });
+});
+
+test('what version 0.4.0 stored opens whole and unchanged', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-05T18:30:00Z') });
+  await launch('/settings', sampleV4);
+  expect(screen.getByText('“I can’t listen now” is on')).toBeVisible();
+  await tapButton('Undo the restore');
+  expect(screen.getByText(/holds 1 favorite/)).toBeVisible();
+  expect(Object.fromEntries(device.storage.values)).toEqual(asTexts(sampleV4));
+
+  const state = (await openStore(device.storage)).store.getState();
+  const tables = Object.entries(sampleV4).filter(([key]) => !key.startsWith('beforeRestore:'));
+  expect(state).toMatchObject(Object.fromEntries(tables));
 });
 
 test('damage is told once', async () => {

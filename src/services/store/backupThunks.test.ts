@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import sampleV1 from '../../../tests/fixtures/stored-v1.json';
 import sampleV2 from '../../../tests/fixtures/stored-v2.json';
+import sampleV3 from '../../../tests/fixtures/stored-v3.json';
+import sampleV4 from '../../../tests/fixtures/stored-v4.json';
 import { MemoryStorage } from '../../../tests/support/MemoryStorage';
 import { phoneFiles } from '../../../tests/support/phoneFiles';
 import { attempt, favorites, learned, ref, tenYears, TIME } from '../../../tests/support/records';
@@ -88,6 +90,8 @@ describe('restoring', () => {
   test.each([
     [1, sampleV1],
     [2, sampleV2],
+    [3, sampleV3],
+    [4, sampleV4],
   ])('the tables of format %i gives what a launch on them gives', async (_, sample) => {
     const launched = (await open(new MemoryStorage(sample))).tables();
     const app = await open();
