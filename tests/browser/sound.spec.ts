@@ -15,12 +15,15 @@ const heard = (page) => page.evaluate(() => window.sound.heard);
 
 test('100 quick syllables play one at a time, and the last plays to its end', async ({ page }) => {
   await page.goto(`/item/syllable/${course.syllables[0].id}`);
-  await page.getByTestId('item-next').waitFor();
-  await look(page);
-  for (let count = 1; count <= 100; count += 1) {
-    await page.getByTestId('item-next').tap();
-    await page.getByTestId('item-play').tap();
-  }
+  await tap(page.getByTestId('item-play'));
+  // Presses as a keyboard does, a frame apart.
+  await page.evaluate(async () => {
+    for (let count = 1; count <= 100; count += 1)
+      for (const id of ['item-next', 'item-play']) {
+        document.querySelector(`[data-testid=${id}]`).click();
+        await new Promise(requestAnimationFrame);
+      }
+  });
   await expect(page.getByTestId('item-glyph')).toHaveText(course.syllables[100].text);
   await expect.poll(async () => `${(await heard(page)).at(-1)}.m4a`).toBe(course.syllables[100].audioAsset);
   expect(await page.evaluate(() => window.sound.mostAtOnce)).toBe(1);

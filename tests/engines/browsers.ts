@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { test as base, expect } from '@playwright/test';
 import { Builder, By } from 'selenium-webdriver';
 import { DriverService } from 'selenium-webdriver/remote';
+import { serve } from '../../scripts/serve';
 import { FRESH_MS } from '../../src/utils/TapRegion';
 import { watchSound } from '../support/watchSound';
 
@@ -72,40 +73,56 @@ function appOn(driver, baseURL) {
   };
 }
 
+/** A sound card that nobody hears. Firefox plays nothing on a machine that has none. */
+async function startSoundServer() {
+  const folder = mkdtempSync(`${tmpdir()}/sound-`);
+  const socket = `${folder}/native`;
+  const modules = ['module-null-sink norewinds=1', `module-native-protocol-unix socket=${socket} auth-anonymous=1`];
+  const server = spawn('pulseaudio', ['-n', '--exit-idle-time=-1', ...modules.map((name) => `--load=${name}`)], {
+    env: { ...process.env, PULSE_RUNTIME_PATH: folder, PULSE_STATE_PATH: folder },
+  });
+  await expect.poll(() => existsSync(socket), 'PulseAudio has started').toBe(true);
+  return {
+    address: `unix:${socket}`,
+    async stop() {
+      server.kill();
+      await once(server, 'exit');
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
 /** `app` is the web build in a window 500 px wide, with scroll bars that take up room. An uncaught error fails the test. */
 export const test = base.extend({
-  /** The address of a sound card that nobody hears. Firefox plays nothing on a machine that has none. */
-  soundServer: async ({ baseURL: _ }, run) => {
-    const folder = mkdtempSync(`${tmpdir()}/sound-`);
-    const socket = `${folder}/native`;
-    const modules = ['module-null-sink norewinds=1', `module-native-protocol-unix socket=${socket} auth-anonymous=1`];
-    const server = spawn('pulseaudio', ['-n', '--exit-idle-time=-1', ...modules.map((name) => `--load=${name}`)], {
-      env: { ...process.env, PULSE_RUNTIME_PATH: folder, PULSE_STATE_PATH: folder },
-    });
-    await expect.poll(() => existsSync(socket), 'PulseAudio has started').toBe(true);
-    await run(`unix:${socket}`);
-    server.kill();
-    await once(server, 'exit');
-    rmSync(folder, { recursive: true });
-  },
-  app: async ({ baseURL, soundServer }, run, { project, config }) => {
-    // Firefox counts a page as hidden while another window covers it, and a hidden page plays nothing.
-    expect(config.workers, 'The windows share one screen, so run with --workers 1').toBe(1);
-    const { driver: program, capabilities } = ENGINES[project.name];
-    const env = { ...process.env, GTK_OVERLAY_SCROLLING: '0', PULSE_SERVER: soundServer };
-    const service = new DriverService(program, { port: PORT, args: [`--port=${PORT}`], loopback: true, env });
-    const driver = await new Builder()
-      .usingServer(await service.start())
-      .withCapabilities(capabilities)
-      .build();
-    try {
-      await driver.manage().window().setRect({ width: 500, height: 800 });
-      const app = appOn(driver, baseURL);
-      await run(app);
-      await app.expectNoFaults();
-    } finally {
-      await driver.quit();
-      await service.kill();
-    }
+  driver: [
+    async ({ browserName: _ }, run, { project, config }) => {
+      // Firefox counts a page as hidden while another window covers it, and a hidden page plays nothing.
+      expect(config.workers, 'The windows share one screen, so run with --workers 1').toBe(1);
+      const { driver: program, capabilities } = ENGINES[project.name];
+      const sound = await startSoundServer();
+      const env = { ...process.env, GTK_OVERLAY_SCROLLING: '0', PULSE_SERVER: sound.address };
+      const service = new DriverService(program, { port: PORT, args: [`--port=${PORT}`], loopback: true, env });
+      try {
+        const driver = await new Builder()
+          .usingServer(await service.start())
+          .withCapabilities(capabilities)
+          .build();
+        await driver.manage().window().setRect({ width: 500, height: 800 });
+        await run(driver);
+        await driver.quit();
+      } finally {
+        await service.kill();
+        await sound.stop();
+      }
+    },
+    { scope: 'worker' },
+  ],
+  app: async ({ driver }, run) => {
+    // Tests share a browser, as it is slow to start. A port of its own gives each one empty storage.
+    const { url, server } = await serve('dist');
+    const app = appOn(driver, url);
+    await run(app);
+    server.close().closeAllConnections();
+    await app.expectNoFaults();
   },
 });

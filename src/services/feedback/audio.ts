@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
 import { isChime, type ClipEnding, type Speaker } from './clips';
 
-/** Each clip also ends in about 140 ms of silence. */
+/** Each clip also ends in 100 ms or more of silence. */
 export const GAP_MS = 120;
-/** A stalled download leaves a clip with no ending. A first word's pieces take about 10 s at 400 kbit/s. */
+/** A stalled download leaves a clip with no ending. A first word's pieces can take 10 s at 400 kbit/s. */
 export const CLIP_LIMIT_MS = 15_000;
 /** Idle Bluetooth earbuds lose the start of a sound while they wake, so the output is kept busy between clips. */
 export const AWAKE_MS = 60_000;
