@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE, TYPE } from '../../providers/theme';
-import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { useColors } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Tappable, type TappableProps } from './Tappable';
-import { boxStyle } from './boxStyle';
 import { fittedSize, HebrewText } from './HebrewText';
 import Icon from './Icon';
+import { CHOICE_INSET, useChoiceStyles } from '../exercise/useChoiceStyles';
 import { VERDICT_ICONS, type Verdict } from '../exercise/verdict';
 
-const BORDER = 2;
-export const TILE_INSET = BORDER + SPACE.xs;
 export const TILE_READING_HEIGHT = TYPE.body.lineHeight;
 
 export type TileLook = 'plain' | 'lit' | Verdict;
@@ -25,21 +23,21 @@ interface Props extends Omit<TappableProps, 'children'> {
 
 /** The largest size, up to `limit`, at which each of `texts` fits a tile, and the tiles one row. */
 export function tileSize(texts: string[], width: number, limit: number): number {
-  const each = (width + SPACE.s) / texts.length - SPACE.s - 2 * TILE_INSET;
+  const each = (width + SPACE.s) / texts.length - SPACE.s - 2 * CHOICE_INSET;
   return Math.min(...texts.map((text) => fittedSize(text, each, limit)));
 }
 
 /** A syllable or a word to tap. */
 export function TileButton({ hebrew, size, reading, look = 'plain', style, ...rest }: Props): ReactElement {
-  const styles = useStyles();
+  const styles = useChoiceStyles();
   const colors = useColors();
   return (
-    <Tappable {...rest} style={[styles.tile, styles[look], style]}>
+    <Tappable {...rest} style={[styles.choice, styles[look], style]}>
       <HebrewText size={size} color={look === 'lit' ? 'onAccent' : 'ink'}>
         {hebrew}
       </HebrewText>
       {reading !== undefined && (
-        <AppText color={look === 'lit' ? 'onAccent' : 'accent'} maxScale={1} style={styles.reading}>
+        <AppText color={look === 'lit' ? 'onAccent' : 'accent'} maxScale={1} style={tileStyles.reading}>
           {reading}
         </AppText>
       )}
@@ -55,25 +53,10 @@ export const placeInRow = (index: number, length: number): string => `${index + 
 
 /** Starts on the right, as Hebrew does. */
 export function TileRow({ style, ...rest }: ViewProps): ReactElement {
-  return <View {...rest} style={[rowStyles.row, style]} />;
+  return <View {...rest} style={[tileStyles.row, style]} />;
 }
 
-const rowStyles = StyleSheet.create({
+const tileStyles = StyleSheet.create({
   row: { flexDirection: 'row-reverse', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s },
-});
-
-const useStyles = themedStyles((colors) => ({
-  tile: {
-    ...boxStyle(colors),
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.xs,
-    borderWidth: BORDER,
-  },
-  plain: { borderColor: colors.rule },
-  lit: { borderColor: colors.accent, backgroundColor: colors.accent },
-  right: { borderColor: colors.right, backgroundColor: colors.rightGround },
-  wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },
   reading: { height: TILE_READING_HEIGHT },
-  mark: { position: 'absolute', top: 1, right: 1 },
-}));
+});

@@ -4,10 +4,10 @@ import { SPACE } from '../../providers/theme';
 import { themedStyles, useColors } from '../../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { boxStyle } from './boxStyle';
-import { Handwriting } from './Handwriting';
 import { fittedSize, HebrewText } from './HebrewText';
 import Icon from './Icon';
 import { Picture } from './Picture';
+import { PrintOrHand } from './PrintOrHand';
 import { Sounding } from './Sounding';
 import { columnsFor, useLayout, useRoom } from './useLayout';
 import { Reading } from '../course/Reading';
@@ -17,7 +17,7 @@ const MIN_WIDTH = 104;
 const PICTURE_SIZE = 44;
 const MARK_SIZE = 56;
 
-export interface ShelfEntry {
+interface ShelfEntry {
   hebrew: string;
   name: string;
   clip: string | undefined;
@@ -60,11 +60,7 @@ export function WordShelf({ entries, minWidth = MIN_WIDTH, lit }: Props): ReactE
                 {mark}
               </HebrewText>
             )}
-            {isHandwritten ? (
-              <Handwriting hebrew={hebrew} size={size} />
-            ) : (
-              <HebrewText size={size}>{hebrew}</HebrewText>
-            )}
+            <PrintOrHand hebrew={hebrew} size={size} isHandwritten={isHandwritten} />
             {ipa !== undefined && <Reading ipa={ipa} isSmall />}
             <AppText variant="caption" color="fadedInk" centered fitWidth={width - SPACE.m}>
               {name}

@@ -4,9 +4,9 @@ import { SPACE, TYPE } from '../../providers/theme';
 import { useColors } from '../../providers/ThemeProvider';
 import type { Utterance } from '../../utils/exercise/exercise';
 import { AppText } from '../common/AppText';
-import { Handwriting } from '../common/Handwriting';
-import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
+import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
 import Icon from '../common/Icon';
+import { PrintOrHand } from '../common/PrintOrHand';
 import { Sounding } from '../common/Sounding';
 import { fitsBox, fittingScale, type Box } from './fitText';
 import { SaidReading } from './SaidReading';
@@ -57,11 +57,7 @@ export function AnswerReveal({ right, wrong, meaning, isHandwritten, box }: Prop
           name={`${verdict === 'right' ? 'the answer' : 'what you chose'}, ${captions[index]}`}
           style={[styles.side, { width }]}
         >
-          {isHandwritten ? (
-            <Handwriting hebrew={said.hebrew} size={size} />
-          ) : (
-            <HebrewText size={size}>{said.hebrew}</HebrewText>
-          )}
+          <PrintOrHand hebrew={said.hebrew} size={size} isHandwritten={isHandwritten} />
           <View style={styles.caption}>
             {wrong && <Icon name={VERDICT_ICONS[verdict]} color={colors[verdict]} size={ICON_SIZE} />}
             <SaidReading said={said} variant="body" maxScale={maxScale} />

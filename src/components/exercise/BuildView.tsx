@@ -9,7 +9,8 @@ import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
 import { ExerciseStage, type AnswerViewProps } from './ExerciseStage';
 import type { Box } from './fitText';
 import { useCannotListen } from './useCannotListen';
-import { placeInRow, TILE_INSET, TILE_READING_HEIGHT, TileButton, TileRow, type TileLook } from '../common/TileButton';
+import { CHOICE_INSET } from './useChoiceStyles';
+import { placeInRow, TILE_READING_HEIGHT, TileButton, TileRow, type TileLook } from '../common/TileButton';
 
 const MAX_TILE = 112;
 
@@ -64,8 +65,8 @@ export function BuildView({ chosenIds, isAnswered, onTap, ...framed }: AnswerVie
   const width = Math.min(MAX_TILE, Math.floor((restWidth + SPACE.s) / columns) - SPACE.s);
   const height = Math.max(TARGET, Math.min(width, (stage.height * (isSplit ? 1 : 0.45)) / rows - SPACE.m));
   const readingHeight = useCannotListen() && isAnswered ? TILE_READING_HEIGHT : 0;
-  const limit = (height - readingHeight - 2 * TILE_INSET) / HEBREW_LINE_HEIGHT + SPACE.xs;
-  const size = Math.min(...options.map(({ said }) => fittedSize(said.hebrew, width - 2 * TILE_INSET, limit)));
+  const limit = (height - readingHeight - 2 * CHOICE_INSET) / HEBREW_LINE_HEIGHT + SPACE.xs;
+  const size = Math.min(...options.map(({ said }) => fittedSize(said.hebrew, width - 2 * CHOICE_INSET, limit)));
 
   const shape = { width, height, size, onMove: isAnswered ? undefined : onTap };
   const chosen = optionsOf(exercise, chosenIds);

@@ -1,9 +1,9 @@
 import { useReducer, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ExerciseStage, type AnswerViewProps } from './ExerciseStage';
+import { soundGrid } from './optionGrid';
 import { gridStyles } from './OptionsView';
 import { SoundButton } from './SoundButton';
-import { soundGrid } from './soundGrid';
 import { verdictOn } from './verdict';
 
 /** Sounds to choose from. A tap plays one and picks it; once Check has answered, a tap only plays. */

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE } from '../../providers/theme';
-import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { useColors } from '../../providers/ThemeProvider';
 import type { Option } from '../../utils/exercise/exercise';
-import { boxStyle } from '../common/boxStyle';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
+import type { SoundGrid } from './optionGrid';
 import { SaidReading } from './SaidReading';
-import type { SoundGrid } from './soundGrid';
 import { useCannotListen } from './useCannotListen';
+import { useChoiceStyles } from './useChoiceStyles';
 import { VERDICT_ICONS, type Verdict } from './verdict';
+
+const SPEAKER = { most: 80, share: 0.62, small: 20 };
+const IN_CORNER = { position: 'absolute', top: SPACE.xs, left: SPACE.xs } as const;
 
 interface Props {
   option: Option;
@@ -33,12 +36,13 @@ export function SoundButton({
   onTap,
   onFailure,
 }: Props): ReactElement {
-  const styles = useStyles();
+  const styles = useChoiceStyles();
   const colors = useColors();
   const { speakUnasked } = useFeedback();
   const cannotListen = useCannotListen();
   const isWritten = showsReading || cannotListen;
-  const { isStacked, cell, speakerSize, variant, maxScale } = grid;
+  const { cell, variant, maxScale } = grid;
+  const speakerSize = isWritten ? SPEAKER.small : Math.min(SPEAKER.most, Math.floor(cell.height * SPEAKER.share));
   const radio = isPicked ? 'radiobox-marked' : 'radiobox-blank';
   const press = (): void => {
     speakUnasked(option.said.clip, { failure: onFailure });
@@ -53,32 +57,22 @@ export function SoundButton({
         .filter(Boolean)
         .join(', ')}
       onPress={press}
-      style={[styles.sound, isPicked && styles.picked, verdict && styles[verdict], cell]}
+      style={[styles.choice, isPicked && styles.picked, verdict && styles[verdict], cell]}
     >
       {!cannotListen && (
         <Icon
           name="volume-high"
           color={colors.accent}
           size={speakerSize}
-          placement={isStacked && isWritten ? styles.speakerInRow : undefined}
+          placement={isWritten ? IN_CORNER : undefined}
         />
       )}
       {isWritten && <SaidReading said={option.said} variant={variant} maxScale={maxScale} />}
       <Icon
         name={verdict ? VERDICT_ICONS[verdict] : radio}
         color={colors[verdict ?? (isPicked ? 'accent' : 'rule')]}
-        placement={isStacked ? styles.markInRow : styles.mark}
+        placement={styles.mark}
       />
     </Tappable>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  sound: { ...boxStyle(colors), alignItems: 'center', justifyContent: 'center', borderWidth: 2 },
-  picked: { borderColor: colors.accent, backgroundColor: colors.selected },
-  right: { borderColor: colors.right, backgroundColor: colors.rightGround },
-  wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },
-  mark: { position: 'absolute', top: 2, right: 2 },
-  speakerInRow: { position: 'absolute', left: SPACE.s },
-  markInRow: { position: 'absolute', right: SPACE.s },
-}));

@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useReducer, type ReactElement } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { SPACE, TARGET } from '../../providers/theme';
 import { themedStyles, useColors, useFontScale } from '../../providers/ThemeProvider';
 import Icon from '../common/Icon';
-import { Tappable } from '../common/Tappable';
+import { Sounding } from '../common/Sounding';
 import type { PromptProps } from './ExerciseStage';
 import { fittingScale } from './fitText';
 import { SaidReading } from './SaidReading';
@@ -21,37 +20,36 @@ export function SoundPrompt({ exercise: { said }, box }: PromptProps): ReactElem
   const styles = useStyles();
   const colors = useColors();
   const fontScale = useFontScale();
-  const { speak, speakUnasked } = useFeedback();
-  const [hasFailed, setFailed] = useState(false);
+  const { speakUnasked } = useFeedback();
+  const [hasFailed, fail] = useReducer(() => true, false);
   const cannotListen = useCannotListen();
-  const on = { failure: () => setFailed(true) };
-  useOnArrival(() => speakUnasked(said.clip, on));
+  const isWritten = cannotListen || hasFailed;
+  useOnArrival(() => speakUnasked(said.clip, { failure: fail }));
   const side = Math.max(TARGET, Math.min(MAX_SIDE, box.height - SPACE.s));
-  const room = { width: box.width - AROUND_READING, height: side };
-  const shape = { minWidth: side, height: side, maxWidth: box.width, borderRadius: side / 2 };
-  const reading = (cannotListen || hasFailed) && (
-    <SaidReading said={said} variant="reading" maxScale={fittingScale([said.reading], 'reading', room, fontScale)} />
+  const maxScale = fittingScale(
+    [said.reading],
+    'reading',
+    { width: box.width - AROUND_READING, height: side },
+    fontScale,
   );
-  if (cannotListen)
-    return (
-      <View testID="quiz-prompt" style={[styles.speaker, styles.written, shape]}>
-        {reading}
-      </View>
-    );
+  const shape = { minWidth: side, height: side, maxWidth: box.width, borderRadius: side / 2 };
   return (
-    <Tappable
+    <Sounding
       testID="quiz-prompt"
-      aria-label={hasFailed ? `${said.reading}. Play the sound` : 'Play the sound again'}
-      onPress={() => speak(said.clip, on)}
-      style={[styles.speaker, hasFailed && styles.written, shape]}
+      clip={said.clip}
+      name={hasFailed ? said.reading : 'the sound again'}
+      onFailure={fail}
+      style={[styles.speaker, isWritten && styles.written, shape]}
     >
-      {reading}
-      <Icon
-        name="volume-high"
-        color={hasFailed ? colors.accent : colors.onAccent}
-        size={hasFailed ? SMALL_ICON : side / 2}
-      />
-    </Tappable>
+      {isWritten && <SaidReading said={said} variant="reading" maxScale={maxScale} />}
+      {!cannotListen && (
+        <Icon
+          name="volume-high"
+          color={colors[hasFailed ? 'accent' : 'onAccent']}
+          size={hasFailed ? SMALL_ICON : side / 2}
+        />
+      )}
+    </Sounding>
   );
 }
 

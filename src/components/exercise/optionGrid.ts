@@ -2,13 +2,11 @@ import { SPACE, TARGET, TYPE } from '../../providers/theme';
 import type { Option } from '../../utils/exercise/exercise';
 import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
 import { fitsBox, fittingScale, type Box } from './fitText';
+import { CHOICE_INSET } from './useChoiceStyles';
 import type { Stage } from './useStage';
 
-/** An option's border and padding, on each side. */
-export const OPTION_INSET = 2 + SPACE.xs;
-
 /** The most of the stage's height that the options take. */
-const SHARE = { words: 0.3, hebrew: 0.42, pictures: 0.53, rows: 0.56 };
+const SHARE = { words: 0.3, hebrew: 0.42, sounds: 0.44, pictures: 0.53, rows: 0.56 };
 const MAX_PICTURE = 112;
 const MAX_HEBREW = 84;
 const GLYPH_BESIDE_LABEL = 40;
@@ -24,7 +22,7 @@ export interface OptionGrid {
 }
 
 /** One cell of a grid that takes `share` of the stage's height, and the grid's own height. */
-export function cells(stage: Stage, count: number, columns: number, share: number): [Box, number] {
+function cells(stage: Stage, count: number, columns: number, share: number): [Box, number] {
   const { restWidth, height, isSplit } = stage;
   const rows = Math.ceil(count / columns);
   const room = height * (isSplit ? 1 : share);
@@ -43,8 +41,8 @@ export function optionGrid(options: Option[], stage: Stage): OptionGrid {
   const hasPictures = options.some(({ shows }) => shows.picture !== undefined);
   const glyphWidth = labels.length > 0 && spellings.length > 0 ? GLYPH_BESIDE_LABEL : 0;
   const inside = ({ width, height }: Box): Box => ({
-    width: width - 2 * OPTION_INSET - glyphWidth,
-    height: height - 2 * OPTION_INSET,
+    width: width - 2 * CHOICE_INSET - glyphWidth,
+    height: height - 2 * CHOICE_INSET,
   });
   const allFit = (box: Box, scale: number): boolean => labels.every((label) => fitsBox(label, 'reading', box, scale));
 
@@ -69,4 +67,16 @@ export function optionGrid(options: Option[], stage: Stage): OptionGrid {
     hebrewSize: Math.min(...spellings.map((hebrew) => fittedSize(hebrew, glyphWidth || box.width, hebrewLimit))),
     pictureSize: Math.floor(Math.min(MAX_PICTURE, box.height - (isOneLine ? 1 : 2) * line)),
   };
+}
+
+export type SoundGrid = Pick<OptionGrid, 'cell' | 'height' | 'variant' | 'maxScale'>;
+
+/** Say's square, with room for its readings, so that no button moves when those appear. */
+export function soundGrid(options: Option[], stage: Stage): SoundGrid {
+  const readings = options.map(({ said }) => said.reading);
+  const [cell, height] = cells(stage, options.length, 2, SHARE.sounds);
+  // A reading keeps clear of the icons in the corners above it.
+  const box = { width: cell.width - 2 * CHOICE_INSET, height: cell.height / 2 };
+  const variant = readings.every((reading) => fitsBox(reading, 'reading', box, 1)) ? 'reading' : 'body';
+  return { cell, height, variant, maxScale: fittingScale(readings, variant, box, stage.fontScale) };
 }

@@ -6,8 +6,8 @@ import { fullForm } from '../../utils/course/courseItem';
 import { optionsOf } from '../../utils/exercise/exercise';
 import type { QuizQuestion } from '../../utils/quiz/quiz';
 import { Button } from '../common/Button';
-import { Handwriting } from '../common/Handwriting';
-import { fittedSize, HebrewText } from '../common/HebrewText';
+import { fittedSize } from '../common/HebrewText';
+import { PrintOrHand } from '../common/PrintOrHand';
 import { Row } from '../common/Row';
 import { KINDS } from '../exercise/kinds';
 import { optionName } from '../exercise/verdict';
@@ -26,11 +26,7 @@ export function MissRow({ question, chosenIds, onOpen }: Props): ReactElement {
   const { label } = fullForm(getItem(item.itemId));
   const sound = item.itemType === 'vowel' ? `${label}, the sound` : 'The sound';
   const size = fittedSize(said.hebrew, 124, 34);
-  const asked = isHandwritten ? (
-    <Handwriting hebrew={said.hebrew} size={size} />
-  ) : (
-    <HebrewText size={size}>{said.hebrew}</HebrewText>
-  );
+  const asked = <PrintOrHand hebrew={said.hebrew} size={size} isHandwritten={isHandwritten} />;
   return (
     <View style={styles.miss}>
       <Row

@@ -6,8 +6,8 @@ import { pairDifference } from '../../services/catalogue/pairDifference';
 import type { SkillId } from '../../utils/course/skills';
 import { AppText } from '../common/AppText';
 import { FRAME_INSET } from '../common/Frame';
-import { Handwriting } from '../common/Handwriting';
-import { fittedSize, HEBREW_LINE_HEIGHT, HebrewText } from '../common/HebrewText';
+import { fittedSize, HEBREW_LINE_HEIGHT } from '../common/HebrewText';
+import { PrintOrHand } from '../common/PrintOrHand';
 import { Sounding } from '../common/Sounding';
 import { StageFrame, StageView } from '../exercise/StageView';
 import { Explanation } from './Explanation';
@@ -39,11 +39,7 @@ export function PairStep({ skills, stage, onNext }: StepProps & { skills: [Skill
             <View testID="lesson-pair" style={styles.pair}>
               {pair.map(({ hebrew, name, label, clip, isHandwritten }) => (
                 <Sounding key={name} clip={clip} name={name} style={[styles.sign, { width }]}>
-                  {isHandwritten ? (
-                    <Handwriting hebrew={hebrew} size={size} />
-                  ) : (
-                    <HebrewText size={size}>{hebrew}</HebrewText>
-                  )}
+                  <PrintOrHand hebrew={hebrew} size={size} isHandwritten={isHandwritten} />
                   <AppText centered fitWidth={width}>
                     {label}
                   </AppText>

@@ -11,7 +11,7 @@ export interface Sample {
 }
 
 /** What an item's card says below its picture. */
-export interface ItemCard {
+interface ItemCard {
   /** A word has none: it shows its reading, with the stress. */
   subtitle?: string;
   paragraphs: string[];

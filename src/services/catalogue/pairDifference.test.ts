@@ -11,7 +11,7 @@ test.each([
   [['c_bet', 'c_mem'], /^Bet, בּ, says “b”. Mem, מ, says “m”.$/],
   [['v_kamatz', 'v_tsere'], /^Kamatz is a tiny T.*“a”. Tsere is two dots.*“e”.$/],
   [['h_l_zayin', 'h_l_gimel'], /mirror images/],
-  [['h_l_aleph', 'h_l_shin'], /with your finger.* א and ש/],
+  [['h_l_aleph', 'h_l_shin'], /with your finger.* ש and א/],
 ])('%s are told apart by %s', (skills, difference) => expect(pairDifference(skills)).toMatch(difference));
 
 test('every pair that can come up is explained by its own two signs, and by no other letter', () => {

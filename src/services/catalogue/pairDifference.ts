@@ -39,7 +39,8 @@ export function pairDifference(skills: [SkillId, SkillId]): string {
   const [card, otherCard] = skills.map(itemOfSkill);
   if (card?.itemType === 'letter' && card.itemId === otherCard?.itemId) return card.record.intro;
   const inShape = lookAlikeDifference(first?.hebrew ?? '', second?.hebrew ?? '', first?.isHandwritten);
-  if (first?.isHandwritten) return `${inShape ?? BY_HAND} In print they are ${first.hebrew} and ${second?.hebrew}.`;
+  // The card has the first on the right.
+  if (first?.isHandwritten) return `${inShape ?? BY_HAND} In print they are ${second?.hebrew} and ${first.hebrew}.`;
   const signs = skills.flatMap((skill) => findSign(course, skill) ?? []);
   return [inShape ?? [], ...signs.map(aboutSign)].flat().join(' ');
 }
