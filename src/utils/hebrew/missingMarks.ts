@@ -12,6 +12,7 @@ interface Missing {
 
 const NOTHING: Missing = { marks: '' };
 const SHVA = { marks: MARK.shva };
+const SHURUK = { marks: MARK.dagesh };
 const HOLAM = { marks: MARK.holam, unlessHolam: true };
 const HIDDEN_HOLAM = { marks: MARK.holam };
 const SIN_WITH_HIRIK = { marks: MARK.hirik + MARK.sinDot };
@@ -22,6 +23,7 @@ const HOLAM_WORDS = listed(LISTED.holam, (shape) => shape.replace('o', '_'));
 /** In these shapes _ follows a letter that has no vowel, and is not the last. */
 export const MISSING_VOWEL_ROWS: Row<Missing>[] = [
   ['A listed word', HOLAM_WORDS, HOLAM, 'כּהֵן בּקֶר פַּרְעה'],
+  ['"And" before ב, מ or פ, where it is "u"', '^w_[bmp][aāeēioôuû]', SHURUK, 'ובָרוּךְ'],
   ['A prefix before a whole word', '^(?:û|(?:wə)?še)?[wbkl]·?_[^·][aāåeēioôuû]', SHVA, 'לרָצוֹן והִלַּלְתֶּם וּבכָל'],
   ['Aleph after "the"', 'W[hbkl]·?āʾ_C[eēăə]', HOLAM, 'הָאהֶל'],
   ['A silent letter after its vowel', 'Vʾ_|[iēeā]y_|[ēā]h_CV', NOTHING, 'רִאשׁוֹן דִּין יְפֵהפֶה'],
