@@ -41,8 +41,9 @@ export function SoundButton({
   const { speakUnasked } = useFeedback();
   const cannotListen = useCannotListen();
   const isWritten = showsReading || cannotListen;
-  const { cell, variant, maxScale } = grid;
-  const speakerSize = isWritten ? SPEAKER.small : Math.min(SPEAKER.most, Math.floor(cell.height * SPEAKER.share));
+  const { variant, maxScale } = grid;
+  const { width, height } = grid.cell;
+  const speakerSize = isWritten ? SPEAKER.small : Math.min(SPEAKER.most, Math.floor(height * SPEAKER.share));
   const radio = isPicked ? 'radiobox-marked' : 'radiobox-blank';
   const press = (): void => {
     speakUnasked(option.said.clip, { failure: onFailure });
@@ -57,7 +58,7 @@ export function SoundButton({
         .filter(Boolean)
         .join(', ')}
       onPress={press}
-      style={[styles.choice, isPicked && styles.picked, verdict && styles[verdict], cell]}
+      style={[styles.choice, isPicked && styles.picked, verdict && styles[verdict], { width, height }]}
     >
       {!cannotListen && (
         <Icon
