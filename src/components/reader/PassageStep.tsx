@@ -42,7 +42,8 @@ interface Props {
 export function PassageStep({ hebrew, title, translation, ipa, isOwn, onNext }: Props): ReactElement {
   const { announce } = useFeedback();
   const { textWidth, textHeight, isSplit } = useSpread();
-  const bookSize = useBookSize();
+  const height = textHeight - LESSON_CHROME - (isSplit ? FOOTER_HEIGHT : 0);
+  const bookSize = useBookSize(height);
   const typeset = useTypeset();
   const paragraphs = boxParagraphs(hebrew);
   const words = wordsIn(paragraphs);
@@ -52,7 +53,6 @@ export function PassageStep({ hebrew, title, translation, ipa, isOwn, onNext }: 
   useOnArrival(() => announce(INSTRUCTION));
 
   const isLine = words.length <= LINE_WORDS;
-  const height = textHeight - LESSON_CHROME - (isSplit ? FOOTER_HEIGHT : 0);
   const linesAt = (size: number): SetLine[] => typeset(paragraphs, textWidth / size);
   const fits = (size: number): boolean =>
     textWidth / size >= LEAST_WIDTH && heightOf(linesAt(size)) * lineHeightFor(size) <= height;
@@ -76,7 +76,9 @@ export function PassageStep({ hebrew, title, translation, ipa, isOwn, onNext }: 
               <>
                 <Hint>{INSTRUCTION}</Hint>
                 {title !== undefined && (
-                  <AppText variant="caption" color="fadedInk" centered>{`From “${titleOf({ title })}”`}</AppText>
+                  <AppText variant="caption" color="fadedInk" centered>
+                    {titleOf({ title })}
+                  </AppText>
                 )}
                 {isOwn && <ByRuleNote />}
               </>

@@ -33,7 +33,7 @@ interface Props {
 function Reader({ text, onReadAgain }: Props): ReactElement {
   const store = useAppStore();
   const { textWidth, textHeight } = useSpread();
-  const size = useBookSize();
+  const size = useBookSize(textHeight);
   const bundled = 'kind' in text ? text : undefined;
 
   const [{ passages, words, savedWord }] = useState(() => {

@@ -43,17 +43,19 @@ export function useSpread(): SpreadSizes {
     isSplit,
     width,
     textWidth: pageWidth - 2 * (FRAME_RULES + MARGIN[isTablet ? 'tablet' : 'phone']),
-    textHeight: height - top - bottom - HEADER_HEIGHT - 2 * FRAME_RULES - (isSplit ? SPACE.s : helpHeight + FOOTER_HEIGHT),
+    textHeight:
+      height - top - bottom - HEADER_HEIGHT - 2 * FRAME_RULES - (isSplit ? SPACE.s : helpHeight + FOOTER_HEIGHT),
     helpWidth,
     helpHeight,
   };
 }
 
-export function useBookSize(): number {
+/** Of the type, in a view `height` tall. */
+export function useBookSize(height: number): number {
   const { isTablet, fontScale } = useLayout();
-  const { textWidth, textHeight } = useSpread();
+  const { textWidth } = useSpread();
   const usual = BOOK_SIZE[isTablet ? 'tablet' : 'phone'];
-  const most = Math.max(usual, Math.min(textWidth / LEAST.width, textHeight / LEAST.height));
+  const most = Math.max(usual, Math.min(textWidth / LEAST.width, height / LEAST.height));
   return Math.floor(Math.min(most, usual * Math.max(1, fontScale)));
 }
 

@@ -1,5 +1,5 @@
 /** A line of print, with the room that is taken above and below it, in dp. */
-export interface MappedRow {
+interface MappedRow {
   place: number;
   above: number;
   below: number;
