@@ -42,7 +42,9 @@ export function useReviewRun(): Run & ReviewResult {
 
   const onAnswer = (outcome: Outcome, chosenIds: string[]): void => {
     const { index, answers } = latest.current;
-    latest.current = { index, answers: { ...answers, [turns[index]?.id ?? '']: { outcome, chosenIds } } };
+    // React Compiler skips a whole hook that has an expression like this for a key.
+    const id = turns[index]?.id ?? '';
+    latest.current = { index, answers: { ...answers, [id]: { outcome, chosenIds } } };
     setProgress(latest.current);
     const outcomes = outcomesOf(latest.current);
     afterPaint(() => {
