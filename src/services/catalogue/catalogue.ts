@@ -1,4 +1,3 @@
-import { linesOf } from '../../utils/course/buildTexts';
 import type { CourseText, Lesson, Line, Rule, Word } from '../../utils/course/course';
 import { normaliseCourse, type CourseItem, type ItemsByType } from '../../utils/course/courseItem';
 import { SECTION_OF } from '../../utils/course/sections';
@@ -62,8 +61,10 @@ export function findText(textId: string): CourseText | undefined {
 
 /** A lesson's line, or a text's. */
 export function getLine(lineId: string): Line {
-  const isWanted = ({ id }: Line): boolean => id === lineId;
-  return required(course.lines.find(isWanted) ?? course.texts.flatMap(linesOf).find(isWanted), lineId);
+  return required(
+    course.lines.find(({ id }) => id === lineId),
+    lineId,
+  );
 }
 
 export function findCategoryDeck(categoryId: string): Deck | undefined {
