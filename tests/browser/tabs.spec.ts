@@ -1,6 +1,8 @@
 import type { BrowserContext, Page } from '@playwright/test';
 import { course } from '../../src/services/catalogue/course';
-import { expect, shown, stored, tap, test } from './fixtures';
+import { ownText } from '../support/texts';
+import { expect, seed, shown, stored, tap, test } from './fixtures';
+import { playLesson } from './playLesson';
 
 const MARKS = 40;
 
@@ -53,6 +55,34 @@ test('nor do they over plain HTTP', async ({ playwright, launchOptions, baseURL 
   await markInTwoTabs(context, `http://home.test:${port}`);
   expect(await context.pages()[0].evaluate(() => isSecureContext)).toBe(false);
   await browser.close();
+});
+
+test('every edit of one text in three tabs holds', async ({ page, context }) => {
+  await seed(page, { ownTexts: [ownText('a', 'אַבָּא')] });
+  const tabs = [page, await context.newPage(), await context.newPage()];
+  for (const tab of tabs) await tab.goto('/read/edit/a');
+  const texts = async () => (await stored(page, 'ownTexts')).map(({ title, hebrew }) => `${title}: ${hebrew}`);
+  for (const [tab, field, typed, after] of [
+    [tabs[0], 'text-input', 'אַבָּא בָּא', ['a: אַבָּא בָּא']],
+    [tabs[1], 'text-title', 'Kiddush', ['Kiddush: אַבָּא בָּא']],
+    [tabs[2], 'text-input', 'אִמָּא', ['Kiddush: אַבָּא בָּא', 'a: אִמָּא']],
+  ] as const) {
+    await tab.getByTestId(field).fill(typed);
+    await tap(tab.getByTestId('text-save'));
+    await expect.poll(texts).toEqual(after);
+  }
+});
+
+test('a lesson from before a Reset in another tab starts again, and says why', async ({ page, context }) => {
+  const { id } = course.lessons[0];
+  const other = await context.newPage();
+  await other.goto(`/lesson/${id}`);
+  await playLesson(other, id, { steps: 4 });
+  await page.goto('/settings');
+  for (const name of ['Reset progress', 'Continue', 'Reset'])
+    await tap(page.getByRole('button', { name, exact: true }));
+  await expect(other.getByText(/restored or reset in another tab/)).toBeVisible();
+  await expect(shown(other, 'lesson-progress')).toHaveText(/^1 \//);
 });
 
 test('a change made as the tab closes is saved', async ({ page }) => {
