@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { syllableSounds, transliterate } from '../../src/utils/hebrew/transliteration';
+import { transliterate } from '../../src/utils/hebrew/transliteration';
 import { isRudeInEnglish, rudeEnglishInside } from './english';
+import { syllableSounds } from './syllableSounds';
 
 const listOf = (text: string): string[] => text.trim().split(/\s+/);
 

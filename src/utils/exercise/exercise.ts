@@ -74,11 +74,5 @@ export function withTileMoved(exercise: Exercise, placedIds: string[], id: strin
   return placedIds.length < rightOptions(exercise).length ? [...placedIds, id] : placedIds;
 }
 
-/** What the chosen option says. Tiles say nothing together: in a wrong order they could make any word. */
-export function saidBy(exercise: Exercise, chosenIds: string[]): Utterance | undefined {
-  const chosen = optionsOf(exercise, chosenIds);
-  return chosen.length === 1 ? chosen[0]?.said : undefined;
-}
-
 /** Exercises that share it ask about the same sound, and must not follow each other. */
 export const promptOf = ({ said }: Exercise): string => said.reading;
