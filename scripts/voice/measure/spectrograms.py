@@ -1,4 +1,4 @@
-"""Draws cards' clips, or joined words above the model's whole words."""
+"""Draws cards' clips, or words both joined and whole from the model."""
 
 import argparse
 import math
