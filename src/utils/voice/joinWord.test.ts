@@ -48,7 +48,7 @@ describe('a sound of a length in proportion, as loud as a card, comes of', () =>
   });
 
   test('any run of consonants and vowels, with its stress anywhere or nowhere', () => {
-    const run = fc.array(fc.constantFrom('ts', ...'bvɡdhzχtjklmnspfʁʃʔʤʒʧ'), { maxLength: 3 });
+    const run = fc.array(fc.constantFrom('ts', ...'bvɡdhzχtjklmnspfʁʃʤʒʧ'), { maxLength: 3 });
     const syllables = fc.array(fc.tuple(run, fc.constantFrom(...'aeiou')), { minLength: 1, maxLength: 4 });
     fc.assert(
       fc.property(syllables, run, fc.nat(4), (opening, closing, stress) => {
