@@ -28,6 +28,8 @@ import { useGuideState } from './useGuide';
 const TILE_SIZE = { least: 24, usual: 32 };
 
 const ICON_SIZE = 20;
+/** A long reading shrinks to the size of body text before it breaks. */
+const LEAST_READING_SCALE = 0.8;
 
 /** The help has less room than a screen's bars, and its text stops growing sooner. */
 const helpScale = (height: number): number => barScale(0.75 * height);
@@ -56,7 +58,7 @@ function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
   const cannotListen = useCannotListen();
   const { height } = useLayout();
   const fittingScale = (useRoom() - ICON_SIZE - SPACE.xs) / longestWordWidth(transliteration, 'reading');
-  const readingScale = Math.max(1, Math.min(helpScale(height), fittingScale));
+  const readingScale = Math.max(LEAST_READING_SCALE, Math.min(helpScale(height), fittingScale));
   const spelled = (
     <View style={styles.shrinking}>
       <MaxScaleContext value={readingScale}>
@@ -77,9 +79,11 @@ function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
           </Tappable>
         )}
         {meaning !== undefined && <AppText centered>{`“${meaning}”`}</AppText>}
-        {otherReadings.map((other) => (
-          <Reading key={other.ipa} ipa={other.ipa} isOther />
-        ))}
+        <MaxScaleContext value={readingScale}>
+          {otherReadings.map((other) => (
+            <Reading key={other.ipa} ipa={other.ipa} isOther />
+          ))}
+        </MaxScaleContext>
       </View>
       {[...new Set(otherReadings.map(({ note }) => note))].map((note) => (
         <AppText key={note} variant="caption" color="fadedInk" centered>
