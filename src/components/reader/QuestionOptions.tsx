@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../providers/theme';
-import { themedStyles, useColors } from '../../providers/ThemeProvider';
+import { useColors } from '../../providers/ThemeProvider';
 import type { StoryQuestion } from '../../utils/course/course';
 import { AppText } from '../common/AppText';
-import { boxStyle } from '../common/boxStyle';
 import Icon from '../common/Icon';
 import { Picture } from '../common/Picture';
 import { Tappable } from '../common/Tappable';
 import { longestWordWidth } from '../common/textWidth';
 import { useRoom } from '../common/useLayout';
+import { useChoiceStyles } from '../exercise/useChoiceStyles';
 import { VERDICT_ICONS } from '../exercise/verdict';
 
 const LARGEST_PICTURE = 80;
@@ -22,7 +22,7 @@ interface Props {
 
 /** A story's question is answered by picture. A miss shows no answer, since the story above has it. */
 export function QuestionOptions({ question: { options, answerId }, chosenIds, onChoose }: Props): ReactElement {
-  const styles = useStyles();
+  const looks = useChoiceStyles();
   const colors = useColors();
   // One row, so that a small phone shows every picture with its question. The names go where they fit.
   const width = Math.floor((useRoom() + SPACE.xs) / options.length) - SPACE.xs;
@@ -38,7 +38,7 @@ export function QuestionOptions({ question: { options, answerId }, chosenIds, on
             testID="story-option"
             aria-label={verdict ? `${meaning}, ${verdict} answer` : meaning}
             onPress={() => onChoose(id)}
-            style={[styles.option, verdict && styles[verdict], { width }]}
+            style={[looks.choice, styles.option, verdict && looks[verdict], { width }]}
           >
             <Picture name={picture ?? ''} size={Math.min(LARGEST_PICTURE, inside)} />
             {showsNames && (
@@ -46,9 +46,7 @@ export function QuestionOptions({ question: { options, answerId }, chosenIds, on
                 {meaning}
               </AppText>
             )}
-            {verdict && (
-              <Icon name={VERDICT_ICONS[verdict]} color={colors[verdict]} size={22} placement={styles.mark} />
-            )}
+            {verdict && <Icon name={VERDICT_ICONS[verdict]} color={colors[verdict]} size={22} placement={looks.mark} />}
           </Tappable>
         );
       })}
@@ -56,10 +54,7 @@ export function QuestionOptions({ question: { options, answerId }, chosenIds, on
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   options: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.xs },
-  option: { ...boxStyle(colors), alignItems: 'center', paddingVertical: SPACE.xs, borderWidth: 2 },
-  right: { borderColor: colors.right, backgroundColor: colors.rightGround },
-  wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },
-  mark: { position: 'absolute', top: 0, right: 0 },
-}));
+  option: { justifyContent: 'flex-start', paddingHorizontal: 0, paddingVertical: SPACE.xs },
+});

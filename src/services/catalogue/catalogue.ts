@@ -59,7 +59,6 @@ export function findText(textId: string): CourseText | undefined {
   return course.texts.find(({ id }) => id === textId);
 }
 
-/** A lesson's line, or a text's. */
 export function getLine(lineId: string): Line {
   return required(
     course.lines.find(({ id }) => id === lineId),

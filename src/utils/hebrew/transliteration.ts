@@ -11,9 +11,6 @@ const SPELLINGS: Record<string, string> = {
   ʧ: 'ch',
 };
 
-// A vowel keeps each following consonant except the one that opens the next syllable.
-const SYLLABLE = /[^aeiou ]*[aeiou](?:(?!(?:ts|[^aeiou])[aeiou])(?:ts|[^aeiou ]))*/g;
-
 const respell = (ipa: string): string => ipa.replace(/[ɡχjʁʃʔʤʒʧˈ]/g, (sound) => SPELLINGS[sound] ?? sound);
 const withBreaks = (text: string): string => text.replace(/[aeiou](?=[aeiou])/g, "$&'");
 
@@ -36,16 +33,8 @@ export function transliterate(ipa: string): string {
   return withBreaks(respell(ipa));
 }
 
-/** The sounds of a word's tiles, found far more quickly than by reading its Hebrew. */
-export function syllableSounds(ipa: string): string[] {
-  return (ipa.replaceAll('ˈ', '').match(SYLLABLE) ?? []).map((syllable) => syllable.replace('ʔ', ''));
-}
-
-/** Clips are named by sound, so whatever sounds alike shares one: `s_` for one syllable, and `w_` for more. */
-export function clipName(ipa: string): string {
-  const prefix = /[aeiou].*[aeiou]/.test(ipa) ? 'w' : 's';
-  return `${prefix}_${respell(ipa).replaceAll(' ', '_')}.m4a`;
-}
+/** Syllables that sound alike share a clip. */
+export const clipName = (syllable: string): string => `s_${respell(syllable)}.m4a`;
 
 /** Joins syllables into one word's ipa. A word of one syllable shows no stress. */
 export function withStress(syllables: string[], fromEnd: number | null): string {

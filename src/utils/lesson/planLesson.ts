@@ -13,13 +13,13 @@ import { ExercisePlanner } from './ExercisePlanner';
 import { askFirstUse, askRule } from './lessonAsks';
 import { planPractice } from './lessonPractice';
 import { knownBefore, listedWords } from './lessonScope';
+import { FINALE_LENGTH } from './score';
 import type { Step } from './step';
 
 /** The finish makes thirty. */
 const MOST_STEPS = 29;
 /** More would make a lesson with little to teach drag. */
 const MOST_PRACTICE = 15;
-const LAST_CHECK_LENGTH = 12;
 
 const isExplanation = (step: Step | undefined): boolean => step?.kind === 'meet' || step?.kind === 'rule';
 
@@ -94,7 +94,7 @@ function planLastCheck(known: Known, shown: readonly string[], random: Random): 
   const words = shuffled(known.course.unseenWords, random)
     .map(({ hebrew }) => hebrew)
     .sort((a, b) => shown.lastIndexOf(a) - shown.lastIndexOf(b));
-  const steps = shuffled(words.slice(0, LAST_CHECK_LENGTH), random).map((hebrew, index) => {
+  const steps = shuffled(words.slice(0, FINALE_LENGTH), random).map((hebrew, index) => {
     const spots = (): Spot[] => lastCheckSpots().filter(({ cell }) => cell.hebrew === hebrew);
     return planner.step(`check:${index + 1}`, () => planner.ask('say', known, spots()), hebrew);
   });
