@@ -26,8 +26,8 @@ export class Pieces {
     try {
       return joinWord(ipa, this.files);
     } catch (error) {
-      // One of them is damaged, and may be whole when it is read again.
-      for (const name of pieceFilesOf(ipa)) this.files.delete(name);
+      // A host that sent one damaged file will have sent more, and they may be whole when they are read again.
+      this.files.clear();
       throw error;
     }
   }

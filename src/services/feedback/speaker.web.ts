@@ -86,9 +86,10 @@ export class DeviceSpeaker implements Speaker {
     if (ipa === undefined) return this.decode(clip);
     if (this.pieces.has(ipa)) return this.join(ipa);
     return this.pieces.load(ipa).then(() => {
+      const buffer = this.join(ipa);
       // The next word could need any of the rest.
       this.pieces.loadAll().catch(() => undefined);
-      return this.join(ipa);
+      return buffer;
     });
   }
 
