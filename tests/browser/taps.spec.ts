@@ -94,6 +94,7 @@ for (const place of ['grid', 'index']) {
     const spot = overlap(await page.getByTestId('cell-l_tav').boundingBox(), toggle);
     await doubleTap(page, spot, () => expect(shown(page, 'item-glyph')).toHaveText('ת'));
     await expect(shown(page, 'item-learned')).not.toBeChecked();
+    await look(page);
     await page.touchscreen.tap(spot.x, spot.y);
     await expect(shown(page, 'item-learned')).toBeChecked();
   });
