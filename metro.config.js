@@ -18,6 +18,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
 config.resolver.assetExts.push('qoa');
 config.resolver.blockList = [config.resolver.blockList, /scripts[\\/]voice[\\/]node_modules/].flat();
 
+// A Hebrew letter takes two bytes, and its escape six.
+config.transformer.minifierConfig.output.ascii_only = false;
+
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
