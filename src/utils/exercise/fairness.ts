@@ -1,5 +1,6 @@
 import type { Word } from '../course/course';
 import { looksAlike } from '../hebrew/lookAlikes';
+import { perRecord } from '../perRecord';
 import { firstOf } from './choosing';
 import type { Sign } from './signs';
 
@@ -30,7 +31,7 @@ export function easilyMixedUp(first: Sign, second: Sign): boolean {
 /** Blurs whatever can be heard in two ways: kamatz and "o", a shva, and an "h" or a "y" that is dropped. */
 export const roughSound = (reading: string): string => reading.replace(/([cksz]h)|[hye']/g, '$1').replaceAll('o', 'a');
 
-const meaningsOf = ({ meaning, alsoMeans = [] }: Word): string[] => [...meaning.split(' / '), ...alsoMeans];
+const meaningsOf = perRecord(({ meaning, alsoMeans = [] }: Word): string[] => [...meaning.split(' / '), ...alsoMeans]);
 
 export function meanAlike(first: Word, second: Word): boolean {
   return meaningsOf(first).some((meaning) => meaningsOf(second).includes(meaning));
