@@ -4,7 +4,7 @@ import { firstVerdict, type Row } from './wordShape';
 type Origin = 'hebrew' | 'foreign' | 'either';
 
 export const ORIGIN_ROWS: Row<Origin>[] = [
-  ['Signs that loanwords lack', '[ʿś]|(?<!^ʾ)[ăĕŏ]', 'hebrew', 'חֲמִשָּׁה'],
+  ['Signs that loanwords lack', '[ʿś]|(?!^ʾ).[ăĕŏ]', 'hebrew', 'חֲמִשָּׁה'],
   ['Khet, in full spelling', '^(?=.*ḥ).*ûCə', 'hebrew', 'הוּכְרְחוּ'],
 
   // Spellings that Hebrew's own words don't have

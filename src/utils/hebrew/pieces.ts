@@ -25,12 +25,12 @@ const NAMES_OF_GOD =
   'א-ל-(?:ו-)?(?:ה|ק)-(?:ים|י|ינו|יך|יכם|יהם|יהן|יו)|א-לו-ה|א\u05B5-לי|א-ל|א-ד-(?:ו-)?נ-י|ש-ד-י|צ-באו?ת|י-ה(?:-ו-ה)?|י-י';
 const HYPHEN = '[-\\u2010-\\u2013\\u05BE]';
 const ANY_MARKS = `[${MARKS}${UNSEEN}]{0,6}`;
+const PREFIXES = `(?:[ובכלמהשד]${ANY_MARKS}){0,3}`;
 /** After אֶל, כִּי, לִי or מִי, a hyphen joins two words. */
-const INNER_HYPHEN = `(?:(?<!א${ANY_MARKS}\\u05B6${ANY_MARKS}ל${ANY_MARKS}|\\u05B4${ANY_MARKS}י${ANY_MARKS})${HYPHEN})?`;
+const TWO_WORDS = `${PREFIXES}(?:א${ANY_MARKS}\\u05B6${ANY_MARKS}ל|\\u05B4${ANY_MARKS}י)${ANY_MARKS}${HYPHEN}`;
+const NAMES = NAMES_OF_GOD.replace(/[א-ת]\??|-/g, (sign) => (sign === '-' ? `${HYPHEN}?` : sign + ANY_MARKS));
 const NAME_OF_GOD = new RegExp(
-  `(?<![${LETTERS}${MARKS}])(?:[ובכלמהשד]${ANY_MARKS}){0,3}` +
-    `(?:${NAMES_OF_GOD.replace(/[א-ת]\??|-/g, (sign) => (sign === '-' ? INNER_HYPHEN : sign + ANY_MARKS))})` +
-    `(?![${LETTERS}${MARKS}'’\\u05F3])`,
+  `(^|[^${LETTERS}${MARKS}])(?!${TWO_WORDS})(${PREFIXES}(?:${NAMES}))(?![${LETTERS}${MARKS}'’\\u05F3])`,
   'g',
 );
 const HYPHENS = new RegExp(HYPHEN, 'g');
@@ -38,7 +38,7 @@ const HYPHENS = new RegExp(HYPHEN, 'g');
 /** Of the same length, with a joiner for each hyphen that stands inside a name of God. */
 function withNamesJoined(paragraph: string): string {
   if (paragraph.search(HYPHENS) < 0) return paragraph;
-  return paragraph.replace(NAME_OF_GOD, (name) => name.replace(HYPHENS, '\u200D'));
+  return paragraph.replace(NAME_OF_GOD, (_, before: string, name: string) => before + name.replace(HYPHENS, '\u200D'));
 }
 
 /** Each keeps the line ends that follow it, so that joined they give the text back. */
