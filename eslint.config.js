@@ -1,6 +1,7 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
+const oldestBrowsers = require('./scripts/oldest-browsers');
 
 /** Each layer may import only those after it. */
 const LAYERS = ['app', 'src/components', 'src/providers', 'src/services', 'src/utils'];
@@ -39,6 +40,7 @@ module.exports = defineConfig([
     rules: forbid(SIDE_EFFECTS, 'Only src/services touches storage, audio and haptics.'),
   },
   { files: ['src/utils/**'], rules: forbid([...FRAMEWORKS, ...SIDE_EFFECTS], 'src/utils holds pure rules.') },
+  { files: ['app/**', 'src/**', 'scripts/web/*.js'], ignores: TESTS, ...oldestBrowsers },
   { files: ['*.js', 'scripts/**', ...TESTS], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   // Each has a package file of its own, which the app does not install.
   { files: ['scripts/voice/**'], rules: { 'import/no-unresolved': 'off' } },

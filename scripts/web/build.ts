@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, execSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { writeServiceWorker } from './offline';
@@ -24,6 +24,11 @@ function addLinksToPage(): void {
   for (const name of ['index.html', '404.html']) writeFileSync(`${folder}/${name}`, page);
 }
 
+/** Fails on any of the language that `browserslist` in package.json lacks, in the libraries too. */
+function checkOldestBrowsers(): void {
+  execSync(`npx es-check checkBrowser "${folder}/**/*.js" --checkFeatures --quiet`, { stdio: 'inherit' });
+}
+
 execFileSync(
   process.execPath,
   [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
@@ -33,4 +38,4 @@ execFileSync(
   },
 );
 addLinksToPage();
-void writeServiceWorker(folder);
+void writeServiceWorker(folder).then(checkOldestBrowsers);
