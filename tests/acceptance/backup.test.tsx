@@ -72,6 +72,8 @@ test('a copy is claimed only where it is known to exist', async () => {
     phoneFiles.picksFolder = false;
     await tap('backup-save');
     expect([phoneFiles.shared, device.announced]).toEqual([[], []]);
+    expect(phoneFiles.pickerStart).toMatch(/primary%3ADocuments$/);
+    expect(screen.getByTestId('backup-save')).toHaveTextContent(/choose or make a folder/);
     phoneFiles.picksFolder = true;
     await tap('backup-save');
     expect(device.announced).toEqual(['The copy is in the folder that you chose.']);

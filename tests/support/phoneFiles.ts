@@ -6,6 +6,7 @@ const fresh = () => ({
   /** What the learner chooses in the picker, who cancels if there is nothing. */
   toPick: undefined as Uint8Array | undefined,
   picksFolder: true,
+  pickerStart: undefined as string | undefined,
   reads: 0,
   isFull: false,
   isSheetOpen: false,
@@ -32,8 +33,9 @@ async function sheet<Result>(result: () => Result) {
 export const fileSystemStandIn = {
   Paths: { cache: 'file:///cache' },
   Directory: {
-    pickDirectoryAsync: () =>
+    pickDirectoryAsync: (start) =>
       sheet(() => {
+        phoneFiles.pickerStart = start;
         if (!phoneFiles.picksFolder) throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
         const write = (name: string, mimeType: string, text: string) => {
           if (phoneFiles.isFull) throw new Error('No space left on device');

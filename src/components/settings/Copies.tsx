@@ -30,7 +30,7 @@ export function Copies(): ReactElement {
   const isPaused = useAppSelector((state) => state.storageStatus.saving === 'paused');
   const today = studyDay(useNow());
   const canUndo = useAppSelector((state) => undoableRestore(state, today) !== null);
-  const { save, send } = FILE_SAVERS;
+  const { save, send, asksForFolder } = FILE_SAVERS;
   const [offer, setOffer] = useState<RestoreOffer>();
   const [failure, setFailure] = useState<string>();
 
@@ -79,7 +79,12 @@ export function Copies(): ReactElement {
 
   return (
     <>
-      <Button testID="backup-save" icon="content-save-outline" label="Save a copy" onPress={() => copyBy(save)} />
+      <Button
+        testID="backup-save"
+        icon="content-save-outline"
+        label={asksForFolder ? 'Save a copy: choose or make a folder' : 'Save a copy'}
+        onPress={() => copyBy(save)}
+      />
       {send && <Button testID="backup-send" icon="arrow-right" label="Send a copy" onPress={() => copyBy(send)} />}
       <Button testID="backup-restore" icon="folder-open-outline" label="Restore a copy" onPress={() => void pick()} />
       {failure !== undefined && (

@@ -13,6 +13,8 @@ export type Handover = 'saved' | 'offered' | 'cancelled';
 export type FileSaver = (name: string, json: string) => Promise<Handover>;
 
 const JSON_TYPE = 'application/json';
+/** From Android 11 the picker refuses the storage's root and Download, where it would start. */
+const DOCUMENTS = 'content://com.android.externalstorage.documents/document/primary%3ADocuments';
 
 let isSheetOpen = false;
 
@@ -34,7 +36,7 @@ const share: FileSaver = async (name, json) => {
 };
 
 const saveInFolder: FileSaver = async (name, json) => {
-  const folder = await showAlone(() => Directory.pickDirectoryAsync()).catch((error: { code?: string }) => {
+  const folder = await showAlone(() => Directory.pickDirectoryAsync(DOCUMENTS)).catch((error: { code?: string }) => {
     if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
   });
   if (!folder) return 'cancelled';
@@ -43,8 +45,8 @@ const saveInFolder: FileSaver = async (name, json) => {
 };
 
 /** Android's share sheet only sends, where that of iOS can save too. */
-export const FILE_SAVERS: { save: FileSaver; send?: FileSaver } =
-  Platform.OS === 'android' ? { save: saveInFolder, send: share } : { save: share };
+export const FILE_SAVERS: { save: FileSaver; send?: FileSaver; asksForFolder?: boolean } =
+  Platform.OS === 'android' ? { save: saveInFolder, send: share, asksForFolder: true } : { save: share };
 
 /** Any file, since a renamed copy has another type. Undefined if the learner cancels. */
 export async function pickFile(): Promise<PickedFile | undefined> {
