@@ -1,5 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 import { PAUSE_MS } from '../../src/components/reader/Guide';
 import { REST_MS } from '../../src/components/reader/usePlace';
 import { findText } from '../../src/services/catalogue/catalogue';
@@ -211,6 +212,14 @@ describe('the place', () => {
     await tapButton('Back');
     expect([await stored('continue'), await stored('studyDays')]).toEqual([null, null]);
     expect(await stored('readings')).toEqual(placeIn('a', 9000));
+  });
+
+  test('opening at the place takes a real scroll, which the list waits for before it draws more', async () => {
+    await openOwn(FULL, { readings: placeIn('a', 9000) });
+    const page = screen.getByTestId('text-page');
+    const [{ y }] = jest.mocked(ScrollView.prototype.scrollTo).mock.calls.findLast(([to]) => to.y > 0);
+    // iOS reports neither the opening offset, nor a scroll to where the view already is.
+    expect(y - page.props.contentOffset.y).toBe(1);
   });
 
   test('a tap is a study day, and Continue returns to its word', async () => {

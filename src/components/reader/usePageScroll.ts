@@ -40,9 +40,11 @@ export function usePageScroll<Row>(options: Options<Row>): Partial<FlatListProps
   const [start] = useState(() => {
     const anchor = opening(guide, map, height);
     const y = map.offsetOf(anchor);
-    // A list draws nothing above its first row until it has scrolled, and a short page can't scroll that far.
+    // A list draws no more than its first rows until it has scrolled, and a short page can't scroll that far.
     const index = map.rowAt(Math.min(y, map.height - height));
-    return { anchor, index, count: map.rowAt(y + height) - index + 1, contentOffset: { x: 0, y } };
+    // That scroll must be a real one. iOS reports none for the opening offset, so `restore` is left a point to go.
+    const contentOffset = { x: 0, y: Math.max(0, y - 1) };
+    return { anchor, index, count: map.rowAt(y + height) - index + 1, contentOffset };
   });
   // While it has a first row, a browser's list stays blank after a jump to the very top.
   const [firstRow, setFirstRow] = useState(start.index);
