@@ -111,10 +111,12 @@ test.describe('a pasted text', () => {
 
   test('pauses at its first word if the browser refuses, with no error and no missing sound', async ({ page }) => {
     await page.addInitScript(() => {
-      const { resume } = AudioContext.prototype;
       Object.defineProperty(navigator.userActivation, 'isActive', { value: false });
-      AudioContext.prototype.resume = function () {
-        return window.isAllowed ? resume.call(this) : this.suspend().then(() => new Promise(() => {}));
+      window.AudioContext = class extends AudioContext {
+        set onstatechange(_) {}
+        resume() {
+          return window.isAllowed ? super.resume() : this.suspend().then(() => new Promise(() => {}));
+        }
       };
     });
     await page.goto('/read/a');

@@ -16,7 +16,7 @@ const fresh = () => ({
   playing: undefined as string | undefined,
   playerCount: 0,
   /** The players on Android's own list, which it pauses and resumes with the app. */
-  players: new Set<{ moveApp: (state: string) => void; interrupt: () => void }>(),
+  players: new Set<{ moveApp: (state: string) => void; interrupt: () => void; loop: boolean }>(),
   /** How often a player was told to play after its release. */
   playsAfterRelease: 0,
   /** Whether a loop is playing. */
@@ -52,6 +52,11 @@ export const device = {
   /** A call comes in on an iPhone, or its earbuds are pulled out. */
   interrupt() {
     [...this.players].forEach((player) => player.interrupt());
+  },
+
+  /** Android sends it to one player's media session. */
+  pressEarbudButton() {
+    [...this.players].find(({ loop }) => !loop)?.interrupt();
   },
 
   /** Call it inside `act`. */
@@ -98,7 +103,7 @@ export const audioStandIn = {
     let finishing;
     let [isPlaying, resumes, isReleased] = [false, false, false];
     const report = (status = {}) => {
-      const now = { playing: isPlaying, timeControlStatus: isPlaying ? 'playing' : 'paused', ...status };
+      const now = { ...player.currentStatus, ...status };
       void Promise.resolve().then(() => listener(now));
     };
     const pause = () => {
@@ -109,12 +114,16 @@ export const audioStandIn = {
     };
     const player = {
       loop: false,
+      get currentStatus() {
+        const playbackState = clip || player.loop ? 'ready' : 'idle';
+        return { playbackState, playing: isPlaying, timeControlStatus: isPlaying ? 'playing' : 'paused' };
+      },
       addListener: (_, added) => (listener = added),
       replace({ uri }) {
         pause();
         const name = uri.startsWith('file:') ? String(phoneFiles.contents.get(uri)) : uri;
         clip = device.brokenClips.has(name) ? undefined : name;
-        report(clip ? { isLoaded: true } : { error: 'Source error' });
+        report(clip ? { playbackState: 'buffering' } : { error: 'Source error' });
       },
       play() {
         if (isReleased) return void (device.playsAfterRelease += 1);
@@ -130,11 +139,12 @@ export const audioStandIn = {
           listener({ isLoaded: true, didJustFinish: true });
         }, CLIP_MS);
       },
-      pause,
-      interrupt() {
+      pause() {
+        const wasPlaying = isPlaying;
         pause();
-        report();
+        if (wasPlaying) report();
       },
+      interrupt: () => player.pause(),
       remove() {
         if (isReleased) throw new Error('Cannot use shared object that was already released');
         device.players.delete(player);

@@ -11,8 +11,8 @@ export function watchSound() {
     names.set(bytes, this.url.match(/([^/.]+)[^/]*$/)[1]);
     return bytes;
   };
-  const { decodeAudioData } = AudioContext.prototype;
-  AudioContext.prototype.decodeAudioData = async function (bytes) {
+  const { decodeAudioData } = BaseAudioContext.prototype;
+  BaseAudioContext.prototype.decodeAudioData = async function (bytes) {
     const buffer = await decodeAudioData.call(this, bytes);
     names.set(buffer, names.get(bytes));
     return buffer;

@@ -3,8 +3,8 @@ import { CLIP_MS, device } from '../../../tests/support/device';
 import { phoneFiles } from '../../../tests/support/phoneFiles';
 import { joinedClip } from '../../utils/voice/clips';
 import { pieceFilesOf } from '../../utils/voice/pieces';
-import { AWAKE_MS, CLIP_LIMIT_MS, ClipPlayer, GAP_MS, WAKE_MS } from './audio';
-import { CHIMES, type Speaker } from './clips';
+import { AWAKE_MS, ClipPlayer, GAP_MS, WAKE_MS } from './audio';
+import { CHIMES, CLIP_LIMIT_MS, type Speaker } from './clips';
 import { DeviceSpeaker, WORD_FILES } from './speaker';
 
 const [BA, GA, DA] = ['s_ba.m4a', 's_ga.m4a', 's_da.m4a'];
@@ -137,6 +137,15 @@ test.each([
   expect(device.heard).toEqual([GA]);
 });
 
+test('on Android, an earbud’s button reaches one player only, and cancels the sequence', async () => {
+  const { events, on } = listen();
+  awakePlayer().play([BA, GA], on);
+  await wait(CLIP_MS / 2);
+  device.pressEarbudButton();
+  await wait(2 * CLIP_LIMIT_MS);
+  expect([events, device.heard]).toEqual([['clip 0', 'cancel'], [BA]]);
+});
+
 test('a broken or unknown clip is reported, and the rest still play', async () => {
   device.brokenClips.add(GA);
   const { events, on } = listen();
@@ -155,7 +164,7 @@ test('a clip that never ends counts as failed', async () => {
 
 test("a browser's refusal cancels the sequence, and is no failure", () => {
   const { events, on } = listen();
-  awakePlayer(speakerThat((_, onEnd) => onEnd('refused'))).play([BA, GA], on);
+  awakePlayer(speakerThat((_, onEnd) => onEnd('stopped'))).play([BA, GA], on);
   expect(events).toEqual(['clip 0', 'cancel']);
 });
 

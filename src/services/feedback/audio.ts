@@ -1,10 +1,8 @@
 import { AppState } from 'react-native';
-import { isChime, type ClipEnding, type Speaker } from './clips';
+import { CLIP_LIMIT_MS, isChime, type ClipEnding, type Speaker } from './clips';
 
 /** Each clip also ends in 100 ms or more of silence. */
 export const GAP_MS = 120;
-/** A stalled download leaves a clip with no ending. A first word's pieces can take 10 s at 400 kbit/s. */
-export const CLIP_LIMIT_MS = 15_000;
 /** Idle Bluetooth earbuds lose the start of a sound while they wake, so the output is kept busy between clips. */
 export const AWAKE_MS = 60_000;
 export const WAKE_MS = 400;
@@ -83,7 +81,7 @@ export class ClipPlayer {
       clearTimeout(this.timer);
       if (ending === 'failed') sequence.on.failure?.(index);
       if (this.sequence !== sequence) return;
-      if (ending === 'refused') return this.cancel();
+      if (ending === 'stopped') return this.cancel();
       const pauseMs = index < sequence.clips.length - 1 ? GAP_MS : sequence.on.pauseMs;
       if (pauseMs) this.timer = setTimeout(() => this.playFrom(index + 1), pauseMs);
       else this.finish();

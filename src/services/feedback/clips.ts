@@ -1,10 +1,13 @@
 export const CHIMES = { right: 'effect_right.m4a', wrong: 'effect_wrong.m4a' } as const;
 export const SILENCE = 'effect_silence.m4a';
 
-/** A browser refuses to play until the page has been touched. */
-export type ClipEnding = 'finished' | 'failed' | 'refused';
+/** For a clip to load and end. A first word's pieces can take 10 s at 400 kbit/s. */
+export const CLIP_LIMIT_MS = 15_000;
 
-/** Plays one clip at a time. A clip that is stopped or replaced reports no ending. */
+/** "stopped": by an earbud's button, or by a browser whose page has not been touched. */
+export type ClipEnding = 'finished' | 'failed' | 'stopped';
+
+/** Plays one clip at a time. A clip that the app stops or replaces reports no ending. */
 export interface Speaker {
   /**
    * Whether the output may be woken before anything is played. A phone's may not: on Android, making a player takes over

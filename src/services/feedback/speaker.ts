@@ -19,6 +19,9 @@ interface Request {
   hasStarted: boolean;
 }
 
+/** Only Android says "ready". There an earbud's button pauses one player, which may be this one and not the silence. */
+const isPausedInClip = ({ playbackState, playing }: AudioStatus): boolean => playbackState === 'ready' && !playing;
+
 /** Plays every clip on one player: Android goes silent after about 40 unreleased ones. */
 export class DeviceSpeaker implements Speaker {
   readonly wakesEarly = false;
@@ -113,8 +116,11 @@ export class DeviceSpeaker implements Speaker {
 
   private createPlayer(): AudioPlayer {
     const player = createAudioPlayer(null, OPTIONS);
-    player.addListener('playbackStatusUpdate', ({ error, didJustFinish }: AudioStatus) => {
-      if (this.request?.hasStarted && (error || didJustFinish)) this.end(error ? 'failed' : 'finished');
+    player.addListener('playbackStatusUpdate', (status: AudioStatus) => {
+      if (!this.request?.hasStarted) return;
+      if (status.error || status.didJustFinish) this.end(status.error ? 'failed' : 'finished');
+      // The event may be a late one, of the app's own pause before this clip.
+      else if (isPausedInClip(status) && isPausedInClip(player.currentStatus)) this.end('stopped');
     });
     return player;
   }

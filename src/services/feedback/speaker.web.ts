@@ -8,8 +8,8 @@ import { RecentSounds } from './RecentSounds';
 
 /** Far below hearing, but not zero: Chromium closes the output after 30 seconds of zeros. */
 const AWAKE_LEVEL = 1e-6;
-/** A browser that won't start the output doesn't say so. Bluetooth can take a second or two. */
-const START_LIMIT_MS = 3000;
+/** An output that won't start, or whose clock stands still, doesn't say so. Bluetooth can take a second or two. */
+const LATE_LIMIT_MS = 3000;
 
 interface Request {
   onEnd: (ending: ClipEnding) => void;
@@ -23,9 +23,10 @@ export class DeviceSpeaker implements Speaker {
   private readonly sounds = new RecentSounds((clip) => this.make(clip));
   private output?: AudioContext;
   private request?: Request;
+  private onInterrupt?: () => void;
 
   private get context(): AudioContext {
-    return (this.output ??= openOutput());
+    return (this.output ??= openOutput(() => this.onInterrupt?.()));
   }
 
   prepare(clips: string[]): void {
@@ -33,10 +34,9 @@ export class DeviceSpeaker implements Speaker {
   }
 
   keepAwake(onInterrupt: () => void): void {
-    const { context } = this;
-    context.onstatechange = () => context.state === 'interrupted' && onInterrupt();
+    this.onInterrupt = onInterrupt;
     // This has to happen inside a tap, if there is one. Until then it stays suspended.
-    context.resume().catch(() => undefined);
+    this.context.resume().catch(() => undefined);
   }
 
   play(clip: string, onEnd: (ending: ClipEnding) => void): void {
@@ -53,8 +53,22 @@ export class DeviceSpeaker implements Speaker {
 
   release(): void {
     this.stop();
-    void this.output?.suspend();
+    this.drop(this.output);
     setSessionType('auto');
+  }
+
+  /** iOS can leave an output frozen for good, so one that has stopped is never resumed. The next tap opens another. */
+  private drop(context: AudioContext | undefined): void {
+    if (!context || context !== this.output) return;
+    this.output = undefined;
+    context.onstatechange = null;
+    void context.close();
+  }
+
+  private giveUp(context: AudioContext, ending: ClipEnding): void {
+    if (context !== this.output) return;
+    this.drop(context);
+    if (this.request) this.end(this.request, ending);
   }
 
   /** Awaits nothing that is at hand, so that a tap is heard before its screen is redrawn. */
@@ -64,13 +78,18 @@ export class DeviceSpeaker implements Speaker {
     setSessionType('playback');
     if (context.state !== 'running') {
       // After a tap, what is lacking is an output device and not permission.
-      const ending = navigator.userActivation?.isActive ? 'failed' : 'refused';
-      if (!(await starts(context))) return this.end(request, ending);
+      const ending = navigator.userActivation?.isActive ? 'failed' : 'stopped';
+      if (!(await starts(context))) return this.giveUp(context, ending);
     }
     const buffer = sound instanceof Promise ? await sound : sound;
     if (this.request !== request) return;
     request.source = new AudioBufferSourceNode(context, { buffer });
-    request.source.onended = () => this.end(request, 'finished');
+    // A source that is stopped ends too, so tapping again doesn't put this off.
+    const late = setTimeout(() => this.giveUp(context, 'failed'), 1000 * buffer.duration + LATE_LIMIT_MS);
+    request.source.onended = () => {
+      clearTimeout(late);
+      this.end(request, 'finished');
+    };
     request.source.connect(context.destination);
     request.source.start();
   }
@@ -96,7 +115,8 @@ export class DeviceSpeaker implements Speaker {
   private async decode(clip: string): Promise<AudioBuffer> {
     const file = audioFiles[clip];
     if (!file) throw new Error(`There is no clip ${clip}.`);
-    return this.context.decodeAudioData((await readAsset(file())).buffer);
+    const { buffer } = await readAsset(file());
+    return new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(buffer);
   }
 
   private join(ipa: string): AudioBuffer {
@@ -107,9 +127,11 @@ export class DeviceSpeaker implements Speaker {
   }
 }
 
-function openOutput(): AudioContext {
+function openOutput(onInterrupt: () => void): AudioContext {
   // At the voice's own rate, as browsers resample a buffer more crudely than they do the output.
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+  // Safari says "interrupted" for a call, and "suspended" for pulled earbuds or their button.
+  context.onstatechange = () => context.state !== 'running' && onInterrupt();
   const silence = new ConstantSourceNode(context, { offset: AWAKE_LEVEL });
   silence.connect(context.destination);
   silence.start();
@@ -119,7 +141,7 @@ function openOutput(): AudioContext {
 function starts(context: AudioContext): Promise<boolean> {
   return new Promise((resolve, reject) => {
     context.resume().then(() => resolve(true), reject);
-    setTimeout(() => resolve(false), START_LIMIT_MS);
+    setTimeout(() => resolve(false), LATE_LIMIT_MS);
   });
 }
 
