@@ -22,7 +22,9 @@ it('holds all that lessons show or speak, but for the course’s own letters and
     kind === 'match' || !/[\u05B0-\u05BB]|.ו/.test(said.hebrew)
       ? []
       : [said, ...options.filter(({ id }) => !rightIds.includes(id)).map((option) => option.said)];
-  const rows = runs.map(({ steps }) => steps.find(({ kind }) => kind === 'row').syllables);
+  const rows = runs.flatMap(({ steps }) =>
+    steps.filter(({ kind }) => kind === 'row').map(({ syllables }) => syllables),
+  );
   const texts = [
     ...asked.flatMap(({ exercise }) => madeUpIn(exercise)),
     ...rows.map((row) => ({
@@ -34,7 +36,7 @@ it('holds all that lessons show or speak, but for the course’s own letters and
 });
 
 it('passes the screen as it now stands', () => {
-  const real = [...course.words, ...course.unseenWords, ...examples, ...Object.values(practiceWords).flat()];
+  const real = [...course.words, ...examples, ...Object.values(practiceWords).flat()];
   const isReal = ({ hebrew, ipa }) => real.some((word) => word.hebrew === hebrew && word.ipa === ipa);
   const indecent = gridsOf(madeUp).flatMap((grid) => {
     const cells = grid.cells.filter(Boolean);
@@ -54,7 +56,12 @@ it('fits the course as it now stands', () => {
     madeUp.words[id].some((grid) => String(firstOf(grid)) !== String([hebrew, ipa])) ||
     (!picture && madeUp.words[id].length === 0);
   expect(course.words.filter(isStale)).toEqual([]);
-  expect(madeUp.lastCheck.map(firstOf)).toEqual(course.unseenWords.map(({ hebrew, ipa }) => [hebrew, ipa]));
+  const asked = new Set(gridsOf(madeUp).map(({ cells }) => cells[0]?.hebrew));
+  expect(
+    Object.values(practiceWords)
+      .flat()
+      .filter(({ hebrew }) => !asked.has(hebrew)),
+  ).toEqual([]);
   expect(Object.keys(madeUp.lessons)).toEqual(course.lessons.map(({ id }) => id));
 });
 

@@ -7,8 +7,9 @@ import { canRead, knowing, type Known } from '../../src/utils/exercise/known';
 import type { ListedGrid, MadeUpList } from '../../src/utils/exercise/madeUp';
 import { signsOfItem } from '../../src/utils/exercise/signs';
 import { knownBefore, listedWords } from '../../src/utils/lesson/lessonScope';
+import { checkTables } from './checkTables';
 import { closedTables, drillOf } from './drills';
-import { layoutOf } from './nearMisses';
+import { layoutOf, type Change } from './nearMisses';
 import { squareAsPrinted } from './printedTables';
 import { ranked } from './ranking';
 import { primerRow } from './rows';
@@ -100,12 +101,19 @@ function gridsOfShva(): ListedGrid[] {
   return present(readable.map((text) => shvaTable(known, text))).map((table) => listed(table));
 }
 
-/** Its practice words, but for those that one of its rules asks. */
+/** The rarer a pair is in the course's own words, the sooner it is taken. */
+const DOTTED_LETTERS = ['l_pe', 'l_kaf', 'l_shin', 'l_bet'];
+
+/** Its practice words, but for those that one of its rules asks. Each turns on a new sign if it can, or else on a dot. */
 function gridsOfLesson(lesson: Lesson, known: Known): ListedGrid[] {
   const askedRules: string[] = lesson.teaches.filter(hasExercise);
+  const aims = [
+    ({ place }: Change): boolean => lesson.teaches.includes(place.sign.itemId),
+    ...DOTTED_LETTERS.map((id) => (change: Change) => change.place.sign.itemId === id && change.to.itemId === id),
+  ];
   return practiceIn(lesson)
     .filter((text) => !needsOf(text).some((id) => askedRules.includes(id)))
-    .map((text) => listed(required(squareAsPrinted(known, text), `near miss of ${text.hebrew}`)));
+    .map((text) => listed(required(squareAsPrinted(known, text, aims), `near miss of ${text.hebrew}`)));
 }
 
 function drillsOf(lesson: Lesson, known: Known): ListedGrid[] {
@@ -124,7 +132,8 @@ export function makeList(): MadeUpList {
   );
   const lessons = stages.map(({ lesson, known }) => {
     const rowOf = (number: number): string => required(primerRow(known, lesson, number), `row for ${lesson.id}`);
-    return [lesson.id, { rows: times(ROWS_FOR_A_LESSON).map(rowOf), words: gridsOfLesson(lesson, known) }] as const;
+    const rows = lesson.wordRow ? [] : times(ROWS_FOR_A_LESSON).map(rowOf);
+    return [lesson.id, { rows, words: gridsOfLesson(lesson, known) }] as const;
   });
   const askedRules = [...everything.ids].filter(hasExercise);
   return {
@@ -141,8 +150,6 @@ export function makeList(): MadeUpList {
     shva: gridsOfShva(),
     spares: Object.fromEntries(spares),
     lessons: Object.fromEntries(lessons),
-    lastCheck: course.unseenWords.map((word) =>
-      listed(required(squareOf(everything, layoutOf(word), { isStrict: true }), `near miss of ${word.hebrew}`)),
-    ),
+    lastCheck: checkTables(everything).map((table) => listed(required(table, 'word for the last check'))),
   };
 }

@@ -117,10 +117,11 @@ const isAwkward = (tiles: WordTile[]): boolean =>
     );
   });
 
-const realWords = [...course.words, ...course.unseenWords];
-const realSpellings = new Set(realWords.map(({ hebrew }) => hebrew));
+const realSpellings = new Set(course.words.map(({ hebrew }) => hebrew));
 // An open syllable is on a card of its own.
-const realSounds = new Set(realWords.map(({ transliteration }) => transliteration).filter((sound) => sound.length > 2));
+const realSounds = new Set(
+  course.words.map(({ transliteration }) => transliteration).filter((sound) => sound.length > 2),
+);
 
 function isReadByRule({ hebrew, ipa }: Cell): boolean {
   const readings = hebrew.split(' ').map((word) => readWord(word, new Map()));

@@ -20,10 +20,12 @@ export interface Wishes {
   place?: Place;
   /** No square will do that a reader of the letters alone, or of one syllable alone, could solve. */
   isStrict?: boolean;
+  /** What is best varied, in order. Each outweighs all that follow it. */
+  aims?: ((change: Change) => boolean)[];
 }
 
 /** Two consonants by two vowels. The word is the first cell. */
-export function squareOf(known: Known, layout: Layout, { place, isStrict }: Wishes = {}): Table | undefined {
+export function squareOf(known: Known, layout: Layout, { place, isStrict, aims = [] }: Wishes = {}): Table | undefined {
   const { text, places } = layout;
   const changes = places
     .flatMap((each) => changesAt(known, layout, each))
@@ -44,6 +46,11 @@ export function squareOf(known: Known, layout: Layout, { place, isStrict }: Wish
   // Until shuruk is known, holam male has no rival that is written with a letter too.
   const isFair = (pair: Pair): boolean => spansSyllables(pair) && (keepsLetters(pair) || pair.column.place === place);
   const best = bestFirst(isStrict ? pairs.filter(isFair) : pairs, [
+    ...aims.map(
+      (aim) =>
+        ({ row, column }: Pair) =>
+          aim(row) || aim(column),
+    ),
     keepsLetters,
     spansSyllables,
     ({ column }) => column.place.sign.sound !== 'a',

@@ -14,9 +14,9 @@ import { TapRegion } from '../utils/TapRegion';
 const RegionContext = createContext<TapRegion | undefined>(undefined);
 
 /** Its controls ignore touches for a moment after it appears, and again whenever what it is `of` changes. */
-export function Fresh({ of, children }: PropsWithChildren<{ of?: unknown }>): ReactElement {
+export function Fresh({ of, ms, children }: PropsWithChildren<{ of?: unknown; ms?: number }>): ReactElement {
   const outer = use(RegionContext);
-  const [region] = useState(() => new TapRegion(outer));
+  const [region] = useState(() => new TapRegion(outer, ms));
   useLayoutEffect(() => region.renew(performance.now()), [of, region]);
   return <RegionContext value={region}>{children}</RegionContext>;
 }

@@ -1,5 +1,7 @@
 /** How long it takes to see that something is new. */
 export const FRESH_MS = 500;
+/** For the Next of a step that is only shown, which a slow second tap would skip unseen. */
+export const SHOWN_STEP_MS = 1000;
 /** A little over a phone's own double-tap time, since children are slower. */
 export const TOGGLE_REPEAT_MS = 400;
 /** For a button that reveals something and then leads away from it. A child who wants more taps again, and slowly. */
@@ -9,7 +11,10 @@ export const REVEAL_REPEAT_MS = 1000;
 export class TapRegion {
   private renewedAt = -Infinity;
 
-  constructor(private readonly outer?: TapRegion) {}
+  constructor(
+    private readonly outer?: TapRegion,
+    private readonly freshMs = FRESH_MS,
+  ) {}
 
   renew(time: number): void {
     this.renewedAt = time;
@@ -22,6 +27,6 @@ export class TapRegion {
 
   /** Whether a touch that began at `time` was meant for what is here now. */
   takesTouchAt(time: number): boolean {
-    return time - this.renewedAt >= FRESH_MS && (this.outer?.takesTouchAt(time) ?? true);
+    return time - this.renewedAt >= this.freshMs && (this.outer?.takesTouchAt(time) ?? true);
   }
 }

@@ -1,24 +1,24 @@
 import { screen } from 'expo-router/testing-library';
 import { course } from '../../src/services/catalogue/course';
 import { CHIMES } from '../../src/services/feedback/clips';
-import { launch, openTab, relaunch, tap, tapButton, text, wait } from '../support/app';
+import { launch, openTab, press, relaunch, tap, tapButton, text, wait } from '../support/app';
 import { device } from '../support/device';
 import { stoppedAt } from '../support/lessons';
 import { openStep, PATH, SPEECH_MS } from '../support/openStep';
-import { playLesson } from '../support/playLesson';
+import { currentTurn, nextStep, playLesson } from '../support/playLesson';
 import { TIME } from '../support/records';
 
 const [FIRST, SECOND] = course.lessons;
 const isFirstTry = (id) => id.startsWith('ask:') && !id.endsWith(':again');
 
-test('a lesson passed marks its signs as learned, is no quiz, and offers the next one', async () => {
+test('a lesson passed counts toward its signs, is no quiz, and offers the next one', async () => {
   await launch(`/lesson/${FIRST.id}`);
   const { length } = (await playLesson()).filter(isFirstTry);
   expect(text('lesson-score')).toBe(`${length} of ${length} right at the first try`);
   expect(screen.getByTestId('finish-stars')).toBeVisible();
   expect(screen.getByText('dad')).toBeVisible();
   expect(screen.getByText(`Next comes “${SECOND.title}”.`)).toBeVisible();
-  expect(device.storage.json('progress')['letter:l_bet'].learned).toBe(true);
+  expect(device.storage.json('progress')['letter:l_aleph'].correctStreak).toBeGreaterThan(0);
   expect([device.storage.json('quizAttempts'), device.storage.json('bestScores')]).toEqual([null, null]);
   await tap('lesson-next');
   expect(screen).toHavePathname(`/lesson/${SECOND.id}`);
@@ -58,17 +58,52 @@ test('a finish offers its story', async () => {
   expect(screen).toHavePathname(`/read/${story.id}`);
 });
 
-test.each([
-  [2, 0, 'You can read Hebrew!'],
-  [2, 23, 'You can read Hebrew!'],
-  [3, 23, 'Nearly there'],
-])('with %i of the last twelve missed, after %i other lessons: “%s”', async (missed, count, title) => {
-  const { lessons } = stoppedAt(PATH.find(({ step }) => step.checkWord));
-  for (const { id } of course.lessons.slice(0, count)) lessons[id] = { lessonId: id, finishedAt: TIME, place: null };
-  await openStep(({ step }) => step.checkWord, { lessons });
-  let asked = 0;
-  expect(await playLesson(() => (asked += 1) > missed)).toHaveLength(12);
-  expect(screen.getByText(title)).toBeVisible();
-  expect(text('lesson-done').includes('the whole path')).toBe(count === 23 && missed < 3);
-  expect(text('lesson-next')).toContain(missed < 3 ? 'Home' : 'Practice again');
+test('a finish without a pass offers no story', async () => {
+  const [story] = course.texts;
+  const last = PATH.findLast(({ lesson }) => lesson.id === story.afterLessonId);
+  await openStep(
+    (turn) => turn === last,
+    stoppedAt(
+      last,
+      PATH.map(({ id }) => id),
+    ),
+  );
+  await playLesson();
+  expect(screen.queryByText(story.title)).toBeNull();
+});
+
+describe('the last check', () => {
+  async function openCheck(finishedCount) {
+    const { lessons } = stoppedAt(PATH.find(({ step }) => step.checks));
+    for (const { id } of course.lessons.slice(0, finishedCount))
+      lessons[id] = { lessonId: id, finishedAt: TIME, place: null };
+    await openStep(({ step }) => step.checks, { lessons });
+  }
+
+  test.each([0, 23])('is passed with one miss, after %i other lessons', async (count) => {
+    await openCheck(count);
+    let asked = 0;
+    expect((await playLesson(() => (asked += 1) > 1)).length).toBeGreaterThanOrEqual(18);
+    expect(screen.getByText('You can read Hebrew!')).toBeVisible();
+    expect([text('lesson-done').includes('the whole path'), text('lesson-next')]).toEqual([
+      count === 23,
+      expect.stringContaining('Home'),
+    ]);
+  });
+
+  test('when failed, names a sign and leads to its lesson, and Home offers the check again', async () => {
+    await openCheck(23);
+    while (!screen.queryByTestId('lesson-done')) {
+      const { options } = currentTurn().exercise;
+      const onTheDot = options.findIndex(({ slips }) => slips.length === 1 && /kh?af$/.test(slips[0].skill));
+      await press(screen.getAllByTestId('quiz-option')[onTheDot < 0 ? currentTurn().rightPlaces[0] : onTheDot]);
+      await nextStep();
+      await nextStep();
+    }
+    expect(text('lesson-done')).toMatch(/Nearly there.*Work on Kaf \/ Khaf/);
+    await tap('blind-spot');
+    expect(screen).toHavePathname('/lesson/kaf');
+    await relaunch();
+    expect(text('continue-card')).toMatch(/Lesson 24.*Practice again.*23 \/ 24/);
+  });
 });

@@ -18,7 +18,7 @@ import {
 } from '../support/app';
 import { answerPlaces } from '../support/lessons';
 import { device } from '../support/device';
-import { ofKind, openStep, speech, SPEECH_MS } from '../support/openStep';
+import { ofKind, openStep, PATH, speech, SPEECH_MS } from '../support/openStep';
 import { answerStep, currentTurn, nextStep } from '../support/playLesson';
 import { clipOf } from '../../src/utils/voice/clips';
 
@@ -99,8 +99,24 @@ test.each([
   row.forEach((one, index) => expect(one).toHaveAccessibleName(new RegExp(`, ${index + 1} of ${row.length}`)));
 });
 
+const afterTheFirst = (kind) => (turn) => turn.kind === kind && !turn.step.showsHow;
+
+test('the first Say of all plays its sounds in turn, and picks none', async () => {
+  const { exercise } = await openStep(ofKind('say'));
+  expect(speech()).toEqual(exercise.options.map(({ said }) => said.clip));
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  expect(PATH.filter(({ step }) => step.showsHow)).toHaveLength(1);
+});
+
+test('a row of words gives help on a tap', async () => {
+  await openStep(ofKind('wordRow'));
+  const words = screen.getAllByTestId('text-word');
+  await press(words[0]);
+  expect([words.length, text('item-reading')]).toEqual([6, 'yamim']);
+});
+
 test('Say is silent, a tap plays and picks a sound, and only Check answers', async () => {
-  const { exercise, rightPlaces } = await openStep(ofKind('say'));
+  const { exercise, rightPlaces } = await openStep(afterTheFirst('say'));
   const sounds = () => screen.getAllByTestId('quiz-option');
   expect([speech(), text('quiz-prompt')]).toEqual([[], exercise.said.hebrew]);
   expect(screen.getByTestId('lesson-next')).toBeDisabled();
@@ -126,7 +142,7 @@ test('a word asked by Say shows its meaning once it is answered', async () => {
 });
 
 test.each(['say', 'hear', 'read', 'match'])('a missed %s exercise waits, and plays both answers', async (kind) => {
-  const turn = await openStep(ofKind(kind));
+  const turn = await openStep(afterTheFirst(kind));
   const { said, options } = turn.exercise;
   expect(speech()).toEqual(kind === 'hear' ? [said.clip] : []);
   expect(screen.getByTestId('lesson-next')).toBeDisabled();

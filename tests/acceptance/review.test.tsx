@@ -3,7 +3,7 @@ import { course } from '../../src/services/catalogue/course';
 import { launch, press, relaunch, tap, text } from '../support/app';
 import { device } from '../support/device';
 import { currentTurn, nextStep, playLesson, playStep } from '../support/playLesson';
-import { tenYears, TIME } from '../support/records';
+import { learned, tenYears, TIME } from '../support/records';
 
 const DAY_MS = 86_400_000;
 const due = (...skills) =>
@@ -67,8 +67,21 @@ test('a review that was all wrong ends with no praise', async () => {
   expect(screen.UNSAFE_queryAllByProps({ name: 'check-circle' })).toEqual([]);
 });
 
+const WITH_OWN_TEXT = {
+  format: 5,
+  progress: learned('l_aleph', 'l_bet', 'v_kamatz', 'v_patach'),
+  ownTexts: [{ id: 'mine', title: 'Mine', hebrew: 'אַבָּא בָּא. '.repeat(30), addedAt: TIME }],
+};
+
+test('a tap in the passage keeps the place, though the review is left there', async () => {
+  await launch('/review', WITH_OWN_TEXT);
+  await press(screen.getAllByTestId('text-word')[2]);
+  await relaunch();
+  expect(device.storage.json('readings').mine.place).toBe('אַבָּא בָּא. '.length);
+});
+
 test('with nothing due, Review is a passage of the learner’s own text, which moves on and leaves Continue alone', async () => {
-  await launch('/', { ownTexts: [{ id: 'mine', title: 'Mine', hebrew: 'אַבָּא בָּא. '.repeat(30), addedAt: TIME }] });
+  await launch('/', WITH_OWN_TEXT);
   await tap('review-start');
   expect(screen.getAllByTestId('text-word').length).toBeGreaterThan(1);
   await playLesson();

@@ -2,7 +2,7 @@ import { impactAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
-import { FRESH_MS } from '../../src/utils/TapRegion';
+import { FRESH_MS, SHOWN_STEP_MS } from '../../src/utils/TapRegion';
 import {
   FRAME_MS,
   launch as start,
@@ -17,7 +17,7 @@ import {
   wait,
 } from '../support/app';
 import { device } from '../support/device';
-import { ofKind, openStep } from '../support/openStep';
+import { ofKind, openStep, PATH } from '../support/openStep';
 import { favorites, learned } from '../support/records';
 
 const button = (name) => screen.getByRole('button', { name });
@@ -36,8 +36,9 @@ async function touchEvery(milliseconds, times, testID) {
   }
 }
 
-test.each([190, 465])('two taps on a lesson’s Next, %i ms apart, take one step', async (gap) => {
+test.each([190, 465, 600, 900])('two taps on a lesson’s Next, %i ms apart, take one step', async (gap) => {
   await launch('/lesson/aleph_bet');
+  await wait(SHOWN_STEP_MS);
   await touchEvery(gap, 2, 'lesson-next');
   expect(text('lesson-progress')).toMatch(/^2 \//);
 });
@@ -55,9 +56,16 @@ test.each([
   expect(parseInt(text('lesson-progress'))).toBe(place + 1);
 });
 
+test('a slow second tap on the last Next leaves the finish on show', async () => {
+  await openStep((turn) => turn === PATH.findLast(({ lesson }) => lesson.id === 'aleph_bet'));
+  await touchEvery(900, 2, 'lesson-next');
+  expect(screen.getByTestId('lesson-done')).toBeVisible();
+});
+
 test('an ignored tap never lengthens the wait', async () => {
   await launch('/lesson/aleph_bet');
-  await touchEvery(420, 3, 'lesson-next');
+  await wait(SHOWN_STEP_MS);
+  await touchEvery(420, 4, 'lesson-next');
   expect(text('lesson-progress')).toMatch(/^3 \//);
 });
 

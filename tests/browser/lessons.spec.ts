@@ -7,18 +7,18 @@ import { answerStep, click, currentTurn, playLesson } from './playLesson';
 const [FIRST] = course.lessons;
 
 test('a newcomer plays the first lesson by touch, through a reload', async ({ page }) => {
+  // Next waits longer than the rest, on a step that is only shown and once it has revealed something.
+  const press = (target) => look(page).then(() => tap(target));
   await page.goto('/');
   await tap(page.getByText('Start with Aleph'));
   await expect(shown(page, 'item-glyph')).toHaveText('א');
-  await tap(shown(page, 'lesson-next'));
+  await press(shown(page, 'lesson-next'));
   await currentTurn(page, FIRST.id);
   await page.reload();
   await expect(page.getByTestId('lesson-progress')).toHaveText(/^2 \//);
   await tap(shown(page, 'lesson-back'));
   await expect(shown(page, 'item-glyph')).toHaveText('א');
-  await tap(shown(page, 'lesson-next'));
-  // A button that has just revealed something waits longer than the rest.
-  const press = (target) => look(page).then(() => tap(target));
+  await press(shown(page, 'lesson-next'));
   await playLesson(page, FIRST.id, { press });
   await tap(page.getByRole('button', { name: 'Home' }));
   await expect(page.getByTestId('continue-card')).toContainText('Lesson 2');

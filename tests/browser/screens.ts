@@ -1,6 +1,8 @@
 import { course } from '../../src/services/catalogue/course';
+import { addDays, studyDay } from '../../src/utils/progress/studyDays';
 import { stoppedAt, wholePath } from '../support/lessons';
 import { attempts, favorites, learned, TIME } from '../support/records';
+import { hebrewOfLength, ownText } from '../support/texts';
 import { seed, shown } from './fixtures';
 import { settle } from './layout';
 import { answerStep, click } from './playLesson';
@@ -26,14 +28,37 @@ const CANNOT_LISTEN = { settings: { cannotListen: true } };
 
 const endOf = (lesson) => (turn) => turn === PATH.findLast((last) => last.lesson === lesson);
 
-/** A finish with a story, after a run in which every first try was a miss. */
+/** A finish after a run in which every first try was a miss. */
 function triedLesson() {
   const turn = PATH.find(endOf(course.lessons[5]));
   const missed = PATH.filter(({ lesson }) => lesson === turn.lesson).map(({ id }) => id);
   return [`/lesson/${turn.lesson.id}`, clickNext, stoppedAt(turn, missed)];
 }
 
+/** The finish after two misses on the dot in kaf. */
+function failedCheck() {
+  const turn = PATH.at(-1);
+  const missed = PATH.filter(({ step }) => step.checks?.some(({ cardId }) => cardId === 'l_kaf')).map(({ id }) => id);
+  const answers = Object.fromEntries(
+    missed.map((id) => [id, { chosenIds: [], missedCardIds: ['l_kaf'], cardIds: [] }]),
+  );
+  const finish = (page) => answerStep(page, turn, true).then(() => clickNext(page));
+  return [`/lesson/${turn.lesson.id}`, finish, stoppedAt({ ...turn, place: { ...turn.place, answers } }, missed)];
+}
+
 const ended = ({ id }, ending) => ({ [id]: { lessonId: id, finishedAt: null, place: null, ...ending } });
+const PATH_OVER = {
+  format: 5,
+  lessons: ended(course.lessons.at(-1), { finishedAt: TIME }),
+  schedule: {
+    c_bet: {
+      stability: 99,
+      difficulty: 5,
+      practisedOn: studyDay(new Date()),
+      dueOn: addDays(studyDay(new Date()), 99),
+    },
+  },
+};
 const EVERY_STATE = {
   progress: learned('l_lamed', 'l_tav'),
   lessons: {
@@ -98,6 +123,10 @@ export const SCREENS = {
   soundedOutUnheard: step(({ step }) => step.printed, clickNext, CANNOT_LISTEN),
   say: step(ofKind('say'), (page) => click(shown(page, 'quiz-option').first())),
   missaid: step(({ kind, exercise }) => kind === 'say' && exercise.item?.itemType === 'word', miss),
+  missaidLong: step(
+    ({ kind, lesson, exercise }) => kind === 'say' && lesson.id === 'prayer_book' && exercise.said.reading.length > 11,
+    miss,
+  ),
   sayUnheard: step(ofKind('say'), undefined, CANNOT_LISTEN),
   hear: step(ofKind('hear')),
   hearUnheard: step(ofKind('hear'), undefined, CANNOT_LISTEN),
@@ -107,13 +136,17 @@ export const SCREENS = {
   build: step(ofKind('build')),
   misbuilt: step(ofKind('build'), miss),
   row: step(ofKind('row'), (page) => click(shown(page, 'row-syllable').first())),
+  wordRow: step(ofKind('wordRow'), (page) => click(shown(page, 'text-word').first())),
   line: step(ofKind('line'), (page) => click(page.getByRole('button', { name: 'Show the translation' }))),
   lastCheck: step(ofKind('lastCheck')),
   lessonDone: step(endOf(course.lessons[8]), clickNext),
+  blindSpot: failedCheck(),
+  passage: ['/review', undefined, { ...PATH_OVER, ownTexts: [ownText('a', hebrewOfLength(900), 'Kiddush')] }],
   lessonTried: triedLesson(),
   pair: ['/review', undefined, MIXED_UP],
   reviewDone: ['/review', finishReview, due('h_l_bet')],
   rules: ['/rules'],
+  theName: ['/rule/r_name'],
   chantMarks: ['/rule/r_chant_marks'],
   alphabet: ['/section/alphabet'],
   vowels: ['/section/vowels'],
@@ -127,6 +160,7 @@ export const SCREENS = {
   word: ['/item/word/w_lehitraot'],
   index: ['/item/letter/l_bet', (page) => click(page.getByTestId('item-index'))],
   practice: ['/practice?itemId=s_lamed_holam'],
+  practiceUnheard: ['/practice', undefined, CANNOT_LISTEN],
   setup: ['/', (page) => click(page.getByRole('tab', { name: 'Quiz' }))],
   question: ['/quiz', (page) => startQuiz(page, 'vocabulary')],
   listening: ['/quiz', (page) => startQuiz(page, 'sounds')],

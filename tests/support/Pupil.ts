@@ -6,8 +6,8 @@ import { selectReviewStatus, selectWeakSpots } from '../../src/services/store/re
 import { finishLesson, finishPassage, finishReview, saveLessonPlace } from '../../src/services/store/runThunks';
 import { openStore } from '../../src/services/store/store';
 import { grade } from '../../src/utils/exercise/grade';
-import { isFirstTry, openRun, placeAfter, placeOnceAnswered } from '../../src/utils/lesson/lessonRun';
-import { turnsOf } from '../../src/utils/lesson/lessonTurns';
+import { openRun, placeAfter, placeOnceAnswered } from '../../src/utils/lesson/lessonRun';
+import { isFirstTry, turnsOf } from '../../src/utils/lesson/lessonTurns';
 import { endingOf } from '../../src/utils/lesson/score';
 import { seededRandom } from '../../src/utils/random';
 import { planReview } from '../../src/utils/review/planReview';
@@ -62,9 +62,9 @@ export class Pupil {
       if (exercise) {
         const chosenIds = answer(exercise, this.random, step);
         const outcome = grade(exercise, chosenIds);
-        place = placeOnceAnswered(course, run.plan, place, outcome, chosenIds);
+        place = placeOnceAnswered(course, place, outcome, chosenIds);
         this.store.dispatch(saveLessonPlace(run, place, outcome));
-        if (isFirstTry(run.plan, place)) {
+        if (isFirstTry(place)) {
           taken.exercises.push(exercise);
           taken.outcomes.push(outcome);
         }

@@ -120,3 +120,6 @@ export function soundAlikesIn(exercise) {
     .filter((pair) => (exercise.kind !== 'match' || pair.includes(right)) && canSoundAlike(...pair))
     .map((pair) => pair.join(' and '));
 }
+
+/** The Name's card also shows its four letters apart, and ה׳, which have no vowels to read. */
+export const isSpelledOut = ({ hebrew }) => /[\u05B0-\u05BC]/.test(hebrew);

@@ -8,7 +8,7 @@ import { TIME } from './records';
 
 const SEED = 7;
 
-export const planOf = (lesson, seed = SEED, shown = []) => planLesson(course, lesson, seededRandom(seed), shown);
+export const planOf = (lesson, seed = SEED) => planLesson(course, lesson, seededRandom(seed));
 
 /** A turn with its exercise, and the places on the screen of its right options. */
 export function drawn(turn) {
@@ -21,7 +21,7 @@ export function drawn(turn) {
 export function turnAt(lessons, lessonId: string) {
   const lesson = course.lessons.find(({ id }) => id === lessonId);
   const saved = lessons?.[lessonId]?.place;
-  const plan = planOf(lesson, saved?.seed, saved?.shownBefore);
+  const plan = planOf(lesson, saved?.seed);
   const place = saved ?? startOf(plan, SEED);
   return drawn(turnsOf(plan, place).find(({ id }) => id === place.stepId));
 }

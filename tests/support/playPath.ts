@@ -1,4 +1,5 @@
 import { course } from '../../src/services/catalogue/course';
+import { lookUp } from '../../src/utils/course/buildLines';
 import { rightOptions } from '../../src/utils/exercise/exercise';
 import { planLesson } from '../../src/utils/lesson/planLesson';
 import { seededRandom } from '../../src/utils/random';
@@ -7,7 +8,8 @@ const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const SEEDS = Array.from({ length: Number(process.env.LESSON_SEEDS ?? 6) }, (_, index) => FIRST_SEED + index);
 
 /** The Hebrew that a step shows or plays. */
-function textsOf({ exercise, wordId, ruleId, lineId, syllables }) {
+function textsOf({ exercise, wordId, ruleId, lineId, syllables, hebrew }) {
+  if (hebrew) return hebrew.split(' ').map((word) => lookUp(word, course.glossary));
   if (exercise) return [exercise.said, ...exercise.options.map(({ said }) => said)];
   if (wordId) return course.words.filter(({ id }) => id === wordId);
   if (ruleId) return course.rules.find(({ id }) => id === ruleId).examples;
@@ -45,8 +47,3 @@ export const faults = (check) =>
   asked.flatMap((step) => check(step.exercise, step).map((fault) => `${step.name}: ${fault}`));
 export const wrongOptions = (exercise) => exercise.options.filter((option) => !rightOptions(exercise).includes(option));
 export const wordOf = (id) => course.words.find((word) => word.id === id);
-
-export function figure(name, share) {
-  if (process.env.FIGURES) process.stdout.write(`${name}: ${(100 * share).toFixed(1)}%\n`);
-  return share;
-}

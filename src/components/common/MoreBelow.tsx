@@ -9,7 +9,7 @@ import { Tappable } from './Tappable';
 /** Less than this below the edge is only the content's margin. */
 const MARGIN = SPACE.l + SPACE.xs;
 /** Lower than other targets, since it spans the screen and takes its height from the content. */
-const STRIP_HEIGHT = 32;
+export const STRIP_HEIGHT = 32;
 /** How much of the view a tap scrolls by. The rest stays in sight, to keep the reader's place. */
 const PAGE_SHARE = 0.7;
 

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Fresh } from '../../providers/TapGuard';
 import { SPACE, TARGET, TYPE } from '../../providers/theme';
 import { getItem, itemsByType } from '../../services/catalogue/catalogue';
@@ -70,6 +71,7 @@ interface Props {
 
 export function ItemGrid({ items, onOpen, current, footer }: Props): ReactElement {
   const layout = useLayout();
+  const { top, bottom } = useSafeAreaInsets();
   const list = useRef<FlatList<GridRow>>(null);
   const [hasScrolled, setScrolled] = useState(false);
   const [isPicking, setPicking] = useState(false);
@@ -80,7 +82,7 @@ export function ItemGrid({ items, onOpen, current, footer }: Props): ReactElemen
   const offsetOf = (row: number): number => offsets[row] ?? Infinity;
 
   const barHeight = isGrouped ? TARGET + SPACE.m : PROGRESS_HEIGHT;
-  const room = layout.height - HEADER_HEIGHT - barHeight - (footer ? FOOTER_HEIGHT : 0);
+  const room = layout.height - top - bottom - HEADER_HEIGHT - barHeight - (footer ? FOOTER_HEIGHT : 0);
   const visibleRows = Math.ceil(room / (size.minHeight + SPACE.s));
   const currentRow = rows.findIndex((row) => current && row.items.includes(current));
   // Near the top, the current row is in view already.

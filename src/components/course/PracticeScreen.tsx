@@ -10,6 +10,8 @@ import { nearestSyllable } from '../../utils/course/wheels';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { column, Screen } from '../common/Screen';
 import { useLayout } from '../common/useLayout';
+import { CannotListenSwitch } from '../exercise/CannotListenSwitch';
+import { useCannotListen } from '../exercise/useCannotListen';
 import { ItemControls } from './ItemControls';
 import { SyllableFrame } from './SyllableFrame';
 import { useViewedItem } from './useViewedItem';
@@ -58,6 +60,7 @@ function Practice({ first }: { first: Syllable }): ReactElement {
     hasLanded: false,
   });
   const { speakUnasked } = useFeedback();
+  const cannotListen = useCannotListen();
   const { height, fontScale, isLandscape } = useLayout();
   const syllable = nearestSyllable(syllablesOf(choice.consonantId), getItem(choice.vowelId).record) ?? first;
   const { audioAsset } = syllable;
@@ -70,7 +73,7 @@ function Practice({ first }: { first: Syllable }): ReactElement {
 
   const reach = height / fontScale > (isLandscape ? 480 : 760) ? 2 : 1;
   return (
-    <Screen title="Syllable practice">
+    <Screen title="Syllable practice" trailing={cannotListen && <CannotListenSwitch />}>
       <View style={[styles.body, isLandscape && styles.sideways]}>
         <SyllableFrame syllable={syllable} />
         <View style={[styles.wheels, isLandscape && styles.wheelsBeside]}>

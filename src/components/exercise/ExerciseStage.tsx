@@ -25,6 +25,8 @@ export interface AnswerViewProps extends Framed {
   /** One option, or the tiles in the order that they were placed. */
   chosenIds: string[];
   isAnswered: boolean;
+  /** The learner has not met this kind before. */
+  showsHow?: boolean;
   onTap: (optionId: string) => void;
 }
 

@@ -5,7 +5,7 @@ import { useColors } from '../../providers/ThemeProvider';
 import type { Option } from '../../utils/exercise/exercise';
 import Icon from '../common/Icon';
 import { Tappable } from '../common/Tappable';
-import type { SoundGrid } from './optionGrid';
+import { CORNER_ICONS_HEIGHT, type SoundGrid } from './optionGrid';
 import { SaidReading } from './SaidReading';
 import { useCannotListen } from './useCannotListen';
 import { useChoiceStyles } from './useChoiceStyles';
@@ -20,6 +20,8 @@ interface Props {
   number: number;
   grid: SoundGrid;
   isPicked: boolean;
+  /** The app is playing it unasked. */
+  isLit: boolean;
   showsReading: boolean;
   verdict?: Verdict;
   onTap: (optionId: string) => void;
@@ -31,6 +33,7 @@ export function SoundButton({
   number,
   grid,
   isPicked,
+  isLit,
   showsReading,
   verdict,
   onTap,
@@ -58,12 +61,18 @@ export function SoundButton({
         .filter(Boolean)
         .join(', ')}
       onPress={press}
-      style={[styles.choice, isPicked && styles.picked, verdict && styles[verdict], { width, height }]}
+      style={[
+        styles.choice,
+        isPicked && styles.picked,
+        isLit && styles.lit,
+        verdict && styles[verdict],
+        { width, height, paddingTop: isWritten ? CORNER_ICONS_HEIGHT : 0 },
+      ]}
     >
       {!cannotListen && (
         <Icon
           name="volume-high"
-          color={colors.accent}
+          color={colors[isLit ? 'onAccent' : 'accent']}
           size={speakerSize}
           placement={isWritten ? IN_CORNER : undefined}
         />

@@ -71,12 +71,14 @@ export function optionGrid(options: Option[], stage: Stage): OptionGrid {
 
 export type SoundGrid = Pick<OptionGrid, 'cell' | 'height' | 'variant' | 'maxScale'>;
 
+/** A reading stands below the icons in its button's corners. */
+export const CORNER_ICONS_HEIGHT = 22;
+
 /** Say's square, with room for its readings, so that no button moves when those appear. */
 export function soundGrid(options: Option[], stage: Stage): SoundGrid {
   const readings = options.map(({ said }) => said.reading);
   const [cell, height] = cells(stage, options.length, 2, SHARE.sounds);
-  // A reading keeps clear of the icons in the corners above it.
-  const box = { width: cell.width - 2 * CHOICE_INSET, height: cell.height / 2 };
+  const box = { width: cell.width - 2 * CHOICE_INSET, height: cell.height - CORNER_ICONS_HEIGHT - CHOICE_INSET };
   const variant = readings.every((reading) => fitsBox(reading, 'reading', box, 1)) ? 'reading' : 'body';
   return { cell, height, variant, maxScale: fittingScale(readings, variant, box, stage.fontScale) };
 }

@@ -7,13 +7,14 @@ import { course } from '../../services/catalogue/course';
 import { selectIsFinished, selectLessonAfter } from '../../services/store/lessonSelectors';
 import type { Lesson } from '../../utils/course/course';
 import { wordsGainedIn } from '../../utils/lesson/lessonScope';
-import { isPass, missesCheck, type Ending } from '../../utils/lesson/score';
+import { passesLesson, type Ending } from '../../utils/lesson/score';
 import { Heading } from '../common/Heading';
 import { Body, Screen } from '../common/Screen';
 import { WordShelf } from '../common/WordShelf';
 import { goHome } from '../navigation/navigation';
 import { TextRow } from '../reader/TextRow';
 import { StepFooter, StepHelper } from '../steps/StepFooter';
+import { BlindSpotRow } from './BlindSpotRow';
 import { FinishCover } from './FinishCover';
 import { finishWords } from './finishWords';
 import { lessonEmblem, lessonName } from './lessonName';
@@ -29,18 +30,17 @@ interface Props extends Ending {
 }
 
 export function LessonFinish({ lesson, onAgain, ...ending }: Props): ReactElement {
-  const { score } = ending;
+  const { score, lastCheck } = ending;
   const next = useAppSelector((state) => selectLessonAfter(state, lesson));
   const completesPath = useAppSelector((state) =>
     course.lessons.every((other) => other === lesson || selectIsFinished(state, other)),
   );
-  const hasPassed = isPass(score);
-  const isDone = hasPassed && !missesCheck(ending);
+  const hasPassed = passesLesson(ending);
   const again = { label: 'Practice again', icon: 'refresh', onPress: onAgain } as const;
   const onward = next
     ? { label: 'Next lesson', onPress: () => goOnTo(next) }
     : ({ label: 'Home', icon: 'home', onPress: goHome } as const);
-  const texts = course.texts.filter(({ afterLessonId }) => afterLessonId === lesson.id);
+  const texts = hasPassed ? course.texts.filter(({ afterLessonId }) => afterLessonId === lesson.id) : [];
   return (
     <Screen title={lessonName(lesson)}>
       <View testID="lesson-done" style={styles.finish}>
@@ -48,9 +48,10 @@ export function LessonFinish({ lesson, onAgain, ...ending }: Props): ReactElemen
           <FinishCover
             emblem={lessonEmblem(lesson)}
             score={score}
-            isCelebrated={isDone}
+            isCelebrated={hasPassed}
             {...finishWords({ ...ending, next, completesPath })}
           />
+          {lastCheck && <BlindSpotRow cardIds={lastCheck.blindSpotIds} onOpen={goOnTo} />}
           {!hasPassed && next && <LessonRow lesson={next} onOpen={goOnTo} />}
           {texts.map((text) => (
             <TextRow key={text.id} text={text} detail={text.kind === 'story' ? 'Read the story' : 'Read this page'} />
@@ -66,7 +67,7 @@ export function LessonFinish({ lesson, onAgain, ...ending }: Props): ReactElemen
             }))}
           />
         </Body>
-        <StepFooter {...(isDone ? onward : again)}>{(next || !isDone) && HOME}</StepFooter>
+        <StepFooter {...(hasPassed ? onward : again)}>{(next || !hasPassed) && HOME}</StepFooter>
       </View>
     </Screen>
   );

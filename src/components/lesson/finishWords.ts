@@ -1,5 +1,6 @@
 import type { Lesson } from '../../utils/course/course';
-import { FINALE_PASS, isPass, missesCheck, type Ending } from '../../utils/lesson/score';
+import { isPass, type Ending } from '../../utils/lesson/score';
+import { quoted } from '../../utils/quoted';
 
 /** Kind, but no praise. Review says it too. */
 export const NOT_YET = 'This takes practice';
@@ -12,25 +13,24 @@ interface Standing extends Ending {
 }
 
 /** How the last check went, and what is still needed to pass it. */
-function checkWords({ score, finale, isUnseen }: Ending): string[] {
-  const { right, asked } = finale;
-  if (asked === 0) return [];
-  const read = `You read ${right} of ${isUnseen ? `${asked} words that you had never seen` : `the last ${asked} words`}.`;
-  if (right < FINALE_PASS) return [read, `You need ${FINALE_PASS} to pass this check.`];
+function lastCheckReport({ score, lastCheck }: Ending): string[] {
+  if (!lastCheck) return [];
+  const read = `You read ${lastCheck.right} of ${lastCheck.asked} made-up words.`;
+  if (lastCheck.blindSpotIds.length > 0) return [read, 'To pass, miss no sign twice.'];
   return isPass(score) ? [read] : [read, 'That is enough, but too much was missed before them.'];
 }
 
 export function finishWords({ next, completesPath, ...ending }: Standing): { title: string; message: string } {
-  const { score, finale } = ending;
+  const { score, lastCheck } = ending;
   const say = (title: string, ...more: string[]): { title: string; message: string } => ({
     title,
-    message: [...checkWords(ending), ...more].join(' '),
+    message: [...lastCheckReport(ending), ...more].join(' '),
   });
   if (!isPass(score)) return say(NOT_YET, GETS_EASIER);
-  if (missesCheck(ending)) return say('Nearly there', GETS_EASIER);
+  if (lastCheck?.blindSpotIds.length) return say('Nearly there');
   return say(
-    finale.asked > 0 ? 'You can read Hebrew!' : 'Well done!',
+    lastCheck ? 'You can read Hebrew!' : 'Well done!',
     ...(completesPath ? ['You have finished the whole path.'] : []),
-    next ? `Next comes “${next.title}”.` : 'Next come the stories.',
+    next ? `Next comes ${quoted(next.title)}.` : 'Next come the stories.',
   );
 }

@@ -26,7 +26,7 @@ export function useLessonRun(lesson: Lesson): Run | Ending {
     afterPaint(() => store.dispatch(saveLessonPlace(run, next, outcome)));
   };
   const onAnswer = (outcome: Outcome, chosenIds: string[]): void => {
-    if (latest.current) moveTo(placeOnceAnswered(course, run.plan, latest.current, outcome, chosenIds), outcome);
+    if (latest.current) moveTo(placeOnceAnswered(course, latest.current, outcome, chosenIds), outcome);
   };
   const onNext = (): void => {
     const last = latest.current;

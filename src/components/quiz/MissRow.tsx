@@ -23,8 +23,11 @@ export function MissRow({ question, chosenIds, onOpen }: Props): ReactElement {
   const { speak } = useFeedback();
   const { kind, said, item } = question;
   const { isHeard, isHandwritten } = KINDS[kind];
-  const { label } = fullForm(getItem(item.itemId));
-  const sound = item.itemType === 'vowel' ? `${label}, the sound` : 'The sound';
+  const card = getItem(item.itemId);
+  const { label } = fullForm(card);
+  // In a small pool a vowel can be played in a syllable.
+  const vowelSound = `${label}, ${said.reading === card.record.ipa ? 'the sound' : 'as in'}`;
+  const sound = item.itemType === 'vowel' ? vowelSound : 'The sound';
   const size = fittedSize(said.hebrew, 124, 34);
   const asked = <PrintOrHand hebrew={said.hebrew} size={size} isHandwritten={isHandwritten} />;
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, SPACE } from '../../providers/theme';
 import { Frame } from '../common/Frame';
+import { STRIP_HEIGHT } from '../common/MoreBelow';
 import { FOOTER_HEIGHT, HEADER_HEIGHT } from '../common/Screen';
 import { useLayout } from '../common/useLayout';
 
@@ -17,7 +18,7 @@ const HELP_BESIDE = { most: 320, share: 0.42 };
 
 const BOOK_SIZE = { phone: 30, tablet: 38 };
 /** Large text stops growing where a line would hold less than this many ems, or the view fewer than three lines. */
-const LEAST = { width: 4.5, height: 5 };
+const LEAST = { width: 4.5, height: 5.4 };
 
 /** The sizes of a page and its help, worked out before anything is drawn. */
 interface SpreadSizes {
@@ -55,7 +56,7 @@ export function useBookSize(height: number): number {
   const { isTablet, fontScale } = useLayout();
   const { textWidth } = useSpread();
   const usual = BOOK_SIZE[isTablet ? 'tablet' : 'phone'];
-  const most = Math.max(usual, Math.min(textWidth / LEAST.width, height / LEAST.height));
+  const most = Math.max(usual, Math.min(textWidth / LEAST.width, (height - STRIP_HEIGHT) / LEAST.height));
   return Math.floor(Math.min(most, usual * Math.max(1, fontScale)));
 }
 

@@ -42,7 +42,11 @@ export function SettingsScreen(): ReactElement {
               detail={cannotListen ? 'Silent while you can’t listen.' : 'Pronunciation always plays.'}
             />
             <SettingSwitch setting="hapticsOn" label="Haptics" />
-            <SettingSwitch setting="handwrittenFirst" label="Show handwritten form first" />
+            <SettingSwitch
+              setting="handwrittenFirst"
+              label="Show handwritten form first"
+              detail="On cards. Quizzes then ask letters in handwriting too."
+            />
             <AppText variant="caption" color="fadedInk">
               This app teaches everyday Israeli pronunciation. Some communities read prayers differently.
             </AppText>

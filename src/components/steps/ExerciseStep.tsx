@@ -35,10 +35,11 @@ export interface ExerciseProps {
 
 interface Props extends StepProps, ExerciseProps {
   draw: (random: Random) => Exercise;
+  showsHow?: boolean;
 }
 
 /** Every answer is followed by the Hebrew, spoken, and then waits for the learner. */
-export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: Props): ReactElement {
+export function ExerciseStep({ draw, showsHow, seed, stage, givenIds, onAnswer, onNext }: Props): ReactElement {
   const { judge, announce } = useFeedback();
   const cannotListen = useCannotListen();
   const [exercise] = useState(() => draw(seededRandom(seed)));
@@ -81,20 +82,21 @@ export function ExerciseStep({ draw, seed, stage, givenIds, onAnswer, onNext }: 
   return (
     <>
       <ExerciseView
-        {...{ exercise, stage, reveal, chosenIds }}
+        {...{ exercise, stage, reveal, chosenIds, showsHow }}
         status={statusOf(exercise, outcome, cannotListen)}
         isAnswered={outcome !== undefined}
         onTap={tap}
       />
       {withTap && !outcome ? (
         <StepFooter
+          isAsking
           label="Check"
           icon="check"
           disabled={chosenIds.length < rightOptions(exercise).length}
           onPress={() => answer(chosenIds)}
         />
       ) : (
-        <StepFooter disabled={!outcome} onPress={onNext} />
+        <StepFooter isAsking disabled={!outcome} onPress={onNext} />
       )}
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../providers/FeedbackProvider';
 import { useColors } from '../../providers/ThemeProvider';
-import { FINALE_LENGTH, FINALE_PASS } from '../../utils/lesson/score';
+import { LAST_CHECK_LENGTH } from '../../utils/lesson/lastCheck';
 import { FRAME_INSET } from '../common/Frame';
 import Icon from '../common/Icon';
 import { StageFrame, StageView } from '../exercise/StageView';
@@ -10,10 +10,10 @@ import { useOnArrival } from '../exercise/useOnArrival';
 import { Explanation } from './Explanation';
 import { StepFooter, type StepProps } from './StepFooter';
 
-const TEXT = `${FINALE_LENGTH} words are next, with one try at each. You need ${FINALE_PASS} right to pass.`;
+const TEXT = `${LAST_CHECK_LENGTH} made-up words are next. A sign that you miss is asked twice more. To pass, miss no sign twice.`;
 const STARS_IN_ROW = 4;
 
-/** Says what the last check takes before it begins: in words, and in stars for a child who reads no English. */
+/** Says what the last check takes before it begins: in words, and with a star for each word. */
 export function LastCheckStep({ stage, onNext }: StepProps): ReactElement {
   const colors = useColors();
   const { announce } = useFeedback();
@@ -28,13 +28,8 @@ export function LastCheckStep({ stage, onNext }: StepProps): ReactElement {
         framed={
           <StageFrame stage={stage}>
             <View style={[styles.stars, { width: (STARS_IN_ROW + 0.1) * size }]}>
-              {Array.from({ length: FINALE_LENGTH }, (_, index) => (
-                <Icon
-                  key={index}
-                  name={index < FINALE_PASS ? 'star' : 'star-outline'}
-                  color={colors.rule}
-                  size={size}
-                />
+              {Array.from({ length: LAST_CHECK_LENGTH }, (_, index) => (
+                <Icon key={index} name="star-outline" color={colors.rule} size={size} />
               ))}
             </View>
           </StageFrame>

@@ -15,13 +15,13 @@ export function RevealFooter({ isRevealed, onReveal, onListen, onNext }: Props):
   const cannotListen = useCannotListen();
   if (isRevealed)
     return (
-      <StepFooter onPress={onNext}>
+      <StepFooter isAsking onPress={onNext}>
         <StepHelper icon="volume-high" name="Listen" onPress={onListen} />
       </StepFooter>
     );
   return cannotListen ? (
-    <StepFooter label="Show it" icon="eye-outline" onPress={onReveal} />
+    <StepFooter isAsking label="Show it" icon="eye-outline" onPress={onReveal} />
   ) : (
-    <StepFooter label="Hear it" icon="volume-high" onPress={onReveal} />
+    <StepFooter isAsking label="Hear it" icon="volume-high" onPress={onReveal} />
   );
 }

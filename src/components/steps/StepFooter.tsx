@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Fresh } from '../../providers/TapGuard';
 import { SPACE } from '../../providers/theme';
 import { themedStyles } from '../../providers/ThemeProvider';
-import { REVEAL_REPEAT_MS } from '../../utils/TapRegion';
+import { FRESH_MS, REVEAL_REPEAT_MS, SHOWN_STEP_MS } from '../../utils/TapRegion';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { column } from '../common/Screen';
@@ -24,11 +24,13 @@ interface Props extends PropsWithChildren {
   label?: string;
   icon?: IconName;
   disabled?: boolean;
+  /** The step asks something of the learner, so a stray tap can't skip it. Any other holds its button for longer. */
+  isAsking?: boolean;
   onPress: () => void;
 }
 
 /** The one button that moves a step on, with the way back and any helpers beside it. */
-export function StepFooter({ label = 'Next', icon = 'arrow-right', children, ...rest }: Props): ReactElement {
+export function StepFooter({ label = 'Next', icon = 'arrow-right', isAsking, children, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const back = use(BackContext);
   return (
@@ -36,7 +38,7 @@ export function StepFooter({ label = 'Next', icon = 'arrow-right', children, ...
       <View style={styles.controls}>
         {back && <Button testID="lesson-back" icon="arrow-left" aria-label="Previous step" onPress={back} />}
         {children}
-        <Fresh of={label}>
+        <Fresh of={label} ms={isAsking ? FRESH_MS : SHOWN_STEP_MS}>
           <Button
             {...rest}
             testID="lesson-next"

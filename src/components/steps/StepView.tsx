@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { getLine, getWord } from '../../services/catalogue/catalogue';
 import type { Step } from '../../utils/lesson/step';
 import { useStage } from '../exercise/useStage';
-import { PassageStep } from '../reader/PassageStep';
+import { PassageStep } from './PassageStep';
 import { ExerciseStep, type ExerciseProps } from './ExerciseStep';
 import { LastCheckStep } from './LastCheckStep';
 import { MeetStep } from './MeetStep';
@@ -31,6 +31,8 @@ export function StepView({ step, seed, givenIds, isPassed, onAnswer, onNext }: P
     }
     case 'row':
       return <RowStep syllables={step.syllables} isPassed={isPassed} {...common} />;
+    case 'wordRow':
+      return <PassageStep hebrew={step.hebrew} instruction="Read each word aloud. Tap one for help." onNext={onNext} />;
     case 'line': {
       const { hebrew, words, meaning } = getLine(step.lineId);
       const ipa = words.map((word) => word.ipa).join(' ');
@@ -43,6 +45,15 @@ export function StepView({ step, seed, givenIds, isPassed, onAnswer, onNext }: P
     case 'lastCheck':
       return <LastCheckStep {...common} />;
     case 'exercise':
-      return <ExerciseStep draw={step.draw} seed={seed} givenIds={givenIds} onAnswer={onAnswer} {...common} />;
+      return (
+        <ExerciseStep
+          draw={step.draw}
+          showsHow={step.showsHow}
+          seed={seed}
+          givenIds={givenIds}
+          onAnswer={onAnswer}
+          {...common}
+        />
+      );
   }
 }

@@ -7,7 +7,6 @@ import lines from '../../../assets/content/lines.json';
 import rules from '../../../assets/content/rules.json';
 import syllables from '../../../assets/content/syllables.json';
 import type texts from '../../../assets/content/texts.json';
-import unseenWords from '../../../assets/content/unseen-words.json';
 import vowels from '../../../assets/content/vowels.json';
 import words from '../../../assets/content/words.json';
 import { buildCourse } from '../../utils/course/buildCourse';
@@ -26,5 +25,4 @@ export const course: Course = buildCourse({
   rules,
   lines,
   loadTexts: (): typeof texts => require('../../../assets/content/texts.json'),
-  unseenWords,
 });

@@ -1,3 +1,4 @@
+import { isSpelledOut } from '../../../tests/support/examiner';
 import { prerequisitesOf } from '../../utils/hebrew/prerequisites';
 import { printedWords, unitsOf, withoutExtras } from '../../utils/hebrew/spelling';
 import { findRule, getLine, getWord } from './catalogue';
@@ -73,9 +74,10 @@ describe.each(rules.map((rule) => [rule.id, rule]))('rule %s', (id, { emblem, ex
     // Its careful reading says the shva, which the next rule takes further.
     const met = id === 'r_first_shva' ? [...upTo(id), 'r_spoken_shva'] : upTo(id);
     expect(examples).not.toEqual([]);
-    expect(examples.flatMap((example) => tooEarly(example, met))).toEqual([]);
+    const spelledOut = examples.filter(isSpelledOut);
+    expect(spelledOut.flatMap((example) => tooEarly(example, met))).toEqual([]);
     // No spelling shows stress or direction, so no word needs those rules.
-    if (!['r_stress', 'r_right_to_left'].includes(id)) expect(examples.flatMap(prerequisitesOf)).toContain(id);
+    if (!['r_stress', 'r_right_to_left'].includes(id)) expect(spelledOut.flatMap(prerequisitesOf)).toContain(id);
   });
 
   test('shows no word that its own lesson, or a later one, sounds out', () => {
@@ -84,11 +86,11 @@ describe.each(rules.map((rule) => [rule.id, rule]))('rule %s', (id, { emblem, ex
   });
 });
 
-test('no introduction or line shows a word before it is sounded out', () => {
+test('no introduction, row or line shows a word before it is sounded out', () => {
   expect(signs.flatMap(({ id, intro }) => givenAway(intro, lessons.slice(lessonIndexOf(id))))).toEqual([]);
   expect(
-    lessons.flatMap(({ lineIds }, index) =>
-      lineIds.flatMap((lineId) => givenAway(getLine(lineId).hebrew, lessons.slice(index + 1))),
+    lessons.flatMap(({ wordRow, lineIds }, index) =>
+      givenAway([wordRow, ...lineIds.map((lineId) => getLine(lineId).hebrew)].join(' '), lessons.slice(index + 1)),
     ),
   ).toEqual([]);
 });

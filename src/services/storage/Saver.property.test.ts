@@ -33,7 +33,6 @@ const event = fc.oneof(
       seed: fc.nat(),
       stepId: fc.string(),
       missedStepIds: fc.constant([]),
-      isTried: fc.boolean(),
     }),
   ),
   fc.tuple(

@@ -24,7 +24,7 @@ async function open(storage, shared = false) {
 }
 
 describe('damage', () => {
-  test.each(TABLE_KEYS.flatMap((key) => ['[{"itemType":"le', 'null', '7', '"text"'].map((text) => [key, text])))(
+  test.each(TABLE_KEYS.flatMap((key) => ['[{"itemType":"le', 'null', '-7', '"text"'].map((text) => [key, text])))(
     '%s holding %s is kept aside and reported once',
     async (key, text) => {
       const storage = new MemoryStorage({ studyDays: ['2027-01-04'], favorites: favorites('l_bet'), [key]: text });
@@ -195,7 +195,7 @@ test('a failed write is saved with the next change to another key', async () => 
   storage.failingWrites.clear();
   dispatch(favoriteSet(ref('l_he'), true));
   await idle();
-  expect([...storage.values.keys()].sort()).toEqual(['favorites', 'progress', 'schedule', 'studyDays']);
+  expect([...storage.values.keys()].sort()).toEqual(['favorites', 'format', 'progress', 'schedule', 'studyDays']);
 });
 
 test('behind a slow write, the last change wins', async () => {

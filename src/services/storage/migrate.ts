@@ -3,7 +3,8 @@ import { foldAttempts } from '../../utils/progress/foldAttempts';
 import { TABLE_KEYS, type TableKey, type Tables } from '../../utils/progress/userData';
 import { QUIZ_ITEM_TYPES } from '../../utils/quiz/quiz';
 import { sumAttempts, withAttempt } from '../../utils/quiz/scoring';
-import { rebuiltSchedule } from '../../utils/review/rebuiltSchedule';
+import { lessonsTaken } from '../../utils/review/lessonsTaken';
+import { isBeforeFormatFour, rebuiltSchedule } from '../../utils/review/rebuiltSchedule';
 import type { Practice } from '../../utils/review/reviewRecords';
 import { course } from '../catalogue/course';
 import { undoableRestore } from './undoCopy';
@@ -30,12 +31,19 @@ function withAnswersCounted({ practice, lessons, progress, quizAttempts }: Table
   return answers > 0 ? { ...practice, answers } : practice;
 }
 
+/** Format 1 has none. And each lesson that ends adds to the schedule, so after one an empty schedule has been lost. */
+function lacksSchedule(tables: Tables): boolean {
+  if (Object.keys(tables.schedule).length > 0) return false;
+  return isBeforeFormatFour(tables) || lessonsTaken(course, tables.lessons).length > 0;
+}
+
 /**
- * Brings what any release stored up to today's format. Each step goes by what it finds, so it also rebuilds a table
- * that was lost to damage, and returns a table as it is if there is nothing to do.
+ * Brings what any release stored up to today's format, and rebuilds what was lost to damage. It returns a table as it
+ * is if there is nothing to do.
  */
 export function migrate(tables: Tables, today: string, damagedKeys: TableKey[] = []): Tables {
-  const isScheduleWhole = Object.keys(tables.schedule).length > 0 && !damagedKeys.includes('schedule');
+  const isScheduleWhole = !lacksSchedule(tables) && !damagedKeys.includes('schedule');
+  const hasCount = tables.format > 0 && !damagedKeys.includes('practice');
   const { lastRestore } = tables;
   const restoredAt = undoableRestore(tables, today);
   return {
@@ -44,7 +52,7 @@ export function migrate(tables: Tables, today: string, damagedKeys: TableKey[] =
     // Format 1 could save an attempt without its best score.
     bestScores: tables.quizAttempts.reduce(withAttempt, tables.bestScores),
     schedule: isScheduleWhole ? tables.schedule : rebuiltSchedule(course, tables, today),
-    practice: withAnswersCounted(tables),
+    practice: hasCount ? tables.practice : withAnswersCounted(tables),
     lastRestore: restoredAt === lastRestore.restoredAt ? lastRestore : { ...lastRestore, restoredAt },
   };
 }

@@ -5,7 +5,7 @@ import { course } from '../catalogue/course';
 import { selectContinue, selectLessonBelow, selectStoryBelow } from './continueTarget';
 import { itemViewed } from './events';
 import { lessonFinished, lessonRestarted, lessonStepReached } from './lessonEvents';
-import { selectFinishedLessonCount, selectLessonState, selectNextLesson } from './lessonSelectors';
+import { selectFinishedLessonCount, selectLessonAfter, selectLessonState, selectNextLesson } from './lessonSelectors';
 import { replay } from './tables';
 import { STORIES } from './textSelectors';
 import { ownTextDeleted, ownTextSaved, textFinished, textPlaceReached } from './textTables';
@@ -68,8 +68,9 @@ describe('Continue', () => {
     const offered = (...events) => [selectContinue, selectLessonBelow].map((select) => select(after(events)));
     expect(offered(...fail(first, first, first))).toEqual([{ kind: 'retry', lesson: first }, second]);
     expect(offered(...finish(first, second), ...fail(first))).toEqual([{ kind: 'retry', lesson: first }, third]);
-    expect(offered(...fail(second), viewCard)).toMatchObject([{ kind: 'card' }, second]);
-    expect(offered(...fail(second), ...read(STORIES[0]))).toEqual([{ kind: 'retry', lesson: second }, third]);
+    const failed = [...finish(first), ...fail(second)];
+    expect(offered(...failed, viewCard)).toMatchObject([{ kind: 'card' }, second]);
+    expect(offered(...failed, ...read(STORIES[0]))).toEqual([{ kind: 'retry', lesson: second }, third]);
   });
 
   test('stays with a lesson under way after a look into a finished one, but follows a real repeat', () => {
@@ -77,8 +78,26 @@ describe('Continue', () => {
     expect(selectContinue(after([midway, begin(first, 1, { a: {} })]))).toEqual({ kind: 'step', lesson: third });
     const repeating = after([midway, begin(first, 1, { a: {}, b: {}, c: {} })]);
     expect([selectContinue(repeating), selectLessonBelow(repeating)]).toEqual([{ kind: 'step', lesson: first }, third]);
-    expect(selectContinue(after([finish(first), begin(tenth), finish(first)])).lesson).toBe(tenth);
+    expect(selectContinue(after([finish(first), begin(tenth), begin(first, 1)])).lesson).toBe(tenth);
     expect(selectContinue(after([finish(first), begin(first, 1)]))).toEqual({ kind: 'step', lesson: first });
+  });
+
+  test('offers a tried lesson after the one before it is passed again', () => {
+    const state = after([finish(first), fail(second), finish(first)]);
+    expect([selectContinue(state), selectLessonAfter(state, first)]).toEqual([
+      { kind: 'retry', lesson: second },
+      second,
+    ]);
+  });
+
+  test('follows a step into a late lesson, with the next lesson below', () => {
+    const state = after([finish(first, second), begin(tenth)]);
+    expect([selectContinue(state), selectLessonBelow(state)]).toEqual([{ kind: 'step', lesson: tenth }, third]);
+  });
+
+  test('offers the last check again until it is passed', () => {
+    const state = after([finish(...lessons.slice(0, -1)), fail(last), finish(first)]);
+    expect([selectContinue(state), selectFinishedLessonCount(state)]).toEqual([{ kind: 'retry', lesson: last }, 23]);
   });
 
   test('does not offer Aleph after the last lesson alone, which the row below does', () => {
@@ -117,11 +136,18 @@ test('Home offers the first unread story that the learner has the signs for, onc
   expect([offered(finish(...upTo(one)), read(one)), offered(finish(...lessons))]).toEqual([undefined, undefined]);
   expect(offered(finish(...upTo(one)), () => textPlaceReached(one.id, 3))).toBeUndefined();
   expect(selectStoryBelow(after([], ALL_SIGNS))).toBe(one);
+  // Its lesson teaches only rules.
+  const late = STORIES.find(({ afterLessonId }) => afterLessonId === 'hidden_o');
+  const before = read(...STORIES.slice(0, STORIES.indexOf(late)));
+  expect([offered(before, finish(...upTo(late).slice(0, -1))), offered(before, finish(...upTo(late)))]).toEqual([
+    undefined,
+    late,
+  ]);
 });
 
 describe('the path', () => {
-  test('a half-done later lesson is next when Continue has moved to a card, and stays begun after another', () => {
-    expect(selectNextLesson(after([begin(tenth), viewCard]))).toBe(tenth);
+  test('the next lesson follows the one last passed, and a half-done later one stays begun', () => {
+    expect(selectNextLesson(after([finish(tenth, first), begin(last), viewCard]))).toBe(second);
     expect(selectLessonState(after([begin(tenth), finish(first)]), tenth)).toBe('begun');
   });
 

@@ -1,18 +1,21 @@
 import * as fc from 'fast-check';
+import { figure } from '../../../tests/support/figure';
 import { Pupil } from '../../../tests/support/Pupil';
-import { ref, right, rightAnswer, TIME, wrong, wrongAnswer } from '../../../tests/support/records';
-import { checkWordsIn, isPass, scoreOfOutcomes } from '../../utils/lesson/score';
+import { attempt, ref, right, rightAnswer, wrong, wrongAnswer } from '../../../tests/support/records';
+import { isPass, scoreOfOutcomes } from '../../utils/lesson/score';
 import { QUIZ_TYPES } from '../../utils/quiz/quiz';
+import { sample } from '../../utils/random';
+import { cardsAnswered } from '../../utils/review/credit';
 import { strongerSkills } from '../../utils/review/reviewResult';
 import { course } from '../catalogue/course';
 import { today } from './clock';
-import { answerRecorded, itemViewed, learnedSet } from './events';
-import { lessonRestarted } from './lessonEvents';
+import { answerRecorded, itemViewed, learnedSet, quizFinished } from './events';
+import { selectLessonState } from './lessonSelectors';
 import { finishReview } from './runThunks';
 import { selectTotalAnswers } from './selectors';
 
 const NOW = new Date(2027, 0, 5, 12);
-const [first] = course.lessons;
+const [first, , third] = course.lessons;
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 afterEach(() => jest.restoreAllMocks());
@@ -29,6 +32,14 @@ function anyWrongAnswer(exercise, random) {
   const backwards = rightAnswer(exercise).reverse();
   const faces = backwards.map((id) => exercise.options.find((option) => option.id === id).shows.hebrew);
   return faces[0] !== faces.at(-1) && random() < 0.5 ? backwards : wrongAnswer(exercise, random);
+}
+
+function expectStreaksOf({ state }, runs) {
+  const counted = runs.flatMap(({ exercises, outcomes }) =>
+    outcomes.flatMap((outcome, index) => (exercises[index].options.length >= 4 ? cardsAnswered(course, outcome) : [])),
+  );
+  for (const { itemId, correctStreak } of Object.values(state.progress))
+    expect([itemId, correctStreak]).toEqual([itemId, counted.filter((id) => id === itemId).length]);
 }
 
 function expectNoGain(before, after) {
@@ -95,14 +106,46 @@ describe('three in a row', () => {
     expect(failedRuns).toBeGreaterThan(10);
   });
 
-  test('waits for the pass, across a reopening, and then has every right first try', async () => {
+  test('waits for the pass, across a reopening, and then has every right first try among four options', async () => {
     const pupil = await Pupil.open();
-    expect(pupil.takeLesson(first, rightAnswer, 15).outcomes.length).toBeGreaterThan(2);
-    expect(streaks(pupil)).toEqual([]);
-    pupil.takeLesson(first, rightAnswer);
-    const records = Object.values(pupil.state.progress);
-    expect(records.map(({ correctStreak }) => correctStreak)).toEqual(records.map(({ timesSeen }) => timesSeen));
-    expect(pupil.state.progress['letter:l_bet'].learned).toBe(true);
+    const begun = pupil.takeLesson(third, rightAnswer, 15);
+    expect([begun.outcomes.length > 2, streaks(pupil)]).toEqual([true, []]);
+    const rest = pupil.takeLesson(third, rightAnswer);
+    expectStreaksOf(pupil, [begun, rest]);
+    expect(pupil.state.progress['letter:l_dalet'].learned).toBe(true);
+  });
+
+  test('gains next to nothing from a week of guessing, since few options earn no mark', async () => {
+    const guess = ({ options, rightIds = [0] }, random) => sample(options, rightIds.length, random).map(({ id }) => id);
+    let marked = 0;
+    for (let seed = 1; seed <= 100; seed += 1) {
+      const pupil = await Pupil.open({}, seed);
+      for (let day = 0; day < 7; day += 1, pupil.waitDays(1)) {
+        pupil.takeLesson(first, guess);
+        pupil.takeReview(guess);
+      }
+      marked += Number(Object.values(pupil.state.progress).some(({ learned }) => learned));
+    }
+    expect(figure('Guessers with a mark', marked / 100)).toBeLessThanOrEqual(0.02);
+  });
+
+  test.each([
+    [
+      'in a quiz',
+      (pupil) =>
+        pupil.store.dispatch(
+          quizFinished({ attempt: { ...attempt('letters', 9), missedIds: ['l_dalet'] }, outcomes: [] }),
+        ),
+    ],
+    ['in a review', (pupil) => record(pupil, wrong('c_dalet'))],
+    ['by unmarking', (pupil) => pupil.store.dispatch(learnedSet(ref('l_dalet'), false))],
+  ])('loses what waits for a pass, when the three are ended %s', async (_, end) => {
+    const pupil = await Pupil.open();
+    pupil.takeLesson(third, rightAnswer, pupil.openRun(third).plan.length - 1);
+    end(pupil);
+    pupil.takeLesson(third, rightAnswer);
+    const { 'letter:l_dalet': dalet, 'letter:l_gimel': gimel } = pupil.state.progress;
+    expect([dalet.learned, dalet.correctStreak, gimel.learned]).toEqual([false, 0, true]);
   });
 
   test('counts only what was right since a card’s last miss, and a miss ends it at once', async () => {
@@ -117,12 +160,11 @@ describe('three in a row', () => {
 
 test('a run that another tab has overtaken counts whole, and what both were resumed with counts once', async () => {
   const pupil = await Pupil.open();
-  const begun = pupil.takeLesson(first, rightAnswer, 15);
-  const runs = [pupil.openRun(first), pupil.openRun(first)].map((run) => pupil.playRun(run, rightAnswer));
+  const begun = pupil.takeLesson(third, rightAnswer, 15);
+  const runs = [pupil.openRun(third), pupil.openRun(third)].map((run) => pupil.playRun(run, rightAnswer));
   expect(selectTotalAnswers(pupil.state)).toBe([begun, ...runs].flatMap(({ outcomes }) => outcomes).length);
-  const records = Object.values(pupil.state.progress);
-  expect(records.map(({ correctStreak }) => correctStreak)).toEqual(records.map(({ timesSeen }) => timesSeen));
-  expect(pupil.state.lessons[first.id].place).toBeNull();
+  expectStreaksOf(pupil, [begun, ...runs]);
+  expect(pupil.state.lessons[third.id].place).toBeNull();
 });
 
 test('a lesson that 0.3.0 left half done starts afresh, even if its plan is the same', async () => {
@@ -140,35 +182,17 @@ test('a lesson that 0.3.0 left half done starts afresh, even if its plan is the 
   expect(updated.state.lessons[first.id].place.stepsPassed).toBe(1);
 });
 
-describe('the last check', () => {
+test('only a passed check finishes the last lesson, and a later failure leaves it finished', async () => {
   const last = course.lessons.at(-1);
-
-  test('takes other words while there are any, and calls them unseen only then', async () => {
-    const pupil = await Pupil.open();
-    const seen = new Set();
-    const verdicts = [];
-    // The first run is given up at the check's third word.
-    const abandoned = pupil.openRun(last);
-    pupil.playRun(abandoned, rightAnswer, abandoned.plan.length - 10);
-    for (const word of checkWordsIn(abandoned.plan).slice(0, 3)) seen.add(word);
-    pupil.store.dispatch(lessonRestarted({ lessonId: last.id, round: 0 }));
-    while (verdicts.at(-1) !== false) {
-      pupil.takeLesson(last, rightAnswer, 3);
-      const run = pupil.openRun(last);
-      const words = checkWordsIn(run.plan);
-      const { isUnseen } = pupil.playRun(run, rightAnswer).ending;
-      expect([words.length, isUnseen]).toEqual([12, words.every((word) => !seen.has(word))]);
-      verdicts.push(isUnseen);
-      for (const word of words) seen.add(word);
-    }
-    expect(verdicts[0]).toBe(true);
-    expect(seen).toEqual(new Set(course.unseenWords.map(({ hebrew }) => hebrew)));
+  const blindToADot = (exercise) =>
+    exercise.options.filter(({ slips }) => slips.length === 1 && slips[0].skill === 'c_pe').map(({ id }) => id);
+  const answer = (exercise) => (exercise.skills.includes('c_pe') ? blindToADot(exercise) : rightAnswer(exercise));
+  const pupil = await Pupil.open();
+  const states = [answer, rightAnswer, answer].map((each) => {
+    expect(isPass(pupil.takeLesson(last, each).ending.score)).toBe(true);
+    return selectLessonState(pupil.state, last);
   });
-
-  test('calls nothing unseen for a learner who took it before the words were listed', async () => {
-    const pupil = await Pupil.open({ lessons: { [last.id]: { lessonId: last.id, finishedAt: TIME, place: null } } });
-    expect([1, 2].map(() => pupil.takeLesson(last, rightAnswer).ending.isUnseen)).toEqual([false, false]);
-  });
+  expect(states).toEqual(['tried', 'finished', 'finished']);
 });
 
 describe('a quiz feeds Review', () => {
@@ -188,9 +212,11 @@ describe('a quiz feeds Review', () => {
   test('with an opened card, and a launch adds no other', async () => {
     const pupil = await Pupil.open();
     pupil.takeQuiz('finals', wrongAnswer);
-    const { progress, quizAttempts, practice } = pupil.state;
-    expect((await Pupil.open({ progress, quizAttempts, practice })).state.schedule).toEqual({});
     openCards(pupil, [{ id: 'f_mem' }]);
+    const { format, progress, quizAttempts, practice } = pupil.state;
+    // As this format stores it, and as format 4 did.
+    for (const tables of [{ format }, { practice }, { format, practice }])
+      expect((await Pupil.open({ ...tables, progress, quizAttempts })).state.schedule).toEqual({});
     pupil.takeQuiz('finals', wrongAnswer);
     expect(inReview(pupil.state)).toEqual(new Set(['f_mem']));
   });

@@ -11,7 +11,7 @@ import { course } from '../catalogue/course';
 import { answerRecorded, itemViewed, learnedSet, quizFinished, reviewFinished } from './events';
 import { lessonFinished } from './lessonEvents';
 import { table, type TableReducers } from './table';
-import { textPlaceReached } from './textTables';
+import { ownTextSaved, textPlaceReached } from './textTables';
 
 const itemsOf = (cardIds: string[]): ItemRef[] => cardIds.flatMap((cardId) => findItem(cardId) ?? []);
 
@@ -73,8 +73,7 @@ export const learningTables: TableReducers<'progress' | 'schedule' | 'mixUps' | 
         ? practice
         : { ...practice, openedIds: [...(practice.openedIds ?? []), itemId] },
     ),
-    // With no list, a launch would take these answers for an earlier release's, and schedule them.
-    on(quizFinished, (practice) => (practice.openedIds ? practice : { ...practice, openedIds: [] })),
+    on(ownTextSaved, (practice, { text, was }) => (was ? practice : { ...practice, ownTextId: text.id })),
     on(textPlaceReached, (practice, { textId }) =>
       practice.ownTextId === textId || findText(textId) ? practice : { ...practice, ownTextId: textId },
     ),

@@ -7,17 +7,12 @@ import { now, today } from './clock';
 interface Reached extends LessonPlace {
   lessonId: string;
   round?: number;
-  /** Only where the lesson has the last check. */
-  shownWords?: string[];
 }
 
 /** Work in a lesson: an answer, or a step on. Opening one is none. */
-export const lessonStepReached = createAction(
-  'lessonStepReached',
-  ({ lessonId, round = 0, shownWords, ...place }: Reached) => ({
-    payload: { lessonId, round, shownWords, place, time: now(), day: today() },
-  }),
-);
+export const lessonStepReached = createAction('lessonStepReached', ({ lessonId, round = 0, ...place }: Reached) => ({
+  payload: { lessonId, round, place, time: now(), day: today() },
+}));
 
 interface Ended {
   round?: number;

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { CourseText, Lesson } from '../../utils/course/course';
+import type { LessonRecord } from '../../utils/lesson/lessonRecords';
 import { findItem } from '../catalogue/catalogue';
 import { course } from '../catalogue/course';
 import { selectIsLearned } from './selectors';
@@ -42,46 +43,52 @@ export function selectIsToRepeat({ lessons }: Lessons, { id }: Lesson): boolean 
   return triedAt !== undefined && !place && (!finishedAt || triedAt === workedAt);
 }
 
-/** Where the learner stands on the path. Going through a finished lesson again doesn't move that. */
-function lastWorked({ lessons }: Lessons): Lesson | undefined {
-  const workedAt = ({ id }: Lesson): string => lessons[id]?.finishedAt ?? lessons[id]?.workedAt ?? '';
-  const worked = course.lessons.filter(({ id }) => lessons[id]);
-  return worked.reduce((last, lesson) => (last && workedAt(last) > workedAt(lesson) ? last : lesson), worked[0]);
+/** Of the lessons that have such a time, the one whose time is latest. */
+function latest({ lessons }: Lessons, timeOf: (record: LessonRecord) => string | null | undefined): Lesson | undefined {
+  const time = ({ id }: Lesson): string => (lessons[id] && timeOf(lessons[id])) ?? '';
+  const timed = course.lessons.filter(time);
+  return timed.reduce((last, lesson) => (last && time(last) > time(lesson) ? last : lesson), timed[0]);
 }
 
-function firstToDo(state: Learning, from: number): Lesson | undefined {
-  return course.lessons.slice(from).find((lesson) => ['new', 'begun'].includes(selectLessonState(state, lesson)));
+const passedAt = (record: LessonRecord): string | null => record.passedAt ?? record.finishedAt;
+
+function firstToPass(state: Learning, from: number): Lesson | undefined {
+  return course.lessons
+    .slice(from)
+    .find((lesson) => !['finished', 'passedOver'].includes(selectLessonState(state, lesson)));
 }
 
 export function selectLessonAfter(state: Learning, lesson: Lesson): Lesson | undefined {
-  return firstToDo(state, course.lessons.indexOf(lesson) + 1);
+  return firstToPass(state, course.lessons.indexOf(lesson) + 1);
 }
 
-/** The one last worked on, until it is passed, and then the first after it that is new or begun. */
+/** The first that is still to pass after the one last passed. */
+function lessonAfterLastPass(state: Learning): Lesson | undefined {
+  const last = latest(state, passedAt);
+  return last ? selectLessonAfter(state, last) : firstToPass(state, 0);
+}
+
+/** One that was begun or tried since the last pass, or else the one that follows that pass. */
 export function selectOnwardLesson(state: Learning): Lesson | undefined {
-  const last = lastWorked(state);
-  if (last && selectLessonState(state, last) === 'tried') return last;
-  return firstToDo(state, last ? course.lessons.indexOf(last) : 0);
+  const last = latest(state, (record) => passedAt(record) ?? record.workedAt);
+  return last && !selectIsFinished(state, last)
+    ? firstToPass(state, course.lessons.indexOf(last))
+    : lessonAfterLastPass(state);
 }
 
-/** The onward one; then one that was left out; then one that was only tried. */
+/** After the end of the path, it is one that was left out. */
 export const selectNextLesson = createSelector(
   [(state: Learning) => state.lessons, (state: Learning) => state.progress],
-  (lessons, progress): Lesson | undefined => {
-    const state = { lessons, progress };
-    return (
-      selectOnwardLesson(state) ??
-      firstToDo(state, 0) ??
-      course.lessons.find((lesson) => selectLessonState(state, lesson) === 'tried')
-    );
-  },
+  (lessons, progress) => lessonAfterLastPass({ lessons, progress }) ?? firstToPass({ lessons, progress }, 0),
 );
 
-/** Its own lesson is finished, or each sign up to there is learned or was in a finished lesson. */
+/** Its own lesson is finished. Or that lesson is passed over, and each sign before it is known too. */
 export function selectHasSignsOf(state: Learning, { afterLessonId }: CourseText): boolean {
   const upToIt = course.lessons.slice(0, course.lessons.findIndex(({ id }) => id === afterLessonId) + 1);
+  const own = upToIt.at(-1);
+  if (!own || selectIsFinished(state, own)) return true;
   const hasSigns = (lesson: Lesson): boolean =>
     selectIsFinished(state, lesson) ||
     lesson.teaches.flatMap((id) => findItem(id) ?? []).every((card) => selectIsLearned(state, card));
-  return Boolean(state.lessons[afterLessonId]?.finishedAt) || upToIt.every(hasSigns);
+  return isAllLearned(state, own) && upToIt.every(hasSigns);
 }

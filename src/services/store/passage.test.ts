@@ -1,11 +1,13 @@
 import * as fc from 'fast-check';
 import { Pupil } from '../../../tests/support/Pupil';
-import { rightAnswer, TIME } from '../../../tests/support/records';
+import { learned, rightAnswer, TIME } from '../../../tests/support/records';
 import { linesOf } from '../../utils/course/buildTexts';
 import { boxParagraphs, wordsIn } from '../../utils/reader/boxes';
+import { passageFor } from '../../utils/review/passage';
 import { course } from '../catalogue/course';
+import { finishPassage, movePlaceIn } from './runThunks';
 import { STORIES } from './textSelectors';
-import { textFinished, textPlaceReached } from './textTables';
+import { ownTextSaved, textFinished, textPlaceReached } from './textTables';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 5, 12) }));
 afterEach(() => jest.restoreAllMocks());
@@ -15,6 +17,8 @@ const finished = (some) =>
   Object.fromEntries(some.map(({ id }) => [id, { lessonId: id, finishedAt: TIME, place: null }]));
 const read = (some) => Object.fromEntries(some.map(({ id }) => [id, { textId: id, finishedAt: TIME, place: null }]));
 const own = (id, hebrew) => ({ id, title: id, hebrew, addedAt: TIME });
+const SIGNS = learned(...[...course.letters, ...course.finalForms, ...course.vowels].map(({ id }) => id));
+const READER = { lessons: finished(course.lessons) };
 
 function passages(pupil, days) {
   return Array.from({ length: days }, () => {
@@ -33,10 +37,10 @@ describe('the learner’s own text', () => {
     });
     const check = async (parts) => {
       const hebrew = parts.flat().join('');
-      const pupil = await Pupil.open({ ownTexts: [own('mine', hebrew)], readings: read(STORIES) });
+      const pupil = await Pupil.open({ ...READER, ownTexts: [own('mine', hebrew)], readings: read(STORIES) });
       const days = [];
       do days.push(...passages(pupil, 1));
-      while (days.at(-1).next.place > 0);
+      while (days.at(-1).span.next > 0);
       const words = days.map((passage) => wordsOf(passage.hebrew));
       expect(words.flat()).toEqual(wordsOf(hebrew));
       expect(words.filter(({ length }, day) => length > 40 || (length < 26 && day < days.length - 1))).toEqual([]);
@@ -47,19 +51,42 @@ describe('the learner’s own text', () => {
 
   test('is cut at the end of a verse', async () => {
     const verse = `${'אַבָּא '.repeat(14)}בָּא׃`;
-    const pupil = await Pupil.open({ ownTexts: [own('mine', Array(5).fill(verse).join(' '))] });
+    const pupil = await Pupil.open({ ...READER, ownTexts: [own('mine', Array(5).fill(verse).join(' '))] });
     expect(passages(pupil, 1)[0].hebrew).toBe(`${verse} ${verse}`);
   });
 
-  test('is the one last worked on, from its place, until it is marked as read', async () => {
-    const pupil = await Pupil.open({ ownTexts: [own('older', 'אָב בָּא'), own('newer', 'דָּג')] });
+  test('is the one last added or read, from its place, until it is marked as read', async () => {
+    const pupil = await Pupil.open({ progress: SIGNS, ownTexts: [own('older', 'אָב בָּא'), own('newer', 'דָּג')] });
     const next = () => passages(pupil, 1)[0]?.hebrew;
     expect(next()).toBe('דָּג');
     pupil.store.dispatch(textPlaceReached('older', 'אָב '.length));
     pupil.store.dispatch(textPlaceReached(STORIES[0].id, 0));
     expect(next()).toBe('בָּא');
-    for (const id of ['older', 'newer']) pupil.store.dispatch(textFinished(id));
+    pupil.store.dispatch(ownTextSaved(own('newest', 'גַּג')));
+    expect(next()).toBe('גַּג');
+    for (const id of ['older', 'newer', 'newest']) pupil.store.dispatch(textFinished(id));
     expect(next()).toBeUndefined();
+  });
+
+  test.each([
+    ['שָׁלוֹם אַבָּא אִמָּא דָּג בָּרוּךְ ואומרים', 'mine'],
+    ['שָׁלוֹם אַבָּא אִמָּא וָו בָּרוּךְ', STORIES[0].title],
+  ])('waits until four words in five can be read: after lesson 6, %s gives “%s”', async (hebrew, title) => {
+    const lessons = finished(course.lessons.slice(0, 6));
+    const pupil = await Pupil.open({ lessons, ownTexts: [own('mine', hebrew)], readings: read(STORIES.slice(0, 1)) });
+    expect(passages(pupil, 1)[0].title).toBe(title);
+  });
+
+  test('keeps a place that was moved past the passage meanwhile', async () => {
+    const hebrew = 'אַבָּא '.repeat(200);
+    const pupil = await Pupil.open({ ...READER, ownTexts: [own('mine', hebrew)] });
+    const passage = passageFor(course, pupil.state, '2027-01-05')();
+    const placeAfter = (...actions) => {
+      for (const action of actions) pupil.store.dispatch(action);
+      return pupil.state.readings.mine.place;
+    };
+    expect(placeAfter(movePlaceIn(passage.span, 7), finishPassage(passage, true))).toBe(passage.span.next);
+    expect(placeAfter(textPlaceReached('mine', 700), finishPassage(passage, true))).toBe(700);
   });
 });
 

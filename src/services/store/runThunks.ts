@@ -1,9 +1,10 @@
 import type { Outcome } from '../../utils/exercise/grade';
 import { isAnsweredElsewhere, roundOf } from '../../utils/lesson/lessonProgress';
 import type { LessonPlace } from '../../utils/lesson/lessonRecords';
-import { hashOf, isFirstTry, type LessonRun } from '../../utils/lesson/lessonRun';
-import { checkWordsIn, endingOf, isPass, scoreOfOutcomes } from '../../utils/lesson/score';
-import type { ReviewPassage } from '../../utils/lesson/step';
+import { hashOf, type LessonRun } from '../../utils/lesson/lessonRun';
+import { isFirstTry } from '../../utils/lesson/lessonTurns';
+import { endingOf, isPass, passesLesson, scoreOfOutcomes } from '../../utils/lesson/score';
+import type { PassageSpan, ReviewPassage } from '../../utils/lesson/step';
 import { cardsEarned, cardsEarnedBy } from '../../utils/review/credit';
 import { course } from '../catalogue/course';
 import { answerRecorded, reviewFinished, studied } from './events';
@@ -17,11 +18,9 @@ import { passageRead } from './textTables';
 /** `outcome` is that of the answer which led to this place, if one did. */
 export function saveLessonPlace({ lessonId, plan, round }: LessonRun, place: LessonPlace, outcome?: Outcome): AppThunk {
   return (dispatch, getState) => {
-    if (outcome && isFirstTry(plan, place) && !isAnsweredElsewhere(getState().lessons[lessonId], place))
+    if (outcome && isFirstTry(place) && !isAnsweredElsewhere(getState().lessons[lessonId], place))
       dispatch(answerRecorded(outcome));
-    const reached = plan.filter(({ id }) => id === place.stepId || place.answers?.[id]);
-    const shownWords = place.shownBefore && [...new Set([...place.shownBefore, ...checkWordsIn(reached)])];
-    dispatch(lessonStepReached({ ...place, plan: hashOf(plan), lessonId, round, shownWords }));
+    dispatch(lessonStepReached({ ...place, plan: hashOf(plan), lessonId, round }));
   };
 }
 
@@ -32,8 +31,9 @@ export function finishLesson({ lessonId, plan, round, opening }: LessonRun, plac
     const answers = Object.entries(place.answers ?? {}).flatMap(([stepId, { cardIds = [] }]) =>
       settled?.[stepId] ? [] : { cardIds, correct: !place.missedStepIds.includes(stepId) },
     );
-    const { score } = endingOf(plan, place);
-    dispatch(lessonFinished(lessonId, { round, isPass: isPass(score), earnedIds: cardsEarned(answers) }));
+    dispatch(
+      lessonFinished(lessonId, { round, isPass: passesLesson(endingOf(plan, place)), earnedIds: cardsEarned(answers) }),
+    );
   };
 }
 
@@ -42,11 +42,17 @@ export function finishReview(outcomes: Outcome[]): AppThunk {
     void dispatch(reviewFinished(isPass(scoreOfOutcomes(outcomes)), cardsEarnedBy(course, outcomes)));
 }
 
-/** `isAlone`: the review had no question, so this was the day's work. */
-export function finishPassage({ next }: ReviewPassage, isAlone: boolean): AppThunk {
+export function movePlaceIn(span: PassageSpan, place: number): AppThunk {
   return (dispatch, getState) => {
     // Another tab may have deleted the text.
-    if (next && selectOwnText(getState(), next.textId)) dispatch(passageRead(next.textId, next.place));
+    if (selectOwnText(getState(), span.textId)) dispatch(passageRead({ span, place }));
+  };
+}
+
+/** `isAlone`: the review had no question, so this was the day's work. */
+export function finishPassage({ span }: ReviewPassage, isAlone: boolean): AppThunk {
+  return (dispatch) => {
+    if (span) dispatch(movePlaceIn(span, span.next));
     dispatch(studied());
     if (isAlone) dispatch(reviewFinished());
   };

@@ -12,7 +12,7 @@ import { openStore } from './store';
 
 const NOW = new Date(2027, 0, 5, 12);
 const [first] = course.lessons;
-const place = { seed: 7, stepId: 'meet:l_bet', missedStepIds: [], isTried: false };
+const place = { seed: 7, stepId: 'meet:l_bet', missedStepIds: [] };
 const dueIn = (state) => selectDueWork(state, NOW).dueSkills;
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));

@@ -2,7 +2,7 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { foldAttempts } from '../../utils/progress/foldAttempts';
 import { withAttempt } from '../../utils/quiz/scoring';
 import { withStudyDay } from '../../utils/progress/studyDays';
-import type { ContinuePointer, TableKey, Tables } from '../../utils/progress/userData';
+import { FORMAT, type ContinuePointer, type TableKey, type Tables } from '../../utils/progress/userData';
 import {
   answerRecorded,
   favoriteRestored,
@@ -40,6 +40,13 @@ const STUDY = [
 ];
 
 export const tableReducers: TableReducers<TableKey> = {
+  // A later version's number stands, as its records do.
+  format: table('format', (on) =>
+    [learnedSet, answerRecorded, lessonStepReached, lessonFinished, quizFinished].map((event) =>
+      on<object>(event, (format) => Math.max(format, FORMAT)),
+    ),
+  ),
+
   ...learningTables,
   ...lessonTables,
   ...textTables,

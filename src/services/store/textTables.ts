@@ -1,4 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
+import type { PassageSpan } from '../../utils/lesson/step';
 import type { OwnText, ReadingRecord } from '../../utils/progress/textRecords';
 import { withEdit, type Draft } from '../../utils/reader/ownText';
 import { readingAfterEdit } from '../../utils/reader/readingAfterEdit';
@@ -11,9 +12,7 @@ export const textPlaceReached = createAction('textPlaceReached', (textId: string
 }));
 
 /** A review's passage moves the place on, and leaves Continue alone. */
-export const passageRead = createAction('passageRead', (textId: string, place: number) => ({
-  payload: { textId, place },
-}));
+export const passageRead = createAction<{ span: PassageSpan; place: number }>('passageRead');
 
 export const textFinished = createAction('textFinished', (textId: string) => ({
   payload: { textId, time: now(), day: today() },
@@ -51,7 +50,12 @@ export const textTables: TableReducers<'ownTexts' | 'readings'> = {
 
   readings: table('readings', (on) => [
     on(textPlaceReached, withPlace),
-    on(passageRead, withPlace),
+    on(passageRead, (readings, { span: { textId, cutAt, start, last }, place }) => {
+      const { place: stored = 0 } = readings[textId] ?? {};
+      // Otherwise the learner has read on elsewhere since it was cut.
+      const isInPassage = stored === cutAt || (stored !== null && stored >= start && stored <= last);
+      return isInPassage ? withPlace(readings, { textId, place }) : readings;
+    }),
     on(textFinished, (readings, { textId, time }) => ({
       ...readings,
       [textId]: { ...readings[textId], textId, finishedAt: time, place: null },

@@ -1,13 +1,5 @@
 import type { Category, Consonant, Course, FinalForm, Lesson, Letter, Spoken, Syllable, Vowel, Word } from './course';
-import {
-  buildForm,
-  buildLine,
-  buildRule,
-  glossaryOf,
-  type FormSource,
-  type LineSource,
-  type RuleSource,
-} from './buildLines';
+import { buildLine, buildRule, glossaryOf, type FormSource, type LineSource, type RuleSource } from './buildLines';
 import { buildText, type TextSource } from './buildTexts';
 import { pointConsonant } from '../hebrew/hebrewText';
 import { once } from '../once';
@@ -36,7 +28,6 @@ export interface CourseSource {
   rules: RuleSource[];
   lines: LineSource[];
   loadTexts: () => TextSource[];
-  unseenWords: FormSource[];
 }
 
 /** Takes the consonant's spelling ready made, since this runs for every syllable at start-up. */
@@ -90,7 +81,6 @@ export function buildCourse(source: CourseSource): Course {
   const rules = once(() => source.rules.map((rule) => buildRule(rule, glossary())));
   const lines = once(() => source.lines.map((line) => buildLine(line, glossary())));
   const texts = once(() => source.loadTexts().map((text) => buildText(text, source.words, glossary)));
-  const unseenWords = once(() => source.unseenWords.map(buildForm));
   return {
     letters,
     finalForms: source.finalForms,
@@ -110,9 +100,6 @@ export function buildCourse(source: CourseSource): Course {
     },
     get glossary() {
       return glossary();
-    },
-    get unseenWords() {
-      return unseenWords();
     },
   };
 }

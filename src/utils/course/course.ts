@@ -170,6 +170,8 @@ export interface Lesson {
   wordIds: string[];
   /** By word id, how a Bible prints it, where the lesson teaches those marks. */
   printedAs?: Record<string, string>;
+  /** Six words for the primer's row. Without them, it is syllables. */
+  wordRow?: string;
   lineIds: string[];
 }
 
@@ -186,6 +188,4 @@ export interface Course {
   /** In the order of the lessons that they follow. */
   texts: CourseText[];
   glossary: Glossary;
-  /** Real words that nothing else in the course shows. The last lesson draws its test from these. */
-  unseenWords: WordForm[];
 }

@@ -14,7 +14,7 @@ describe('Say, whose options show nothing,', () => {
 
   test('passes its skills and tells its pairs apart when it is right', () => {
     const toldApart = [vowelSlip, consonantSlip];
-    expect(grade(say, ['ba'])).toEqual({ correct: true, passed: say.skills, slips: [], toldApart });
+    expect(grade(say, ['ba'])).toEqual({ correct: true, isEasy: true, passed: say.skills, slips: [], toldApart });
   });
 
   test('marks what was missed and passes nothing when it is wrong', () => {

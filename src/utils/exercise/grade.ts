@@ -1,11 +1,14 @@
 import type { ItemRef } from '../course/courseItem';
 import type { SkillId } from '../course/skills';
 import { optionsOf, rightOptions, type Exercise, type Option, type Slip } from './exercise';
+import { MOST_WRONG_OPTIONS } from './options';
 
 /** What an answer shows about the learner. */
 export interface Outcome {
   item?: ItemRef;
   correct: boolean;
+  /** Right, but among so few options that it could well be luck. */
+  isEasy?: boolean;
   /** Empty for a wrong answer: whatever it has in common with the right one may be luck. */
   passed: SkillId[];
   /** Empty for the right tiles in a wrong order, which point at no skill. */
@@ -25,5 +28,6 @@ export function grade(exercise: Exercise, chosenIds: string[]): Outcome {
   if (answerKey(chosen) !== answerKey(rightOptions(exercise)))
     return { item, correct: false, passed: [], slips: slipsOf(chosen), toldApart: [] };
   const toldApart = slipsOf(options.filter(({ slips }) => slips.length === 1));
-  return { item, correct: true, passed: skills, slips: [], toldApart };
+  const isEasy = options.length <= MOST_WRONG_OPTIONS;
+  return { item, correct: true, isEasy, passed: skills, slips: [], toldApart };
 }

@@ -15,9 +15,9 @@ export interface Spare extends Cell {
 }
 
 interface ListedLesson {
-  /** Primer's rows: syllables with spaces between. */
+  /** Primer's rows: syllables with spaces between. A lesson whose row is words has none. */
   rows: string[];
-  /** The first cell is a real word that shows what the lesson teaches. */
+  /** The first cell is a real word that turns on what the lesson teaches, or on a dot. */
   words: ListedGrid[];
 }
 
@@ -36,7 +36,7 @@ export interface MadeUpList {
   /** By word id, Build's spare tiles. */
   spares: Record<string, Spare[]>;
   lessons: Record<string, ListedLesson>;
-  /** The first cell is one of the course's unseen words. */
+  /** Made-up words for each pair of consonants with each pair of vowels, of which any that is read rightly can be asked. */
   lastCheck: ListedGrid[];
 }
 

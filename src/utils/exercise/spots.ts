@@ -99,5 +99,3 @@ export const wordSpots = perRecord((word: Word): Spot[] => firstSpots(madeUp.wor
 export const ruleSpots = ({ words }: Course, ruleId: string): Spot[] => firstSpots(madeUp.rules[ruleId], words, ruleId);
 
 export const lessonWordSpots = (lessonId: string): Spot[] => firstSpots(listedLesson(lessonId).words, []);
-
-export const lastCheckSpots = (): Spot[] => firstSpots(madeUp.lastCheck, []);

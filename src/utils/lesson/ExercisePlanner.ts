@@ -71,7 +71,7 @@ export class ExercisePlanner {
   }
 
   /** A step whose exercise is chosen when it is first wanted, so that a lesson opens without choosing any. */
-  step(id: string, ask: () => Planned | undefined, checkWord?: string): Step {
+  step(id: string, ask: () => Planned | undefined, showsHow?: boolean): Step {
     const planned = this.later(() => {
       const found = ask();
       if (!found) throw new Error(`made-up.json has nothing for the step "${id}". Run: npm run made-up:make`);
@@ -80,7 +80,7 @@ export class ExercisePlanner {
     return {
       id,
       kind: 'exercise',
-      checkWord,
+      showsHow,
       get prompt() {
         return planned().prompt;
       },

@@ -18,13 +18,20 @@ export function withRoundOver(record: LessonRecord, round: number): LessonRecord
 }
 
 export function withEnding(record: LessonRecord, round: number, isPass: boolean, time: string): LessonRecord {
-  const ending = isPass ? { finishedAt: record.finishedAt ?? time } : { triedAt: time };
+  const ending = isPass ? { finishedAt: record.finishedAt ?? time, passedAt: time } : { triedAt: time };
   return { ...withRoundOver(record, round), ...ending, workedAt: time };
 }
 
-export function withWordsShown(record: LessonRecord, words: string[] | undefined): LessonRecord {
-  if (!words) return record;
-  return { ...record, shownWords: [...(record.shownWords ?? []).filter((word) => !words.includes(word)), ...words] };
+/** A miss elsewhere ends these cards' three in a row, so the answers that wait for this lesson's pass lose them too. */
+export function withoutCredit(record: LessonRecord, lostIds: string[]): LessonRecord {
+  const { place } = record;
+  const answers = Object.entries(place?.answers ?? {});
+  if (!place || !answers.some(([, { cardIds }]) => cardIds?.some((id) => lostIds.includes(id)))) return record;
+  const kept = answers.map(([stepId, answer]) => [
+    stepId,
+    { ...answer, cardIds: answer.cardIds?.filter((id) => !lostIds.includes(id)) },
+  ]);
+  return { ...record, place: { ...place, answers: Object.fromEntries(kept) } };
 }
 
 /** Whether another tab that shows the same run has already answered this step. */

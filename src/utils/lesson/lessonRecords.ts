@@ -21,23 +21,19 @@ const lessonPlaceSchema = v.object({
   stepsPassed: v.optional(count),
   missedStepIds: v.array(v.string()),
   answers: v.optional(v.record(v.string(), answerSchema)),
-  /** The record's `shownWords` when the run began, which the plan depends on too. */
-  shownBefore: v.optional(v.array(v.string())),
-  /** Unused, but 0.2.0 in another tab would take a record without it for damaged. */
-  isTried: v.boolean(),
 });
 
 export const lessonRecordSchema = v.object({
   lessonId: v.string(),
   /** The first time that it ended with a pass. */
   finishedAt: v.nullable(time),
+  /** The last such time. Format 4 has none. */
+  passedAt: v.optional(time),
   /** The last time that it ended without one. */
   triedAt: v.optional(time),
   workedAt: v.optional(time),
   /** Goes up whenever a run ends or is given up, so that a tab which still shows that run can't bring it back. */
   round: v.optional(count),
-  /** The Hebrew of the last check's words that have been shown, the latest last. */
-  shownWords: v.optional(v.array(v.string())),
   place: v.nullable(lessonPlaceSchema),
 });
 

@@ -3,10 +3,10 @@ import { cardOfSkill } from '../course/skills';
 import type { Outcome } from '../exercise/grade';
 import { perRecord } from '../perRecord';
 import { newSeed, seededRandom, type Random } from '../random';
-import { cardsAnswered } from '../review/credit';
+import { cardsAtStake } from '../review/credit';
 import { roundOf } from './lessonProgress';
 import type { LessonPlace, LessonRecord } from './lessonRecords';
-import { turnsOf } from './lessonTurns';
+import { isFirstTry, turnsOf } from './lessonTurns';
 import { planLesson } from './planLesson';
 import type { Step } from './step';
 
@@ -26,7 +26,7 @@ export const hashOf = perRecord((plan: Step[]): number => {
 });
 
 export function startOf(plan: Step[], seed: number): LessonPlace {
-  return { seed, stepId: plan[0]?.id ?? '', stepsPassed: 0, missedStepIds: [], answers: {}, isTried: false };
+  return { seed, stepId: plan[0]?.id ?? '', stepsPassed: 0, missedStepIds: [], answers: {} };
 }
 
 /** An answer without `cardIds` is 0.3.0's: it was chosen among other options, and has had its credit. */
@@ -38,25 +38,19 @@ function canResume(plan: Step[], saved: LessonPlace): boolean {
   );
 }
 
-/** Undefined but for the last lesson. Before 0.4.0 no list was kept, so any of the words may have been shown. */
-function wordsShown(course: Course, lesson: Lesson, record: LessonRecord | undefined): string[] | undefined {
-  if (lesson !== course.lessons.at(-1)) return undefined;
-  return record ? (record.shownWords ?? course.unseenWords.map(({ hebrew }) => hebrew)) : [];
-}
-
 /** At the saved place, or else at the start. */
 export function openRun(course: Course, lesson: Lesson, record: LessonRecord | undefined, random: Random): LessonRun {
   const saved = record?.place;
   const lessonId = lesson.id;
   if (saved) {
-    const plan = planLesson(course, lesson, seededRandom(saved.seed), saved.shownBefore);
+    const plan = planLesson(course, lesson, seededRandom(saved.seed));
     if (canResume(plan, saved)) return { lessonId, plan, round: roundOf(record), opening: saved };
   }
-  const [seed, shownBefore] = [newSeed(random), wordsShown(course, lesson, record)];
-  const plan = planLesson(course, lesson, seededRandom(seed), shownBefore);
+  const seed = newSeed(random);
+  const plan = planLesson(course, lesson, seededRandom(seed));
   // A later round replaces a place that can't be reopened, however far on that was.
   const round = roundOf(record) + (saved ? 1 : 0);
-  return { lessonId, plan, round, opening: { ...startOf(plan, seed), ...(shownBefore && { shownBefore }) } };
+  return { lessonId, plan, round, opening: startOf(plan, seed) };
 }
 
 /** A word's meaning has a card too, but it is no sign, and no step can show it. */
@@ -65,18 +59,14 @@ function missedCards(course: Course, { slips }: Outcome): string[] {
   return [...new Set(cardIds)].filter((cardId) => !course.words.some(({ id }) => id === cardId));
 }
 
-/** A miss that comes back is no first try. */
-export const isFirstTry = (plan: Step[], { stepId }: LessonPlace): boolean => plan.some(({ id }) => id === stepId);
-
 export function placeOnceAnswered(
   course: Course,
-  plan: Step[],
   place: LessonPlace,
   outcome: Outcome,
   chosenIds: string[],
 ): LessonPlace {
   const { stepId, missedStepIds, answers } = place;
-  const cardIds = isFirstTry(plan, place) ? cardsAnswered(course, outcome) : [];
+  const cardIds = isFirstTry(place) ? cardsAtStake(course, outcome) : [];
   return {
     ...place,
     missedStepIds: outcome.correct ? missedStepIds : [...missedStepIds, stepId],

@@ -4,7 +4,7 @@ import { turnsOf } from './lessonTurns';
 const ask = (id, prompt = id) => ({ id, kind: 'exercise', prompt });
 const ROW = { id: 'row', kind: 'row' };
 const LINES = ['line:1', 'line:2'].map((id) => ({ id, kind: 'line' }));
-const FINALE = ['finale:1', 'finale:2'].map((id) => ({ ...ask(id), checkWord: id }));
+const CHECK = ['check:1', 'check:2'].map((id) => ({ ...ask(id), checks: [] }));
 
 /** `misses` gives the cards that each missed turn got wrong. */
 const placeWith = (misses) => ({
@@ -44,15 +44,15 @@ test('a second miss on a sign or a rule shows its card, once', () => {
 });
 
 test('the words that end the path are asked once, with no card between', () => {
-  const misses = { 'finale:1': ['l_bet'], 'finale:2': ['l_bet'] };
-  expect(idsOf([ROW, ...LINES, ...FINALE], misses)).toBe('row line:1 line:2 finale:1 finale:2');
+  const misses = { 'check:1': ['l_bet'], 'check:2': ['l_bet'] };
+  expect(idsOf([ROW, ...LINES, ...CHECK], misses)).toBe('row line:1 line:2 check:1 check:2');
 });
 
 test('whatever is missed, no answer moves an earlier turn, and no retry stands beside its prompt or after a line', () => {
   const prompts = fc.array(fc.constantFrom(...'pqrs'), { minLength: 1, maxLength: 15 });
   const slips = fc.infiniteStream(fc.option(fc.subarray(['l_bet', 'v_kamatz', 'r_maqaf'])));
   const check = (asked, answers) => {
-    const plan = [...asked.map((prompt, index) => ask(`ask:${index}`, prompt)), ROW, ...LINES, ...FINALE];
+    const plan = [...asked.map((prompt, index) => ask(`ask:${index}`, prompt)), ROW, ...LINES, ...CHECK];
     const [misses, seen] = [{}, []];
     for (let turn; (turn = turnsOf(plan, placeWith(misses))[seen.length]);) {
       seen.push(turn);
@@ -61,7 +61,7 @@ test('whatever is missed, no answer moves an earlier turn, and no retry stands b
     }
     expect(turnsOf(plan, placeWith(misses))).toEqual(seen);
     expect(new Set(seen.map(({ id }) => id)).size).toBe(seen.length);
-    expect(seen.slice(-4).map(({ step }) => step)).toEqual([...LINES, ...FINALE]);
+    expect(seen.slice(-4).map(({ step }) => step)).toEqual([...LINES, ...CHECK]);
     seen.forEach(({ id, step }, index) => {
       if (id.endsWith(':again'))
         expect([seen[index - 1].step.prompt, seen[index + 1].step.prompt]).not.toContain(step.prompt);

@@ -1,11 +1,15 @@
 import { isRule } from '../course/skills';
+import { isInLastCheck, lastCheckOf } from './lastCheck';
 import type { LessonPlace } from './lessonRecords';
-import { isFinale } from './score';
 import type { Step } from './step';
 
 /** Steps between a miss and its return: enough that the answer is read again, and not just remembered. */
 const RETRY_GAP = 3;
 const MISSES_BEFORE_CARD = 2;
+const AGAIN = ':again';
+
+/** A miss that comes back is no first try. */
+export const isFirstTry = ({ stepId }: Pick<LessonPlace, 'stepId'>): boolean => !stepId.endsWith(AGAIN);
 
 /** A step, as one run of a lesson reaches it. */
 export interface Turn {
@@ -37,21 +41,22 @@ export function turnsOf(
   const misses = new Map<string, number>();
   const add = (turn: Turn): void => {
     turns.push(turn);
-    if (isFinale(turn.step)) return;
+    if (isInLastCheck(turn.step)) return;
     for (const cardId of answers?.[turn.id]?.missedCardIds ?? []) {
       misses.set(cardId, (misses.get(cardId) ?? 0) + 1);
       if (misses.get(cardId) === MISSES_BEFORE_CARD) turns.push(cardTurn(cardId));
     }
   };
 
-  const firstLine = plan.findIndex((step) => step.kind === 'line' || step.kind === 'lastCheck' || isFinale(step));
+  const firstLine = plan.findIndex((step) => step.kind === 'line' || step.kind === 'lastCheck');
   const practice = firstLine < 0 ? plan.length : firstLine;
   let waiting: { turn: Turn; dueAfter: number }[] = [];
-  plan.forEach((step, index) => {
+  const followUps = lastCheckOf(plan, answers).words.filter((step) => !plan.includes(step));
+  [...plan, ...followUps].forEach((step, index) => {
     add({ id: step.id, step, seed: seed + index + 1 });
     if (index >= practice) return;
     if (missedStepIds.includes(step.id)) {
-      const turn = { id: `${step.id}:again`, step, seed: seed - index - 1 };
+      const turn = { id: step.id + AGAIN, step, seed: seed - index - 1 };
       waiting.push({ turn, dueAfter: Math.min(index + RETRY_GAP, practice - 1) });
     }
     while (waiting.length > 0) {

@@ -1,19 +1,16 @@
 import type { Course, Lesson, Word } from '../course/course';
 import { hasExercise } from '../course/skills';
-import { shuffled } from '../exercise/choosing';
-import type { Spot } from '../exercise/grid';
 import { knowing, prerequisitesIn, type Known } from '../exercise/known';
 import { listedLesson, rowSyllables } from '../exercise/madeUp';
 import { utteranceOf } from '../exercise/options';
 import { SHVA, signsOfItem } from '../exercise/signs';
-import { lastCheckSpots } from '../exercise/spots';
 import { once } from '../once';
 import { newSeed, pick, seededRandom, type Random } from '../random';
 import { ExercisePlanner } from './ExercisePlanner';
+import { planLastCheck } from './lastCheck';
 import { askFirstUse, askRule } from './lessonAsks';
 import { planPractice } from './lessonPractice';
 import { knownBefore, listedWords } from './lessonScope';
-import { FINALE_LENGTH } from './score';
 import type { Step } from './step';
 
 /** The finish makes thirty. */
@@ -62,7 +59,9 @@ function planTeaching(before: Known, lesson: Lesson, planner: ExercisePlanner): 
       steps.push({ id: `rule:${id}`, kind: 'rule', ruleId: id });
       soundOut(words);
       const unmet = comingUp;
-      if (hasExercise(id)) steps.push(planner.step(`ask:${id}`, () => askRule(planner, now, id, unmet)));
+      // The first lesson's rule brings the first Say.
+      if (hasExercise(id))
+        steps.push(planner.step(`ask:${id}`, () => askRule(planner, now, id, unmet), before.ids.size === 0));
     }
   }
   soundOut(comingUp);
@@ -78,6 +77,7 @@ function practiceSteps(known: Known, lesson: Lesson, planner: ExercisePlanner, r
 }
 
 function planRow(course: Course, lesson: Lesson, random: Random): Step {
+  if (lesson.wordRow) return { id: 'row', kind: 'wordRow', hebrew: lesson.wordRow };
   const syllables = once(() => rowSyllables(course, pick(listedLesson(lesson.id).rows, random)).map(utteranceOf));
   return {
     id: 'row',
@@ -88,24 +88,11 @@ function planRow(course: Course, lesson: Lesson, random: Random): Step {
   };
 }
 
-/** Words that are not in `shown` come first, and then those that were shown longest ago. */
-function planLastCheck(known: Known, shown: readonly string[], random: Random): Step[] {
-  const planner = new ExercisePlanner(random);
-  const words = shuffled(known.course.unseenWords, random)
-    .map(({ hebrew }) => hebrew)
-    .sort((a, b) => shown.lastIndexOf(a) - shown.lastIndexOf(b));
-  const steps = shuffled(words.slice(0, FINALE_LENGTH), random).map((hebrew, index) => {
-    const spots = (): Spot[] => lastCheckSpots().filter(({ cell }) => cell.hebrew === hebrew);
-    return planner.step(`check:${index + 1}`, () => planner.ask('say', known, spots()), hebrew);
-  });
-  return [{ id: 'last-check', kind: 'lastCheck' }, ...steps];
-}
-
 /**
- * Teaching, practice, a primer's row and the lines, and in the last lesson the last check, whose words in earlier runs
- * were `shown`, the latest last. An exercise knows only what was met before its own step.
+ * Teaching, practice, a primer's row and the lines, and in the last lesson the last check. An exercise knows only what
+ * was met before its own step.
  */
-export function planLesson(course: Course, lesson: Lesson, random: Random, shown: readonly string[] = []): Step[] {
+export function planLesson(course: Course, lesson: Lesson, random: Random): Step[] {
   // The parts are worked out in whatever order they are wanted, so each has numbers of its own.
   const ownRandom = (): Random => seededRandom(newSeed(random));
   const before = knownBefore(course, lesson);
@@ -115,7 +102,7 @@ export function planLesson(course: Course, lesson: Lesson, random: Random, shown
   const ending = [
     planRow(course, lesson, ownRandom()),
     ...lesson.lineIds.map((id): Step => ({ id: `line:${id}`, kind: 'line', lineId: id })),
-    ...(lesson.id === course.lessons.at(-1)?.id ? planLastCheck(after, shown, ownRandom()) : []),
+    ...(lesson.id === course.lessons.at(-1)?.id ? planLastCheck(after, ownRandom()) : []),
   ];
   const room = Math.min(MOST_PRACTICE, MOST_STEPS - teaching.length - ending.length);
   return [...teaching, ...practiceSteps(after, lesson, planner, room), ...ending];

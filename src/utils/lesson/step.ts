@@ -14,8 +14,19 @@ export interface ExerciseStep {
   draw: (random: Random) => Exercise;
   /** Steps that share it ask the same thing, and must not follow each other. */
   prompt?: string;
-  /** The Hebrew of a word of the last check, which no lesson has shown. */
-  checkWord?: string;
+  /** For a word of the last check: the pairs of signs that it tells apart, each with the card of the one that it holds. */
+  checks?: { pairId: string; cardId: string }[];
+  /** It is the first of its kind that a newcomer meets. */
+  showsHow?: boolean;
+}
+
+export interface PassageSpan {
+  textId: string;
+  /** The learner's place when it was cut, and the places of its first word and of its last. */
+  cutAt: number;
+  start: number;
+  last: number;
+  next: number;
 }
 
 /** What a review ends with, to read aloud. */
@@ -23,9 +34,8 @@ export interface ReviewPassage {
   hebrew: string;
   title?: string;
   translation?: string;
-  isOwn?: boolean;
-  /** In the learner's own text: where the next one starts. */
-  next?: { textId: string; place: number };
+  /** In the learner's own text: where it stands, and where the next one starts. */
+  span?: PassageSpan;
 }
 
 /** One screen of a lesson or a review. Its `id` is unique in its plan, and is stored to reopen it. */
@@ -36,7 +46,9 @@ export type Step = { id: string } & (
   | { kind: 'soundOut'; wordId: string; printed?: string }
   | { kind: 'line'; lineId: string }
   | { kind: 'pair'; skills: [SkillId, SkillId] }
-  | { kind: 'lastCheck' }
+  | { kind: 'wordRow'; hebrew: string }
+  /** By pair of signs, the words that are asked after a miss on it. */
+  | { kind: 'lastCheck'; followUps: Record<string, Step[]> }
   | { kind: 'passage'; passage: ReviewPassage }
   | RowStep
   | ExerciseStep

@@ -14,6 +14,7 @@ import {
 } from './userData';
 import { lessonRecordSchema } from '../lesson/lessonRecords';
 import { mixUpSchema, skillRecordSchema, practiceSchema } from '../review/reviewRecords';
+import { count } from './fields';
 import { ownTextSchema, readingSchema } from './textRecords';
 
 /** Records of a kind that a later version added, in their table's own shape. They are never shown, and saved again. */
@@ -76,6 +77,10 @@ function fieldsOf({ entries }: { entries: Record<string, v.GenericSchema> }): (n
 }
 
 const PARSERS: { [Key in TableKey]: (json: unknown) => Parsed<Tables[Key]> } = {
+  format: (json) => {
+    const { value, ...damage } = goodElements([json], count);
+    return { value: value[0] ?? EMPTY_TABLES.format, ...damage };
+  },
   quizAttempts: (json) => goodElements(json, quizAttemptSchema),
   bestScores: (json) => goodFields(json, {}, () => bestScoreSchema),
   progress: (json) => goodFields(json, {}, () => itemProgressSchema),
@@ -113,5 +118,5 @@ export function parseTable<Key extends TableKey>(key: Key, text: string | null):
 export function printTable(key: TableKey, value: Tables[TableKey], unknown?: UnknownRecords): string | null {
   if (!unknown) return value === EMPTY_TABLES[key] ? null : JSON.stringify(value);
   if (key === 'continue') return JSON.stringify(value ?? unknown);
-  return JSON.stringify(Array.isArray(value) ? [unknown, value].flat() : { ...unknown, ...value });
+  return JSON.stringify(Array.isArray(value) ? [unknown, value].flat() : Object.assign({}, unknown, value));
 }

@@ -8,6 +8,8 @@ import type { OwnText, ReadingRecord } from './textRecords';
 
 // These schemas are the stored format. See docs/stored-format.md before changing one.
 
+export const FORMAT = 5;
+
 const itemRef = { itemType: v.picklist(ITEM_TYPES), itemId: v.string() };
 
 export const itemProgressSchema = v.object({
@@ -80,6 +82,8 @@ export type Settings = v.InferOutput<typeof settingsSchema>;
 
 /** Each table is one JSON value, stored under its name. */
 export interface Tables {
+  /** The number of the stored format. It is 0 before any mark, answer or step, and in formats 1 to 4. */
+  format: number;
   quizAttempts: QuizAttempt[];
   bestScores: BestScores;
   progress: Record<string, ItemProgress>;
@@ -98,6 +102,7 @@ export interface Tables {
 export type TableKey = keyof Tables;
 
 export const EMPTY_TABLES: Tables = {
+  format: 0,
   quizAttempts: [],
   bestScores: {},
   progress: {},

@@ -8,14 +8,18 @@ import type { MixUp, Schedule } from './reviewRecords';
 import { withOutcome, withSkillPutOff } from './schedule';
 
 /**
- * The cards whose three in a row an answer in a lesson or a review adds to, or ends: those of the skills that it
- * passed or missed, and the syllable that it asked. So a word counts only where its meaning was asked.
+ * The cards that an answer in a lesson or a review is a try at: those of the skills that it passed or missed, and the
+ * syllable that it asked. So a word counts only where its meaning was asked.
  */
 export function cardsAnswered(course: Course, { item, passed, slips }: Outcome): string[] {
   const skills: SkillId[] = [...passed, ...slips.map(({ skill }) => skill)];
   const cardIds = skills.flatMap((skill) => cardOfSkill(course, skill) ?? []);
   return [...new Set(item?.itemType === 'syllable' ? [...cardIds, item.itemId] : cardIds)];
 }
+
+/** Those whose three in a row it ends, or adds to once its run is passed. */
+export const cardsAtStake = (course: Course, outcome: Outcome): string[] =>
+  outcome.isEasy ? [] : cardsAnswered(course, outcome);
 
 /** What a passed run adds to three in a row: each card once for every right first try since its last miss. */
 export function cardsEarned(answers: { cardIds: string[]; correct: boolean }[]): string[] {
@@ -27,7 +31,7 @@ export function cardsEarned(answers: { cardIds: string[]; correct: boolean }[]):
 }
 
 export const cardsEarnedBy = (course: Course, outcomes: Outcome[]): string[] =>
-  cardsEarned(outcomes.map((outcome) => ({ cardIds: cardsAnswered(course, outcome), correct: outcome.correct })));
+  cardsEarned(outcomes.map((outcome) => ({ cardIds: cardsAtStake(course, outcome), correct: outcome.correct })));
 
 /** What a quiz's answer says of the skills that were `met` before it. A guess at any other is no work for Review. */
 export function outcomeOn(met: ReadonlySet<SkillId>, outcome: Outcome): Outcome {

@@ -7,9 +7,10 @@ import type { Tables } from '../progress/userData';
 import { pick } from '../random';
 import { boxParagraphs, wordsIn, type PageWord } from '../reader/boxes';
 import { storyText } from '../reader/passages';
+import { hasSignsFor } from './hasSignsFor';
 import { lessonsTaken } from './lessonsTaken';
 
-export type Reading = Pick<Tables, 'lessons' | 'ownTexts' | 'readings' | 'practice'>;
+export type Reading = Pick<Tables, 'lessons' | 'progress' | 'ownTexts' | 'readings' | 'practice'>;
 
 const MOST_WORDS = 40;
 /** A passage is cut no shorter than this for the sake of a good ending. */
@@ -17,18 +18,20 @@ const FEWEST_WORDS = 26;
 /** Best first: the end of a sentence, a verse or a line; a comma or an etnahta; a space, which a maqaf doesn't have. */
 const ENDINGS = [/[.!?:\u05C3\n]/, /[,;\u0591]/, /\s/];
 
-/** The one last worked on, or else the newest, of those that are not marked as read or have been begun again. */
-function ownTextBeingRead({ ownTexts, readings, practice }: Reading): OwnText | undefined {
-  const open = ownTexts.filter(({ id }) => !readings[id]?.finishedAt || readings[id].place !== null);
-  return open.find(({ id }) => id === practice.ownTextId) ?? open.at(-1);
-}
-
 const isPathOver = ({ lessons }: Course, records: Reading['lessons']): boolean =>
   Boolean(records[lessons.at(-1)?.id ?? '']?.finishedAt);
 
+/** The one last added or read, of those that are not marked as read or have been begun again, once it can be read. */
+function ownTextBeingRead(course: Course, tables: Reading): OwnText | undefined {
+  const { ownTexts, readings, practice, lessons } = tables;
+  const open = ownTexts.filter(({ id }) => !readings[id]?.finishedAt || readings[id].place !== null);
+  const text = open.find(({ id }) => id === practice.ownTextId) ?? open.at(-1);
+  return text && (isPathOver(course, lessons) || hasSignsFor(course, tables, text.hebrew)) ? text : undefined;
+}
+
 /** Such a learner has a passage even on a day with nothing due. */
 export const readsDaily = (course: Course, tables: Reading): boolean =>
-  isPathOver(course, tables.lessons) || ownTextBeingRead(tables) !== undefined;
+  isPathOver(course, tables.lessons) || ownTextBeingRead(course, tables) !== undefined;
 
 export const isPassageDue = (course: Course, tables: Reading, today: string): boolean =>
   tables.practice.reviewedOn !== today && readsDaily(course, tables);
@@ -51,9 +54,9 @@ function ownPassage({ id, title, hebrew }: OwnText, place: number): ReviewPassag
     ),
   );
   const length = lengthOfPassage(hebrew, words);
-  const last = words[length - 1];
-  const next = { textId: id, place: words[length]?.place ?? 0 };
-  return { hebrew: hebrew.slice(words[0]?.place, last && last.place + last.text.length), title, isOwn: true, next };
+  const [start = 0, last] = [words[0]?.place, words[length - 1]];
+  const span = { textId: id, cutAt: place, start, last: last?.place ?? start, next: words[length]?.place ?? 0 };
+  return { hebrew: hebrew.slice(start, last && last.place + last.text.length), title, span };
 }
 
 /** As many of the first lines as make a passage. */
@@ -92,7 +95,7 @@ function lessonPassage(course: Course, lineIds: string[], isOver: boolean, today
  * it is called for, which keeps that work from a review's opening.
  */
 export function passageFor(course: Course, tables: Reading, today: string): (() => ReviewPassage) | undefined {
-  const own = ownTextBeingRead(tables);
+  const own = ownTextBeingRead(course, tables);
   if (own) return () => ownPassage(own, tables.readings[own.id]?.place ?? 0);
   const stories = course.texts.filter(({ id, kind }) => kind === 'story' && tables.readings[id]?.finishedAt);
   if (stories.length > 0) return () => storyPassage(stories, today);

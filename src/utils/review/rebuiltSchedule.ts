@@ -8,8 +8,11 @@ import { lessonsTaken } from './lessonsTaken';
 import type { Schedule } from './reviewRecords';
 import { withMark, withMisses, withSkillsMet } from './schedule';
 
+/** Then no list of opened cards was kept, and every quiz answer fed Review. */
+export const isBeforeFormatFour = ({ format, practice }: Tables): boolean => format === 0 && !practice.openedIds;
+
 function fromOtherTables(course: Course, tables: Tables, today: string): Schedule {
-  const { progress, lessons, quizAttempts, mixUps, practice } = tables;
+  const { progress, lessons, quizAttempts, mixUps } = tables;
   const dayOf = (time?: string | null): string => (time && Date.parse(time) > 0 ? studyDay(new Date(time)) : today);
   const items = Object.values(progress);
   const missedIds = new Set(quizAttempts.flatMap((attempt) => attempt.missedIds));
@@ -21,7 +24,9 @@ function fromOtherTables(course: Course, tables: Tables, today: string): Schedul
   for (const { lesson, takenAt } of lessonsTaken(course, lessons)) {
     schedule = withSkillsMet(schedule, skillsTaughtBy(course, lesson), dayOf(takenAt));
   }
-  const met = practice.openedIds && new Set([...Object.keys(schedule), ...skillsLookedUp(course, tables)]);
+  const met = isBeforeFormatFour(tables)
+    ? undefined
+    : new Set([...Object.keys(schedule), ...skillsLookedUp(course, tables)]);
   const inPrint = (itemId: string): SkillId[] =>
     skillsOfCard(course, itemId).filter((skill) => skill !== handwritingSkill(itemId) && (!met || met.has(skill)));
   for (const { itemId, timesSeen, timesCorrect, correctStreak } of items) {

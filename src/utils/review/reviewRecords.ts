@@ -36,9 +36,9 @@ export const practiceSchema = v.object({
   reviewedOn: v.nullable(day),
   /** That review ended without a pass. */
   wasReviewHard: v.optional(v.boolean()),
-  /** The items whose cards have been opened. Before 0.4.0 no list was kept, and every quiz answer fed Review. */
+  /** The items whose cards have been opened. */
   openedIds: v.optional(v.array(v.string())),
-  /** The learner's own text that was last worked on. */
+  /** The learner's own text that was last added or read. */
   ownTextId: v.optional(v.string()),
 });
 

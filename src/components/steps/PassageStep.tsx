@@ -1,5 +1,10 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useFeedback } from '../../providers/FeedbackProvider';
+import { useAppDispatch } from '../../providers/storeHooks';
+import { afterPaint } from '../../services/platform/afterPaint';
+import { movePlaceIn } from '../../services/store/runThunks';
+import type { ReviewPassage } from '../../utils/lesson/step';
+import { quoted } from '../../utils/quoted';
 import { boxParagraphs, wordsIn } from '../../utils/reader/boxes';
 import { titleOf } from '../../utils/reader/title';
 import { heightOf, type SetLine } from '../../utils/reader/typeset';
@@ -7,15 +12,15 @@ import { AppText } from '../common/AppText';
 import { FOOTER_HEIGHT } from '../common/Screen';
 import { Reading } from '../course/Reading';
 import { useOnArrival } from '../exercise/useOnArrival';
-import { StepFooter, StepHelper } from '../steps/StepFooter';
-import { lineHeightFor } from './Line';
-import { ListenButton } from './ListenButton';
-import { Page } from './Page';
-import { Spread, useBookSize, useSpread } from './Spread';
-import { useGuide } from './useGuide';
-import type { PageView } from './usePageScroll';
-import { useTypeset } from './useTypeset';
-import { ByRuleNote, Hint, WordHelp } from './WordHelp';
+import { lineHeightFor } from '../reader/Line';
+import { ListenButton } from '../reader/ListenButton';
+import { Page } from '../reader/Page';
+import { Spread, useBookSize, useSpread } from '../reader/Spread';
+import { useGuide } from '../reader/useGuide';
+import type { PageView } from '../reader/usePageScroll';
+import { useTypeset } from '../reader/useTypeset';
+import { ByRuleNote, Hint, WordHelp } from '../reader/WordHelp';
+import { StepFooter, StepHelper } from './StepFooter';
 
 /** No more words than this are a line, which is centred, as large as can be seen whole, and heard whole. */
 const LINE_WORDS = 6;
@@ -27,19 +32,24 @@ const LEAST_WIDTH = 5;
 const LESSON_CHROME = 32;
 const INSTRUCTION = 'Read it aloud. Tap a word for help.';
 
-interface Props {
-  hebrew: string;
-  /** Of the text that it comes from. */
-  title?: string;
-  translation?: string;
+interface Props extends ReviewPassage {
   /** Its reading, which is shown with the translation. */
   ipa?: string;
-  isOwn?: boolean;
+  instruction?: string;
   onNext: () => void;
 }
 
-/** A step that is a line or a passage to read aloud, on the reader's page and with its help. */
-export function PassageStep({ hebrew, title, translation, ipa, isOwn, onNext }: Props): ReactElement {
+/** A step that is a row of words, a line or a passage to read aloud, on the reader's page and with its help. */
+export function PassageStep({
+  hebrew,
+  title,
+  translation,
+  ipa,
+  span,
+  instruction = INSTRUCTION,
+  onNext,
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
   const { announce } = useFeedback();
   const { textWidth, textHeight, isSplit } = useSpread();
   const height = textHeight - LESSON_CHROME - (isSplit ? FOOTER_HEIGHT : 0);
@@ -50,7 +60,16 @@ export function PassageStep({ hebrew, title, translation, ipa, isOwn, onNext }: 
   const guide = useGuide(words);
   const page = useRef<PageView>(null);
   const [showsTranslation, setShowsTranslation] = useState(false);
-  useOnArrival(() => announce(INSTRUCTION));
+  useOnArrival(() => announce(instruction));
+  useEffect(
+    () =>
+      span &&
+      guide.subscribe(() => {
+        const { word } = guide.state;
+        if (word) afterPaint(() => dispatch(movePlaceIn(span, span.start + word.place)));
+      }),
+    [dispatch, guide, span],
+  );
 
   const isLine = words.length <= LINE_WORDS;
   const linesAt = (size: number): SetLine[] => typeset(paragraphs, textWidth / size);
@@ -69,18 +88,18 @@ export function PassageStep({ hebrew, title, translation, ipa, isOwn, onNext }: 
           <WordHelp guide={guide}>
             {showsTranslation ? (
               <>
-                <AppText centered>{isLine ? `“${translation}”` : translation}</AppText>
+                <AppText centered>{isLine ? quoted(translation ?? '') : translation}</AppText>
                 {ipa !== undefined && <Reading ipa={ipa} />}
               </>
             ) : (
               <>
-                <Hint>{INSTRUCTION}</Hint>
+                <Hint>{instruction}</Hint>
                 {title !== undefined && (
                   <AppText variant="caption" color="fadedInk" centered>
                     {titleOf({ title })}
                   </AppText>
                 )}
-                {isOwn && <ByRuleNote />}
+                {span && <ByRuleNote />}
               </>
             )}
           </WordHelp>

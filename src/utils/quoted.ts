@@ -1,0 +1,2 @@
+/** In quotation marks, with any of its own made single. */
+export const quoted = (text: string): string => `“${text.replaceAll('“', '‘').replaceAll('”', '’')}”`;
