@@ -1,9 +1,9 @@
 // Reads UTF-8 text on standard input, and prints a record for each of its Hebrew words.
 import { buffer } from 'node:stream/consumers';
 import { course } from '../src/services/catalogue/course';
-import { piecesOf } from '../src/utils/hebrew/pieces';
 import { readWord } from '../src/utils/hebrew/readWord';
 import { textProblem } from '../src/utils/hebrew/textProblem';
+import { boxParagraphs, wordsIn, type PageWord } from '../src/utils/reader/boxes';
 
 function refuse(message: string): never {
   console.error(message);
@@ -21,8 +21,8 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
-function recordOf(hebrew: string): object {
-  const reading = readWord(hebrew, course.glossary);
+function recordOf({ text: hebrew, setting }: PageWord): object {
+  const reading = readWord(hebrew, course.glossary, setting);
   if (reading.source === 'unread') {
     return { hebrew, transliteration: null, stressFromEnd: null, ipa: null, reason: reading.reason };
   }
@@ -35,14 +35,7 @@ async function main(): Promise<void> {
   const text = decode(await buffer(process.stdin));
   const problem = textProblem(text);
   if (problem) refuse(problem);
-  const words = piecesOf(text).filter(({ kind }) => kind === 'word');
-  console.log(
-    JSON.stringify(
-      words.map((word) => recordOf(word.text)),
-      null,
-      2,
-    ),
-  );
+  console.log(JSON.stringify(wordsIn(boxParagraphs(text)).map(recordOf), null, 2));
 }
 
 void main();

@@ -6,6 +6,7 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import { course } from '../src/services/catalogue/course';
+import { MARK } from '../src/utils/hebrew/hebrewText';
 import { readWord, type WordReading } from '../src/utils/hebrew/readWord';
 
 type TsvRow = Partial<Record<string, string>>;
@@ -20,8 +21,8 @@ interface Word {
 const { positionals, values } = parseArgs({ allowPositionals: true, options: { misses: { type: 'boolean' } } });
 if (positionals.length === 0) throw new Error('Usage: tsx scripts/score-readings.ts FILE... [--misses]');
 
-function read(pointed: string): WordReading | undefined {
-  const reading = readWord(pointed, course.glossary);
+function read(pointed: string, lacksHolam: boolean): WordReading | undefined {
+  const reading = readWord(pointed, course.glossary, lacksHolam ? { holam: 'lacking' } : {});
   return reading.source === 'unread' ? undefined : reading;
 }
 
@@ -30,10 +31,12 @@ function wordsOf(path: string): Word[] {
     .trim()
     .split(/\r?\n/)
     .map((line) => line.split('\t'));
-  return lines.map((cells) => {
-    const row: TsvRow = Object.fromEntries(header.map((name, index) => [name, cells[index]]));
+  const rows = lines.map((cells): TsvRow => Object.fromEntries(header.map((name, index) => [name, cells[index]])));
+  // A list has no running text to go by, so a whole source either has holam or lacks it.
+  const withHolam = new Set(rows.filter(({ pointed }) => pointed?.includes(MARK.holam)).map(({ source }) => source));
+  return rows.map((row) => {
     const { pointed = '', count = '1' } = row;
-    return { pointed, count: Number(count), row, reading: read(pointed) };
+    return { pointed, count: Number(count), row, reading: read(pointed, !withHolam.has(row.source)) };
   });
 }
 
@@ -60,19 +63,13 @@ function scoreDictionary(words: Word[]): void {
 }
 
 const withoutDots = (pointed: string): string => pointed.replace(/[\u05B9\u05BA\u05C2]/g, '');
-/** A word such as טוֹב has no vowel left, and is never guessed. */
-const keepsAVowel = ({ pointed }: Word): boolean => /[\u05B0-\u05B8\u05BB\u05C7]|ו\u05BC/.test(pointed);
 const readsTheSame = ({ pointed, reading }: Word): boolean =>
-  read(withoutDots(pointed))?.transliteration === reading?.transliteration;
+  read(withoutDots(pointed), true)?.transliteration === reading?.transliteration;
 
 function scoreRunningWords(words: Word[]): void {
   const readable = words.filter(({ reading }) => reading);
   report('Given a reading', words, ({ reading }) => reading !== undefined);
-  report(
-    'The same without holam and sin’s dot, of those that keep a vowel',
-    readable.filter(keepsAVowel),
-    readsTheSame,
-  );
+  report('The same without holam and sin’s dot', readable, readsTheSame);
 }
 
 for (const path of positionals) {

@@ -20,6 +20,7 @@ jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 const STORY = findText('t_drink');
 const STORY_WORDS = linesOf(STORY).flatMap(({ words }) => words);
 const FULL = hebrewOfLength(20_000);
+const FROM_PDF = 'וקֹרְאִים סִפּוּר וטֹב';
 
 const words = (testID = 'text-word') => screen.getAllByTestId(testID);
 const litWord = () => words().find((word) => within(word).queryByTestId('lit-word'));
@@ -261,6 +262,14 @@ describe('the place', () => {
     expect((await stored('readings')).a).toMatchObject({ place: 7, finishedAt: expect.any(String) });
   });
 
+  test('Read again opens at the top, also after a scroll back from the end', async () => {
+    await openOwn(hebrewOfLength(900));
+    await tap('text-end');
+    await press(words()[3]);
+    await tapButton('Read again');
+    expect([litWord(), (await stored('readings')).a.place]).toEqual([undefined, null]);
+  });
+
   test('a place past the end of a shortened text gives its last word', async () => {
     await openOwn('אַבָּא בָּא', { readings: placeIn('a', 500) });
     expect(textOf(litWord())).toBe('בָּא');
@@ -305,6 +314,22 @@ describe('an own text', () => {
     expect(device.heard).toEqual([clipAt(0)]);
   });
 
+  test('with no holam, Listen drops no word, and help says what it supplied', async () => {
+    await openOwn('הוּא לא יושֵׁב');
+    await tapButton('Listen');
+    await wait(10_000);
+    expect(device.heard).toEqual(['הוּא', 'לֹא', 'יוֹשֵׁב'].map((word) => readWord(word, course.glossary).clip));
+    await press(words()[1]);
+    expect(text('word-help')).toMatch(/לֹא.*leaves out a holam/);
+    await press(words()[0]);
+    expect(text('word-help')).not.toMatch(/leaves out/);
+  });
+
+  test('that is stored still opens, though it would be refused today', async () => {
+    await openOwn(FROM_PDF);
+    expect(words().map(textOf)).toEqual(FROM_PDF.split(' '));
+  });
+
   test('its help gives both readings where it could go either way, and none where it can’t be read', async () => {
     await openOwn('שָׁמְרוּ מקלדת');
     await press(words()[0]);
@@ -319,6 +344,7 @@ describe('an own text', () => {
 
   test.each([
     ['no vowels', 'שלום', [], /no vowel marks/],
+    ['a copy from a PDF', FROM_PDF, [], /PDF.*web page/],
     ['too much', `${FULL}ב`, [], /20,001 characters/],
     ['a full shelf', 'שָׁלוֹם', Array.from({ length: 20 }, (_, id) => ownText(`${id}`, 'בָּא')), /at most 20 texts/],
   ])('%s is refused, and what was pasted stays', async (_, pasted, ownTexts, message) => {

@@ -4,6 +4,7 @@ import { launch, press, relaunch, tap, text } from '../support/app';
 import { device } from '../support/device';
 import { currentTurn, nextStep, playLesson, playStep } from '../support/playLesson';
 import { learned, tenYears, TIME } from '../support/records';
+import { ownText, placeIn } from '../support/texts';
 
 const DAY_MS = 86_400_000;
 const due = (...skills) =>
@@ -78,6 +79,19 @@ test('a tap in the passage keeps the place, though the review is left there', as
   await press(screen.getAllByTestId('text-word')[2]);
   await relaunch();
   expect(device.storage.json('readings').mine.place).toBe('אַבָּא בָּא. '.length);
+});
+
+test('a passage reads its words as their whole text does', async () => {
+  // Only the start of this text shows that it lacks holam.
+  const start = 'אָבות בָּאות. ';
+  const hebrew = `${start}${'אַבָּא בָּא. '.repeat(30)}בָּאות.`;
+  await launch('/review', {
+    ...WITH_OWN_TEXT,
+    ownTexts: [ownText('mine', `${hebrew} אַבָּא בָּאָתו`)],
+    readings: placeIn('mine', hebrew.length + 1),
+  });
+  await press(screen.getAllByTestId('text-word')[1]);
+  expect(text('item-reading')).toBe("ba'ato");
 });
 
 test('with nothing due, Review is a passage of the learner’s own text, which moves on and leaves Continue alone', async () => {

@@ -132,6 +132,21 @@ test('Listen follows its word down the page', async ({ page }) => {
   await expect(litWord(page)).toBeInViewport({ ratio: 1 });
 });
 
+test('a page that is scrolled away during Listen stays there, and follows again once it is back', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await seed(page, { ownTexts: [ownText('a', 'בָּא\n'.repeat(90))] });
+  await page.goto('/read/a');
+  await tap(page.getByRole('button', { name: 'Listen' }));
+  await expect(litWord(page)).toBeVisible();
+  await shown(page, 'text-page').evaluate((view) => (view.scrollTop = 4000));
+  await page.waitForTimeout(3000);
+  expect(await scrollTop(page)).toBe(4000);
+  await shown(page, 'text-page').evaluate((view) => (view.scrollTop = 0));
+  await litWord(page).scrollIntoViewIfNeeded();
+  const back = await scrollTop(page);
+  await expect.poll(() => scrollTop(page), { timeout: 30_000 }).toBeGreaterThan(back + 200);
+});
+
 test('the browser’s Back and a reload both ask before a draft is lost', async ({ page }) => {
   await page.goto('/read');
   await tap(page.getByRole('button', { name: 'Add your own text' }));

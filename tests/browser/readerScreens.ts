@@ -1,5 +1,6 @@
 import { findText } from '../../src/services/catalogue/catalogue';
-import { ownText } from '../support/texts';
+import { TIME } from '../support/records';
+import { ownText, placeIn } from '../support/texts';
 import { shown, tap } from './fixtures';
 
 export const ODD_TEXT = [
@@ -32,5 +33,15 @@ export const READER_SCREENS = {
   storyEnd: ['/read/t_drink', finishStory],
   signs: ['/read/t_signs'],
   ownText: ['/read/odd', helpWith(0), OWN],
+  suppliedHolam: ['/read/a', helpWith(2), { ownTexts: [ownText('a', 'נֵר שֶׁל יום טוב')] }],
+  hebrewName: [
+    '/',
+    undefined,
+    {
+      ownTexts: [ownText('a', 'נֵר שֶׁל יוֹם טוֹב', 'נֵרוֹת')],
+      readings: placeIn('a', 4),
+      continue: { screen: 'text', section: 'read', itemId: 'a', updatedAt: TIME },
+    },
+  ],
   refusedText: ['/read/new', (page) => tap(page.getByTestId('text-save'))],
 };

@@ -58,7 +58,9 @@ export function AppText({
   const isCapped = fontScale > limit;
   const scale = isCapped ? limit : 1;
   const metrics = (isCapped || hasHebrew) && metricsOf(variant, style, scale, hasHebrew);
-  const hebrewStyle = [styles.hebrew, inks.accent, { fontSize: INLINE_HEBREW.fontSize * scale }];
+  // Any other ink was chosen for its ground, which the accent may not stand out on.
+  const hebrewInk = color === 'ink' || color === 'fadedInk' ? 'accent' : color;
+  const hebrewStyle = [styles.hebrew, inks[hebrewInk], { fontSize: INLINE_HEBREW.fontSize * scale }];
   return (
     <Text
       {...rest}

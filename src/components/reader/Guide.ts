@@ -18,8 +18,10 @@ export interface GuideState {
   endedAt?: PageWord;
 }
 
+const readingOf = ({ text, setting }: PageWord): WordReading | UnreadWord => readWord(text, course.glossary, setting);
+
 function clipsOf(word: PageWord | undefined): string[] {
-  const reading = word && readWord(word.text, course.glossary);
+  const reading = word && readingOf(word);
   return reading && reading.source !== 'unread' ? [reading.clip] : [];
 }
 
@@ -57,7 +59,7 @@ export class Guide {
   };
 
   help(word: PageWord): void {
-    const help = readWord(word.text, course.glossary);
+    const help = readingOf(word);
     this.helped.add(word);
     this.set({ word, help });
     this.feedback.speakUnasked(help.source === 'unread' ? [] : help.clip);

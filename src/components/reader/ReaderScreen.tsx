@@ -60,6 +60,11 @@ function Reader({ text, onReadAgain }: Props): ReactElement {
       guide.listen(wordsIn(boxParagraphs(question.prompt.hebrew, text.hebrew.length)));
     else guide.listen(words, place);
   };
+  // Scrolling back from the end has given the text a place again.
+  const readAgain = (): void => {
+    finish();
+    onReadAgain();
+  };
   return (
     <Screen
       title={titleOf(text)}
@@ -116,7 +121,7 @@ function Reader({ text, onReadAgain }: Props): ReactElement {
             size={size}
             guide={guide}
             showsTranslation={showsTranslation}
-            onReadAgain={onReadAgain}
+            onReadAgain={readAgain}
           />
         </Page>
       </Spread>

@@ -27,6 +27,11 @@ import { useGuideState } from './useGuide';
 /** Tiles that would be smaller than the least go on to a second row. */
 const TILE_SIZE = { least: 24, usual: 32 };
 
+const SUPPLIED = {
+  holam: 'The text leaves out a holam. The tiles put it in.',
+  vowel: 'The text leaves out a vowel mark. The tiles put it in.',
+};
+
 const ICON_SIZE = 20;
 /** A long reading shrinks to the size of body text before it breaks. */
 const LEAST_READING_SCALE = 0.8;
@@ -52,7 +57,8 @@ function RuleLink({ rule }: { rule: Rule }): ReactElement {
 }
 
 function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
-  const { ipa, transliteration, tiles, clip, meaning, otherReadings, ruleIds } = reading;
+  const { ipa, transliteration, tiles, clip, meaning, otherReadings, supplied, ruleIds } = reading;
+  const notes = [...(supplied ? [SUPPLIED[supplied]] : []), ...new Set(otherReadings.map(({ note }) => note))];
   const colors = useColors();
   const { speak } = useFeedback();
   const cannotListen = useCannotListen();
@@ -85,7 +91,7 @@ function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
           ))}
         </MaxScaleContext>
       </View>
-      {[...new Set(otherReadings.map(({ note }) => note))].map((note) => (
+      {notes.map((note) => (
         <AppText key={note} variant="caption" color="fadedInk" centered>
           {note}
         </AppText>

@@ -49,6 +49,7 @@ export function usePageScroll<Row>(options: Options<Row>): Partial<FlatListProps
   // While it has a first row, a browser's list stays blank after a jump to the very top.
   const [firstRow, setFirstRow] = useState(start.index);
   const now = useRef({ anchor: start.anchor, y: start.contentOffset.y, height, contentHeight: 0, endingStep });
+  const lastHeard = useRef<PageWord>(undefined);
 
   const depthOf = (place: number): number => map.topOf(place) - now.current.y;
   const isInView = (word: PageWord | undefined, clearance = 0.5): word is PageWord => {
@@ -84,8 +85,12 @@ export function usePageScroll<Row>(options: Options<Row>): Partial<FlatListProps
 
   const onGuideMoved = useEffectEvent(() => {
     const { word, isListening } = guide.state;
+    const before = lastHeard.current;
+    lastHeard.current = isListening ? word : undefined;
     holdPlace();
     if (!isListening || !word || word.place > lastPlace) return;
+    // The learner has scrolled away, and the page waits for the lit word to come into view again.
+    if (before && !isInView(before, 0)) return;
     const offset = Math.max(0, map.topOf(word.place) - Math.min(lineHeight, now.current.height / 4));
     if (!isInView(word, 1.5)) list.current?.scrollToOffset({ offset, animated: !isStill });
   });

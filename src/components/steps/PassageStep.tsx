@@ -42,6 +42,7 @@ interface Props extends ReviewPassage {
 /** A step that is a row of words, a line or a passage to read aloud, on the reader's page and with its help. */
 export function PassageStep({
   hebrew,
+  paragraphs: inText,
   title,
   translation,
   ipa,
@@ -55,7 +56,7 @@ export function PassageStep({
   const height = textHeight - LESSON_CHROME - (isSplit ? FOOTER_HEIGHT : 0);
   const bookSize = useBookSize(height);
   const typeset = useTypeset();
-  const paragraphs = boxParagraphs(hebrew);
+  const paragraphs = inText ?? boxParagraphs(hebrew);
   const words = wordsIn(paragraphs);
   const guide = useGuide(words);
   const page = useRef<PageView>(null);
@@ -66,7 +67,7 @@ export function PassageStep({
       span &&
       guide.subscribe(() => {
         const { word } = guide.state;
-        if (word) afterPaint(() => dispatch(movePlaceIn(span, span.start + word.place)));
+        if (word) afterPaint(() => dispatch(movePlaceIn(span, word.place)));
       }),
     [dispatch, guide, span],
   );

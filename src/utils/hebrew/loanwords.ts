@@ -11,7 +11,7 @@ export const ORIGIN_ROWS: Row<Origin>[] = [
   ['A geresh', 'j', 'foreign', 'פִּיגָ׳מָה'],
   [
     'A run of consonants',
-    '(?:^|ə)CəCə|əCəy[ûô]|nə[gdq]·?ə[lr]|Cə[sṭ]ə[ṭhr]|^[^ytnmʾhlwbk]·?[iu]CəCəC[ēa]C$',
+    '(?:^|ə)CəCə|əCəy[ûô]|nə[gdq]·?ə[lr]|Cə[sṭ]ə(?![hr](?:āh|û|iy|[kh][āe][mn]?)$)[ṭhr]|^[^ytnmʾhlwbk]·?[iu]CəCəC[ēa]C$',
     'foreign',
     'אַנְגְּלִיָּה',
   ],

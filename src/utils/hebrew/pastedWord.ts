@@ -31,12 +31,18 @@ const CLUSTER = /[\u05D0-\u05EA][^\u05D0-\u05EA]*/g;
 export const TAKES_GERESH = 'גזצץ';
 /** Pointed words that are cut short with a stroke: "and so on". */
 const CUT_SHORT = /^ו?(?:כו|גו)$/;
+/** The commonest words that a quotation from before the paste could end in. */
+const ENDS_IN_TS = /(?:ארץ|עץ)$/;
+
+/** Sin's dot or an upper dot on a bare vav. A Bible's own upper dots come in runs. */
+const LOOK_ALIKE_HOLAM = /([^\u05C4])ו[\u05C2\u05C4](?![\u05B0-\u05BC])/g;
 
 /** Plain letters and marks, with ' for every single stroke and " for every double one. */
 function plainForm(word: string): string {
   return withoutUnseen(word)
     .normalize('NFKD')
     .replace(/[\u05EF-\u05F2]/g, (ligature) => LIGATURES[ligature] ?? ligature)
+    .replace(LOOK_ALIKE_HOLAM, `$1ו${MARK.holam}`)
     .replace(/[‘’\u05F3]/g, "'")
     .replace(/[“”„\u05F4]|''/g, '"');
 }
@@ -56,27 +62,28 @@ function typedLetter(cluster: string): TypedLetter {
 export const lettersOnly = (letters: TypedLetter[]): string => letters.map(({ letter }) => letter).join('');
 
 /** Keyboards have no geresh, so an apostrophe after the last letter may stand for one, or may close a quotation. */
-function endsInGeresh(word: string, letters: TypedLetter[]): boolean {
+function endsInGeresh(word: string, letters: TypedLetter[], isQuoted: boolean): boolean {
   if (/^[^\u05D0-\u05EA]*['‘’]/.test(word)) return false;
   return (
     word.includes(GERESH) ||
     letters.length === 1 ||
     letters.every(({ vowels }) => vowels.length === 0) ||
-    /[גז]$/.test(lettersOnly(letters)) ||
+    (!isQuoted && /[גזצץ]$/.test(lettersOnly(letters)) && !ENDS_IN_TS.test(lettersOnly(letters))) ||
     CUT_SHORT.test(lettersOnly(letters))
   );
 }
 
 /** Takes one word piece apart. */
-export function parseWord(word: string): PastedWord {
+export function parseWord(word: string, isQuoted = false): PastedWord {
   const plain = plainForm(word);
   const clusters = plain.match(CLUSTER) ?? [];
   const letters = clusters.map(typedLetter);
   const last = letters.at(-1);
   const isShortened = letters.some(
-    (typed) => typed.geresh && !TAKES_GERESH.includes(typed.letter) && (typed !== last || endsInGeresh(word, letters)),
+    (typed) =>
+      typed.geresh && !TAKES_GERESH.includes(typed.letter) && (typed !== last || endsInGeresh(word, letters, isQuoted)),
   );
-  if (last && TAKES_GERESH.includes(last.letter)) last.geresh &&= endsInGeresh(word, letters);
+  if (last && TAKES_GERESH.includes(last.letter)) last.geresh &&= endsInGeresh(word, letters, isQuoted);
   return {
     letters,
     isShortened,

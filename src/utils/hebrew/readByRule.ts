@@ -4,7 +4,7 @@ import { originOf } from './loanwords';
 import { ON_THE_STRESS } from './markedStress';
 import { unitSounds, type ReadUnit } from './readingRules';
 import { shvaVerdict } from './shva';
-import { CHANT_MARK, SPOKEN_SHVA, type Unit } from './spelling';
+import { CHANT_MARK, SILENT_SHVA, SPOKEN_SHVA, type Unit } from './spelling';
 import { isSilentYod } from './tsereYod';
 import { joinShape, unitShape, withVowel } from './wordShape';
 
@@ -38,6 +38,7 @@ export function readByRule(units: Unit[], isJoined: boolean): RuleReading | unde
   const shapes = written.map((shape, index) => (kamatzes[index]?.takesSecond ? { ...shape, vowel: 'å' } : shape));
   const shvaChoice = (index: number): Choice => {
     if (units[index]?.text.includes(SPOKEN_SHVA)) return { takesSecond: true, isSure: true };
+    if (units[index]?.text.includes(SILENT_SHVA)) return { takesSecond: false, isSure: true };
     const before = units[index - 1]?.text.includes(MARK.meteg) ? shapes[index - 1] : undefined;
     const marked = before ? withVowel(shapes, index - 1, `${before.vowel}!`) : shapes;
     const { isSaid, isSure } = shvaVerdict(joinShape(withVowel(marked, index, '_')), isLoanword);

@@ -15,6 +15,7 @@ import { stressByPattern } from './stressPatterns';
 import { readName, type NameReading } from './theName';
 import { stressFromEnd, transliterate, withStress } from './transliteration';
 import { hasGap, LONGEST_WORD, pointingProblem, unread, type UnreadWord } from './unreadWord';
+import type { Setting } from './wordSettings';
 
 export interface WordReading {
   source: 'course' | 'rule' | 'name';
@@ -29,6 +30,8 @@ export interface WordReading {
   meaning?: string;
   ruleIds: string[];
   otherReadings: OtherReading[];
+  /** A vowel that the tiles show, and the text lacks. */
+  supplied?: 'holam' | 'vowel';
 }
 
 const NO_DOT = /ש(?![^א-ת]*[\u05C1\u05C2])/g;
@@ -89,13 +92,13 @@ function ruleReading(spelling: string, word: PastedWord): WordReading | undefine
 }
 
 /** The spellings that a word may stand for, the likelier first. A ש with no dot is shin, but for the listed words. */
-function spellingsOf(letters: TypedLetter[], hasHolam: boolean): string[] {
+function spellingsOf(letters: TypedLetter[], lacksHolam: boolean): string[] {
   const dotted = (spelling: string, dot: string): string => spelling.replace(NO_DOT, `ש${dot}`).normalize('NFC');
   const typed = spellingOf(letters);
-  const mended = withMissingMarks(typed, hasHolam);
+  const mended = withMissingMarks(typed, lacksHolam);
   // Only sin loses its vowel along with its dot.
   const mayBeShin = letters.some(({ letter, dot, vowels }) => letter === 'ש' && !dot && vowels.length > 0);
-  const asShin = mayBeShin ? [withMissingMarks(dotted(typed, MARK.shinDot), hasHolam)] : [];
+  const asShin = mayBeShin ? [withMissingMarks(dotted(typed, MARK.shinDot), lacksHolam)] : [];
   return [...new Set([dotted(mended, MARK.shinDot), dotted(mended, MARK.sinDot), ...asShin])];
 }
 
@@ -107,21 +110,47 @@ function eitherShin(likelier: WordReading, rarer: WordReading): WordReading {
   return { ...main, otherReadings: [{ ipa, transliteration, note: NO_DOT_NOTE }, ...main.otherReadings] };
 }
 
+const holamCount = (text: string): number => text.replace(/[^\u05B9\u05BA]/g, '').length;
+const vowelCount = (text: string): number => unitsOf(text).filter(({ vowel }) => vowel).length;
+
+function suppliedIn(spelling: string, typed: TypedLetter[], mended: TypedLetter[]): WordReading['supplied'] {
+  if (holamCount(spelling) > holamCount(spellingOf(typed))) return 'holam';
+  return vowelCount(spelling) > vowelCount(spellingOf(mended)) ? 'vowel' : undefined;
+}
+
+function readPointed(word: PastedWord, glossary: Glossary, lacksHolam: boolean): WordReading | UnreadWord {
+  const letters = mendPointing(word.letters, lacksHolam);
+  if (spellsTheName(spellingOf(word.letters)) || spellsTheName(spellingOf(letters))) return unread('holdsTheName');
+  const problem = pointingProblem(word.letters, letters, lacksHolam);
+  if (problem) return problem;
+  const [likelier, rarer] = spellingsOf(letters, lacksHolam).map((spelling) => {
+    const reading = hasGap(spelling)
+      ? undefined
+      : (courseReading(spelling, word, glossary) ?? ruleReading(spelling, word));
+    return reading && { ...reading, supplied: suppliedIn(spelling, word.letters, letters) };
+  });
+  if (!likelier) return unread('tooFewVowels');
+  return rarer ? eitherShin(likelier, rarer) : likelier;
+}
+
+/** A holam with no vav to stand on, on a vav that may be a plain "v", or on a last vav that may have lost a shuruk. */
+const DOUBTFUL_HOLAM = /[^ו]\u05B9|[\u05B4-\u05B8][^א-ת]*ו\u05BC?[\u05B9\u05BA]|\u05B9$/;
+
+/** With little to show that holam is missing, it is supplied only where nothing else is likely. */
+function isLikely(withHolam: WordReading | UnreadWord, asTyped: UnreadWord): boolean {
+  if (withHolam.source !== 'rule') return withHolam.source === 'course';
+  return asTyped.reason !== 'noVowels' && !DOUBTFUL_HOLAM.test(withHolam.tiles.map(({ hebrew }) => hebrew).join(''));
+}
+
 /** Reads one word piece of any text: as the course reads it if it can, and otherwise by rule. */
-export function readWord(piece: string, glossary: Glossary): WordReading | UnreadWord {
+export function readWord(piece: string, glossary: Glossary, setting: Setting = {}): WordReading | UnreadWord {
   if (piece.length > LONGEST_WORD) return unread('tooLong');
-  const word = parseWord(piece);
+  const word = parseWord(piece, setting.isQuoted);
   const name = readName(word);
   if (name) return nameReading(name, word);
   if (word.isShortened || (word.isAcronym && hasGap(spellingOf(word.letters)))) return unread('abbreviation');
-  const letters = mendPointing(word.letters);
-  if (spellsTheName(spellingOf(word.letters)) || spellsTheName(spellingOf(letters))) return unread('holdsTheName');
-  const problem = pointingProblem(word.letters, letters);
-  if (problem) return problem;
-  const hasHolam = word.letters.some(({ vowels }) => vowels.includes(MARK.holam));
-  const [likelier, rarer] = spellingsOf(letters, hasHolam).map((spelling) =>
-    hasGap(spelling) ? undefined : (courseReading(spelling, word, glossary) ?? ruleReading(spelling, word)),
-  );
-  if (!likelier) return unread('tooFewVowels');
-  return rarer ? eitherShin(likelier, rarer) : likelier;
+  const reading = readPointed(word, glossary, setting.holam === 'lacking');
+  if (setting.holam !== 'perhapsLacking' || reading.source !== 'unread') return reading;
+  const withHolam = readPointed(word, glossary, true);
+  return isLikely(withHolam, reading) ? withHolam : reading;
 }

@@ -21,8 +21,8 @@ const OWN_FIRST_LETTER = listed(LISTED.ownFirstLetter, (shape) => shape.replace(
 /** In these shapes _ is the shva in question, and ! is a meteg on the vowel before it. */
 export const SHVA_ROWS: Row<ShvaVerdict>[] = [
   ['At the end', '_(?:Cə|ʾ)?$', SILENT, 'חֵטְא'],
-  ['The second of two', 'ə!?C_', SAID, 'יִשְׁמְרוּ'],
-  ['Between a letter and its twin', '([^·])·?_\\1(?!·)', SAID, 'סוֹבְבִים'],
+  ['The second of two, but for a yod that makes "ay" or "ey"', '(?:[^y]|(?:^|[^aēe])y)ə!?C_', SAID, 'יִשְׁמְרוּ'],
+  ['Between twins, or khet and khaf', '([^·])·?_\\1(?!·)|k_ḥ|ḥ_k(?!·)', SAID, 'סוֹבְבִים שָׁכְחוּ'],
   ['Shin before a hard ת', '^š_t·', SILENT, 'שְׁתַּיִם'],
 
   // Under a first letter
@@ -51,8 +51,12 @@ export const SHVA_ROWS: Row<ShvaVerdict>[] = [
 
   // Inside a word
   ['Before a hard letter, or under a guttural', '_[bgdkpt]·|G_', SILENT, 'שָׁמָעְתָּ'],
-  ['Under a dagesh', '·_', USUALLY_SILENT, 'דִּבְּרוּ'],
-  ['After a long vowel', '(?:[āēoôû]|[^ae]!|[iē]!?y|[āēo]!?ʾ)[^y·]_|ā!?y_t', USUALLY_SILENT, 'שׁוֹמְרִים'],
+  [
+    'Under a dagesh, or after a long vowel',
+    '·_|(?:[āēoôû]|[^ae]!|[iē]!?y|[āēo]!?ʾ)[^y·]_|ā!?y_t',
+    USUALLY_SILENT,
+    'דִּבְּרוּ שׁוֹמְרִים',
+  ],
 ];
 
 /** `shape` has _ in place of the shva. A shva after a short vowel closes its syllable. */

@@ -7,6 +7,8 @@ export const SOF_PASUK = '\u05C3';
 export const GERESH = '\u05F3';
 /** A small circle above a letter. Whatever a book puts on a shva to show that it is said becomes this. */
 export const SPOKEN_SHVA = '\u05AF';
+/** Rafe, which is never kept from a paste, stands in for what shows that a shva is silent. */
+export const SILENT_SHVA = '\u05BF';
 export const VOWEL_MARK = /[\u05B0-\u05BB\u05C7]/;
 /** Meteg and the chanting marks. */
 export const CHANT_MARK = /[\u0591-\u05AF\u05BD]/;

@@ -1,6 +1,6 @@
 import { MARK } from './hebrewText';
 import { lettersOnly, TAKES_GERESH, type TypedLetter } from './pastedWord';
-import { GERESH, SPOKEN_SHVA } from './spelling';
+import { GERESH, SILENT_SHVA, SPOKEN_SHVA } from './spelling';
 
 /**
  * Rewrites one letter, perhaps changing the one before it. It gets its neighbours nearest first, and returns the
@@ -80,10 +80,25 @@ const vavForYod: Mend = (typed, [previous], after) =>
 /** Full spelling writes a "v" twice, and the vowel may be on either: דַּוְוקָא, תִּקְווָה. */
 const doubledVav: Mend = (typed, [previous, earlier], [next]) => {
   if (!isPlainVav(typed) || !previous || isVowelVav(next)) return [typed];
-  const isSecond = previous.letter === 'ו' && previous.vowels.length > 0 && !isVowelVav(previous);
+  const isSecond = previous.letter === 'ו' && previous.vowels.length > 0 && !isVowelVav(previous) && next !== undefined;
   const followsVowel = previous.vowels.length > 0 || (isBare(previous, 'י') && has(earlier, MARK.hirik, MARK.tsere));
   const isFirst = followsVowel && next?.letter === 'ו' && next.vowels.length > 0;
   return isSecond || isFirst ? [] : [typed];
+};
+
+/** In "uv" the first vav is the shuruk, though it may be given the second's vowel: דּוַּוח. */
+const shurukBeforeVav: Mend = (typed, [previous, earlier]) => {
+  if (!isPlainVav(typed) || previous?.letter !== 'ו' || !previous.dagesh || !wantsVowel(earlier)) return [typed];
+  const { vowels } = previous;
+  previous.vowels = [];
+  return [{ ...typed, vowels }];
+};
+
+/** A doubled yod with a shva closes its syllable, where a single one could follow a prefix: הַיְיטֵק, הַיְלָדִים. */
+const closingYod: Mend = (typed, [previous, earlier], [next]) => {
+  const vowelBefore = isBare(previous, 'י') ? earlier : isBare(next, 'י') ? previous : undefined;
+  const closes = typed.letter === 'י' && has(typed, MARK.shva) && has(vowelBefore, MARK.patach, MARK.tsere, MARK.segol);
+  return [closes ? { ...typed, chant: typed.chant + SILENT_SHVA } : typed];
 };
 
 /** After a yod that is a consonant, these endings have a yod of their own: חַיַּי, חַיָּיו, חַיֵּינוּ, תִּהְיֶינָה. */
@@ -104,15 +119,16 @@ const doubledYod: Mend = (typed, [previous, earlier, earliest], after) => {
     return isAyi && !previous.dagesh && after.length === 1 ? [] : [typed];
   }
   if (isBare(previous)) return previous.dagesh || isVowelVav(next) ? [typed] : [];
-  const isEnding = PLURAL_ENDING.test(lettersOnly(after)) && !isBare(next, 'ה');
+  const isEnding = PLURAL_ENDING.test(lettersOnly(after)) && !isBare(next, 'ה') && !has(previous, MARK.shva);
   return isEnding || isVowelVav(next) ? [typed] : [];
 };
 
-/** Full spelling adds a vav or a yod for a vowel that the points give: שֻׁולְחָן, חָוכְמָה, כִּיוּוּן. */
-const addedVowelLetter: Mend = (typed, [previous], [next, later]) => {
+/** Full spelling adds a vav or a yod for a vowel that the points give: שֻׁולְחָן, חָוכְמָה, כִּיוּוּן, חַטֹּאות. */
+const addedVowelLetter: Mend = (typed, [previous, earlier], [next, later]) => {
   if (!previous || !next) return [typed];
   if (isBare(typed, 'י') && has(previous, MARK.hirik) && isShuruk(next) && isVowelVav(later)) return [];
   if (!isPlainVav(typed) || next.letter === 'ו') return [typed];
+  if (isBare(previous, 'א') && has(earlier, MARK.holam)) return [];
   if (has(previous, MARK.kamatz) && has(next, MARK.shva, MARK.hatafKamatz) && later)
     previous.vowels = [MARK.kamatzKatan];
   return has(previous, MARK.kubutz, MARK.kamatzKatan, MARK.hatafKamatz) ? [] : [typed];
@@ -133,7 +149,27 @@ const addedBeforeDagesh: Mend = (typed, [previous], [next]) => {
 const silentSin: Mend = (typed, [previous], [next]) =>
   isBare(typed, 'ש') && !typed.dot && previous?.letter === 'ש' && next?.letter === 'כ' ? [] : [typed];
 
-/** Some books have no holam, so a bare vav is "o", or "vo" after a vowel: שָׁלום, מִצְות. It is "v" in עָלָיו, לָאו and שָׁוא. */
+/** The command יְראוּ is read as if it had no aleph. */
+const silentAleph: Mend = (typed, before, after) =>
+  isBare(typed, 'א') &&
+  isShuruk(after[0]) &&
+  isBare(before[0], 'ר') &&
+  before[1]?.letter === 'י' &&
+  has(before[1], MARK.shva)
+    ? []
+    : [typed];
+
+/** The ending -av, typed with a patach or a kamatz katan. */
+const endingAv: Mend = (typed, _, after) =>
+  has(typed, MARK.patach, MARK.kamatzKatan) &&
+  after.length === 2 &&
+  isBare(after[0], 'י') &&
+  !after[0]?.dagesh &&
+  isPlainVav(after[1])
+    ? [{ ...typed, vowels: [MARK.kamatz] }]
+    : [typed];
+
+/** In a book with no holam a bare vav is "o", or "vo" after a vowel: שָׁלום, מִצְות. It is "v" in עָלָיו, לָאו and שָׁוא. */
 const vavWithoutHolam: Mend = (typed, [previous, earlier], after) => {
   if (!isPlainVav(typed) || !previous || isVowelVav(after[0])) return [typed];
   const endsInV =
@@ -163,11 +199,15 @@ const MENDS = [
   strayHolam,
   earlyHolam,
   vavForYod,
+  shurukBeforeVav,
   doubledVav,
+  closingYod,
   doubledYod,
   addedVowelLetter,
   addedBeforeDagesh,
   silentSin,
+  silentAleph,
+  endingAv,
   vavWithoutHolam,
   unwrittenYod,
   missingMappiq,
@@ -175,8 +215,8 @@ const MENDS = [
 ];
 
 /** The letters as the course would point them. */
-export function mendPointing(letters: TypedLetter[]): TypedLetter[] {
-  return MENDS.reduce((word, mend) => {
+export function mendPointing(letters: TypedLetter[], lacksHolam: boolean): TypedLetter[] {
+  return MENDS.filter((mend) => lacksHolam || mend !== vavWithoutHolam).reduce((word, mend) => {
     const mended: TypedLetter[] = [];
     word.forEach((typed, index) => mended.push(...mend({ ...typed }, [...mended].reverse(), word.slice(index + 1))));
     return mended;

@@ -8,6 +8,12 @@ const UNKNOWN = null;
 
 const SHORT_VERB = listed(LISTED.shortVerbs, (shape) => `${shape}(?:āh|û)`, 'W(?:ha)?');
 
+export const LISTED_STRESS_ROWS: Row<number | null>[] = [
+  ['Listed as stressed before the end', listed(LISTED.stressBeforeLast), BEFORE_LAST, 'אֵלֶּה לְמַעְלָה'],
+  ['Listed as stressed last', listed(LISTED.stressLast), LAST, 'אַחַת דַּעְתִּי אוֹתִי'],
+  ['Listed as stressed either way', listed(LISTED.stressUnknown), UNKNOWN, 'הֵנָּה'],
+];
+
 export const LOANWORD_STRESS_ROWS: Row<number | null>[] = [
   ['Like אָמֶרִיקָה', '(?:iyq|ēr|iyṭ|iy·)āh$', UNKNOWN, 'אָמֶרִיקָה'],
   ['Ending in "a" or "i"', 'āh$|[^ə]Ciy$', BEFORE_LAST, 'בִּיּוֹלוֹגְיָה'],
@@ -15,9 +21,6 @@ export const LOANWORD_STRESS_ROWS: Row<number | null>[] = [
 
 export const STRESS_ROWS: Row<number | null>[] = [
   ['A short verb in a story', '^wa[ytn]·(?:[āôē]Ca|oʾCa|išət·aḥû)', UNKNOWN, 'וַיָּסַר'],
-  ['Listed as stressed before the end', listed(LISTED.stressBeforeLast), BEFORE_LAST, 'אֵלֶּה לְמַעְלָה'],
-  ['Listed as stressed last', listed(LISTED.stressLast), LAST, 'אַחַת דַּעְתִּי אוֹתִי'],
-  ['Listed as stressed either way', listed(LISTED.stressUnknown), UNKNOWN, 'הֵנָּה'],
 
   // Endings
   ['One vowel, after a shva or a hataf', '(?:^Cə|[ăĕŏ])CVC?ə?$', LAST, 'אֲשֶׁר'],
@@ -64,6 +67,8 @@ export const STRESS_ROWS: Row<number | null>[] = [
 
 /** Where the stress falls, counted from the end, for the shapes in which it nearly always falls there. */
 export function stressByPattern(shape: string): number | null {
+  const listedStress = firstVerdict(shape, LISTED_STRESS_ROWS);
+  if (listedStress !== undefined) return listedStress;
   const origin = originOf(shape);
   const verdict = firstVerdict(shape, origin === 'foreign' ? LOANWORD_STRESS_ROWS : STRESS_ROWS);
   if (verdict !== undefined) return verdict;

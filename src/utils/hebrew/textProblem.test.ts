@@ -19,3 +19,25 @@ test.each([
 test.each(['דָּג', 'סוּס', 'Read הדג and דָּג', 'ט\uFB4Bב', 'ד\u05BC\u0591\u05B8ג'])('%s makes a page', (text) => {
   expect(textProblem(text)).toBeUndefined();
 });
+
+describe('text from a PDF', () => {
+  const CLEAN = 'הַיְּלָדִים קוֹרְאִים סִפּוּר טוֹב עַל דֹּב גָּדוֹל שֶׁאוֹהֵב דְּבַשׁ';
+  const clusters = (word) => word.match(/[א-ת][^א-ת]*/g);
+  const eachWord = (change) => CLEAN.split(' ').map(change).join(' ');
+
+  test.each([
+    ['a vav ahead of its letter', CLEAN.replace(/([א-ת])([\u05BC\u05C1]*)ו\u05B9/g, 'ו$1\u05B9$2')],
+    ['marks before their letters', CLEAN.replace(/([א-ת])([^א-ת ]+)/g, '$2$1')],
+    ['a space before each mark', CLEAN.replace(/([א-ת])(?=[^א-ת ])/g, '$1 ')],
+    ['words that run backwards', eachWord((word) => clusters(word).reverse().join(''))],
+  ])('with %s is refused, with its cause and a better source', (_, text) => {
+    expect(textProblem(text)).toMatch(/PDF.*web page/);
+  });
+
+  test.each([
+    ['a clean text', CLEAN],
+    ['unpointed rubrics', `ואומרים בקול רם: ${CLEAN} (ויש מוסיפים) ${CLEAN}`],
+    ['no holam', CLEAN.replaceAll('\u05B9', '')],
+    ['one slip', `${CLEAN} וטֹב`],
+  ])('is not seen in %s', (_, text) => expect(textProblem(text)).toBeUndefined());
+});

@@ -1,3 +1,5 @@
+import { isDisordered } from './disorder';
+
 const HEBREW_LETTER = /[\u05D0-\u05F2\uFB1D-\uFB4F]/;
 /** A vowel mark on a letter, a shuruk, or a presentation form that holds a vowel. */
 const POINTED_LETTER =
@@ -11,6 +13,9 @@ const LEAST_POINTED_SHARE = 0.2;
 
 /** Why a text can't make a page, in words for the learner. */
 export function textProblem(text: string): string | undefined {
+  if (HEBREW_LETTER.test(text) && isDisordered(text)) {
+    return `Many of this text’s letters and vowel marks are out of order, so it would be misread. Copying from a PDF often does that. Copy the text from a web page instead. ${POINTED_TEXT}`;
+  }
   const words = text.split(/\s/).filter((word) => HEBREW_LETTER.test(word));
   const pointedShare = words.filter((word) => POINTED_LETTER.test(word)).length / words.length;
   if (pointedShare >= LEAST_POINTED_SHARE) return undefined;

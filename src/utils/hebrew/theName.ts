@@ -9,6 +9,7 @@ export interface NameReading {
 /** Prefixes, then the four letters, two or three yods, or he. The letters are escaped, so that no file spells the Name. */
 const NAME = /^(ו?[שד]?[בכלמה]?)(\u05D9\u05D4\u05D5\u05D4|\u05D9{2,3}|\u05D4)$/;
 const PREFIX_SOUNDS: Record<string, string> = { ו: 'v', ב: 'b', כ: 'k', ל: 'l', ד: 'd', מ: 'm', ש: 'ʃ', ה: 'h' };
+const SHORT_NAME_VOWELS: string[] = [MARK.shva, MARK.kamatz, MARK.kamatzKatan, MARK.hatafKamatz];
 
 /** Other points make a word of its own, such as מַה or שֶׂה before a closing quotation mark. */
 function isPointedAsPrefix({ letter, vowels, dot }: TypedLetter): boolean {
@@ -21,7 +22,7 @@ function isShortName(name: TypedLetter[], prefixes: TypedLetter[]): boolean {
   if (!first || !prefixes.every(isPointedAsPrefix)) return false;
   if (first.letter === 'ה') return first.geresh && !first.dagesh && first.vowels.length === 0;
   const vowels = name.flatMap((typed) => typed.vowels);
-  return lettersOnly(prefixes) !== 'ה' && vowels.every((vowel) => vowel === MARK.shva || vowel === MARK.kamatz);
+  return lettersOnly(prefixes) !== 'ה' && vowels.every((vowel) => SHORT_NAME_VOWELS.includes(vowel));
 }
 
 function prefixSyllable(

@@ -38,14 +38,19 @@ export function hasGap(spelling: string): boolean {
   return (
     units[0]?.vowel === '' ||
     units.slice(0, -1).some(({ consonant, vowel }) => vowel === '' && !/^[אהי]$/.test(consonant)) ||
+    (beforeLast?.consonant === 'ה' && beforeLast.vowel === '' && last?.vowel === '') ||
     (units.length > 1 && units.every(({ vowel }) => vowel === '' || vowel === MARK.shva)) ||
     (beforeLast?.vowel === MARK.shva && last?.vowel === '' && /[ךהי]/.test(last.consonant))
   );
 }
 
 /** What keeps a word from being read without a guess, given its letters as typed and as mended. */
-export function pointingProblem(typed: TypedLetter[], mended: TypedLetter[]): UnreadWord | undefined {
+export function pointingProblem(
+  typed: TypedLetter[],
+  mended: TypedLetter[],
+  lacksHolam: boolean,
+): UnreadWord | undefined {
   if (typed.length > MOST_LETTERS) return unread('tooLong');
-  if (!typed.some(isPointed)) return unread('noVowels');
+  if (!lacksHolam && !typed.some(isPointed)) return unread('noVowels');
   return mended.some(({ vowels }) => vowels.length > 1) ? unread('unclear') : undefined;
 }

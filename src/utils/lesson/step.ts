@@ -1,5 +1,6 @@
 import type { Exercise, Utterance } from '../exercise/exercise';
 import type { Random } from '../random';
+import type { BoxParagraph } from '../reader/boxes';
 import type { SkillId } from '../course/skills';
 
 /** A primer's row: six syllables to read aloud, in reading order. */
@@ -32,6 +33,8 @@ export interface PassageSpan {
 /** What a review ends with, to read aloud. */
 export interface ReviewPassage {
   hebrew: string;
+  /** `hebrew` as it stands in its whole text, which can bear on how a word is read. */
+  paragraphs?: BoxParagraph[];
   title?: string;
   translation?: string;
   /** In the learner's own text: where it stands, and where the next one starts. */

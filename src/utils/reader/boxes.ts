@@ -1,11 +1,13 @@
 import printWidths from '../../../assets/fonts/print-widths.json';
 import { paragraphsOf, piecesOf } from '../hebrew/pieces';
+import { settingsOf, type Setting } from '../hebrew/wordSettings';
 
 export interface PageWord {
   /** Where it starts in its text. No two words on a screen share one. */
   place: number;
   /** As it was typed, with its punctuation. */
   text: string;
+  setting: Setting;
 }
 
 /** A word, or something that is no Hebrew word, as it is drawn. */
@@ -71,12 +73,17 @@ function boxOf(place: number, typed: string, touches: boolean, word?: PageWord):
 /** Cuts a text that begins at the place `start`. It reads no word. */
 export function boxParagraphs(text: string, start = 0): BoxParagraph[] {
   let place = start;
-  return paragraphsOf(text)
-    .map((paragraph) => {
+  const cut = paragraphsOf(text).map((paragraph) => ({ paragraph, pieces: piecesOf(paragraph) }));
+  const settings = settingsOf(
+    cut.map(({ pieces }) => pieces.flatMap((piece) => (piece.kind === 'word' ? piece.text : []))),
+  ).values();
+  return cut
+    .map(({ paragraph, pieces }) => {
       const boxes: Box[] = [];
       let touches = false;
-      for (const { kind, text: piece } of piecesOf(paragraph)) {
-        if (kind === 'word') boxes.push(boxOf(place, piece, touches, { place, text: piece }));
+      for (const { kind, text: piece } of pieces) {
+        if (kind === 'word')
+          boxes.push(boxOf(place, piece, touches, { place, text: piece, setting: settings.next().value ?? {} }));
         if (kind === 'other') {
           for (const { 0: part, index } of piece.matchAll(/\S+/g))
             boxes.push(boxOf(place + index, part, touches && index === 0));
@@ -86,6 +93,16 @@ export function boxParagraphs(text: string, start = 0): BoxParagraph[] {
       }
       return { boxes, endsInBlankLine: BLANK_LINE.test(paragraph) };
     })
+    .filter(({ boxes }) => boxes.length > 0);
+}
+
+/** What stands from one place to another. */
+export function boxesBetween(paragraphs: BoxParagraph[], first: number, last: number): BoxParagraph[] {
+  return paragraphs
+    .map((paragraph) => ({
+      ...paragraph,
+      boxes: paragraph.boxes.filter(({ place }) => place >= first && place <= last),
+    }))
     .filter(({ boxes }) => boxes.length > 0);
 }
 

@@ -1,43 +1,52 @@
+import { diffArrays } from 'diff/lib/diff/array.js';
 import type { ReadingRecord } from '../progress/textRecords';
+import { boxParagraphs, wordsIn } from './boxes';
 
-/** How much of the text beside a place is looked for, longest first, since a refrain can match in many places. */
-const ANCHOR_LENGTHS = [400, 100, 25];
 /** A text stays read if a slip was mended or a few words added. */
 const MOST_NEW_WORDS = 0.1;
 
-function sharedStart(old: string, edited: string): number {
-  let length = 0;
-  while (length < old.length && old[length] === edited[length]) length += 1;
-  return length;
+interface Word {
+  place: number;
+  letters: string;
 }
 
-/** Where the words beside `place` stand now. If they are gone, it is the first word that changed. */
-function placeAfterEdit(place: number, old: string, edited: string): number {
-  if (edited.endsWith(old.slice(place))) return place + edited.length - old.length;
-  const unchanged = sharedStart(old, edited);
-  if (place < unchanged) return place;
-  for (const length of ANCHOR_LENGTHS) {
-    const start = edited.indexOf(old.slice(place, place + length), unchanged);
-    if (start >= 0) return start;
+const wordsOf = (text: string): Word[] =>
+  wordsIn(boxParagraphs(text)).map(({ place, text: word }) => ({
+    place,
+    letters: word.normalize('NFKD').replace(/[^א-ת]/g, ''),
+  }));
+
+const lettersIn = (words: Word[]): string[] => words.map(({ letters }) => letters);
+
+/** Which of the edited words the `index`th old one has become. If it is gone, it is the first that stands in its stead. */
+function indexAfterEdit(index: number, old: Word[], edited: Word[]): number {
+  let [oldAt, editedAt] = [0, 0];
+  for (const { added, removed, count } of diffArrays(lettersIn(old), lettersIn(edited))) {
+    if (!added && index < oldAt + count) return removed ? editedAt : editedAt + index - oldAt;
+    if (!added) oldAt += count;
+    if (!removed) editedAt += count;
   }
-  return edited.slice(0, unchanged).replace(/\S*$/, '').length;
-}
-
-/** Without their marks. */
-const wordsOf = (text: string): string[] =>
-  text.replace(/[\u0591-\u05BD\u05C1\u05C2\u05C7]/g, '').match(/[א-ת]+/g) ?? [];
-
-function hasNewWords(old: string, edited: string): boolean {
-  const known = new Set(wordsOf(old.normalize('NFD')));
-  const words = wordsOf(edited.normalize('NFD'));
-  return words.filter((word) => !known.has(word)).length > words.length * MOST_NEW_WORDS;
+  return editedAt;
 }
 
 /** Undefined if nothing of the edited text has been read. */
-export function readingAfterEdit(reading: ReadingRecord, old: string, edited: string): ReadingRecord | undefined {
-  const place = reading.place === null ? null : placeAfterEdit(reading.place, old, edited);
-  if (!hasNewWords(old, edited)) return { ...reading, place };
+export function readingAfterEdit(
+  reading: ReadingRecord,
+  oldText: string,
+  editedText: string,
+): ReadingRecord | undefined {
+  const [old, edited] = [wordsOf(oldText), wordsOf(editedText)];
+  const known = new Set(lettersIn(old));
+  const hasNewWords = edited.filter(({ letters }) => !known.has(letters)).length > edited.length * MOST_NEW_WORDS;
+  const { place } = reading;
+  const placeOf = (index: number): number => (edited[index] ?? edited.at(-1))?.place ?? 0;
+  if (place !== null) {
+    const index = indexAfterEdit(old.filter((word) => word.place < place).length, old, edited);
+    if (!hasNewWords) return { ...reading, place: placeOf(index) };
+    return index > 0 ? { ...reading, place: placeOf(index), finishedAt: null } : undefined;
+  }
+  if (!hasNewWords) return reading;
   // A text that was read to its end goes on at what was added to it.
-  const next = place ?? (edited.startsWith(old) ? old.length : 0);
-  return next > 0 ? { ...reading, place: next, finishedAt: null } : undefined;
+  const isAddedTo = old.every(({ letters }, index) => letters === edited[index]?.letters);
+  return isAddedTo ? { ...reading, place: placeOf(old.length), finishedAt: null } : undefined;
 }

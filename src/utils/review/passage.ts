@@ -5,7 +5,7 @@ import { daysBetween } from '../progress/studyDays';
 import type { OwnText } from '../progress/textRecords';
 import type { Tables } from '../progress/userData';
 import { pick } from '../random';
-import { boxParagraphs, wordsIn, type PageWord } from '../reader/boxes';
+import { boxesBetween, boxParagraphs, wordsIn, type PageWord } from '../reader/boxes';
 import { storyText } from '../reader/passages';
 import { hasSignsFor } from './hasSignsFor';
 import { lessonsTaken } from './lessonsTaken';
@@ -46,7 +46,8 @@ function lengthOfPassage(hebrew: string, words: PageWord[]): number {
 
 /** From the learner's place. After its end the text starts again, since a portion is practised until it is known. */
 function ownPassage({ id, title, hebrew }: OwnText, place: number): ReviewPassage {
-  const all = wordsIn(boxParagraphs(hebrew));
+  const whole = boxParagraphs(hebrew);
+  const all = wordsIn(whole);
   const words = all.slice(
     Math.max(
       0,
@@ -56,7 +57,8 @@ function ownPassage({ id, title, hebrew }: OwnText, place: number): ReviewPassag
   const length = lengthOfPassage(hebrew, words);
   const [start = 0, last] = [words[0]?.place, words[length - 1]];
   const span = { textId: id, cutAt: place, start, last: last?.place ?? start, next: words[length]?.place ?? 0 };
-  return { hebrew: hebrew.slice(start, last && last.place + last.text.length), title, span };
+  const paragraphs = boxesBetween(whole, start, span.last);
+  return { hebrew: hebrew.slice(start, last && last.place + last.text.length), paragraphs, title, span };
 }
 
 /** As many of the first lines as make a passage. */
