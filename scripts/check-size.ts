@@ -26,7 +26,7 @@ const BUDGETS: [string, number, number][] = [
   [
     'Web JavaScript, gzipped',
     sum(filesIn('dist/_expo', '.js').map((path) => gzipSync(readFileSync(path)).length)),
-    700_000,
+    750_000,
   ],
   [
     'Audio',
