@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { useAppStore } from '../../providers/storeHooks';
 import { course } from '../../services/catalogue/course';
 import { afterPaint } from '../../services/platform/afterPaint';
@@ -26,7 +26,9 @@ export function useLessonRun(lesson: Lesson): Run | Ending {
     afterPaint(() => store.dispatch(saveLessonPlace(run, next, outcome)));
   };
   const onAnswer = (outcome: Outcome, chosenIds: string[]): void => {
-    if (latest.current) moveTo(placeOnceAnswered(course, latest.current, outcome, chosenIds), outcome);
+    const last = latest.current;
+    // The step shows its own verdict, and the rest of the screen can follow a frame later.
+    if (last) startTransition(() => moveTo(placeOnceAnswered(course, last, outcome, chosenIds), outcome));
   };
   const onNext = (): void => {
     const last = latest.current;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch } from '../../providers/storeHooks';
+import { CHIMES } from '../../services/feedback/clips';
 import { answerQuestion } from '../../services/store/quizThunks';
 import { grade } from '../../utils/exercise/grade';
 import type { QuizQuestion, QuizType } from '../../utils/quiz/quiz';
@@ -21,7 +22,7 @@ interface Props {
 export function QuestionView({ type, index, question, chosenId, stage }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { judge, announce } = useFeedback();
-  useClipsOnShow(KINDS[question.kind].isHeard ? [question.said.clip] : []);
+  useClipsOnShow([...(KINDS[question.kind].isHeard ? [question.said.clip] : []), ...Object.values(CHIMES)]);
 
   const choose = (id: string): void => {
     if (!dispatch(answerQuestion(index, id))) return;

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { useAppStore } from '../../providers/storeHooks';
 import { course } from '../../services/catalogue/course';
 import { afterPaint } from '../../services/platform/afterPaint';
@@ -45,7 +45,8 @@ export function useReviewRun(): Run & ReviewResult {
     // React Compiler skips a whole hook that has an expression like this for a key.
     const id = turns[index]?.id ?? '';
     latest.current = { index, answers: { ...answers, [id]: { outcome, chosenIds } } };
-    setProgress(latest.current);
+    // The step shows its own verdict, and the rest of the screen can follow a frame later.
+    startTransition(() => setProgress(latest.current));
     const outcomes = outcomesOf(latest.current);
     afterPaint(() => {
       store.dispatch(answerRecorded(outcome));

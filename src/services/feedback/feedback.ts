@@ -83,7 +83,11 @@ export function createFeedback(
       unannounced.push(text);
       void announceIfQuiet();
     },
-    prepare: (clips) => afterPaint(() => player.prepare(clips)),
+    prepare: (clips) => {
+      const { soundsOn, cannotListen } = settings();
+      const audible = clips.filter((clip) => !isChime(clip) || (soundsOn && !cannotListen));
+      if (audible.length > 0) afterPaint(() => player.prepare(audible));
+    },
     tap: () => haptic('tap'),
     tell: (text, action) => show({ text, action }),
   };
