@@ -23,7 +23,11 @@ const pure = (token: string): Blend => token.repeat(BLEND_SIZE);
 /** Kokoro's alignment runs one token late: a sound's token starts as the sound ends, and leads into the next. */
 function tokensOf({ blend, stressed, aspirated, start }: Segment, handover: number): Token[] {
   const own = { blend, start: handover };
-  if (aspirated) return [{ blend, start: handover - 1 }, { blend: ASPIRATION, start: handover }];
+  if (aspirated)
+    return [
+      { blend, start: handover - 1 },
+      { blend: ASPIRATION, start: handover },
+    ];
   if (!stressed) return [own];
   // A long vowel that rests on one token turns creaky, so it is spelt twice.
   return [{ blend: pure('ˈ'), start: start + 1 }, { blend, start: Math.ceil((start + 1 + handover) / 2) }, own];

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { listClips, planClips, type Manifest } from './clips';
+import { listClips, planClips, type Manifest } from './clipPlan';
 import { EFFECTS } from './effects';
 import { loadSpeaker } from './kokoro';
 import { writeM4a } from './m4a';

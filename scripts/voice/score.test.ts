@@ -1,5 +1,5 @@
 import { parseIpa } from './phonemes';
-import { writeScore,type Score } from './score';
+import { writeScore, type Score } from './score';
 import { placeInTime } from './segments';
 import { CONSONANT_SOUNDS } from './sounds';
 

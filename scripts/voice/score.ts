@@ -3,7 +3,7 @@ import { interpolate, type Point } from './interpolate';
 import { pitchAt, wordMelody, type Melody } from './intonation';
 import type { Phoneme } from './phonemes';
 import { LEAD_FRAMES, placeInTime, type Segment } from './segments';
-import { SILENCE } from './sounds';
+import { NO_SOUND_LEVEL } from './sounds';
 import { volumeAt } from './volume';
 
 /** Everything that the model needs in order to say one item. Each contour spans all of the frames. */
@@ -20,7 +20,7 @@ const VOLUME_STEPS_PER_FRAME = 25;
 const TAIL_FRAMES = 4;
 
 function energyAt(segments: Segment[], frame: number): number {
-  const levels = [SILENCE, ...segments.flatMap(({ shape }) => shape)];
+  const levels = [NO_SOUND_LEVEL, ...segments.flatMap(({ shape }) => shape)];
   const points = levels.map((level, index): Point => [LEAD_FRAMES + index - 0.5, level]);
   return interpolate(points, frame);
 }

@@ -1,5 +1,16 @@
-import { isVowel,type Phoneme } from './phonemes';
-import { BRISK_CONSONANTS,BRISK_STRESSED_VOWEL,CONSONANT_SOUNDS,LIGHT_H,UNSTRESSED_A,VOWEL_BLENDS,VOWEL_SOUNDS,type Blend,type Shape,type Sound } from './sounds';
+import { isVowel, type Phoneme } from './phonemes';
+import {
+  BRISK_CONSONANTS,
+  BRISK_STRESSED_VOWEL,
+  CONSONANT_SOUNDS,
+  LIGHT_H,
+  UNSTRESSED_A,
+  VOWEL_BLENDS,
+  VOWEL_SOUNDS,
+  type Blend,
+  type Shape,
+  type Sound,
+} from './sounds';
 
 /** A phoneme with its sound and its place in time, in 25 ms frames. */
 export interface Segment extends Phoneme {

@@ -1,6 +1,6 @@
-import { readdirSync,readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
-import { listClips,planClips,type Manifest } from './clips';
+import { listClips, planClips, type Manifest } from './clipPlan';
 import { EFFECTS } from './effects';
 
 // Left untyped, since this folder's own type check can't follow the app's assets.

@@ -1,4 +1,4 @@
-import type { Consonant,Vowel } from './phonemes';
+import type { Consonant, Vowel } from './phonemes';
 
 /**
  * Loudness in each 25 ms frame of a sound, so its length is the sound's length. The scale is Kokoro's log energy:
@@ -26,7 +26,7 @@ export interface Sound {
   last: Shape;
 }
 
-export const SILENCE = -10;
+export const NO_SOUND_LEVEL = -10;
 export const ASPIRATION: Blend = 'ʰʰh';
 
 /** Kokoro's plain e, o and u crowd together with their neighbours, so e and o are opened and u is closed. */

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import type { Clip } from './clips';
+import type { Clip } from './clipPlan';
 import { loadSpeaker } from './kokoro';
 import { writeM4a } from './m4a';
 import { master } from './mastering';

@@ -4,7 +4,7 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { AppProviders } from '../../src/providers/AppProviders';
 import { useClipsOnShow, useFeedback } from '../../src/providers/FeedbackProvider';
 import { WAKE_MS } from '../../src/services/feedback/audio';
-import { CHIMES } from '../../src/services/feedback/clips';
+import { CHIMES } from '../../src/services/feedback/soundEffects';
 import type { Feedback } from '../../src/services/feedback/feedback';
 import { studyDay } from '../../src/utils/progress/studyDays';
 import { joinedClip } from '../../src/utils/voice/clips';

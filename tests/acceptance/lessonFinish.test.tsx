@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { course } from '../../src/services/catalogue/course';
-import { CHIMES } from '../../src/services/feedback/clips';
+import { CHIMES } from '../../src/services/feedback/soundEffects';
 import { launch, openTab, press, relaunch, tap, tapButton, text, wait } from '../support/app';
 import { device } from '../support/device';
 import { stoppedAt } from '../support/lessons';
@@ -9,6 +9,7 @@ import { currentTurn, nextStep, playLesson } from '../support/playLesson';
 import { TIME } from '../support/records';
 
 const [FIRST, SECOND] = course.lessons;
+const COUNT = course.lessons.length;
 const isFirstTry = (id) => id.startsWith('ask:') && !id.endsWith(':again');
 
 test('a lesson passed counts toward its signs, is no quiz, and offers the next one', async () => {
@@ -23,7 +24,7 @@ test('a lesson passed counts toward its signs, is no quiz, and offers the next o
   await tap('lesson-next');
   expect(screen).toHavePathname(`/lesson/${SECOND.id}`);
   await relaunch();
-  expect(screen.getByText('1 / 24 lessons')).toBeVisible();
+  expect(screen.getByText(`1 / ${COUNT} lessons`)).toBeVisible();
   expect(screen.getByText(`${length} answers`)).toBeVisible();
   expect(screen.queryByTestId('next-lesson')).toBeNull();
 });
@@ -80,19 +81,19 @@ describe('the last check', () => {
     await openStep(({ step }) => step.checks, { lessons });
   }
 
-  test.each([0, 23])('is passed with one miss, after %i other lessons', async (count) => {
+  test.each([0, COUNT - 1])('is passed with one miss, after %i other lessons', async (count) => {
     await openCheck(count);
     let asked = 0;
     expect((await playLesson(() => (asked += 1) > 1)).length).toBeGreaterThanOrEqual(18);
     expect(screen.getByText('You can read Hebrew!')).toBeVisible();
     expect([text('lesson-done').includes('the whole path'), text('lesson-next')]).toEqual([
-      count === 23,
+      count === COUNT - 1,
       expect.stringContaining('Home'),
     ]);
   });
 
   test('when failed, names a sign and leads to its lesson, and Home offers the check again', async () => {
-    await openCheck(23);
+    await openCheck(COUNT - 1);
     while (!screen.queryByTestId('lesson-done')) {
       const { options } = currentTurn().exercise;
       const onTheDot = options.findIndex(({ slips }) => slips.length === 1 && /kh?af$/.test(slips[0].skill));
@@ -104,6 +105,6 @@ describe('the last check', () => {
     await tap('blind-spot');
     expect(screen).toHavePathname('/lesson/kaf');
     await relaunch();
-    expect(text('continue-card')).toMatch(/Lesson 24.*Practice again.*23 \/ 24/);
+    expect(text('continue-card')).toMatch(new RegExp(`Lesson ${COUNT}.*Practice again.*${COUNT - 1} / ${COUNT}`));
   });
 });

@@ -6,9 +6,10 @@ import sample from '../fixtures/stored-v1.json';
 import sampleV2 from '../fixtures/stored-v2.json';
 import sampleV3 from '../fixtures/stored-v3.json';
 import sampleV4 from '../fixtures/stored-v4.json';
+import sampleV5 from '../fixtures/stored-v5.json';
 import { launch, openTab, press, relaunch, tap, tapButton, text, textOf, wait } from '../support/app';
 import { device } from '../support/device';
-import { favorites, learned } from '../support/records';
+import { favorites, learned, TIME } from '../support/records';
 import { playLesson } from '../support/playLesson';
 
 const asTexts = (tables) =>
@@ -88,6 +89,25 @@ test('what version 0.4.0 stored opens whole and unchanged', async () => {
 
   const state = (await openStore(device.storage)).store.getState();
   const tables = Object.entries(sampleV4).filter(([key]) => !key.startsWith('beforeRestore:'));
+  expect(state).toMatchObject(Object.fromEntries(tables));
+});
+
+test('a last check that 0.4.0 left half done opens at its start, and one that it finished stays finished', async () => {
+  await launch('/lesson/story', sampleV4);
+  expect(text('lesson-progress')).toMatch(/^1 \//);
+  const story = { ...sampleV4.lessons.story, finishedAt: TIME, place: null };
+  await launch('/statistics', { ...sampleV4, lessons: { ...sampleV4.lessons, story } });
+  expect(text('stat-lessons-finished')).toBe('2');
+});
+
+test('what version 0.5.0 stored opens whole and unchanged', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-06T19:00:00Z') });
+  await launch('/statistics', sampleV5);
+  expect([text('stat-lessons-finished'), screen.queryByRole('button', { name: 'OK' })]).toEqual(['2', null]);
+  expect(Object.fromEntries(device.storage.values)).toEqual(asTexts(sampleV5));
+
+  const state = (await openStore(device.storage)).store.getState();
+  const tables = Object.entries(sampleV5).filter(([key]) => !key.startsWith('beforeRestore:'));
   expect(state).toMatchObject(Object.fromEntries(tables));
 });
 

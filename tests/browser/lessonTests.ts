@@ -26,7 +26,9 @@ export function testLessons(lessons, { width, height, scale, isRight }) {
       else await click(shown(page, isRight ? 'lesson-next' : 'next-lesson'));
     }
     if (lessons.includes(course.lessons.at(-1)))
-      await expect(page.getByTestId('continue-card')).toContainText(isRight ? 'Read a story' : 'Lesson 24');
+      await expect(page.getByTestId('continue-card')).toContainText(
+        isRight ? 'Read a story' : `Lesson ${course.lessons.length}`,
+      );
     const count = (table, isCounted) =>
       stored(page, table).then((records) => Object.values(records).filter(isCounted).length);
     expect(await count('lessons', ({ finishedAt }) => finishedAt)).toBe(isRight ? lessons.length : 0);

@@ -40,7 +40,7 @@ export const READER_SCREENS = {
     {
       ownTexts: [ownText('a', 'נֵר שֶׁל יוֹם טוֹב', 'נֵרוֹת')],
       readings: placeIn('a', 4),
-      continue: { screen: 'text', section: 'read', itemId: 'a', updatedAt: TIME },
+      continue: { screen: 'text', section: 'texts', itemId: 'a', updatedAt: TIME },
     },
   ],
   refusedText: ['/read/new', (page) => tap(page.getByTestId('text-save'))],

@@ -1,6 +1,6 @@
 import { findText } from '../../src/services/catalogue/catalogue';
 import { course } from '../../src/services/catalogue/course';
-import { CLIP_LIMIT_MS } from '../../src/services/feedback/clips';
+import { CLIP_LIMIT_MS } from '../../src/services/feedback/speakerContract';
 import { linesOf } from '../../src/utils/course/buildTexts';
 import { BLESSING, lengthOf } from '../support/joinedWords';
 import { imitateOldSafari } from '../support/oldSafari';

@@ -10,7 +10,7 @@ import { Picture } from './Picture';
 import { PrintOrHand } from './PrintOrHand';
 import { Sounding } from './Sounding';
 import { columnsFor, useLayout, useRoom } from './useLayout';
-import { Reading } from '../course/Reading';
+import { Transliteration } from '../course/Transliteration';
 import { useCannotListen } from '../exercise/useCannotListen';
 
 const MIN_WIDTH = 104;
@@ -61,7 +61,7 @@ export function WordShelf({ entries, minWidth = MIN_WIDTH, lit }: Props): ReactE
               </HebrewText>
             )}
             <PrintOrHand hebrew={hebrew} size={size} isHandwritten={isHandwritten} />
-            {ipa !== undefined && <Reading ipa={ipa} isSmall />}
+            {ipa !== undefined && <Transliteration ipa={ipa} isSmall />}
             <AppText variant="caption" color="fadedInk" centered fitWidth={width - SPACE.m}>
               {name}
             </AppText>

@@ -5,7 +5,7 @@ import type { Word } from '../../utils/course/course';
 import { AppText } from '../common/AppText';
 import { Picture } from '../common/Picture';
 import { useLayout } from '../common/useLayout';
-import { Reading } from './Reading';
+import { Transliteration } from './Transliteration';
 
 const PICTURE_SIZE = { phone: 104, tablet: 144 };
 
@@ -20,7 +20,7 @@ export function WordSummary({ word, width }: { word: Word; width: number }): Rea
         </View>
       )}
       <View style={styles.words}>
-        <Reading ipa={word.ipa} />
+        <Transliteration ipa={word.ipa} />
         <AppText role="heading" variant="title" centered fitWidth={width}>
           {word.meaning}
         </AppText>

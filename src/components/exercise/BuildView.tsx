@@ -14,7 +14,7 @@ import { placeInRow, TILE_READING_HEIGHT, TileButton, TileRow, type TileLook } f
 
 const MAX_TILE = 112;
 
-interface PieceProps extends Box {
+interface TileProps extends Box {
   tile: Option;
   look: TileLook;
   size: number;
@@ -25,7 +25,16 @@ interface PieceProps extends Box {
   onMove?: (id: string) => void;
 }
 
-function Piece({ tile: { id, said }, look, size, place, isUsed, width, height, onMove }: PieceProps): ReactElement {
+function MovableTile({
+  tile: { id, said },
+  look,
+  size,
+  place,
+  isUsed,
+  width,
+  height,
+  onMove,
+}: TileProps): ReactElement {
   const { speakUnasked, tap } = useFeedback();
   const cannotListen = useCannotListen();
   const press = (): void => {
@@ -86,7 +95,7 @@ export function BuildView({ chosenIds, isAnswered, onTap, ...framed }: AnswerVie
                 />
               );
             return (
-              <Piece
+              <MovableTile
                 key={`placed ${tile.id}`}
                 tile={tile}
                 look={isAnswered ? 'right' : 'lit'}
@@ -99,7 +108,7 @@ export function BuildView({ chosenIds, isAnswered, onTap, ...framed }: AnswerVie
       </Fresh>
       <TileRow>
         {options.map((tile) => (
-          <Piece
+          <MovableTile
             key={tile.id}
             tile={tile}
             look={misplaced.includes(tile) ? 'wrong' : 'plain'}

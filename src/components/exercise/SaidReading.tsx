@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Utterance } from '../../utils/exercise/exercise';
 import { AppText } from '../common/AppText';
 import { MaxScaleContext } from '../common/maxScale';
-import { Reading } from '../course/Reading';
+import { Transliteration } from '../course/Transliteration';
 
 interface Props {
   said: Utterance;
@@ -19,7 +19,7 @@ export function SaidReading({ said: { ipa, reading }, variant, maxScale }: Props
           {reading}
         </AppText>
       ) : (
-        <Reading ipa={ipa} isSmall={variant === 'body'} />
+        <Transliteration ipa={ipa} isSmall={variant === 'body'} />
       )}
     </MaxScaleContext>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { useAppDispatch } from '../../providers/storeHooks';
-import { CHIMES } from '../../services/feedback/clips';
+import { CHIMES } from '../../services/feedback/soundEffects';
 import { answerQuestion } from '../../services/store/quizThunks';
 import { grade } from '../../utils/exercise/grade';
 import type { QuizQuestion, QuizType } from '../../utils/quiz/quiz';

@@ -18,7 +18,7 @@ import { Tappable } from '../common/Tappable';
 import { longestWordWidth } from '../common/textWidth';
 import { tileSize } from '../common/TileButton';
 import { useLayout, useRoom } from '../common/useLayout';
-import { Reading } from '../course/Reading';
+import { Transliteration } from '../course/Transliteration';
 import { useCannotListen } from '../exercise/useCannotListen';
 import type { Guide } from './Guide';
 import { useSpread } from './Spread';
@@ -68,7 +68,7 @@ function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
   const spelled = (
     <View style={styles.shrinking}>
       <MaxScaleContext value={readingScale}>
-        <Reading ipa={ipa} />
+        <Transliteration ipa={ipa} />
       </MaxScaleContext>
     </View>
   );
@@ -87,7 +87,7 @@ function ReadingHelp({ reading }: { reading: WordReading }): ReactElement {
         {meaning !== undefined && <AppText centered>{`“${meaning}”`}</AppText>}
         <MaxScaleContext value={readingScale}>
           {otherReadings.map((other) => (
-            <Reading key={other.ipa} ipa={other.ipa} isOther />
+            <Transliteration key={other.ipa} ipa={other.ipa} isOther />
           ))}
         </MaxScaleContext>
       </View>

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useClipsOnShow, useFeedback } from '../../providers/FeedbackProvider';
 import { getWord } from '../../services/catalogue/catalogue';
-import { CHIMES } from '../../services/feedback/clips';
+import { CHIMES } from '../../services/feedback/soundEffects';
 import { optionsOf, rightOptions, type Exercise } from '../../utils/exercise/exercise';
 import { grade, type Outcome } from '../../utils/exercise/grade';
 import { seededRandom, type Random } from '../../utils/random';

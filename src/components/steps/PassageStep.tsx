@@ -10,7 +10,7 @@ import { titleOf } from '../../utils/reader/title';
 import { heightOf, type SetLine } from '../../utils/reader/typeset';
 import { AppText } from '../common/AppText';
 import { FOOTER_HEIGHT } from '../common/Screen';
-import { Reading } from '../course/Reading';
+import { Transliteration } from '../course/Transliteration';
 import { useOnArrival } from '../exercise/useOnArrival';
 import { lineHeightFor } from '../reader/Line';
 import { ListenButton } from '../reader/ListenButton';
@@ -90,7 +90,7 @@ export function PassageStep({
             {showsTranslation ? (
               <>
                 <AppText centered>{isLine ? quoted(translation ?? '') : translation}</AppText>
-                {ipa !== undefined && <Reading ipa={ipa} />}
+                {ipa !== undefined && <Transliteration ipa={ipa} />}
               </>
             ) : (
               <>

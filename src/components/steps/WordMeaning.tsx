@@ -6,7 +6,7 @@ import type { Word } from '../../utils/course/course';
 import { Appear } from '../common/Appear';
 import { AppText } from '../common/AppText';
 import { Picture } from '../common/Picture';
-import { Reading } from '../course/Reading';
+import { Transliteration } from '../course/Transliteration';
 import { fittingScale, type Box } from '../exercise/fitText';
 
 const MAX_PICTURE = 128;
@@ -21,7 +21,7 @@ export function WordMeaning({ word, box, fontScale }: { word: Word; box: Box; fo
       {picture && <Picture name={picture} size={pictureSize} />}
       <View style={styles.words}>
         <MaxScaleContext value={fittingScale([transliteration, meaning], 'reading', half, fontScale)}>
-          <Reading ipa={ipa} />
+          <Transliteration ipa={ipa} />
           <AppText variant="reading" centered>
             {meaning}
           </AppText>

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { readdirSync } from 'node:fs';
-import { paragraphsOf, piecesOf } from '../../utils/hebrew/pieces';
+import { paragraphsOf, tokensOf } from '../../utils/hebrew/tokens';
 import { readWord } from '../../utils/hebrew/readWord';
 import { printedWords, spellsTheName } from '../../utils/hebrew/spelling';
 import { textProblem } from '../../utils/hebrew/textProblem';
@@ -10,7 +10,7 @@ import { course } from './course';
 const CLIPS = new Set(readdirSync('assets/audio'));
 const RULES = new Set(course.rules.map(({ id }) => id));
 
-function checkWord(word) {
+function expectFairReading(word) {
   const reading = readWord(word, course.glossary);
   if (reading.source === 'unread') return expect(reading.message).toMatch(/^[A-Z].+\.$/);
   const { source, ipa, transliteration, stressFromEnd, tiles, clip, ruleIds } = reading;
@@ -26,9 +26,9 @@ function checkWord(word) {
 
 function checkText(text) {
   expect(textProblem(text) ?? 'Pointed text').toContain('Pointed text');
-  const pieces = paragraphsOf(text).flatMap(piecesOf);
-  expect(pieces.map((piece) => piece.text).join('')).toBe(text);
-  pieces.filter(({ kind }) => kind === 'word').forEach((piece) => checkWord(piece.text));
+  const tokens = paragraphsOf(text).flatMap(tokensOf);
+  expect(tokens.map((token) => token.text).join('')).toBe(text);
+  tokens.filter(({ kind }) => kind === 'word').forEach((token) => expectFairReading(token.text));
 }
 
 const between = (min, max) => fc.integer({ min, max }).map((code) => String.fromCharCode(code));
@@ -48,12 +48,12 @@ const anything = fc.oneof(
   fc.constantFrom(' ', '\r\n', '-', '"', "'", ':', '(', '\u200F', '\u034F', '<b>', '🐟'),
 );
 
-test('any string gives a page or a clear message, and its pieces give it back', () => {
+test('any string gives a page or a clear message, and its tokens give it back', () => {
   fc.assert(fc.property(fc.string({ unit: anything, size: 'medium' }), checkText), { seed: 1, numRuns: 300 });
 });
 
 test('any pointed letters can be heard, or their help says why not', () => {
-  fc.assert(fc.property(fc.string({ unit: pointedLetter, minLength: 1, maxLength: 7 }), checkWord), {
+  fc.assert(fc.property(fc.string({ unit: pointedLetter, minLength: 1, maxLength: 7 }), expectFairReading), {
     seed: 2,
     numRuns: 2000,
   });

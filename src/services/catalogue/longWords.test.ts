@@ -1,3 +1,4 @@
+import { course } from './course';
 import { figure } from '../../../tests/support/figure';
 import { paths } from '../../../tests/support/playPath';
 import { linesOf } from '../../utils/course/buildTexts';
@@ -19,14 +20,14 @@ test('Say’s words grow along the path, until half have three syllables or more
     [1, 9],
     [10, 13],
     [14, 16],
-    [17, 24],
+    [17, course.lessons.length],
   ].map(([first, last]) => figure(`Say, long, in lessons ${first} to ${last}`, shareOf(saysIn(first, last), isLong)));
   expect(shares).toEqual([...shares].sort());
   expect(shares.at(-1)).toBeGreaterThanOrEqual(0.5);
 });
 
 test('after the shva lesson, two in five have a shva', () => {
-  expect(figure('Say, with a shva', shareOf(saysIn(11, 24), hasShva))).toBeGreaterThanOrEqual(0.4);
+  expect(figure('Say, with a shva', shareOf(saysIn(11, course.lessons.length), hasShva))).toBeGreaterThanOrEqual(0.4);
 });
 
 test('every run of the path has half of the commonest prayer-book words read, in a row or by Say', () => {

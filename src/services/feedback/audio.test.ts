@@ -4,7 +4,8 @@ import { phoneFiles } from '../../../tests/support/phoneFiles';
 import { joinedClip } from '../../utils/voice/clips';
 import { pieceFilesOf } from '../../utils/voice/pieces';
 import { AWAKE_MS, ClipPlayer, GAP_MS, WAKE_MS } from './audio';
-import { CHIMES, CLIP_LIMIT_MS, type Speaker } from './clips';
+import { CHIMES } from './soundEffects';
+import { CLIP_LIMIT_MS, type Speaker } from './speakerContract';
 import { DeviceSpeaker, WORD_FILES } from './speaker';
 
 const [BA, GA, DA] = ['s_ba.m4a', 's_ga.m4a', 's_da.m4a'];

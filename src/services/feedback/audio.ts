@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
-import { CLIP_LIMIT_MS, isChime, type ClipEnding, type Speaker } from './clips';
+import { isChime } from './soundEffects';
+import { CLIP_LIMIT_MS, type ClipEnding, type Speaker } from './speakerContract';
 
 /** Each clip also ends in 100 ms or more of silence. */
 export const GAP_MS = 120;

@@ -1,7 +1,7 @@
 import type { Settings } from '../../utils/progress/userData';
 import { afterPaint } from '../platform/afterPaint';
 import type { ClipPlayer, SequenceHandlers } from './audio';
-import { CHIMES, isChime } from './clips';
+import { CHIMES, isChime } from './soundEffects';
 import { playHaptic, type Haptic } from './haptics';
 import { announce } from './screenReader';
 import { studied } from '../store/events';

@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { CLIP_LIMIT_MS } from './clips';
+import { CLIP_LIMIT_MS } from './speakerContract';
 
 /** A missing file gives the host's error page, which whatever decodes it will reject. */
 export async function readAsset(module: number): Promise<Uint8Array<ArrayBuffer>> {

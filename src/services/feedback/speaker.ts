@@ -4,7 +4,8 @@ import { audioFiles } from '../../../assets/audioFiles';
 import { joinedIpaOf } from '../../utils/voice/clips';
 import { wavOf } from '../../utils/voice/joinWord';
 import { afterPaint } from '../platform/afterPaint';
-import { SILENCE, type ClipEnding, type Speaker } from './clips';
+import { SILENT_CLIP } from './soundEffects';
+import { type ClipEnding, type Speaker } from './speakerContract';
 import { Pieces } from './Pieces';
 import { RecentSounds } from './RecentSounds';
 
@@ -127,7 +128,7 @@ export class DeviceSpeaker implements Speaker {
 
   /** For a call or pulled earbuds, iOS pauses every player and sends no other sign. The app never pauses this one. */
   private createSilence(onInterrupt: () => void): AudioPlayer {
-    const silence = Object.assign(createAudioPlayer(audioFiles[SILENCE]?.(), OPTIONS), { loop: true });
+    const silence = Object.assign(createAudioPlayer(audioFiles[SILENT_CLIP]?.(), OPTIONS), { loop: true });
     let hasPlayed = false;
     silence.addListener('playbackStatusUpdate', ({ playing, timeControlStatus }: AudioStatus) => {
       if (hasPlayed && timeControlStatus === 'paused' && this.silence === silence) onInterrupt();

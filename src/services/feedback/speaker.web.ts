@@ -1,7 +1,7 @@
 import { audioFiles } from '../../../assets/audioFiles';
 import { joinedIpaOf } from '../../utils/voice/clips';
 import { SAMPLE_RATE } from '../../utils/voice/pieces';
-import type { ClipEnding, Speaker } from './clips';
+import type { ClipEnding, Speaker } from './speakerContract';
 import { Pieces } from './Pieces';
 import { readAsset } from './readAsset';
 import { RecentSounds } from './RecentSounds';

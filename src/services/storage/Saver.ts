@@ -6,7 +6,7 @@ import { progressReset, tablesReloaded } from '../store/events';
 import { damageFound, replacementFound, savingChanged, type StorageStatus } from '../store/storageStatus';
 import { replay } from '../store/tables';
 import { isDamagedCopyOf, keepDamagedCopy } from './damagedCopies';
-import { readStored, readTables, textWith, type Reading, type Stored, type StoredTable } from './readStored';
+import { readStored, readTables, textWith, type ReadResult, type Stored, type StoredTable } from './readStored';
 import type { Storage } from './Storage';
 import { isUndoKey, undoableRestore } from './undoCopy';
 import { commitWrites, finishWrites, WRITE_AHEAD_KEY, type Writes } from './writeAhead';
@@ -186,7 +186,7 @@ export class Saver {
     if (!this.isRewriting && isReplaced(before, this.store.getState())) this.store.dispatch(replacementFound());
   }
 
-  private adopt({ stored, current }: Reading): void {
+  private adopt({ stored, current }: ReadResult): void {
     const changed = TABLE_KEYS.filter((key) => stored.tables[key] !== this.stored.tables[key]);
     this.stored = stored;
     if (changed.length > 0) this.store.dispatch(tablesReloaded(replay(current, this.events)));

@@ -16,7 +16,7 @@ export interface Stored {
   unfinished?: Writes;
 }
 
-export interface Reading {
+export interface ReadResult {
   stored: Stored;
   /** The tables in today's format. Any that is not its stored `value` needs saving. */
   current: Tables;
@@ -47,7 +47,7 @@ export function textWith(key: TableKey, value: Tables[TableKey], stored: StoredT
 }
 
 /** The only reader of tables, from storage or from a file. What is unchanged since `earlier` is taken from it. */
-export function readTables(texts: Writes, earlier?: Stored, readFailed = false): Reading {
+export function readTables(texts: Writes, earlier?: Stored, readFailed = false): ReadResult {
   const tables = Object.fromEntries(
     TABLE_KEYS.map((key) => [key, readTable(key, texts[key] ?? null, readFailed, earlier?.tables[key])]),
   ) as Stored['tables'];
@@ -57,7 +57,7 @@ export function readTables(texts: Writes, earlier?: Stored, readFailed = false):
 }
 
 /** Reads storage, at launch and after it. What can't be read now is taken from `earlier`. */
-export async function readStored(storage: Storage, earlier?: Stored): Promise<Reading> {
+export async function readStored(storage: Storage, earlier?: Stored): Promise<ReadResult> {
   const { texts, readFailed } = await readTexts(storage);
   const found = parseWrites(texts[WRITE_AHEAD_KEY]) ?? oldResetWrites(texts[OLD_RESET_KEY]);
   const unfinished = found ?? (readFailed ? earlier?.unfinished : undefined);

@@ -3,6 +3,7 @@ import sampleV1 from '../../../tests/fixtures/stored-v1.json';
 import sampleV2 from '../../../tests/fixtures/stored-v2.json';
 import sampleV3 from '../../../tests/fixtures/stored-v3.json';
 import sampleV4 from '../../../tests/fixtures/stored-v4.json';
+import sampleV5 from '../../../tests/fixtures/stored-v5.json';
 import { MemoryStorage } from '../../../tests/support/MemoryStorage';
 import { phoneFiles } from '../../../tests/support/phoneFiles';
 import { attempt, favorites, learned, ref, tenYears, TIME } from '../../../tests/support/records';
@@ -92,6 +93,7 @@ describe('restoring', () => {
     [2, sampleV2],
     [3, sampleV3],
     [4, sampleV4],
+    [5, sampleV5],
   ])('the tables of format %i gives what a launch on them gives', async (_, sample) => {
     const launched = (await open(new MemoryStorage(sample))).tables();
     const app = await open();
@@ -121,6 +123,23 @@ describe('restoring', () => {
     expect(JSON.parse(await next.copy())).toMatchObject(later);
     await next.dispatch(resetProgress(true));
     expect([...app.storage.values.keys()]).toEqual(['settings']);
+  });
+
+  test.each([
+    ['progress', learned('l_mem')],
+    ['lessons', sampleV5.lessons],
+    ['quizAttempts', [attempt('letters', 4)]],
+    ['ownTexts', sampleV5.ownTexts],
+    ['readings', sampleV5.readings],
+    ['favorites', favorites('w_toda')],
+  ])('twice leaves Undo with what was there first, though that was only %s', async (key, table) => {
+    const app = await open(new MemoryStorage({ [key]: table }));
+    for (const name of ['l_he', 'l_bet']) {
+      await app.restore(fileOf({ favorites: favorites(name) }));
+      await idle(1);
+    }
+    await app.undo();
+    expect(app.tables()[key]).toEqual(table);
   });
 
   test('counts what is damaged, and restores the rest', async () => {

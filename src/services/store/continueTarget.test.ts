@@ -97,7 +97,10 @@ describe('Continue', () => {
 
   test('offers the last check again until it is passed', () => {
     const state = after([finish(...lessons.slice(0, -1)), fail(last), finish(first)]);
-    expect([selectContinue(state), selectFinishedLessonCount(state)]).toEqual([{ kind: 'retry', lesson: last }, 23]);
+    expect([selectContinue(state), selectFinishedLessonCount(state)]).toEqual([
+      { kind: 'retry', lesson: last },
+      lessons.length - 1,
+    ]);
   });
 
   test('does not offer Aleph after the last lesson alone, which the row below does', () => {

@@ -1,4 +1,4 @@
-import { withoutUnseen } from './pieces';
+import { withoutUnseen } from './tokens';
 
 const POINT = '[\\u05B0-\\u05BC\\u05C1\\u05C2\\u05C7]';
 const VOWEL_BELOW = '[\\u05B1-\\u05B8]';

@@ -52,11 +52,11 @@ export interface TextRun {
 
 /** Cuts a sentence into English and Hebrew runs, with the marks that keep them in order when they are drawn. */
 export function isolatedRuns(sentence: string): TextRun[] {
-  const pieces = sentence.split(HEBREW_PHRASE);
-  return pieces.map((piece, index) => {
+  const parts = sentence.split(HEBREW_PHRASE);
+  return parts.map((part, index) => {
     if (index % 2 === 1) {
       // At the edge of a line Android would cut those dots off, unless a space is there to hold them.
-      const spaced = spacedAfterFinalKaf(piece)
+      const spaced = spacedAfterFinalKaf(part)
         .replace(OVERHANGING_END, `$&${NO_BREAK_SPACE}`)
         .replace(OVERHANGING_START, `$1${NO_BREAK_SPACE}`)
         // A phrase that broke across two English lines would be read in the wrong order.
@@ -64,6 +64,6 @@ export function isolatedRuns(sentence: string): TextRun[] {
       return { text: RIGHT_TO_LEFT_ISOLATE + spaced + END_ISOLATE, isHebrew: true };
     }
     // A sentence that starts in Hebrew would otherwise run right to left as a whole.
-    return { text: index === 0 && piece === '' && pieces.length > 1 ? LEFT_TO_RIGHT_MARK : piece, isHebrew: false };
+    return { text: index === 0 && part === '' && parts.length > 1 ? LEFT_TO_RIGHT_MARK : part, isHebrew: false };
   });
 }

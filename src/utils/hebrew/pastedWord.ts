@@ -1,5 +1,5 @@
 import { MARK } from './hebrewText';
-import { withoutUnseen } from './pieces';
+import { withoutUnseen } from './tokens';
 import { CHANT_MARK, GERESH, SOF_PASUK, VOWEL_MARK } from './spelling';
 
 /** A letter with all that was typed on it, in whatever order. */
@@ -73,7 +73,7 @@ function endsInGeresh(word: string, letters: TypedLetter[], isQuoted: boolean): 
   );
 }
 
-/** Takes one word piece apart. */
+/** Takes one word token apart. */
 export function parseWord(word: string, isQuoted = false): PastedWord {
   const plain = plainForm(word);
   const clusters = plain.match(CLUSTER) ?? [];

@@ -142,10 +142,10 @@ function isLikely(withHolam: WordReading | UnreadWord, asTyped: UnreadWord): boo
   return asTyped.reason !== 'noVowels' && !DOUBTFUL_HOLAM.test(withHolam.tiles.map(({ hebrew }) => hebrew).join(''));
 }
 
-/** Reads one word piece of any text: as the course reads it if it can, and otherwise by rule. */
-export function readWord(piece: string, glossary: Glossary, setting: Setting = {}): WordReading | UnreadWord {
-  if (piece.length > LONGEST_WORD) return unread('tooLong');
-  const word = parseWord(piece, setting.isQuoted);
+/** Reads one word token of any text: as the course reads it if it can, and otherwise by rule. */
+export function readWord(token: string, glossary: Glossary, setting: Setting = {}): WordReading | UnreadWord {
+  if (token.length > LONGEST_WORD) return unread('tooLong');
+  const word = parseWord(token, setting.isQuoted);
   const name = readName(word);
   if (name) return nameReading(name, word);
   if (word.isShortened || (word.isAcronym && hasGap(spellingOf(word.letters)))) return unread('abbreviation');

@@ -1,5 +1,5 @@
 import printWidths from '../../../assets/fonts/print-widths.json';
-import { paragraphsOf, piecesOf } from '../hebrew/pieces';
+import { paragraphsOf, tokensOf } from '../hebrew/tokens';
 import { settingsOf, type Setting } from '../hebrew/wordSettings';
 
 export interface PageWord {
@@ -73,23 +73,23 @@ function boxOf(place: number, typed: string, touches: boolean, word?: PageWord):
 /** Cuts a text that begins at the place `start`. It reads no word. */
 export function boxParagraphs(text: string, start = 0): BoxParagraph[] {
   let place = start;
-  const cut = paragraphsOf(text).map((paragraph) => ({ paragraph, pieces: piecesOf(paragraph) }));
+  const cut = paragraphsOf(text).map((paragraph) => ({ paragraph, tokens: tokensOf(paragraph) }));
   const settings = settingsOf(
-    cut.map(({ pieces }) => pieces.flatMap((piece) => (piece.kind === 'word' ? piece.text : []))),
+    cut.map(({ tokens }) => tokens.flatMap((token) => (token.kind === 'word' ? token.text : []))),
   ).values();
   return cut
-    .map(({ paragraph, pieces }) => {
+    .map(({ paragraph, tokens }) => {
       const boxes: Box[] = [];
       let touches = false;
-      for (const { kind, text: piece } of pieces) {
+      for (const { kind, text: token } of tokens) {
         if (kind === 'word')
-          boxes.push(boxOf(place, piece, touches, { place, text: piece, setting: settings.next().value ?? {} }));
+          boxes.push(boxOf(place, token, touches, { place, text: token, setting: settings.next().value ?? {} }));
         if (kind === 'other') {
-          for (const { 0: part, index } of piece.matchAll(/\S+/g))
+          for (const { 0: part, index } of token.matchAll(/\S+/g))
             boxes.push(boxOf(place + index, part, touches && index === 0));
         }
         touches = kind !== 'space';
-        place += piece.length;
+        place += token.length;
       }
       return { boxes, endsInBlankLine: BLANK_LINE.test(paragraph) };
     })

@@ -10,7 +10,7 @@ import { storyText } from '../reader/passages';
 import { hasSignsFor } from './hasSignsFor';
 import { lessonsTaken } from './lessonsTaken';
 
-export type Reading = Pick<Tables, 'lessons' | 'progress' | 'ownTexts' | 'readings' | 'practice'>;
+export type ReadingTables = Pick<Tables, 'lessons' | 'progress' | 'ownTexts' | 'readings' | 'practice'>;
 
 const MOST_WORDS = 40;
 /** A passage is cut no shorter than this for the sake of a good ending. */
@@ -18,11 +18,11 @@ const FEWEST_WORDS = 26;
 /** Best first: the end of a sentence, a verse or a line; a comma or an etnahta; a space, which a maqaf doesn't have. */
 const ENDINGS = [/[.!?:\u05C3\n]/, /[,;\u0591]/, /\s/];
 
-const isPathOver = ({ lessons }: Course, records: Reading['lessons']): boolean =>
+const isPathOver = ({ lessons }: Course, records: ReadingTables['lessons']): boolean =>
   Boolean(records[lessons.at(-1)?.id ?? '']?.finishedAt);
 
 /** The one last added or read, of those that are not marked as read or have been begun again, once it can be read. */
-function ownTextBeingRead(course: Course, tables: Reading): OwnText | undefined {
+function ownTextBeingRead(course: Course, tables: ReadingTables): OwnText | undefined {
   const { ownTexts, readings, practice, lessons } = tables;
   const open = ownTexts.filter(({ id }) => !readings[id]?.finishedAt || readings[id].place !== null);
   const text = open.find(({ id }) => id === practice.ownTextId) ?? open.at(-1);
@@ -30,10 +30,10 @@ function ownTextBeingRead(course: Course, tables: Reading): OwnText | undefined 
 }
 
 /** Such a learner has a passage even on a day with nothing due. */
-export const readsDaily = (course: Course, tables: Reading): boolean =>
+export const readsDaily = (course: Course, tables: ReadingTables): boolean =>
   isPathOver(course, tables.lessons) || ownTextBeingRead(course, tables) !== undefined;
 
-export const isPassageDue = (course: Course, tables: Reading, today: string): boolean =>
+export const isPassageDue = (course: Course, tables: ReadingTables, today: string): boolean =>
   tables.practice.reviewedOn !== today && readsDaily(course, tables);
 
 /** How many of `words` make a passage. */
@@ -96,7 +96,7 @@ function lessonPassage(course: Course, lineIds: string[], isOver: boolean, today
  * The next of the learner's own text, else part of a story that was read, else a lesson's line. It is cut out only when
  * it is called for, which keeps that work from a review's opening.
  */
-export function passageFor(course: Course, tables: Reading, today: string): (() => ReviewPassage) | undefined {
+export function passageFor(course: Course, tables: ReadingTables, today: string): (() => ReviewPassage) | undefined {
   const own = ownTextBeingRead(course, tables);
   if (own) return () => ownPassage(own, tables.readings[own.id]?.place ?? 0);
   const stories = course.texts.filter(({ id, kind }) => kind === 'story' && tables.readings[id]?.finishedAt);

@@ -10,11 +10,11 @@ import type { Random } from '../random';
 import { askSkill } from './askSkill';
 import { askableRecords, dueWork } from './dueWork';
 import { lessonsTaken } from './lessonsTaken';
-import { isPassageDue, passageFor, type Reading } from './passage';
+import { isPassageDue, passageFor, type ReadingTables } from './passage';
 import type { MixUp } from './reviewRecords';
 
 /** What a learner has done, up to today. */
-export type History = Pick<Tables, 'schedule' | 'mixUps'> & Reading & { today: string };
+export type History = Pick<Tables, 'schedule' | 'mixUps'> & ReadingTables & { today: string };
 
 export const MOST_QUESTIONS = 12;
 const MOST_HANDWRITING = 2;

@@ -31,6 +31,11 @@ function expectToBeSaid(ipa: string): void {
   expect(samples.every((sample) => sample > -0.8 && sample < 0.8)).toBe(true);
 }
 
+test('a word ends in 100 ms of silence, since some players stop early', () => {
+  const tail = say('ʃaˈbat').slice(-SAMPLE_RATE / 10);
+  expect(tail.some((sample) => sample !== 0)).toBe(false);
+});
+
 describe('a sound of a length in proportion, as loud as a card, comes of', () => {
   test('every reading of any pointed letters', () => {
     const letter = fc.constantFrom(...'אבגדהוזחטיכלמנסעפצקרת', 'בּ', 'כּ', 'פּ', 'הּ', 'שׁ', 'שׂ');

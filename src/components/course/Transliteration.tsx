@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** A word's transliteration, with the stressed vowel in bold and underlined. */
-export function Reading({ ipa, isSmall, isOther }: Props): ReactElement {
+export function Transliteration({ ipa, isSmall, isOther }: Props): ReactElement {
   return (
     <AppText
       testID={isSmall || isOther ? undefined : 'item-reading'}

@@ -1,4 +1,4 @@
-import { listClips, planClips, type Clip, type Manifest } from './clips';
+import { listClips, planClips, type Clip, type Manifest } from './clipPlan';
 
 const shalom: Clip = { file: 'w_shalom.m4a', ipa: 'ʃaˈlom', itemId: 'w_shalom' };
 const ken: Clip = { file: 'w_ken.m4a', ipa: 'ken', itemId: 'w_ken' };

@@ -1,9 +1,9 @@
-import { paragraphsOf, piecesOf } from './pieces';
+import { paragraphsOf, tokensOf } from './tokens';
 
 const cut = (text) =>
-  piecesOf(text)
+  tokensOf(text)
     .filter(({ kind }) => kind !== 'space')
-    .map(({ kind, text: piece }) => (kind === 'word' ? piece : `<${piece}>`));
+    .map(({ kind, text: token }) => (kind === 'word' ? token : `<${token}>`));
 
 test.each([
   ['עַל־הַגַּג, כֵּן׃', ['עַל־', 'הַגַּג,', 'כֵּן׃']],
@@ -18,10 +18,10 @@ test.each([
   ['עַל־אֱ-לֹהֵינוּ וֵאלֹ־הֵי־אַבְרָהָם אֵ-ל יָ-הּ', ['עַל־', 'אֱ-לֹהֵינוּ', 'וֵאלֹ־הֵי־', 'אַבְרָהָם', 'אֵ-ל', 'יָ-הּ']],
   ['לַ\u05D9-\u05D4-\u05D5-\u05D4.', ['לַ\u05D9-\u05D4-\u05D5-\u05D4.']],
   ['אֶל־הַיָּם כִּי־ה׳ לֹא־לִי אֵ-לִי', ['אֶל־', 'הַיָּם', 'כִּי־', 'ה׳', 'לֹא־', 'לִי', 'אֵ-לִי']],
-])('cuts %s', (text, pieces) => expect(cut(text)).toEqual(pieces));
+])('cuts %s', (text, tokens) => expect(cut(text)).toEqual(tokens));
 
 test('words joined by a maqaf have no space between them', () => {
-  expect(piecesOf('עַל־הַגַּג').map(({ kind }) => kind)).toEqual(['word', 'word']);
+  expect(tokensOf('עַל־הַגַּג').map(({ kind }) => kind)).toEqual(['word', 'word']);
 });
 
 test('a paragraph keeps the line ends after it, of any kind', () => {

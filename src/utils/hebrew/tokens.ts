@@ -1,4 +1,4 @@
-export interface Piece {
+export interface Token {
   /** A word keeps its brackets, punctuation and maqaf. "Other" is a whole run of anything else, with its inner spaces. */
   kind: 'word' | 'space' | 'other';
   text: string;
@@ -46,7 +46,7 @@ export function paragraphsOf(text: string): string[] {
   return text.match(LINE) ?? [];
 }
 
-function piecesBetweenWords(gap: string): Piece[] {
+function tokensBetweenWords(gap: string): Token[] {
   const seen = SEEN.exec(gap);
   const [start, other] = seen ? [seen.index, seen[0]] : [gap.length, ''];
   return [
@@ -56,17 +56,17 @@ function piecesBetweenWords(gap: string): Piece[] {
   ];
 }
 
-/** Reads no word, so it is cheap. Joined, the pieces give the paragraph back. */
-export function piecesOf(paragraph: string): Piece[] {
-  const pieces: Piece[] = [];
+/** Reads no word, so it is cheap. Joined, the tokens give the paragraph back. */
+export function tokensOf(paragraph: string): Token[] {
+  const tokens: Token[] = [];
   let end = 0;
   for (const { 0: word, index } of withNamesJoined(paragraph).matchAll(WORD)) {
     if (PARAGRAPH_MARK.test(word)) continue;
     const text = paragraph.slice(index, index + word.length);
-    pieces.push(...piecesBetweenWords(paragraph.slice(end, index)), { kind: 'word', text });
+    tokens.push(...tokensBetweenWords(paragraph.slice(end, index)), { kind: 'word', text });
     end = index + text.length;
   }
-  return [...pieces, ...piecesBetweenWords(paragraph.slice(end))].filter(({ text }) => text !== '');
+  return [...tokens, ...tokensBetweenWords(paragraph.slice(end))].filter(({ text }) => text !== '');
 }
 
 const ANY_UNSEEN = new RegExp(`[${UNSEEN}]`, 'g');

@@ -1,6 +1,3 @@
-export const CHIMES = { right: 'effect_right.m4a', wrong: 'effect_wrong.m4a' } as const;
-export const SILENCE = 'effect_silence.m4a';
-
 /** For a clip to load and end. A first word's pieces can take 10 s at 400 kbit/s. */
 export const CLIP_LIMIT_MS = 15_000;
 
@@ -22,8 +19,4 @@ export interface Speaker {
   stop: () => void;
   /** Stops for certain and frees what it holds. It can play again afterwards. */
   release: () => void;
-}
-
-export function isChime(clip: string | undefined): boolean {
-  return clip === CHIMES.right || clip === CHIMES.wrong;
 }
