@@ -44,4 +44,10 @@ function phone(platform) {
   };
 }
 
-module.exports = { projects: [node, phone('ios'), phone('android')], maxWorkers: '100%', testTimeout: 120_000 };
+module.exports = {
+  projects: [node, phone('ios'), phone('android')],
+  maxWorkers: '100%',
+  // Jest gives a worker half a second to exit, which one with a gigabyte of old tests misses on a busy machine.
+  workerIdleMemoryLimit: '400MB',
+  testTimeout: 120_000,
+};
