@@ -135,3 +135,19 @@ for (const [url, body] of [
     }
   });
 }
+
+for (const [width, height, insets] of [
+  [390, 844, { top: 47, bottom: 34 }],
+  [844, 390, { left: 47, right: 47, bottom: 21 }],
+]) {
+  test(`with a notch at ${width} x ${height}, the index shows its last row`, async ({ page }) => {
+    await page.setViewportSize({ width, height });
+    await (await page.context().newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.goto('/item/letter/l_tav');
+    await tap(page.getByTestId('item-index'));
+    const last = page.getByRole('dialog').getByTestId('cell-l_tav');
+    await expect(last).toBeInViewport({ ratio: 1 });
+    const box = await last.boundingBox();
+    expect(box.y + box.height).toBeLessThanOrEqual(height - insets.bottom);
+  });
+}
