@@ -5,7 +5,7 @@ import { joinedIpaOf } from '../../utils/voice/clips';
 import { wavOf } from '../../utils/voice/joinWord';
 import { afterPaint } from '../platform/afterPaint';
 import { SILENT_CLIP } from './soundEffects';
-import { type ClipEnding, type Speaker } from './speakerContract';
+import type { ClipEnding, Speaker } from './speakerContract';
 import { Pieces } from './Pieces';
 import { RecentSounds } from './RecentSounds';
 
