@@ -73,7 +73,14 @@ function wordOf(shape: string, skills: SkillId[]): Cell {
 /** One sound twice in a word is a tongue twister, and could hide the one in question. */
 const repeatsASound = ({ ipa }: Cell): boolean => /([^aeiouˈʔ]).*\1/.test(ipa);
 
-function tableOf(known: Known, rows: SkillId[], columns: SkillId[], shape: string): Table | undefined {
+/** `taken` holds the sounds of the tables so far, and gains this one's. */
+function tableOf(
+  known: Known,
+  rows: SkillId[],
+  columns: SkillId[],
+  shape: string,
+  taken: Set<string>,
+): Table | undefined {
   return firstOf(Array(ATTEMPTS).keys(), (attempt) => {
     const filler = (slot: string, index: number): SkillId =>
       ranked(FILLERS[slot] ?? [], (skill) => `${rows} ${columns} ${attempt} ${index} ${skill}`)[0] ?? '';
@@ -84,12 +91,19 @@ function tableOf(known: Known, rows: SkillId[], columns: SkillId[], shape: strin
       );
     const cells = rows.flatMap((row) => columns.map((column) => cellAt(row, column)));
     const fits = (cell: Cell, index: number): boolean =>
-      !repeatsASound(cell) && (columns[index % 2] === NO_SKILL ? isDecent(cell) : isUsable(known, cell));
-    return cells.every(fits) ? { rows, columns, cells } : undefined;
+      !repeatsASound(cell) &&
+      !taken.has(cell.ipa) &&
+      (columns[index % 2] === NO_SKILL ? isDecent(cell) : isUsable(known, cell));
+    if (!cells.every(fits)) return undefined;
+    for (const { ipa } of cells) taken.add(ipa);
+    return { rows, columns, cells };
   });
 }
 
 /** A square of made-up words for each pair of consonants with each pair of vowels. */
 export function checkTables(everything: Known): (Table | undefined)[] {
-  return CONSONANTS.flatMap((rows) => VOWELS.map(([columns, shape]) => tableOf(everything, rows, columns, shape)));
+  const taken = new Set<string>();
+  return CONSONANTS.flatMap((rows) =>
+    VOWELS.map(([columns, shape]) => tableOf(everything, rows, columns, shape, taken)),
+  );
 }

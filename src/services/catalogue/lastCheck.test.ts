@@ -3,6 +3,7 @@ import { optionsLeft, SOUND_GUESSERS, SOUND_READERS } from '../../../tests/suppo
 import { figure } from '../../../tests/support/figure';
 import { paths, wrongOptions } from '../../../tests/support/playPath';
 import { grade } from '../../utils/exercise/grade';
+import { madeUp } from '../../utils/exercise/madeUp';
 import { signsOf } from '../../utils/exercise/signs';
 import { LAST_CHECK_LENGTH, planLastCheck } from '../../utils/lesson/lastCheck';
 import { placeAfter, placeOnceAnswered, startOf } from '../../utils/lesson/lessonRun';
@@ -56,6 +57,11 @@ describe('its words', () => {
       for (const { exercise, wasShown } of words)
         expect([exercise.kind, exercise.options.length, wasShown(exercise.said.hebrew)]).toEqual(['say', 4, false]);
     }
+  });
+
+  test('are each in one square only', () => {
+    const sounds = madeUp.lastCheck.flatMap(({ cells }) => cells.map(({ ipa }) => ipa));
+    expect(new Set(sounds).size).toBe(sounds.length);
   });
 
   test('turn on each dot, the last letters taught, a look-alike and shva, in every run', () => {

@@ -14,7 +14,7 @@ const LEAST_POINTED_SHARE = 0.2;
 /** Why a text can't make a page, in words for the learner. */
 export function textProblem(text: string): string | undefined {
   if (HEBREW_LETTER.test(text) && isDisordered(text)) {
-    return `Many of this text’s letters and vowel marks are out of order, so it would be misread. Copying from a PDF often does that. Copy the text from a web page instead. ${POINTED_TEXT}`;
+    return 'Many of this text’s letters and vowel marks are out of order, so it would be misread. Copying from a PDF often does that. Copy the text from a web page instead.';
   }
   const words = text.split(/\s/).filter((word) => HEBREW_LETTER.test(word));
   const pointedShare = words.filter((word) => POINTED_LETTER.test(word)).length / words.length;
